@@ -1,0 +1,45 @@
+import PropTypes from 'prop-types';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, TONES, useTheme } from '../theme';
+import Icon from './Icon';
+import Text from './Text';
+
+/** Filled for a status, outlined for a priority, soft for a quiet note. */
+export default function Pill({ label, tone = 'neutral', variant = 'filled', icon }) {
+  const { fill, onFill, text, soft } = useTheme().tones[tone];
+  const [backgroundColor, borderColor, color] = {
+    filled: [fill, fill, onFill],
+    outlined: ['transparent', fill, text],
+    soft: [soft, soft, text],
+  }[variant];
+  return (
+    <View style={[styles.pill, { backgroundColor, borderColor }]}>
+      {icon && <Icon name={icon} size={12} style={{ color }} />}
+      <Text variant="tag" style={[styles.label, { color }]}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+Pill.propTypes = {
+  label: PropTypes.string.isRequired,
+  tone: PropTypes.oneOf(TONES),
+  variant: PropTypes.oneOf(['filled', 'outlined', 'soft']),
+  icon: PropTypes.string,
+};
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.control,
+    borderWidth: 1.5,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,34 @@
+import PropTypes from 'prop-types';
+import { Platform, Pressable, StyleSheet } from 'react-native';
+
+/** Anything that can be tapped. It shows the press, and answers to Enter and Space. */
+export default function Touchable({ role = 'button', onPress, disabled, style, ...rest }) {
+  // The browser gives Space to buttons only, yet checkboxes, radios and tabs are used with it.
+  const onKeyDown = (event) => {
+    if (event.key !== ' ' || disabled) return;
+    event.preventDefault();
+    onPress();
+  };
+  return (
+    <Pressable
+      role={role}
+      onPress={onPress}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
+      {...rest}
+    />
+  );
+}
+
+Touchable.propTypes = {
+  role: PropTypes.string,
+  onPress: PropTypes.func,
+  disabled: PropTypes.bool,
+  style: PropTypes.any,
+};
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});
