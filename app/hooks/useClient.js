@@ -1,0 +1,6 @@
+import { useContext } from 'react';
+import ClientContext from '../sync/ClientContext';
+
+export default function useClient() {
+  return useContext(ClientContext);
+}

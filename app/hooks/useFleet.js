@@ -1,0 +1,15 @@
+import useClientState from './useClientState';
+import useRefresh from './useRefresh';
+
+/** `now` is null until there is a cache or a reply. `isSyncing` is true only for a slow sync. */
+export default function useFleet() {
+  const fleet = useClientState(({ assessments, byId, now, isSyncing, error }) => ({
+    assessments,
+    byId,
+    now,
+    isLoading: now === null && !error,
+    isSyncing,
+    error,
+  }));
+  return { ...fleet, refresh: useRefresh() };
+}

@@ -1,0 +1,5 @@
+import useClientState from './useClientState';
+
+export default function useUnreadCount() {
+  return useClientState(({ unread }) => unread);
+}
