@@ -66,10 +66,13 @@ export default function useAlerts({ unread, open, critical, machineId, search = 
   return {
     alerts,
     error,
+    isOffline,
     isLoading: alerts.length === 0 && isExpectingMore,
     hasMore: isExpectingMore,
+    /** Also tries again after an error. */
     loadMore() {
-      if (canLoad) fetchNextPage();
+      if (!hasCopy) session.sync({ reason: 'user' });
+      else if (canLoad) fetchNextPage();
       else if (isError && !isFetching) pages.refetch();
     },
     markRead: session?.markRead,

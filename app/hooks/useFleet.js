@@ -1,7 +1,7 @@
 import useClientState from './useClientState';
 import useRefresh from './useRefresh';
 
-/** `now` is null until there is a cache or a reply. `isSyncing` is true only for a slow sync. */
+/** `now` is null until there is a cache or a reply. */
 export default function useFleet() {
   const fleet = useClientState(({ assessments, byId, now, isSyncing, error }) => ({
     assessments,

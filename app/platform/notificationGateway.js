@@ -52,10 +52,8 @@ const players = {};
 
 /** The NotificationGateway on a phone. `sound` is `critical` or `routine`. */
 export default {
-  /** Rejects if the device refuses. An alert that is still on screen does not ring again. */
+  /** Rejects if the device refuses. */
   async deliver(alert, sound) {
-    const presented = await Notifications.getPresentedNotificationsAsync();
-    if (presented.some(({ request }) => request.identifier === alert.id)) return;
     await Notifications.scheduleNotificationAsync({
       identifier: alert.id,
       content: {
@@ -66,6 +64,11 @@ export default {
       },
       trigger: await triggerFor(sound),
     });
+  },
+
+  async isShowing(alertId) {
+    const presented = await Notifications.getPresentedNotificationsAsync();
+    return presented.some(({ request }) => request.identifier === alertId);
   },
 
   setBadge: (count) => Notifications.setBadgeCountAsync(count),

@@ -43,6 +43,9 @@ export default {
     Promise.allSettled([playTone(sound)]);
   },
 
+  // A page cannot see an earlier page's notifications. Their tag keeps a repeat from stacking up.
+  isShowing: async () => false,
+
   async setBadge(count) {
     badge = count;
     showBadgeInTitle();

@@ -18,6 +18,7 @@ const createQueryClient = (store) =>
     // The sync routine knows about the network and the foreground, and sets off the refetches.
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+      mutations: { networkMode: 'always' },
     },
     queryCache: new QueryCache({
       onError(error, query) {

@@ -30,7 +30,7 @@ const SIGNED_OUT = {
  *
  * - `storage`: AsyncStorage's multiGet, multiSet, multiRemove and getAllKeys
  * - `tokenStore`: read(), write(credentials) and clear(), for `{server, token, user}`
- * - `gateway`: deliver(alert, sound), setBadge(n), permission() and dismissAll()
+ * - `gateway`: deliver(alert, sound), setBadge(n), permission(), isShowing(id) and dismissAll()
  * - optional: an axios `adapter`, a `clock`, and `exclusive(task)` where processes share storage
  */
 export default function createClient(given) {

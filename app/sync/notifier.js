@@ -1,14 +1,13 @@
-import { DAY, HOUR, MINUTE, toMs } from '../../rules/time.js';
+import { bypassesThrottle, soundFor } from '../../rules/alertTypes.js';
+import { deviceMayShow, OFFER_LIFETIME } from '../../rules/ledger.js';
+import { DAY, toMs } from '../../rules/time.js';
 
-const HOURLY_LIMIT = 5;
-const OFFER_LASTS = 2 * MINUTE;
 const LEDGER = 'ledger';
 
 /**
- * Shows what the server offers this device. Its ledger has an entry for each alert,
- * `{at, counted, shown, answered}`, written before the gateway is called. `shown` stays null if the
- * app dies during that call: the alert is then offered again, and the gateway skips one that is
- * still on screen. Times are the server's, so a wrong phone clock changes nothing.
+ * Shows what the server offers this device. The device's own ledger has an entry for each alert,
+ * `{at, throttled, shown, answered}`, written before the gateway is called, so `shown` stays null
+ * if the app dies during that call. Times are the server's: a wrong phone clock changes nothing.
  */
 export default function createNotifier({ api, storage, gateway, clock, signal }) {
   let ledger = {};
@@ -20,13 +19,21 @@ export default function createNotifier({ api, storage, gateway, clock, signal })
     isSaved = status === 'fulfilled';
   }
 
+  const idsWhere = (test) => Object.keys(ledger).filter((id) => test(ledger[id], id));
   const isOwed = ({ shown, answered }) => shown !== null && !answered;
+
+  /** After a crash, only the screen knows. What is not on it is offered again. */
+  async function settleInterrupted() {
+    for (const id of idsWhere(({ shown }) => shown === null)) {
+      if (!(await gateway.isShowing(id))) continue;
+      ledger[id].shown = true;
+      await save();
+    }
+  }
 
   async function sendAnswers() {
     for (const delivered of [true, false]) {
-      const ids = Object.keys(ledger).filter(
-        (id) => isOwed(ledger[id]) && ledger[id].shown === delivered,
-      );
+      const ids = idsWhere((entry) => isOwed(entry) && entry.shown === delivered);
       if (ids.length === 0) continue;
       await api.patch('/alerts', { ids, delivered });
       for (const id of ids) ledger[id].answered = true;
@@ -34,23 +41,19 @@ export default function createNotifier({ api, storage, gateway, clock, signal })
     }
   }
 
-  /** When this device next has room for the alert: `now` or later. */
-  function roomAt(alert, now) {
-    if (alert.type === 'cleaning_overdue') return now;
-    const times = Object.entries(ledger)
-      .filter(([id, { counted, shown }]) => id !== alert.id && counted && shown !== false)
-      .map(([, { at }]) => at)
-      .sort((a, b) => b - a);
-    return times.length < HOURLY_LIMIT ? now : Math.max(now, times[HOURLY_LIMIT - 1] + HOUR);
+  function hasRoomFor(alert, now) {
+    const counts = ({ throttled, shown }, id) => throttled && shown !== false && id !== alert.id;
+    const shownTimes = idsWhere(counts).map((id) => ledger[id].at);
+    return deviceMayShow(alert, shownTimes, now);
   }
 
   async function show(alert, at) {
-    const entry = { at, counted: alert.type !== 'cleaning_overdue', shown: null, answered: false };
+    const entry = { at, throttled: !bypassesThrottle(alert), shown: null, answered: false };
     ledger[alert.id] = entry;
     await save();
     if (signal.aborted) return;
     try {
-      await gateway.deliver(alert, alert.severity === 'critical' ? 'critical' : 'routine');
+      await gateway.deliver(alert, soundFor(alert));
       entry.shown = true;
     } catch {
       entry.shown = false;
@@ -62,29 +65,28 @@ export default function createNotifier({ api, storage, gateway, clock, signal })
   return async function notify(permission) {
     // Read each time, because browser tabs share it.
     if (isSaved) ledger = (await storage.read(LEDGER)) ?? {};
+    await settleInterrupted();
     await sendAnswers();
     if (permission === 'undetermined') return Infinity;
 
     const askedAt = clock();
     const { data } = await api.post('/deliveries', { permission });
     const offeredAt = toMs(data.serverTime);
-    const elapsed = () => Math.abs(clock() - askedAt);
-    let nextCheckAt = toMs(data.nextCheckAt) ?? Infinity;
-    ledger = Object.fromEntries(
-      Object.entries(ledger).filter(([, entry]) => isOwed(entry) || entry.at > offeredAt - DAY),
-    );
+    let wait = (toMs(data.nextCheckAt) ?? Infinity) - offeredAt;
+    for (const id of idsWhere((entry) => !isOwed(entry) && entry.at < offeredAt - DAY)) {
+      delete ledger[id];
+    }
 
     for (const alert of data.alerts) {
       const entry = ledger[alert.id];
-      if (entry && entry.shown !== null) {
-        entry.answered = false;
-        continue;
-      }
-      const showAt = elapsed() < OFFER_LASTS ? roomAt(alert, offeredAt) : offeredAt + OFFER_LASTS;
-      if (showAt === offeredAt) await show(alert, offeredAt + elapsed());
-      else nextCheckAt = Math.min(nextCheckAt, showAt);
+      // The phone may have slept since it asked.
+      const elapsed = Math.abs(clock() - askedAt);
+      if (entry && entry.shown !== null) entry.answered = false;
+      else if (elapsed >= OFFER_LIFETIME) wait = 0;
+      else if (hasRoomFor(alert, offeredAt)) await show(alert, offeredAt + elapsed);
+      else wait = Math.min(wait, OFFER_LIFETIME);
     }
     await sendAnswers();
-    return nextCheckAt - offeredAt;
+    return wait;
   };
 }

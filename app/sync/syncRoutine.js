@@ -1,9 +1,5 @@
 import { badgeCount } from '../../rules/assessment.js';
-import { SECOND } from '../../rules/time.js';
 import { isServerFault, isUnreachable, SERVER_FAULT } from '../api/errors.js';
-
-// A quicker sync shows no spinner, or a live fleet would flash one every second.
-const SLOW_AFTER = 0.8 * SECOND;
 
 /**
  * The one sync routine, whatever sets it off. Runs never overlap: calls made during one share the
@@ -40,7 +36,7 @@ export default function createSyncRoutine(parts) {
     const onlyMachines = reasons.every((reason) => reason === 'machines');
     // Reads go before notifications, so that what the user has seen does not ring.
     const steps = [pullMachines, history.sendReads, !onlyMachines && showNotifications, pullAlerts];
-    const spinner = setTimeout(() => publish({ isSyncing: true }), SLOW_AFTER);
+    publish({ isSyncing: true });
     let error = null;
     // One failed step does not stop the rest: a fleet too large for the signal must not mute alerts.
     for (const step of steps.filter(Boolean)) {
@@ -52,7 +48,6 @@ export default function createSyncRoutine(parts) {
         error ??= failure;
       }
     }
-    clearTimeout(spinner);
     const isNews = reasons.includes('user') || !store.getState().error;
     if (error && isServerFault(error) && isNews) publish({ toast: { text: SERVER_FAULT } });
     publish({ error, isSyncing: false });

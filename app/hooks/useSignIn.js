@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import createApi from '../api/createApi';
+import serverAddress from '../platform/serverAddress';
+import { toServerAddress } from '../utils/formRules';
+import useClient from './useClient';
+
+/** The steps of signing in. `server` is undefined until the remembered address has been read. */
+export default function useSignIn() {
+  const client = useClient();
+  const { adapter } = client.services;
+  const { data: server } = useQuery({
+    queryKey: ['serverAddress'],
+    queryFn: () => serverAddress.read().catch(() => ''),
+    gcTime: 0,
+  });
+  // Held back while someone who forgot their password chooses a new one.
+  const [pending, setPending] = useState(null);
+
+  return {
+    server,
+    canEditServer: serverAddress.isEditable,
+    isChoosingPassword: pending !== null,
+
+    requestCode: (values) =>
+      createApi({ server: toServerAddress(values.server), adapter }).post('/one-time-codes', {
+        email: values.email.trim(),
+      }),
+
+    async submit({ method, email, password, code, ...values }) {
+      const proof = { email: email.trim(), ...(method === 'password' ? { password } : { code }) };
+      const credentials = await client.authenticate(toServerAddress(values.server), proof);
+      await serverAddress.write(credentials.server);
+      if (method === 'forgot') setPending(credentials);
+      else await client.signIn(credentials);
+    },
+
+    async savePassword(body) {
+      await createApi({ ...pending, adapter }).put('/password', body);
+      await client.signIn(pending);
+    },
+
+    skipPassword: () => client.signIn(pending),
+  };
+}
