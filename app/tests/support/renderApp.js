@@ -1,0 +1,74 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import createDevice from '../../standIn/createDevice';
+import createStandIn from '../../standIn/createStandIn';
+import createClient from '../../sync/createClient';
+
+/** Lets promises, short timers and screen transitions run out. */
+export const settle = (ms = 1000) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function press(element) {
+  fireEvent.press(element);
+  await settle();
+}
+
+export const pressButton = (name) => press(screen.getByRole('button', { name }));
+
+export async function type(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await settle();
+}
+
+/** Goes to one of the drawer's sections. */
+export async function openSection(name) {
+  await pressButton('Open menu');
+  await press(screen.getByRole('link', { name: new RegExp(`^${name}`) }));
+}
+
+/**
+ * Starts the whole app against the stand-in, on fake timers, and waits for its first sync.
+ * Pass the `standIn` and `device` of an earlier run to start the app again on the same phone.
+ */
+export default async function renderApp({
+  standIn = createStandIn(),
+  signedIn = true,
+  permission,
+  device = createDevice({ permission, credentials: signedIn ? standIn.credentialsFor() : null }),
+} = {}) {
+  jest.useFakeTimers({ now: standIn.now() });
+  const { adapter, openEvents } = standIn;
+  const client = createClient({ ...device, adapter, openEvents });
+  const { unmount } = render(<App services={{ client }} />);
+  await settle();
+  await settle();
+
+  /** As when the server announces a change. */
+  async function sync() {
+    await act(async () => standIn.announce());
+    await settle();
+  }
+
+  let endOutage;
+  return {
+    standIn,
+    device,
+    client,
+    gateway: device.gateway,
+    sync,
+    /** Ends the app as the system would, with no chance to save. */
+    kill: unmount,
+
+    /** Moves the server's clock, then syncs. */
+    advance(ms) {
+      standIn.advance(ms);
+      return sync();
+    },
+
+    async setAirplaneMode(isOn) {
+      endOutage?.();
+      endOutage = isOn ? standIn.simulate('timeout') : undefined;
+      await act(async () => device.setNetwork(!isOn));
+      await settle();
+    },
+  };
+}
