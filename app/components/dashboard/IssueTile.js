@@ -1,0 +1,44 @@
+import PropTypes from 'prop-types';
+import { StyleSheet, View } from 'react-native';
+import { space, TONES } from '../../theme';
+import { formatCount, plural } from '../../utils/format';
+import Card from '../Card';
+import IconBadge from '../IconBadge';
+import Text from '../Text';
+
+export default function IssueTile({ label, count, icon, tone, onPress, style }) {
+  return (
+    <Card
+      aria-label={`${label}, ${plural(count, 'machine')}`}
+      onPress={onPress}
+      style={[styles.tile, style]}
+    >
+      <View style={styles.top}>
+        <Text variant="figure" color={count > 0 ? tone : 'muted'}>
+          {formatCount(count)}
+        </Text>
+        <IconBadge icon={icon} tone={count > 0 ? tone : 'neutral'} />
+      </View>
+      <Text variant="label">{label}</Text>
+    </Card>
+  );
+}
+
+IssueTile.propTypes = {
+  label: PropTypes.string.isRequired,
+  count: PropTypes.number.isRequired,
+  icon: PropTypes.string.isRequired,
+  tone: PropTypes.oneOf(TONES).isRequired,
+  onPress: PropTypes.func.isRequired,
+  style: PropTypes.any,
+};
+
+const styles = StyleSheet.create({
+  tile: { gap: 2, paddingVertical: space.md },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,113 @@
+import PropTypes from 'prop-types';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import useSteadyOrder from '../../hooks/useSteadyOrder';
+import { space, themedStyles } from '../../theme';
+import { plural } from '../../utils/format';
+import { storeRowKey, withStoreHeadings } from '../../utils/machineList';
+import Button from '../Button';
+import IconButton from '../IconButton';
+import List from '../List';
+import MachineCard from './MachineCard';
+import StoreHeading from './StoreHeading';
+
+// Left on, the list would keep its first row in view and hide a new worst machine above it.
+const NO_ANCHOR = { disabled: true };
+
+const keyOf = (row) => (row.store ? storeRowKey(row) : row.machine.id);
+const typeOf = (row) => (row.store ? 'store' : 'machine');
+
+export default function MachineList({
+  matches,
+  fleet: { byId, now },
+  queryKey,
+  byStore,
+  selectedId,
+  onOpen,
+  onRestockStore,
+  header,
+  empty,
+  touchHandlers,
+}) {
+  const styles = useStyles();
+  const { listRef, listed, isBehind, onScroll, showLatest } = useSteadyOrder(
+    matches,
+    byId,
+    queryKey,
+  );
+  const rows = useMemo(() => (byStore ? withStoreHeadings(listed) : listed), [listed, byStore]);
+
+  const renderStore = (store) => {
+    const { machine } = store[0];
+    return (
+      <StoreHeading machine={machine} note={plural(store.length, 'machine')}>
+        <IconButton
+          icon="package"
+          label={`Restock list for store #${machine.storeNumber}`}
+          onPress={() => onRestockStore(machine)}
+        />
+      </StoreHeading>
+    );
+  };
+  const renderItem = ({ item }) =>
+    item.store ? (
+      renderStore(item.store)
+    ) : (
+      <MachineCard
+        assessment={item}
+        now={now}
+        isSelected={item.machine.id === selectedId}
+        onOpen={onOpen}
+      />
+    );
+
+  return (
+    <View testID="machine-list-frame" style={styles.frame} {...touchHandlers}>
+      <List
+        ref={listRef}
+        testID="machine-list"
+        data={rows}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        onScroll={onScroll}
+        scrollEventThrottle={50}
+        maintainVisibleContentPosition={NO_ANCHOR}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListEmptyComponent={empty}
+        contentContainerStyle={styles.content}
+      />
+      {isBehind && (
+        <Button icon="arrow-up" label="Show new order" onPress={showLatest} style={styles.update} />
+      )}
+    </View>
+  );
+}
+
+MachineList.propTypes = {
+  matches: PropTypes.array.isRequired,
+  fleet: PropTypes.shape({ byId: PropTypes.instanceOf(Map), now: PropTypes.number }).isRequired,
+  queryKey: PropTypes.string.isRequired,
+  byStore: PropTypes.bool.isRequired,
+  selectedId: PropTypes.string,
+  onOpen: PropTypes.func.isRequired,
+  onRestockStore: PropTypes.func.isRequired,
+  header: PropTypes.node,
+  empty: PropTypes.element,
+  touchHandlers: PropTypes.object,
+};
+
+const useStyles = themedStyles(({ shadows }) =>
+  StyleSheet.create({
+    frame: { flex: 1 },
+    content: { paddingTop: 0 },
+    header: { marginHorizontal: -space.lg, paddingBottom: 2 },
+    update: {
+      position: 'absolute',
+      top: space.sm,
+      alignSelf: 'center',
+      borderRadius: 24,
+      boxShadow: shadows.raised,
+    },
+  }),
+);

@@ -1,0 +1,31 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import useLayout, { DRAWER_WIDTH } from '../hooks/useLayout';
+import { useTheme } from '../theme';
+import DrawerMenu from './DrawerMenu';
+import { SECTIONS } from './routes';
+
+const Drawer = createDrawerNavigator();
+
+const renderMenu = (props) => <DrawerMenu {...props} />;
+
+export default function MainDrawer() {
+  const { hasPermanentDrawer } = useLayout();
+  const { colors } = useTheme();
+  return (
+    <Drawer.Navigator
+      drawerContent={renderMenu}
+      backBehavior="history"
+      screenOptions={{
+        headerShown: false,
+        drawerType: hasPermanentDrawer ? 'permanent' : 'front',
+        drawerStyle: { width: DRAWER_WIDTH },
+        overlayColor: colors.scrim,
+        overlayAccessibilityLabel: 'Close menu',
+      }}
+    >
+      {SECTIONS.map(({ name, title, component }) => (
+        <Drawer.Screen key={name} name={name} component={component} options={{ title }} />
+      ))}
+    </Drawer.Navigator>
+  );
+}

@@ -1,0 +1,63 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo, useState } from 'react';
+import useSession from '../hooks/useSession';
+import SignInScreen from '../screens/SignInScreen';
+import { useTheme } from '../theme';
+import MainDrawer from './MainDrawer';
+import { LINKING, STACKED } from './routes';
+import SignedInEffects from './SignedInEffects';
+
+const Stack = createStackNavigator();
+
+// In a browser, a card without a fixed height grows with its content and its list cannot scroll.
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+function useNavigationTheme() {
+  const { dark, colors } = useTheme();
+  return useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    const own = { background: colors.page, card: colors.card, border: colors.hairline };
+    return { ...base, colors: { ...base.colors, ...own } };
+  }, [dark, colors]);
+}
+
+export default function RootNavigator() {
+  const { status, user } = useSession();
+  const theme = useNavigationTheme();
+  const navigation = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  if (status === 'loading') return null;
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={LINKING}
+      onReady={() => setIsReady(true)}
+    >
+      {/* A link that was opened while signed out is followed after the sign-in. */}
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      >
+        {user ? (
+          <>
+            <Stack.Screen name="Main" component={MainDrawer} />
+            {STACKED.map(({ name, title, component }) => (
+              <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+            ))}
+          </>
+        ) : (
+          <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
+        )}
+      </Stack.Navigator>
+      {user && isReady && <SignedInEffects key={user.id} navigation={navigation} />}
+    </NavigationContainer>
+  );
+}
