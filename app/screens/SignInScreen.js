@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../components/Button';
 import NewPasswordForm from '../components/forms/NewPasswordForm';
-import Icon from '../components/Icon';
+import Logo from '../components/Logo';
 import Notice from '../components/Notice';
 import SignInForm from '../components/signIn/SignInForm';
 import Text from '../components/Text';
@@ -30,9 +30,7 @@ export default function SignInScreen() {
         >
           <View style={styles.panel}>
             <View style={styles.brand}>
-              <View style={styles.mark}>
-                <Icon name="activity" size={28} color="onPrimary" />
-              </View>
+              <Logo size={64} />
               <Text variant="title" level={1} style={styles.centred}>
                 {signIn.isChoosingPassword ? 'Choose a new password' : 'Vending Machine Monitoring'}
               </Text>
@@ -74,7 +72,6 @@ const useStyles = themedStyles(({ colors, shadows }) =>
       boxShadow: shadows.raised,
     },
     brand: { alignItems: 'center', gap: space.md },
-    mark: { padding: space.md, borderRadius: radius.form, backgroundColor: colors.primary },
     centred: { textAlign: 'center' },
   }),
 );

@@ -2,11 +2,11 @@ import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { alertFlavors, alertPlace } from '../../../rules/messages';
-import { radius, space, themedStyles, useTheme } from '../../theme';
+import { space, themedStyles } from '../../theme';
 import { deliveryTag, problemLabel } from '../../utils/alertText';
 import { formatDateTime, formatTime } from '../../utils/format';
 import Card from '../Card';
-import Icon from '../Icon';
+import IconBadge from '../IconBadge';
 import Pill from '../Pill';
 import Text from '../Text';
 
@@ -19,7 +19,6 @@ const SEVERITIES = {
 /** `ofMachine` is for a machine's own page: no place, and the date and time of its store. */
 function AlertRow({ alert, now, ofMachine, onPress }) {
   const styles = useStyles();
-  const { tones } = useTheme();
   const severity = SEVERITIES[alert.severity];
   const isOpen = alert.resolvedAt === null;
   const tone = isOpen ? severity.tone : 'neutral';
@@ -39,9 +38,7 @@ function AlertRow({ alert, now, ofMachine, onPress }) {
   return (
     <Card tone={tone} style={styles.card} {...button}>
       <View style={styles.top}>
-        <View style={[styles.badge, { backgroundColor: tones[tone].soft }]}>
-          <Icon name={severity.icon} size={16} color={tone} />
-        </View>
+        <IconBadge icon={severity.icon} tone={tone} size={28} />
         <Text variant="label" color={tone} style={styles.severity}>
           {severity.label}
         </Text>
@@ -89,7 +86,6 @@ const useStyles = themedStyles(({ colors }) =>
       columnGap: space.sm,
       marginBottom: space.xs,
     },
-    badge: { padding: 5, borderRadius: radius.control },
     severity: { flexGrow: 1 },
     unread: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.primary },
     tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: space.sm },

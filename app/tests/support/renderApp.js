@@ -1,8 +1,19 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import App from '../../App';
 import createDevice from '../../standIn/createDevice';
 import createStandIn from '../../standIn/createStandIn';
 import createClient from '../../sync/createClient';
+
+// Jest's presets have no native side for these.
+jest.mock('expo-audio', () => ({}));
+jest.mock('expo-notifications', () => ({ setNotificationHandler() {} }));
+jest.mock('expo-background-task', () => ({ BackgroundTaskResult: {} }));
+jest.mock('expo-task-manager', () => ({ defineTask() {} }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 
 /** Lets promises, short timers and screen transitions run out. */
 export const settle = (ms = 1000) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -22,7 +33,8 @@ export async function type(label, text) {
 /** Goes to one of the drawer's sections. */
 export async function openSection(name) {
   await pressButton('Open menu');
-  await press(screen.getByRole('link', { name: new RegExp(`^${name}`) }));
+  const menu = within(screen.getByLabelText('Sections'));
+  await press(menu.getByRole('button', { name: new RegExp(`^${name}`) }));
 }
 
 /**

@@ -1,0 +1,134 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { MINUTE } from '../../rules/time';
+import createStandIn from '../standIn/createStandIn';
+import { TECHNICIAN } from '../standIn/fixtures';
+import { badge, goOffline, openSettings, signIn } from './support/phone';
+import renderApp, { openSection, pressButton, settle, type } from './support/renderApp';
+
+const heading = (name) => screen.getByRole('heading', { name });
+const accountOf = ({ world }) => world.accounts.get(TECHNICIAN.email);
+
+beforeEach(() => AsyncStorage.clear());
+
+async function enterEmailedCode(standIn) {
+  await type('Server address', 'monitor.example.com');
+  await type('E-mail', TECHNICIAN.email);
+  await pressButton('E-mail me a code');
+  await type('One-time code', ` ${accountOf(standIn).code} `);
+  await pressButton('Sign in');
+}
+
+test('a password leads to the Dashboard, and the server address is remembered', async () => {
+  const { device } = await renderApp({ signedIn: false });
+  await signIn({ ...TECHNICIAN, email: ' Technician@example.com ' });
+
+  expect(heading('Dashboard')).toBeOnTheScreen();
+  expect((await device.tokenStore.read()).server).toBe('https://monitor.example.com');
+  await openSettings('Account');
+  await pressButton('Sign out');
+  await settle();
+  expect(screen.getByText('Server: monitor.example.com')).toBeOnTheScreen();
+});
+
+test('a user with no machines is led to Add machine', async () => {
+  await renderApp({ signedIn: false, standIn: createStandIn({ machines: [] }) });
+  await signIn(TECHNICIAN);
+  expect(heading('Add machine')).toBeOnTheScreen();
+});
+
+test('a refusal and an unreachable server each have their words, and keep what was typed', async () => {
+  const { standIn } = await renderApp({ signedIn: false });
+  await signIn({ ...TECHNICIAN, password: 'not the password' });
+  expect(screen.getByText('Invalid credentials')).toBeOnTheScreen();
+
+  standIn.simulate('timeout');
+  await pressButton('Sign in');
+
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(TECHNICIAN.email);
+});
+
+test('faults in the fields are named, and nothing is sent', async () => {
+  const { standIn } = await renderApp({ signedIn: false });
+  await type('Server address', 'ftp://monitor example');
+  await type('E-mail', 'technician');
+  await pressButton('Sign in');
+
+  expect(screen.getByText('Enter an address such as monitor.example.com')).toBeOnTheScreen();
+  expect(screen.getByText('Enter an address such as name@example.com')).toBeOnTheScreen();
+  expect(screen.getByText('Enter your password')).toBeOnTheScreen();
+  expect(standIn.requests).toEqual([]);
+});
+
+test('a one-time code signs in', async () => {
+  const { standIn } = await renderApp({ signedIn: false });
+  await pressButton('Use a one-time code');
+  await enterEmailedCode(standIn);
+  await settle();
+  expect(heading('Dashboard')).toBeOnTheScreen();
+});
+
+test('a forgotten password is replaced after a code', async () => {
+  const { standIn } = await renderApp({ signedIn: false });
+  await pressButton('Forgot password?');
+  await enterEmailedCode(standIn);
+
+  await type('New password', 'short');
+  await pressButton('Save password');
+  expect(screen.getByText('Use at least 10 characters')).toBeOnTheScreen();
+  await type('New password', 'a new one, long enough');
+  await pressButton('Save password');
+  await settle();
+
+  expect(accountOf(standIn).password).toBe('a new one, long enough');
+  expect(heading('Dashboard')).toBeOnTheScreen();
+});
+
+test('an expired session returns to Sign-in, and leaves nothing on the phone', async () => {
+  const app = await renderApp();
+  await goOffline(app, 'BL-42');
+
+  app.standIn.simulate(401);
+  await app.sync();
+
+  expect(screen.getByText(/Your session has ended/)).toBeOnTheScreen();
+  expect(await app.device.tokenStore.read()).toBeNull();
+  expect([...app.device.storage.rows.keys()]).toEqual([]);
+  expect([badge(app), app.gateway.tray.size]).toEqual([0, 0]);
+});
+
+test('a server error shows one toast and keeps the data', async () => {
+  const app = await renderApp();
+  await openSection('Machines');
+
+  app.standIn.simulate(500);
+  await app.sync();
+
+  expect(screen.getByText(/The server had a problem/)).toBeOnTheScreen();
+  expect(screen.getAllByTestId('machine-card')).toHaveLength(3);
+  await pressButton('Dismiss');
+  await app.sync();
+  expect(screen.queryByText(/The server had a problem/)).toBeNull();
+});
+
+test('with no event stream, polling notices an outage and its end', async () => {
+  const app = await renderApp();
+  const endOutage = app.standIn.simulate('timeout');
+  await settle(MINUTE / 2);
+  expect(screen.getByText(/^Showing data from/)).toBeOnTheScreen();
+
+  endOutage();
+  await settle(MINUTE / 2);
+  expect(screen.queryByText(/^Showing data from/)).toBeNull();
+});
+
+test('Add machine is blocked when the connection goes while it is open', async () => {
+  const app = await renderApp();
+  await openSection('Machines');
+  await pressButton('Add machine');
+  await app.setAirplaneMode(true);
+
+  expect(screen.getByText('Adding a machine needs a connection.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add machine' })).toBeDisabled();
+});
