@@ -1,3 +1,7 @@
+// Tests read times as text, so the phone's zone and language are fixed. Workers inherit both.
+process.env.TZ = 'UTC';
+process.env.LC_ALL = 'en_US.UTF-8';
+
 // Packages that ship ES modules or Flow, which Jest must compile.
 const COMPILED = [
   '(jest-)?react-native',

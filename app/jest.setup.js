@@ -21,3 +21,13 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+
+// The stack navigator draws this warning on import, in every test file.
+const { warn } = console;
+console.warn = (...parts) => {
+  if (!String(parts[0]).startsWith('InteractionManager has been deprecated')) warn(...parts);
+};
+
+// The preset's window is as wide as a tablet's. Tests start on a phone.
+const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window: phone, screen: phone });

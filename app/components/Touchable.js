@@ -1,9 +1,11 @@
 import PropTypes from 'prop-types';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 
+// The browser gives Space to buttons only, yet these are used with it too.
+const PRESSED_WITH_SPACE = ['checkbox', 'radio', 'switch', 'tab'];
+
 /** Anything that can be tapped. It shows the press, and answers to Enter and Space. */
 export default function Touchable({ role = 'button', onPress, disabled, style, ...rest }) {
-  // The browser gives Space to buttons only, yet checkboxes, radios and tabs are used with it.
   const onKeyDown = (event) => {
     if (event.key !== ' ' || disabled) return;
     event.preventDefault();
@@ -15,7 +17,7 @@ export default function Touchable({ role = 'button', onPress, disabled, style, .
       onPress={onPress}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
+      {...(Platform.OS === 'web' && PRESSED_WITH_SPACE.includes(role) && { onKeyDown })}
       {...rest}
     />
   );

@@ -1,0 +1,129 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { DAY, HOUR, MINUTE, toIso } from '../../../rules/time';
+import createStandIn from '../../standIn/createStandIn';
+import { press, pressButton, settle } from '../support/renderApp';
+import { cardOf, openMachines, setSlots } from './helpers';
+
+async function openDetail(standIn) {
+  const app = await openMachines({ standIn });
+  await press(cardOf('BL-42'));
+  return app;
+}
+
+const slotCard = (number) => within(screen.getByTestId(`slot-${number}`));
+const todo = () => within(screen.getByTestId('todo'));
+
+async function flip(label, value) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  await settle();
+}
+
+test('acceptance check 9: a slot at 25% with par 30 shows low, and a refill is recommended', async () => {
+  const standIn = createStandIn();
+  setSlots(standIn, 'BL-42', { 3: { quantityPct: 25, parLevelPct: 30 } });
+  await openDetail(standIn);
+
+  for (const text of ['Mocha', '25%', 'Par 30%', 'Low']) {
+    expect(slotCard(3).getByText(text)).toBeOnTheScreen();
+  }
+  expect(screen.getByTestId('slot-3')).toHaveStyle({ borderLeftColor: '#ffd200' });
+  expect(todo().getByText('Refill slot 3')).toBeOnTheScreen();
+  expect(screen.getAllByTestId(/^slot-\d$/)).toHaveLength(8);
+});
+
+test('what to do comes worst first', async () => {
+  const standIn = createStandIn();
+  standIn.advance(24 * HOUR);
+  setSlots(standIn, 'BL-42', {
+    1: { quantityPct: 12 },
+    2: { expiresIn: DAY },
+    6: { expiresIn: -HOUR },
+    7: { quantityPct: 0 },
+  });
+  standIn.silence('BL-42');
+  standIn.advance(42 * MINUTE);
+  await openDetail(standIn);
+
+  const titles = todo().getAllByText(/^(Check|Clean|Refill|Replace|Use) /);
+  expect(titles.map((title) => title.props.children)).toEqual([
+    'Check power and network',
+    'Refill slot 7',
+    'Replace slot 6',
+    'Clean the machine',
+    expect.stringMatching(/^Use or replace before Jan 8, 12:00/),
+    'Refill slot 1',
+  ]);
+  expect(screen.getByText('Levels as last reported, 42 min ago.')).toBeOnTheScreen();
+  expect(screen.getByText('Still offline')).toBeOnTheScreen();
+});
+
+test('an unknown level or expiry is not shown as zero, and an unused slot says so', async () => {
+  const standIn = createStandIn();
+  setSlots(standIn, 'BL-42', { 1: { flavorName: null }, 2: { flavorName: null } });
+  standIn.advance(MINUTE);
+  setSlots(standIn, 'BL-42', { 2: { flavorName: 'Banana' } });
+  await openDetail(standIn);
+  expect(slotCard(1).getByText('Not in use')).toBeOnTheScreen();
+  expect(slotCard(2).getByText('Level unknown')).toBeOnTheScreen();
+  expect(slotCard(2).getByText('Expiry unknown')).toBeOnTheScreen();
+  expect(todo().getByText('Nothing to do')).toBeOnTheScreen();
+});
+
+test('a Los Angeles machine cleaned at 03:00 UTC on 26 August shows it under 25 August', async () => {
+  const standIn = createStandIn({
+    machines: [{ id: 'BL-42', timezone: 'America/Los_Angeles' }],
+    now: Date.parse('2027-08-24T20:00:00Z'),
+  });
+  standIn.advance(2 * DAY);
+  const at = Date.parse('2027-08-26T03:00:00Z');
+  const cleanings = [
+    { at: toIso(at - HOUR), durationMin: 2, result: 'aborted' },
+    { at: toIso(at), durationMin: 14, result: 'complete' },
+  ];
+  standIn.report({ machineId: 'BL-42', cleanings });
+  await openDetail(standIn);
+
+  expect(screen.getByText(/^Yesterday, 8:00\sPM PDT$/)).toBeOnTheScreen();
+  expect(screen.queryByText('Complete · 14 min')).toBeNull();
+  await press(screen.getByRole('tab', { name: /August 25: Cleaned.*1 aborted run/ }));
+  expect(screen.getByText('Complete · 14 min')).toBeOnTheScreen();
+  expect(screen.getByText('Aborted · 2 min')).toBeOnTheScreen();
+});
+
+test('mute answers at once, and rolls back with a message when the server fails', async () => {
+  const { standIn } = await openDetail(createStandIn());
+  let answer;
+  const endWait = standIn.simulate(new Promise((resolve) => (answer = resolve)));
+  await flip('Mute this machine', true);
+  expect(screen.getByLabelText('Mute this machine')).toBeChecked();
+  endWait();
+  answer();
+  await settle();
+
+  standIn.simulate(500, 'PATCH /machine-access/BL-42');
+  await flip('Watch this machine', false);
+  expect(screen.getByLabelText('Watch this machine')).toBeChecked();
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+
+  await pressButton('Back');
+  expect(within(cardOf('BL-42')).getByText('Muted')).toBeOnTheScreen();
+});
+
+test('offline, the detail shows what the phone holds and says what it lacks', async () => {
+  const standIn = createStandIn();
+  setSlots(standIn, 'BL-42', { 3: { quantityPct: 0 } });
+  const { setAirplaneMode } = await openMachines({ standIn });
+  await setAirplaneMode(true);
+  await press(cardOf('BL-42'));
+  expect(screen.getByText(/^Showing data from /)).toBeOnTheScreen();
+  expect(todo().getByText('Refill slot 3')).toBeOnTheScreen();
+  expect(screen.getAllByText('Shown when the server can be reached.')).toHaveLength(2);
+});
+
+test('a machine that is taken away while open leaves nothing of itself on screen', async () => {
+  const { standIn, sync } = await openDetail(createStandIn());
+  standIn.world.fleet.revoke('user-1', 'BL-42');
+  await sync();
+  expect(screen.getByText('Not one of your machines')).toBeOnTheScreen();
+  expect(screen.queryByText(/Corner Mart/)).toBeNull();
+});
