@@ -16,7 +16,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 /** Lets promises, short timers and screen transitions run out. */
-export const settle = (ms = 1000) => act(() => jest.advanceTimersByTimeAsync(ms));
+export async function settle(ms = 1000) {
+  // React draws at the end of each step, and what it draws may start more work.
+  for (const part of [0.5, 0.25, 0.25]) await act(() => jest.advanceTimersByTimeAsync(ms * part));
+}
 
 export async function press(element) {
   fireEvent.press(element);

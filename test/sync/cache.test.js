@@ -1,0 +1,147 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import createDevice from '../../app/standIn/createDevice.js';
+import createStandIn from '../../app/standIn/createStandIn.js';
+import { healthyReport, machineFixture, quantityReport } from '../../app/standIn/fixtures.js';
+import { badgeCount, MACHINE_FILTERS } from '../../rules/assessment.js';
+import { compare } from '../../rules/priority.js';
+import { HOUR, MINUTE, toIso } from '../../rules/time.js';
+import { launch } from '../support/phone.js';
+import { phoneWith } from './support.js';
+
+const machinesOf = (app) =>
+  app
+    .state()
+    .assessments.map(({ machine }) => machine)
+    .sort((a, b) => compare(a.id, b.id));
+
+test("field fault: 10,000 machines fit Android's storage, and the list loads offline", async () => {
+  const { app, standIn, device, start } = await phoneWith(0);
+  for (let n = 0; n < 10_000; n++) {
+    const id = `BLENDER-${100_000 + n}`;
+    const siteName = `${n} North Martin Luther King Jr. Boulevard, Des Moines`;
+    standIn.addMachine({ id, storeNumber: String(n), siteName });
+    standIn.report(healthyReport(id, standIn.now()));
+    standIn.grant(id);
+  }
+  await app.sync();
+  await app.save();
+  standIn.simulate('timeout');
+
+  const offline = await start();
+
+  assert.deepEqual(machinesOf(offline), machinesOf(app));
+  assert.equal(machinesOf(offline).length, 10_000);
+  assert.ok(device.storage.totalBytes() < 4.5 * 1024 * 1024);
+});
+
+test('one change rewrites one part, and leaves every other assessment as it was', async () => {
+  const { app, standIn, device } = await phoneWith(500);
+  const before = app.state().byId;
+  device.storage.written.length = 0;
+
+  standIn.report(quantityReport('M-7', 70));
+  standIn.advance(MINUTE);
+  await app.sync();
+
+  const names = device.storage.written.map((key) => key.split('/')[3]);
+  assert.deepEqual(names, ['machines', 'header']);
+  const changed = [...app.state().byId].filter(([id, now]) => now !== before.get(id));
+  assert.deepEqual(
+    changed.map(([id]) => id),
+    ['M-7'],
+  );
+});
+
+test('a restart asks only for what changed, and keeps odd names and empty values', async () => {
+  const { app, standIn, start } = await phoneWith(1);
+  for (const id of ['010261', '10261', '__proto__']) {
+    standIn.addMachine(machineFixture({ id, accountName: 'Café "北京" 🥤', siteName: null }));
+    standIn.grant(id);
+  }
+  standIn.report({ machineId: '10261', slots: [{ slot: 2, flavorName: 'Plain' }] });
+  await app.sync();
+  await app.save();
+  standIn.requests.length = 0;
+
+  const again = await start();
+  assert.deepEqual(machinesOf(again), machinesOf(app));
+  await again.sync();
+
+  assert.ok(standIn.requests[0].params.since);
+});
+
+test('two tabs that write in turn leave a cache that is whole', async () => {
+  const { app, standIn, start } = await phoneWith(200);
+  const slowTab = await start();
+  standIn.report(quantityReport('M-1', 60));
+  await slowTab.sync();
+  standIn.report(quantityReport('M-1', 50));
+  await app.sync();
+  await app.save();
+  standIn.report(quantityReport('M-2', 40));
+
+  await slowTab.save();
+  await app.sync();
+  await app.save();
+
+  assert.deepEqual(machinesOf(await start()), machinesOf(app));
+});
+
+for (const [damage, name, text] of [
+  ['a damaged row', 'machines/3', '{"names":['],
+  ['a later format', 'header', '{"format":999}'],
+]) {
+  test(`a cache with ${damage} is fetched afresh`, async () => {
+    const { device, start } = await phoneWith(3);
+    await device.storage.multiSet([[`vmm/user/user-1/${name}`, text]]);
+
+    const again = await start();
+    assert.deepEqual([again.state().status, again.state().now], ['signedIn', null]);
+    await again.sync();
+
+    assert.equal(machinesOf(await start()).length, 3);
+  });
+}
+
+test('field fault: when a slot expires later today, filter, detail and badge agree', async () => {
+  const { app, standIn, gateway } = await phoneWith(1);
+  standIn.report({
+    machineId: 'M-1',
+    slots: [{ slot: 1, expiresAt: toIso(standIn.now() + 2 * HOUR) }],
+  });
+  async function seen() {
+    await app.sync();
+    const { assessments } = app.state();
+    assert.equal(gateway.badges.at(-1), badgeCount(assessments));
+    const [machine] = assessments;
+    return [MACHINE_FILTERS.expired(machine), machine.slotSeverities[0], gateway.badges.at(-1)];
+  }
+
+  assert.deepEqual(await seen(), [false, 'expiring', 1]);
+  standIn.advance(2 * HOUR);
+  assert.deepEqual(await seen(), [true, 'expired', 1]);
+});
+
+// Never regenerate this fixture: it is what phones in the field hold.
+test('a phone that was saved in format 1 still opens, with its ledger', async () => {
+  const saved = JSON.parse(readFileSync(new URL('fixtures/phone-format-1.json', import.meta.url)));
+  const standIn = createStandIn({ machines: [] });
+  const device = createDevice({ credentials: standIn.credentialsFor() });
+  await device.storage.multiSet(Object.entries(saved.rows));
+
+  const app = await launch(device, { adapter: standIn.adapter });
+
+  assert.deepEqual(machinesOf(app), saved.machines);
+  assert.deepEqual(
+    app.state().alerts.map(({ message }) => message),
+    saved.messages,
+  );
+  await app.sync();
+  const answers = standIn.requests.filter(({ line }) => line === 'PATCH /alerts');
+  assert.deepEqual(
+    answers.map(({ body }) => body),
+    saved.unsentAnswers,
+  );
+});
