@@ -31,12 +31,13 @@ function toSlotReading({ slot, flavorName, quantityPct, expiresAt, parLevelPct }
 }
 
 function toCleanings({ machineId, cleanings }, shift, arrivedAt, notice) {
-  return (cleanings ?? []).flatMap(({ at, durationMin = null, result }) => {
+  return (cleanings ?? []).flatMap(({ at, durationMin: minutes = null, result }) => {
     const statedAt = Date.parse(at);
     if (statedAt - shift > arrivedAt + TRUSTED_AHEAD) {
       notice(`a cleaning dated ${at} is in the future and was left out`);
       return [];
     }
+    const durationMin = minutes === null ? null : Math.round(minutes);
     return { machineId, statedAt, at: statedAt - shift, durationMin, result };
   });
 }

@@ -1,0 +1,66 @@
+import { PASSWORD_LENGTH, ROLES } from '../../rules/credentials.js';
+import { invalidInput } from '../errors.js';
+import {
+  boolean,
+  input,
+  line,
+  noContent,
+  oneOf,
+  record,
+  replies,
+  string,
+  time,
+} from '../http/schemas.js';
+import {
+  changePassword,
+  closeSession,
+  mayResetPassword,
+  signInWithPassword,
+  userOf,
+} from './sessions.js';
+import { LONGEST_EMAIL, toUserRecord } from './users.js';
+
+const user = record({ id: string, email: string, role: oneOf(ROLES), createdAt: time });
+const email = line(LONGEST_EMAIL);
+const password = { ...string, maxLength: PASSWORD_LENGTH.max };
+
+export default function sessionRoutes(app, { store, mailer }) {
+  const signIn = {
+    summary: 'Sign in with a password or a one-time code',
+    security: [],
+    body: input({ email, password, code: line(40) }, ['email']),
+    response: replies({ 200: record({ token: string, user }) }),
+  };
+  app.post('/sessions', { schema: signIn }, async ({ body }) => {
+    if (body.password === undefined) throw invalidInput('The body must have a password');
+    return signInWithPassword(store, body.email, body.password);
+  });
+
+  const current = {
+    summary: 'Who is signed in',
+    response: replies({
+      200: record({ user, mayResetPassword: boolean, emailAvailable: boolean }),
+    }),
+  };
+  app.get('/sessions/current', { schema: current }, async ({ session }) => ({
+    user: toUserRecord(await userOf(store, session)),
+    mayResetPassword: mayResetPassword(store, session),
+    emailAvailable: Boolean(mailer),
+  }));
+
+  const signOut = { summary: 'Sign out', response: replies({ 204: noContent }) };
+  app.delete('/sessions/current', { schema: signOut }, async ({ session }, reply) => {
+    await closeSession(store, session);
+    return reply.code(204).send();
+  });
+
+  const newPassword = {
+    summary: "Set a password, and end the user's other sessions",
+    body: input({ password, currentPassword: password }, ['password']),
+    response: replies({ 204: noContent }),
+  };
+  app.put('/password', { schema: newPassword }, async ({ session, body }, reply) => {
+    await changePassword(store, session, body);
+    return reply.code(204).send();
+  });
+}

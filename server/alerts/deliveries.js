@@ -1,0 +1,152 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { markAlert } from '../../rules/alerts.js';
+import { planDeliveries } from '../../rules/delivery.js';
+import { answerOffer } from '../../rules/ledger.js';
+import { loadPreferences } from '../access/preferences.js';
+import { groupBy } from '../groupBy.js';
+import { prepared } from '../storage/prepared.js';
+import {
+  placedAlertRecord,
+  saveAlerts,
+  selectPlacedAlerts,
+  toAlert,
+  watchForChanges,
+} from './alertStore.js';
+import { dropOffers, loadLedger, loadOffersFor, saveOffers } from './offerStore.js';
+
+// One round looks at the worst alerts of each stage, so a mass outage cannot hold the write lock.
+const ROUND_SIZES = { waiting: 500, held: 100, released: 500 };
+
+const unansweredBy = (deviceId) => (eb) =>
+  eb.not(
+    eb.exists(
+      eb
+        .selectFrom('offers')
+        .select('alertId')
+        .whereRef('alertId', '=', 'alerts.id')
+        .where('deviceId', '=', deviceId)
+        .where(sql`("shownAt" is not null or refused = 1)`),
+    ),
+  );
+
+const atStage = (param) => (eb) =>
+  eb.and([eb('alerts.userId', '=', param('userId')), eb('stage', '=', param('stage'))]);
+
+// The order only picks the round's members; the rules put them in ringing order.
+const worstReadyIds = (db, param) =>
+  db
+    .selectFrom('alerts')
+    .crossJoin('machineStates')
+    .select('id')
+    .whereRef('machineStates.machineId', '=', 'alerts.machineId')
+    .where(atStage(param))
+    .where('ringAt', '<=', param('readyBy'))
+    .where('urgency', '<=', param('leastUrgency'))
+    .where(unansweredBy(param('deviceId')))
+    .orderBy('urgency')
+    .orderBy('score', 'desc')
+    .orderBy('createdAt')
+    .orderBy('id')
+    .limit(param('limit'));
+
+const selectReady = prepared((db, param) =>
+  selectPlacedAlerts(db)
+    .crossJoin('machineStates')
+    .crossJoin('machineAccess')
+    .whereRef('machineStates.machineId', '=', 'alerts.machineId')
+    .whereRef('machineAccess.machineId', '=', 'alerts.machineId')
+    .whereRef('machineAccess.userId', '=', 'alerts.userId')
+    .select(['score', 'watched', 'muted'])
+    .where('alerts.id', 'in', worstReadyIds(db, param)),
+);
+
+const selectAnyCandidate = prepared((db, param) =>
+  db
+    .selectFrom('alerts')
+    .select('id')
+    .where('userId', '=', param('userId'))
+    .where('stage', 'is not', null)
+    .where(unansweredBy(param('deviceId')))
+    .limit(1),
+);
+
+const selectNextRing = prepared((db, param) =>
+  db
+    .selectFrom('alerts')
+    .select((eb) => eb.fn.min('ringAt').as('ringAt'))
+    .where(atStage(param))
+    .where('ringAt', '>', param('readyBy')),
+);
+
+async function loadRound(tx, { userId, deviceId, delay = 0, leastUrgency = 2 }) {
+  const candidates = [];
+  const ringTimes = [];
+  for (const [stage, limit] of Object.entries(ROUND_SIZES)) {
+    const values = { userId, deviceId, stage, limit, leastUrgency, readyBy: tx.now - delay };
+    for (const row of await selectReady(tx, values)) {
+      candidates.push({ alert: toAlert(row), access: row, score: row.score });
+    }
+    const [{ ringAt }] = await selectNextRing(tx, values);
+    if (ringAt !== null) ringTimes.push(ringAt + delay);
+  }
+  return { candidates, ringTimes };
+}
+
+async function playRound(tx, device) {
+  const { userId, deviceId, permission, accepts = () => true } = device;
+  const { candidates, ringTimes } = await loadRound(tx, device);
+  const wanted = candidates.filter(({ alert }) => accepts(alert));
+  const changedAlerts = watchForChanges(wanted.map(({ alert }) => alert));
+  const preferences = (await loadPreferences(tx, [userId])).get(userId);
+  const offers = await loadLedger(tx, userId);
+  const plan = planDeliveries(wanted, { offers, deviceId, permission, preferences, now: tx.now });
+  const changed = changedAlerts();
+  await saveAlerts(tx, changed);
+  await saveOffers(tx, userId, plan.offers);
+  await dropOffers(tx, plan.lapsedOffers);
+  const nextCheckAt = Math.min(plan.nextCheckAt ?? Infinity, ...ringTimes);
+  return {
+    alerts: plan.show.map(placedAlertRecord),
+    nextCheckAt: nextCheckAt === Infinity ? null : nextCheckAt,
+    mayHaveMore: candidates.length >= ROUND_SIZES.held && changed.length > 0,
+  };
+}
+
+/**
+ * What one device should show now: `{alerts, nextCheckAt}`. `device` is `{userId, deviceId,
+ * permission}`. It may also wait `delay` ms after an alert is ready, take only those up to
+ * `leastUrgency`, and take only those that `accepts(alert)`.
+ */
+export async function claimDeliveries(store, device) {
+  if ((await selectAnyCandidate(store, device)).length === 0) {
+    return { alerts: [], nextCheckAt: null };
+  }
+  for (;;) {
+    const round = await store.write((tx) => playRound(tx, device));
+    // What is to be shown goes out at once. Its release is a change, so the device asks again.
+    if (round.alerts.length > 0 || !round.mayHaveMore) return round;
+    await nextTurn();
+  }
+}
+
+/** `PATCH /alerts`: a device's answers and the user's marks. Returns how many alerts it found. */
+export function updateAlerts(store, { userId, deviceId }, { ids, delivered, ...marks }) {
+  const alertIds = ids.filter((id) => /^\d{1,16}$/.test(id)).map(Number);
+  if (alertIds.length === 0) return 0;
+  return store.write(async (tx) => {
+    const rows = await tx.db.selectFrom('alerts').selectAll().where('id', 'in', alertIds).execute();
+    const alerts = rows.filter((row) => row.userId === userId).map(toAlert);
+    const changedAlerts = watchForChanges(alerts);
+    if (delivered !== undefined) {
+      const offersOf = groupBy(await loadOffersFor(tx, alertIds), ({ alertId }) => alertId);
+      const answers = alerts.flatMap((alert) =>
+        answerOffer(alert, offersOf.get(alert.id) ?? [], deviceId, delivered, tx.now),
+      );
+      await saveOffers(tx, userId, answers);
+    }
+    for (const alert of alerts) markAlert(alert, marks);
+    await saveAlerts(tx, changedAlerts());
+    return alerts.length;
+  });
+}

@@ -1,0 +1,82 @@
+import { applyChanges, GROUPING_WINDOW } from '../../rules/alerts.js';
+import { openConditionsAsChanges } from '../../rules/conditions.js';
+import { loadPreferences } from '../access/preferences.js';
+import { groupBy } from '../groupBy.js';
+import { prepared, preparedForList } from '../storage/prepared.js';
+import { saveAlerts, toAlert } from './alertStore.js';
+
+const selectAccess = preparedForList((db, machineIds) =>
+  db
+    .selectFrom('machineAccess')
+    .select(['userId', 'machineId', 'watched', 'muted'])
+    .where('machineId', 'in', machineIds),
+);
+
+// One that has just resolved may still be gathering flavor changes.
+const selectLiveAlerts = preparedForList((db, machineIds, param) =>
+  db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('machineId', 'in', machineIds)
+    .where((eb) => eb.or([eb('resolvedAt', 'is', null), eb('resolvedAt', '>', param('since'))])),
+);
+
+const saveLastAlertId = prepared((db, param) =>
+  db.updateTable('service').set({ lastAlertId: param('lastAlertId') }),
+);
+
+/** Each delivery is `{machine, access, changes, alerts}`: one user's share of one machine's news. */
+async function raise(tx, deliveries) {
+  if (deliveries.length === 0) return;
+  const userIds = [...new Set(deliveries.map(({ access }) => access.userId))];
+  const preferencesOf = await loadPreferences(tx, userIds);
+  // IDs follow the clock, so none is used again after a restore: devices remember the old ones.
+  tx.service.lastAlertId = Math.max(tx.service.lastAlertId, tx.now * 1000);
+  const nextId = () => ++tx.service.lastAlertId;
+  const touched = deliveries.flatMap(({ machine, access, changes, alerts }) => {
+    const { userId } = access;
+    const recipient = { userId, machine, access, preferences: preferencesOf.get(userId) };
+    return applyChanges(alerts, changes, recipient, nextId);
+  });
+  await saveLastAlertId(tx, tx.service);
+  await saveAlerts(tx, touched);
+}
+
+const pairKey = ({ userId, machineId }) => `${userId} ${machineId}`;
+
+/** Turns the condition changes of each `{machine, outcome}` into alerts for all who may see it. */
+export async function alertUsers(tx, monitored) {
+  const news = new Map();
+  let earliest = tx.now;
+  for (const { machine, outcome } of monitored) {
+    if (outcome.changes.length === 0) continue;
+    news.set(machine.id, { machine, changes: outcome.changes });
+    earliest = Math.min(earliest, outcome.changes[0].at);
+  }
+  if (news.size === 0) return;
+
+  const machineIds = [...news.keys()];
+  const live = await selectLiveAlerts(tx, machineIds, { since: earliest - GROUPING_WINDOW });
+  const liveByPair = groupBy(live.map(toAlert), pairKey);
+  const accessTo = groupBy(await selectAccess(tx, machineIds), ({ machineId }) => machineId);
+  const deliveries = machineIds.flatMap((machineId) =>
+    (accessTo.get(machineId) ?? []).map((access) => ({
+      ...news.get(machineId),
+      access,
+      alerts: liveByPair.get(pairKey(access)) ?? [],
+    })),
+  );
+  await raise(tx, deliveries);
+}
+
+/** Alerts a user, once, to what is already wrong with each newly gained `{machine, state}`. */
+export function alertNewcomer(tx, userId, gained) {
+  const access = { userId, watched: true, muted: false };
+  const deliveries = gained.map(({ machine, state }) => ({
+    machine,
+    access,
+    changes: openConditionsAsChanges(state, tx.now),
+    alerts: [],
+  }));
+  return raise(tx, deliveries);
+}

@@ -1,0 +1,4 @@
+#!/usr/bin/env node
+import { runCommandLine } from '../cli/program.js';
+
+await runCommandLine(process.argv);

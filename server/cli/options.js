@@ -1,0 +1,60 @@
+import { existsSync } from 'node:fs';
+import { InvalidArgumentError, Option } from 'commander';
+import { invalidInput } from '../errors.js';
+
+// A command can afford to wait out a busy server or another command.
+const LOCK_WAIT_MS = 30_000;
+
+export const databaseOption = () =>
+  new Option('--database <location>', 'a SQLite path or a postgres:// URL')
+    .env('VMM_DATABASE')
+    .default('vmm.db');
+
+export const wholeNumber = (min, max) => (text) => {
+  if (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max) return Number(text);
+  throw new InvalidArgumentError(`It must be a whole number from ${min} to ${max}.`);
+};
+
+export const portOption = (defaultPort) =>
+  new Option('--port <number>', 'the port to listen on; 0 picks a free one')
+    .argParser(wholeNumber(0, 65535))
+    .default(defaultPort);
+
+export const jsonOption = () => new Option('--json', 'print a JSON array instead of CSV');
+
+/** Adds options of which the command needs exactly one. */
+export function requireOneOf(command, options) {
+  const names = options.map((option) => option.attributeName());
+  for (const option of options) {
+    command.addOption(option.conflicts(names.filter((name) => name !== option.attributeName())));
+  }
+  return command.hook('preAction', () => {
+    if (names.some((name) => command.getOptionValue(name) !== undefined)) return;
+    command.error(`error: give one of ${options.map(({ flags }) => flags).join(', ')}`);
+  });
+}
+
+/** Opens the command's database. Only a command that `creates` may start a new SQLite file. */
+export async function openDatabase(command, { creates = false, lockWaitMs = LOCK_WAIT_MS } = {}) {
+  const { isPostgresUrl, openStore } = await import('../storage/store.js');
+  const { database } = command.optsWithGlobals();
+  if (database === '') throw invalidInput('--database (or VMM_DATABASE) is empty');
+  if (!creates && !isPostgresUrl(database) && !database.includes('://') && !existsSync(database)) {
+    throw invalidInput(`There is no database at ${database}. Set --database or VMM_DATABASE.`);
+  }
+  return openStore(database, { lockWaitMs });
+}
+
+/** An action that gets the open store before its arguments and options. */
+export const withStore =
+  (action, how) =>
+  async (...args) => {
+    const store = await openDatabase(args.at(-1), how);
+    try {
+      await action(store, ...args);
+    } catch (error) {
+      throw store.explain(error);
+    } finally {
+      await store.close();
+    }
+  };

@@ -1,0 +1,22 @@
+import { withDefaults } from '../machines/administer.js';
+import { readFleetFile } from '../machines/fleetFile.js';
+import { count, print, progress, tell } from './output.js';
+
+async function replay(recording, { fleet, until }) {
+  const { replayRecording } = await import('../replay/recording.js');
+  const machines = (await readFleetFile(fleet)).map((row) => withDefaults(row));
+  const onProgress = progress('Reports');
+  const result = await replayRecording(machines, recording, { until, onProgress, onNotice: tell });
+  for (const alert of result.alerts) print(JSON.stringify(alert));
+  tell(`${count(result.reports, 'report')} raised ${count(result.alerts.length, 'alert')}.`);
+}
+
+export default function replayCommand(program) {
+  program
+    .command('replay')
+    .description('print the alerts that a recording would have raised; stores nothing')
+    .argument('<reports>', 'JSON Lines of reports in time order, or - for standard input')
+    .requiredOption('--fleet <file>', 'the machines, as for "machines import"')
+    .option('--until <time>', 'run the clock to this ISO 8601 time instead of the last report')
+    .action(replay);
+}

@@ -1,0 +1,117 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { unavailable } from '../errors.js';
+import { detect } from './detect.js';
+import { ALIVE_EVERY, LAPSE, noteAlive, noteResumed } from './downtime.js';
+import { dueMachineIds } from './stateStore.js';
+
+// Bounds on one transaction, so that other requests get a turn between two of them.
+const REPORTS_A_COMMIT = 1000;
+const DEADLINES_A_COMMIT = 256;
+/** Beyond this many waiting reports, senders are told to retry. */
+const LONGEST_QUEUE = 20_000;
+
+const DEADLINES_ONLY = { machineIds: [], read: () => [], passesDeadlines: true };
+
+/** Feeds detection. Whatever waits is committed together, so many reports share one disk flush. */
+export class Engine {
+  #queue = [];
+  #queuedReports = 0;
+  #draining = null;
+  #markStarted;
+  #started = new Promise((resolve) => (this.#markStarted = resolve));
+
+  constructor(store) {
+    this.store = store;
+    this.clock = store.clock;
+    this.lastCommit = this.clock.monotonic();
+  }
+
+  /** `alone` says that no other server kept the service up. Nothing is detected before this. */
+  async start({ alone }) {
+    await this.store.write(alone ? noteResumed : noteAlive);
+    this.lastCommit = this.clock.monotonic();
+    this.#markStarted();
+  }
+
+  get isRunning() {
+    return this.clock.monotonic() - this.lastCommit <= LAPSE;
+  }
+
+  /** Resolves once the submission (see `detect`) is durable. */
+  submit(submission) {
+    if (this.#queuedReports > LONGEST_QUEUE) {
+      return Promise.reject(unavailable('The server has more reports than it can store'));
+    }
+    return this.#enqueue(submission);
+  }
+
+  /** Passes every deadline up to now, and returns that time. */
+  async catchUp() {
+    const now = this.clock.now();
+    while ((await dueMachineIds(this.store, now, 1)).length > 0)
+      await this.#enqueue(DEADLINES_ONLY);
+    return now;
+  }
+
+  /** The timer's job: deadlines, and a sign of life when nothing else is being written. */
+  async tick() {
+    await this.catchUp();
+    if (this.clock.monotonic() - this.lastCommit >= ALIVE_EVERY)
+      await this.#enqueue(DEADLINES_ONLY);
+  }
+
+  async stop() {
+    await this.#draining;
+    await this.#write(noteAlive);
+  }
+
+  #enqueue(submission) {
+    this.#queuedReports += submission.machineIds.length;
+    return new Promise((resolve, reject) => {
+      this.#queue.push({ submission, resolve, reject });
+      this.#draining ??= this.#drain();
+    });
+  }
+
+  async #drain() {
+    await this.#started;
+    while (this.#queue.length > 0) {
+      await nextTurn();
+      const jobs = this.#takeBatch();
+      try {
+        await this.#write((tx) => this.#detect(tx, jobs));
+        for (const job of jobs) job.resolve();
+      } catch (error) {
+        for (const job of jobs) job.reject(error);
+      }
+    }
+    this.#draining = null;
+  }
+
+  #takeBatch() {
+    let count = 0;
+    let reports = 0;
+    while (count < this.#queue.length && reports < REPORTS_A_COMMIT) {
+      reports += this.#queue[count++].submission.machineIds.length;
+    }
+    this.#queuedReports -= reports;
+    return this.#queue.splice(0, count);
+  }
+
+  async #write(work) {
+    await this.store.write(async (tx) => {
+      const silence = tx.now - tx.service.aliveAt;
+      if (!this.isRunning && silence > LAPSE) await noteResumed(tx);
+      else if (silence >= ALIVE_EVERY) await noteAlive(tx);
+      await work(tx);
+    });
+    this.lastCommit = this.clock.monotonic();
+  }
+
+  async #detect(tx, jobs) {
+    const submissions = jobs.map(({ submission }) => submission);
+    const passesDeadlines = submissions.some((submission) => submission.passesDeadlines);
+    const dueIds = passesDeadlines ? await dueMachineIds(tx, tx.now, DEADLINES_A_COMMIT) : [];
+    await detect(tx, submissions, dueIds);
+  }
+}

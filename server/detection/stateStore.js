@@ -1,0 +1,91 @@
+import { newMachineState } from '../../rules/monitor.js';
+import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
+
+const STATE_COLUMNS = [
+  'version',
+  'nextDeadline',
+  'score',
+  'firstHeartbeat',
+  'lastHeartbeat',
+  'onlineSince',
+  'lastCleanedAt',
+  'updatedAt',
+  'slots',
+  'memory',
+];
+
+// A field's time is stored as its age at the last heartbeat, which is mostly a single digit.
+// Subtracting twice gives the time back.
+const relativeTo = (base, times) => times.map((time) => (time === null ? null : base - time));
+
+function toState(row) {
+  if (row.memory === null) return newMachineState();
+  const [clockErrorMs, ages, open, openSpells] = JSON.parse(row.memory);
+  return {
+    firstHeartbeat: row.firstHeartbeat,
+    lastHeartbeat: row.lastHeartbeat,
+    onlineSince: row.onlineSince,
+    lastCleanedAt: row.lastCleanedAt,
+    updatedAt: row.updatedAt,
+    clockErrorMs,
+    slots: JSON.parse(row.slots),
+    takenAt: relativeTo(row.lastHeartbeat, ages),
+    open,
+    openSpells,
+    score: row.score,
+    nextDeadline: row.nextDeadline,
+  };
+}
+
+function toRow({ machine, state, outcome }, version) {
+  const ages = relativeTo(state.lastHeartbeat, state.takenAt);
+  return {
+    machineId: machine.id,
+    version: outcome.changed ? version : machine.version,
+    nextDeadline: state.nextDeadline,
+    score: state.score,
+    firstHeartbeat: state.firstHeartbeat,
+    lastHeartbeat: state.lastHeartbeat,
+    onlineSince: state.onlineSince,
+    lastCleanedAt: state.lastCleanedAt,
+    updatedAt: state.updatedAt,
+    slots: outcome.changed ? JSON.stringify(state.slots) : machine.slots,
+    memory: JSON.stringify([state.clockErrorMs, ages, state.open, state.openSpells]),
+  };
+}
+
+const selectByIds = preparedForList((db, ids) =>
+  db
+    .selectFrom('machines')
+    .innerJoin('machineStates', 'machineId', 'id')
+    .select(['id', 'storeNumber', 'accountId', 'cleaningIntervalHours', ...STATE_COLUMNS])
+    .where('id', 'in', ids)
+    .where('removedAt', 'is', null),
+);
+
+const selectDue = prepared((db, param) =>
+  db
+    .selectFrom('machineStates')
+    .select('machineId')
+    .where('nextDeadline', '<=', param('now'))
+    .orderBy('nextDeadline')
+    .limit(param('limit')),
+);
+
+const upsertStates = preparedUpsert('machineStates', {
+  key: ['machineId'],
+  changing: STATE_COLUMNS,
+});
+
+/** `{machine, state}` for each of the machines that is in service. */
+export const loadMachines = async (source, ids) =>
+  (await selectByIds(source, ids)).map((row) => ({ machine: row, state: toState(row) }));
+
+export const dueMachineIds = async (source, now, limit) =>
+  (await selectDue(source, { now, limit })).map(({ machineId }) => machineId);
+
+export const saveStates = (tx, monitored) =>
+  upsertStates(
+    tx,
+    monitored.map((each) => toRow(each, tx.version)),
+  );

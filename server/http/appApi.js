@@ -1,0 +1,38 @@
+import sse from '@fastify/sse';
+import accessRoutes from '../access/accessRoutes.js';
+import preferenceRoutes from '../access/preferenceRoutes.js';
+import sessionRoutes from '../access/sessionRoutes.js';
+import { findSession } from '../access/sessions.js';
+import alertRoutes from '../alerts/alertRoutes.js';
+import { unauthorized } from '../errors.js';
+import eventRoutes from '../events/eventRoutes.js';
+import machineRoutes from '../machines/machineRoutes.js';
+import { bearerToken } from './bearer.js';
+import healthRoutes from './healthRoutes.js';
+
+// Under the 30 s after which many proxies drop a quiet connection.
+const STREAM_HEARTBEAT_MS = 25_000;
+
+const ROUTES = [
+  sessionRoutes,
+  accessRoutes,
+  preferenceRoutes,
+  machineRoutes,
+  alertRoutes,
+  eventRoutes,
+  healthRoutes,
+];
+
+/** The routes for people. Each needs a session unless its schema has `security: []`. */
+export default async function appApi(app, { services }) {
+  app.decorateRequest('session', null);
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    if (request.routeOptions.schema.security?.length === 0) return;
+    const onSlideFailure = (err) => request.log.warn({ err }, 'could not extend a session');
+    request.session = await findSession(services.store, bearerToken(request), onSlideFailure);
+    if (!request.session) throw unauthorized('session');
+  });
+  await app.register(sse, { heartbeatInterval: STREAM_HEARTBEAT_MS });
+  for (const routes of ROUTES) routes(app, services);
+}

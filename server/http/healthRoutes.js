@@ -1,0 +1,18 @@
+import { unavailable } from '../errors.js';
+import { oneOf, record, replies } from './schemas.js';
+
+export default function healthRoutes(app, { store, engine }) {
+  const health = {
+    summary: 'Whether the database answers and detection is running',
+    security: [],
+    response: replies({ 200: record({ status: oneOf(['ok']) }) }),
+  };
+  app.get('/health', { schema: health }, async () => {
+    await store.service();
+    if (!engine.isRunning) throw unavailable('Detection cannot write to the database');
+    return { status: 'ok' };
+  });
+
+  const openApi = { summary: 'This document', security: [] };
+  app.get('/openapi.json', { schema: openApi }, async () => app.swagger());
+}

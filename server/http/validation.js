@@ -1,0 +1,52 @@
+import Ajv from 'ajv';
+import { isExists } from 'date-fns/isExists';
+
+const DATE = String.raw`\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])`;
+const CLOCK = String.raw`([01]\d|2[0-3]):[0-5]\d`;
+const DATE_ONLY = new RegExp(`^${DATE}$`);
+const DATE_TIME = new RegExp(
+  String.raw`^${DATE}[Tt ]${CLOCK}(:[0-5]\d(\.\d{1,12})?)?([Zz]|[+-]([01]\d|2[0-3]):?[0-5]\d)$`,
+);
+
+// Date.parse would take 30 February for 2 March.
+function dayExists(text) {
+  const day = Number(text.slice(8, 10));
+  return day <= 28 || isExists(Number(text.slice(0, 4)), Number(text.slice(5, 7)) - 1, day);
+}
+
+const FORMATS = {
+  'date-time': {
+    validate: (text) => DATE_TIME.test(text) && dayExists(text),
+    wanted: 'an ISO 8601 time with an offset, such as 2027-01-06T14:00:00Z',
+  },
+  date: {
+    validate: (text) => DATE_ONLY.test(text) && dayExists(text),
+    wanted: 'a date such as 2027-01-06',
+  },
+  'clock-time': { validate: new RegExp(`^${CLOCK}$`), wanted: 'a time of day such as 22:00' },
+  // PostgreSQL cannot store a NUL, and no name has a use for control characters.
+  line: { validate: /^\P{Cc}*$/u, wanted: 'text without control characters' },
+};
+
+const newAjv = (options) =>
+  new Ajv({ formats: FORMATS, allowUnionTypes: true, useDefaults: true, ...options });
+
+const forBodies = newAjv({ removeAdditional: true });
+// A URL holds only text, so its numbers and booleans are converted. A body's never are.
+const forUrls = newAjv({ coerceTypes: true });
+
+export const compileSchema = ({ schema, httpPart = 'body' }) =>
+  (httpPart === 'body' ? forBodies : forUrls).compile(schema);
+
+/** "slots[0].quantityPct must be number": the first of Ajv's errors, as a sentence. */
+export function describeFault([{ instancePath, keyword, params, message }], whole) {
+  const field =
+    instancePath
+      .slice(1)
+      .replace(/\/(\d+)/g, '[$1]')
+      .replaceAll('/', '.') || whole;
+  if (keyword === 'format') return `${field} must be ${FORMATS[params.format].wanted}`;
+  if (keyword === 'enum') return `${field} must be one of: ${params.allowedValues.join(', ')}`;
+  if (keyword === 'type') return `${field} must be of type ${[params.type].flat().join(' or ')}`;
+  return `${field} ${message.replace('NOT', 'not')}`;
+}

@@ -1,0 +1,123 @@
+import { sql } from 'kysely';
+import { toMachineRecord } from '../../rules/records.js';
+import { toIso } from '../../rules/time.js';
+import { pagesOf } from '../storage/batches.js';
+import { toCursor, versionSince } from '../storage/cursor.js';
+import { prepared, preparedForList } from '../storage/prepared.js';
+import { MACHINE_FIELDS } from './machineStore.js';
+
+const PAGE_SIZE = 256;
+// Up to this many, checking each of the user's machines beats going through the fleet's changes.
+const FEW_MACHINES = 1000;
+
+// SQLite keeps the order of cross joins, so each query starts from the table that narrows most.
+export const selectMachinesOf = (db, userId) =>
+  db
+    .selectFrom('machineAccess as access')
+    .crossJoin('machines')
+    .crossJoin('machineStates as state')
+    .where('access.userId', '=', userId)
+    .whereRef('machines.id', '=', 'access.machineId')
+    .whereRef('state.machineId', '=', 'access.machineId')
+    .select([...MACHINE_FIELDS, 'watched', 'muted', 'slots'])
+    .select(['firstHeartbeat', 'lastHeartbeat', 'onlineSince', 'lastCleanedAt', 'updatedAt']);
+
+const selectPage = prepared((db, param) =>
+  selectMachinesOf(db, param('userId'))
+    .where('access.machineId', '>', param('afterId'))
+    .orderBy('access.machineId')
+    .limit(sql.lit(PAGE_SIZE)),
+);
+
+const selectByIds = preparedForList((db, ids, param) =>
+  selectMachinesOf(db, param('userId')).where('access.machineId', 'in', ids),
+);
+
+const selectScope = prepared((db, param) =>
+  db
+    .selectFrom('users')
+    .select(['accessVersion', 'revokedVersion'])
+    .select((eb) =>
+      eb
+        .selectFrom('machineAccess')
+        .select('machineId')
+        .where('userId', '=', param('userId'))
+        .limit(sql.lit(1))
+        .offset(sql.lit(FEW_MACHINES))
+        .as('beyondFew'),
+    )
+    .where('id', '=', param('userId')),
+);
+
+const selectChangedIds = (first, second) =>
+  prepared((db, param) =>
+    db
+      .selectFrom(first)
+      .crossJoin(second)
+      .select('state.machineId')
+      .whereRef('state.machineId', '=', 'access.machineId')
+      .where('access.userId', '=', param('userId'))
+      .where('state.version', '>', param('since')),
+  );
+const changedAmongFew = selectChangedIds('machineAccess as access', 'machineStates as state');
+const changedAmongMany = selectChangedIds('machineStates as state', 'machineAccess as access');
+
+const selectNewerIds = (table) =>
+  prepared((db, param) =>
+    db
+      .selectFrom(table)
+      .select('machineId')
+      .where('userId', '=', param('userId'))
+      .where('version', '>', param('since')),
+  );
+const changedAccess = selectNewerIds('machineAccess');
+const revokedAccess = selectNewerIds('revocations');
+
+async function findChanges(store, userId, since) {
+  const idsOf = async (select) => (await select(store, { userId, since })).map((r) => r.machineId);
+  const [scope = {}] = await selectScope(store, { userId });
+  const changed = new Set(await idsOf(scope.beyondFew ? changedAmongMany : changedAmongFew));
+  if (scope.accessVersion > since) for (const id of await idsOf(changedAccess)) changed.add(id);
+  const removed = scope.revokedVersion > since ? await idsOf(revokedAccess) : [];
+  return { changed: [...changed], removed };
+}
+
+async function* pagesByIds(store, userId, ids) {
+  for (let start = 0; start < ids.length; start += PAGE_SIZE) {
+    const rows = await selectByIds(store, ids.slice(start, start + PAGE_SIZE), { userId });
+    if (rows.length > 0) yield rows;
+  }
+}
+
+/** The JSON of `fields`, left open for one more. */
+const openObject = (fields) => JSON.stringify(fields).slice(0, -1);
+
+// The stored slots are already the JSON that clients get.
+const toMachineJson = (row) =>
+  `${openObject(toMachineRecord(row, row, row))},"slots":${row.slots ?? '[]'}}`;
+
+async function* toJsonChunks(head, pages) {
+  let separator = `${openObject(head)},"machines":[`;
+  for await (const rows of pages) {
+    yield separator + rows.map(toMachineJson).join(',');
+    separator = ',';
+  }
+  yield separator === ',' ? ']}' : `${separator}]}`;
+}
+
+/**
+ * The reply to `GET /machines`: `chunks` of JSON, made a page at a time, and whether it `isShort`.
+ * The cursor is read before the machines, so a change made meanwhile is sent again, never missed.
+ */
+export async function syncMachines(store, userId, cursor, now) {
+  const service = await store.service();
+  const since = versionSince(cursor, service);
+  const head = { serverTime: toIso(now), cursor: toCursor(service), full: since === null };
+  if (head.full) {
+    const readPage = (last) => selectPage(store, { userId, afterId: last?.id ?? '' });
+    return { chunks: toJsonChunks({ ...head, removed: [] }, pagesOf(readPage, PAGE_SIZE)) };
+  }
+  const { changed, removed } = await findChanges(store, userId, since);
+  const chunks = toJsonChunks({ ...head, removed }, pagesByIds(store, userId, changed));
+  return { chunks, isShort: changed.length <= PAGE_SIZE };
+}

@@ -1,0 +1,98 @@
+import { Readable } from 'node:stream';
+import {
+  boolean,
+  input,
+  integer,
+  line,
+  listOf,
+  machineId,
+  oneOf,
+  orNull,
+  record,
+  replies,
+  string,
+  time,
+} from '../http/schemas.js';
+import { syncMachines } from './fleetSync.js';
+import { machineDetail } from './machineDetail.js';
+
+const status = record({
+  machineId,
+  online: boolean,
+  lastHeartbeat: time,
+  firstReportAt: time,
+  lastCleanedAt: orNull(time),
+  cleaningIntervalHours: integer,
+  updatedAt: time,
+});
+
+const slot = record({
+  slot: integer,
+  flavorName: orNull(string),
+  quantityPct: orNull(integer),
+  expiresAt: orNull(time),
+  parLevelPct: integer,
+});
+
+const machineFields = {
+  id: machineId,
+  storeNumber: string,
+  accountId: string,
+  accountName: string,
+  siteName: string,
+  timezone: string,
+  watched: boolean,
+  muted: boolean,
+  status: orNull(status),
+  slots: listOf(slot),
+};
+
+const fleet = record({
+  serverTime: time,
+  cursor: string,
+  full: boolean,
+  removed: listOf(machineId),
+  machines: listOf(record(machineFields)),
+});
+
+const cleaning = record({
+  machineId,
+  at: time,
+  durationMin: orNull(integer),
+  result: oneOf(['complete', 'aborted']),
+  timeCorrected: boolean,
+});
+
+const detail = record({
+  ...machineFields,
+  serverTime: time,
+  clockErrorMs: integer,
+  cleanings: listOf(cleaning),
+  outages: listOf(record({ startedAt: time, endedAt: orNull(time) })),
+});
+
+export default function machineRoutes(app, { store, engine }) {
+  const list = {
+    summary: "The user's machines, or those that changed since a cursor",
+    querystring: input({ since: line(64) }),
+    response: replies({ 200: fleet }),
+  };
+  app.get('/machines', { schema: list }, async ({ session, query }, reply) => {
+    const now = await engine.catchUp();
+    const { chunks, isShort } = await syncMachines(store, session.userId, query.since, now);
+    reply.type('application/json');
+    if (!isShort) return Readable.from(chunks, { objectMode: false });
+    let json = '';
+    for await (const chunk of chunks) json += chunk;
+    return json;
+  });
+
+  const one = {
+    summary: 'One machine, with its exact heartbeat and recent history',
+    params: input({ id: machineId }, ['id']),
+    response: replies({ 200: detail }),
+  };
+  app.get('/machines/:id', { schema: one }, async ({ session, params }) =>
+    machineDetail(store, session.userId, params.id, await engine.catchUp()),
+  );
+}

@@ -1,0 +1,36 @@
+import { unauthorized } from '../errors.js';
+import { bearerToken } from '../http/bearer.js';
+import { integer, listOf, record, replies, string } from '../http/schemas.js';
+import { findReporter, MOST_REPORTS, receiveReports } from './receive.js';
+import { reportSchema } from './reportSchema.js';
+
+const BODY_LIMIT = 5 * 2 ** 20;
+
+const schema = {
+  summary: 'Report for one machine or many; answered once the change is durable',
+  security: [{ reporter: [] }],
+  body: { oneOf: [reportSchema, listOf(reportSchema, MOST_REPORTS)] },
+  response: replies({
+    200: record({
+      accepted: integer,
+      rejected: listOf(record({ index: integer, message: string })),
+    }),
+  }),
+};
+
+export default async function reportRoutes(app, { services }) {
+  app.decorateRequest('reporter', null);
+  app.post('/reports', {
+    schema,
+    bodyLimit: BODY_LIMIT,
+    // Each report is checked on its own, so that a bad one does not block the others.
+    validatorCompiler: () => () => true,
+    // Before the body is read, so that a stranger cannot make the server parse 5 MB.
+    onRequest: async (request, reply) => {
+      reply.header('x-content-type-options', 'nosniff');
+      request.reporter = await findReporter(services.store, bearerToken(request));
+      if (!request.reporter) throw unauthorized('machine or relay');
+    },
+    handler: (request) => receiveReports(services, request.reporter, request.body),
+  });
+}

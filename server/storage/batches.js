@@ -1,0 +1,28 @@
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+
+const BATCH_SIZE = 1024;
+// Longer than another process waits between two tries for the write lock.
+const GIVE_WAY_MS = 15;
+
+/**
+ * Runs `work(tx, batch)` over a long list, a transaction at a time, so that reports keep being
+ * stored meanwhile. For work that is safe to repeat after it stopped half-way.
+ */
+export async function writeInBatches(store, items, work, onProgress = () => {}) {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    if (start > 0) await sleep(GIVE_WAY_MS);
+    const batch = items.slice(start, start + BATCH_SIZE);
+    await store.write((tx) => work(tx, batch));
+    onProgress(start + batch.length, items.length);
+  }
+}
+
+/** Yields the pages of `readPage(lastRowOfPreviousPage)`, letting other requests run in between. */
+export async function* pagesOf(readPage, pageSize) {
+  for (let last; ; await nextTurn()) {
+    const rows = await readPage(last);
+    if (rows.length > 0) yield rows;
+    if (rows.length < pageSize) return;
+    last = rows.at(-1);
+  }
+}

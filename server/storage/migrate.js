@@ -1,0 +1,48 @@
+import { Migrator, sql } from 'kysely';
+import * as accounts from './migrations/001-accounts.js';
+import * as machines from './migrations/002-machines.js';
+import * as alerts from './migrations/003-alerts.js';
+
+// A released migration never changes: add the next one.
+const MIGRATIONS = {
+  '001-accounts': accounts,
+  '002-machines': machines,
+  '003-alerts': alerts,
+};
+
+const OPEN_WAIT_MS = 30_000;
+
+async function runMigrations(db, dialect) {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, { up }]) => [name, { up: (tx) => up(tx, dialect) }]),
+  );
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}
+
+// Kysely runs PostgreSQL's migrations in a transaction under a lock, but not SQLite's.
+async function runMigrationsAtomically({ db }) {
+  await sql`pragma busy_timeout = ${sql.lit(OPEN_WAIT_MS)}`.execute(db);
+  await sql`begin immediate`.execute(db);
+  // After a failure the store is closed, which rolls back.
+  await runMigrations(db, 'sqlite');
+  await sql`commit`.execute(db);
+  await sql`pragma busy_timeout = 0`.execute(db);
+}
+
+async function appliedMigrations({ db }) {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === 'kysely_migration')) return [];
+  return (await db.selectFrom('kysely_migration').select('name').execute()).map(({ name }) => name);
+}
+
+export async function migrate(store) {
+  const applied = await appliedMigrations(store);
+  if (applied.some((name) => !(name in MIGRATIONS))) {
+    throw new Error('a newer version of vmm wrote it. Upgrade vmm, or restore an older backup.');
+  }
+  if (applied.length === Object.keys(MIGRATIONS).length) return;
+  if (store.dialect === 'sqlite') await runMigrationsAtomically(store);
+  else await runMigrations(store.db, store.dialect);
+}

@@ -1,0 +1,89 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+
+const CHANNEL = 'vmm_changes';
+// Each running server holds this advisory lock in shared mode. The number spells "vmm".
+const PRESENCE_LOCK = 0x766d6d;
+const RECONNECT_MS = 1000;
+const LOCK_NOT_AVAILABLE = '55P03';
+
+// Times and sums arrive as bigint or numeric, and all of them fit a JavaScript number.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+const connectionSettings = (connectionString) => ({
+  connectionString,
+  types,
+  keepAlive: true,
+  connectionTimeoutMillis: 5000,
+  lock_timeout: 1000,
+  // A server that froze or lost its network must not keep the write lock from the others.
+  idle_in_transaction_session_timeout: 10_000,
+  options: '-c synchronous_commit=on',
+});
+
+function outageReason({ code = '', message }) {
+  if (code === LOCK_NOT_AVAILABLE) return 'The database is locked by another program';
+  if (code === '53100') return 'The disk that holds the database is full';
+  if (code === '25006') return 'The database cannot be written';
+  // SQLSTATE classes for connections, resources, shutdown and I/O; then the socket's own errors.
+  const isDown = /^(08(?!P01)|25P03|53|57|58|E[A-Z_]+$)/.test(code);
+  // The driver gives its own connection errors no code.
+  const isCut = code === '' && /connection|timeout exceeded/i.test(message);
+  return isDown || isCut ? 'The database cannot be reached' : undefined;
+}
+
+// A broken connection also fails the query that is using it, which is where it gets reported.
+const ignore = () => {};
+
+async function joinServers(settings, onAnnouncement) {
+  let client;
+  let hasLeft = false;
+
+  async function connect() {
+    client = new pg.Client(settings).on('error', ignore).on('notification', onAnnouncement);
+    await client.connect();
+    const { rows } = await client.query('select pg_try_advisory_lock($1) as alone', [
+      PRESENCE_LOCK,
+    ]);
+    await client.query('select pg_advisory_lock_shared($1)', [PRESENCE_LOCK]);
+    if (rows[0].alone) await client.query('select pg_advisory_unlock($1)', [PRESENCE_LOCK]);
+    await client.query(`listen ${CHANNEL}`);
+    client.once('end', reconnect);
+    return rows[0].alone;
+  }
+
+  async function reconnect() {
+    while (!hasLeft) {
+      try {
+        await connect();
+        return;
+      } catch {
+        await client.end();
+        await sleep(RECONNECT_MS, undefined, { ref: false });
+      }
+    }
+  }
+
+  const leave = () => {
+    hasLeft = true;
+    return client.end();
+  };
+  return { alone: await connect(), leave };
+}
+
+export function postgresBackend(url) {
+  const settings = connectionSettings(url);
+  const pool = new pg.Pool(settings).on('error', ignore);
+  pool.on('connect', (client) => client.on('error', ignore));
+  return {
+    name: 'postgres',
+    dialect: new PostgresDialect({ pool }),
+    isLocked: (error) => error.code === LOCK_NOT_AVAILABLE,
+    outageReason,
+    announce: (transaction) => sql`notify ${sql.id(CHANNEL)}`.execute(transaction),
+    joinServers: (onAnnouncement) => joinServers(settings, onAnnouncement),
+  };
+}

@@ -1,0 +1,50 @@
+import { closeSync, openSync } from 'node:fs';
+import Database from 'better-sqlite3';
+import { SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+const OPEN_WAIT_MS = 5000;
+
+const OUTAGES = {
+  SQLITE_BUSY: 'The database is locked by another program',
+  SQLITE_FULL: 'The disk that holds the database is full',
+  SQLITE_IOERR: 'The disk that holds the database is full or failing',
+  SQLITE_READONLY: 'The database cannot be written',
+  SQLITE_CANTOPEN: 'The database cannot be opened',
+};
+const mainCode = (error) => /^SQLITE_[A-Z]+/.exec(error.code)?.[0];
+
+function openFile(path) {
+  // SQLite would create the file readable by everyone, and gives its side files the same mode.
+  if (path !== ':memory:') closeSync(openSync(path, 'a', 0o600));
+  const file = new Database(path, { timeout: OPEN_WAIT_MS });
+  file.pragma('journal_mode = WAL');
+  file.pragma('synchronous = FULL');
+  file.pragma('fullfsync = ON');
+  file.pragma('foreign_keys = ON');
+  // Waiting inside SQLite would stop the whole process, so the store waits between tries instead.
+  file.pragma('busy_timeout = 0');
+  return file;
+}
+
+export function sqliteBackend(path) {
+  const file = openFile(path);
+  // Kysely prepares every statement anew, which costs more than running most of them.
+  const statements = new LRUCache({ max: 300, memoMethod: (sql) => file.prepare(sql) });
+  const database = {
+    prepare: (sql) => statements.memo(sql),
+    close: () => file.close(),
+    get inTransaction() {
+      return file.inTransaction;
+    },
+  };
+  return {
+    name: 'sqlite',
+    dialect: new SqliteDialect({ database }),
+    isLocked: (error) => mainCode(error) === 'SQLITE_BUSY',
+    outageReason: (error) => OUTAGES[mainCode(error)],
+    // One file has one server, and it polls for what commands change.
+    announce: async () => {},
+    joinServers: async () => ({ alone: true, leave: async () => {} }),
+  };
+}
