@@ -6,12 +6,12 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './components/ErrorBoundary';
 import Toast from './components/Toast';
 import useToast from './hooks/useToast';
 import RootNavigator from './navigation/RootNavigator';
+import GestureRoot from './platform/GestureRoot';
 import SyncProvider from './sync/SyncProvider';
 import { fonts, themedStyles } from './theme';
 
@@ -33,7 +33,7 @@ export default function App({ services }) {
   // The system's font is better than no app, so a failure to load is let through.
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
         <SyncProvider services={services}>
@@ -41,7 +41,7 @@ export default function App({ services }) {
           <CurrentToast />
         </SyncProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,9 +1,12 @@
 import PropTypes from 'prop-types';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import useLayout from '../hooks/useLayout';
 import { space } from '../theme';
 
-/** One line of chips that scrolls sideways. It brings its own side margins. */
+/** Chips that scroll sideways on a phone, and wrap where there is room. It has side margins. */
 export default function ChipRow({ children }) {
+  const { isWide } = useLayout();
+  if (isWide) return <View style={[styles.content, styles.wrapped]}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -21,5 +24,6 @@ ChipRow.propTypes = { children: PropTypes.node };
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: space.sm, paddingHorizontal: space.lg, alignItems: 'center' },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
+  content: { columnGap: space.sm, paddingHorizontal: space.lg, alignItems: 'center' },
 });

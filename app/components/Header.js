@@ -9,6 +9,8 @@ import Text from './Text';
 // The blue starts late, under the buttons, because the title would not read on it.
 const GRADIENT = { start: { x: 0, y: 0.5 }, end: { x: 1, y: 0.5 }, locations: [0, 0.64, 1] };
 
+const LONG_TITLE = 18;
+
 export default function Header({ title, subtitle, leading, actions, status, frame, children }) {
   const styles = useStyles();
   const { gradients } = useTheme();
@@ -29,7 +31,7 @@ export default function Header({ title, subtitle, leading, actions, status, fram
             <View style={styles.titles}>
               <View style={styles.titleLine}>
                 <Text
-                  variant="title"
+                  variant={title.length > LONG_TITLE ? 'heading' : 'title'}
                   color="onHeader"
                   level={1}
                   numberOfLines={2}

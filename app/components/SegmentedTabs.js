@@ -43,7 +43,7 @@ const useStyles = themedStyles(({ colors, shadows }) =>
       flexDirection: 'row',
       borderRadius: radius.card,
       backgroundColor: colors.card,
-      boxShadow: shadows.card,
+      boxShadow: `0 0 0 1px ${colors.hairline}, ${shadows.card}`,
     },
     tab: {
       flex: 1,

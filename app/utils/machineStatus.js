@@ -13,6 +13,11 @@ export const SLOT_LABELS = {
   unused: 'Not in use',
 };
 
+/** For a machine's worst slot. */
+export const FLAVOR_LABELS = { ...SLOT_LABELS, ok: 'Stocked', unused: 'No flavors' };
+
+export const connectionLabel = (offline) => (offline ? 'Offline' : 'Online');
+
 export const CLEANING_LOOKS = {
   ok: { label: 'OK', tone: 'ok' },
   due: { label: 'Due', tone: 'warning' },
@@ -65,16 +70,18 @@ export function summaryOf(assessment, now) {
   return reasons.length > 0 ? reasons : [{ tone: 'ok', text: 'Nothing to do' }];
 }
 
-/** A row as a screen reader says it. */
-export function spokenSummary(assessment, now) {
-  const { machine, reported } = assessment;
+/** A card as a screen reader says it. Voice control needs the words in the order they are seen. */
+export function spokenSummary(assessment, now, withStore) {
+  const { machine, reported, offline, worstSlot } = assessment;
   return [
     machine.id,
-    storeName(machine),
+    reported && connectionLabel(offline),
+    withStore && storeName(machine),
     ...summaryOf(assessment, now).map(({ text }) => text),
+    reported && FLAVOR_LABELS[worstSlot],
     reported && cleanedText(assessment, now),
-    machine.muted && 'Muted',
     !machine.watched && 'Not watched',
+    machine.muted && 'Muted',
   ]
     .filter(Boolean)
     .join(', ');

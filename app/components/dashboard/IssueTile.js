@@ -13,13 +13,13 @@ export default function IssueTile({ label, count, icon, tone, onPress, style }) 
       onPress={onPress}
       style={[styles.tile, style]}
     >
+      <Text variant="label">{label}</Text>
       <View style={styles.top}>
         <Text variant="figure" color={count > 0 ? tone : 'muted'}>
           {formatCount(count)}
         </Text>
         <IconBadge icon={icon} tone={count > 0 ? tone : 'neutral'} />
       </View>
-      <Text variant="label">{label}</Text>
     </Card>
   );
 }
@@ -34,7 +34,7 @@ IssueTile.propTypes = {
 };
 
 const styles = StyleSheet.create({
-  tile: { gap: 2, paddingVertical: space.md },
+  tile: { gap: 2, justifyContent: 'space-between', paddingVertical: space.md },
   top: {
     flexDirection: 'row',
     flexWrap: 'wrap',

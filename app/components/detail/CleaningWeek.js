@@ -24,7 +24,7 @@ function dayText({ date, outcome, done, aborted, expected }) {
     expected > 1 && `${done} of ${expected}`,
     aborted > 0 && plural(aborted, 'aborted run'),
   ];
-  return `${formatDay(date, 'longDate')}: ${parts.filter(Boolean).join(', ')}`;
+  return `${formatDay(date, 'weekday')}, ${formatDay(date)}: ${parts.filter(Boolean).join(', ')}`;
 }
 
 function runText({ result, durationMin }) {

@@ -61,27 +61,23 @@ export default function MachineDetail({ machineId, hasTitle }) {
   const { machine, reported } = assessment;
   const shown = { assessment, now };
   return (
-    <Page testID="machine-detail">
-      {(hasTitle || Boolean(machine.siteName)) && (
-        <View style={styles.identity}>
-          {hasTitle && (
-            <>
-              <Text variant="title" level={2}>
-                {machine.id}
-              </Text>
-              <Text variant="strong">{storeName(machine)}</Text>
-            </>
-          )}
-          {Boolean(machine.siteName) && (
-            <View style={styles.site}>
-              <Icon name="map-pin" size={16} color="muted" />
-              <Text variant="detail" color="muted" selectable style={styles.siteName}>
-                {machine.siteName}
-              </Text>
-            </View>
-          )}
-        </View>
-      )}
+    <Page testID="machine-detail" contentContainerStyle={styles.page}>
+      <View style={styles.identity}>
+        {hasTitle && (
+          <Text variant="title" level={2}>
+            {machine.id}
+          </Text>
+        )}
+        <Text variant="strong">{hasTitle ? storeName(machine) : machine.accountName}</Text>
+        {Boolean(machine.siteName) && (
+          <View style={styles.site}>
+            <Icon name="map-pin" size={16} color="muted" />
+            <Text variant="detail" color="muted" selectable style={styles.siteName}>
+              {machine.siteName}
+            </Text>
+          </View>
+        )}
+      </View>
       <TodoCard {...shown} onRestock={() => navigation.navigate('Restock', storeParams(machine))} />
       {reported && (
         <>
@@ -99,7 +95,8 @@ export default function MachineDetail({ machineId, hasTitle }) {
 MachineDetail.propTypes = { machineId: PropTypes.string.isRequired, hasTitle: PropTypes.bool };
 
 const styles = StyleSheet.create({
-  identity: { gap: 2, marginBottom: -space.xs },
+  page: { gap: space.xl },
+  identity: { gap: 2, marginBottom: -space.md },
   site: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   siteName: { flex: 1 },
 });

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { space, themedStyles, useTheme } from '../../theme';
 import {
   cleanedText,
+  connectionLabel,
+  FLAVOR_LABELS,
   machineTone,
-  SLOT_LABELS,
   slotTone,
   spokenSummary,
   storeName,
@@ -16,9 +17,7 @@ import Text from '../Text';
 import Reasons from './Reasons';
 import SlotStrip from './SlotStrip';
 
-const FLAVOR_LABELS = { ...SLOT_LABELS, ok: 'Stocked', unused: 'No flavors' };
-
-function MachineCard({ assessment, now, isSelected, onOpen }) {
+function MachineCard({ assessment, now, isSelected, isUnderStore, onOpen }) {
   const styles = useStyles();
   const { tones } = useTheme();
   const { machine, reported, offline, worstSlot, slotSeverities } = assessment;
@@ -26,7 +25,7 @@ function MachineCard({ assessment, now, isSelected, onOpen }) {
   return (
     <Card
       tone={machineTone(assessment)}
-      aria-label={spokenSummary(assessment, now)}
+      aria-label={spokenSummary(assessment, now, !isUnderStore)}
       aria-current={isSelected || undefined}
       testID="machine-card"
       onPress={() => onOpen(machine.id)}
@@ -42,14 +41,16 @@ function MachineCard({ assessment, now, isSelected, onOpen }) {
               style={[styles.dot, { backgroundColor: tones[offline ? 'critical' : 'ok'].fill }]}
             />
             <Text variant="caption" color="muted">
-              {offline ? 'Offline' : 'Online'}
+              {connectionLabel(offline)}
             </Text>
           </View>
         )}
       </View>
-      <Text variant="detail" color="muted" numberOfLines={2}>
-        {storeName(machine)}
-      </Text>
+      {!isUnderStore && (
+        <Text variant="detail" color="muted" numberOfLines={2}>
+          {storeName(machine)}
+        </Text>
+      )}
       <Reasons assessment={assessment} now={now} />
       {reported && (
         <View style={[styles.line, styles.foot]}>
@@ -80,6 +81,7 @@ MachineCard.propTypes = {
   assessment: PropTypes.object.isRequired,
   now: PropTypes.number.isRequired,
   isSelected: PropTypes.bool,
+  isUnderStore: PropTypes.bool,
   onOpen: PropTypes.func.isRequired,
 };
 

@@ -57,6 +57,7 @@ export default function MachineList({
         assessment={item}
         now={now}
         isSelected={item.machine.id === selectedId}
+        isUnderStore={byStore}
         onOpen={onOpen}
       />
     );

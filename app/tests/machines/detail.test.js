@@ -85,7 +85,7 @@ test('a Los Angeles machine cleaned at 03:00 UTC on 26 August shows it under 25 
 
   expect(screen.getByText(/^Yesterday, 8:00\sPM PDT$/)).toBeOnTheScreen();
   expect(screen.queryByText('Complete · 14 min')).toBeNull();
-  await press(screen.getByRole('tab', { name: /August 25: Cleaned.*1 aborted run/ }));
+  await press(screen.getByRole('tab', { name: /Aug 25: Cleaned.*1 aborted run/ }));
   expect(screen.getByText('Complete · 14 min')).toBeOnTheScreen();
   expect(screen.getByText('Aborted · 2 min')).toBeOnTheScreen();
 });
