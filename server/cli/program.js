@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { VERSION } from '../version.js';
 import accessCommands from './accessCommands.js';
+import demoCommand from './demoCommand.js';
 import machineCommands from './machineCommands.js';
 import { databaseOption } from './options.js';
 import relayCommands from './relayCommands.js';
@@ -9,6 +10,7 @@ import serveCommand from './serveCommand.js';
 import userCommands from './userCommands.js';
 
 const COMMANDS = [
+  demoCommand,
   serveCommand,
   userCommands,
   machineCommands,
