@@ -1,4 +1,4 @@
-import { isAxiosError, isCancel } from 'axios';
+import { AxiosError, isAxiosError, isCancel } from 'axios';
 
 export const NO_CONNECTION = 'No connection';
 export const SERVER_FAULT = 'The server had a problem. Try again in a moment.';
@@ -7,6 +7,7 @@ export const SERVER_FAULT = 'The server had a problem. Try again in a moment.';
 const PROXY_FAULTS = [502, 504];
 
 export const statusOf = (error) => error.response?.status ?? 0;
+export const isTimeout = (error) => error.code === AxiosError.ECONNABORTED;
 export const isServerFault = (error) => statusOf(error) >= 500;
 
 /** True when the API gave no answer: nothing did, or something else did in its place. */

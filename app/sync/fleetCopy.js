@@ -1,9 +1,10 @@
 import { assessMachine } from '../../rules/assessment.js';
 import { compareByPriority } from '../../rules/priority.js';
 import { MINUTE, toMs } from '../../rules/time.js';
+import { isTimeout } from '../api/errors.js';
 
-// A whole fleet can be a few megabytes on a weak signal.
-const FULL_FLEET_TIMEOUT = 2 * MINUTE;
+// A whole fleet, or a night's changes to it, can take this long on a weak signal.
+const LONG_TIMEOUT = 2 * MINUTE;
 
 /** This device's copy of the user's machines, with watch and mute changes that are on their way. */
 export default function createFleetCopy(api, saved) {
@@ -12,6 +13,7 @@ export default function createFleetCopy(api, saved) {
   let cursor = saved?.cursor;
   let now = saved?.now ?? null;
   let view = { assessments: [], byId: new Map(), now };
+  let isSlow = !cursor;
   const edits = new Set();
 
   const isEdited = (machine, { ids }) => !ids || ids.has(machine.id);
@@ -23,10 +25,15 @@ export default function createFleetCopy(api, saved) {
 
   /** Resolves to whether anything changed. */
   async function pull() {
-    const { data } = await api.get(
-      '/machines',
-      cursor ? { params: { since: cursor } } : { timeout: FULL_FLEET_TIMEOUT },
-    );
+    const patience = isSlow && { timeout: LONG_TIMEOUT };
+    const { data } = await api
+      .get('/machines', { params: { since: cursor }, ...patience })
+      .catch((error) => {
+        // Not for good: on a dead line, notifications would always wait behind this request.
+        isSlow = !cursor || (!isSlow && isTimeout(error));
+        throw error;
+      });
+    isSlow = false;
     if (data.full) machines = new Map();
     for (const id of data.removed) machines.delete(id);
     for (const machine of data.machines) machines.set(machine.id, machine);

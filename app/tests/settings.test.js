@@ -32,7 +32,8 @@ test('a setting that is not saved goes back, and says so', async () => {
 
   await flip('Cleaning', false);
 
-  expect(screen.getByRole('switch', { name: 'Cleaning' })).toBeChecked();
+  const { value, on } = screen.getByLabelText('Cleaning').props;
+  expect(value ?? on).toBe(true);
   expect(screen.getByText('Not saved. No connection')).toBeOnTheScreen();
 });
 

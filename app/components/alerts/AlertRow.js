@@ -29,7 +29,7 @@ function AlertRow({ alert, now, ofMachine, onPress }) {
   const place = ofMachine ? '' : alertPlace(alert);
   const problem = problemLabel(alert, now);
   const delivery = deliveryTag(alert);
-  const spoken = [severity.label, alert.message, flavors, place, time, problem, delivery.label];
+  const spoken = [severity.label, time, alert.message, flavors, place, problem, delivery.label];
   const button = onPress && {
     onPress: () => onPress(alert),
     'aria-label': [!alert.read && 'Unread', ...spoken].filter(Boolean).join('. '),

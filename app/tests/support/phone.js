@@ -39,6 +39,6 @@ export async function openSettings(tab) {
 }
 
 export async function flip(name, isOn) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
+  fireEvent(screen.getByLabelText(name), 'valueChange', isOn);
   await settle();
 }

@@ -1,0 +1,43 @@
+import createStandIn from '../../app/standIn/createStandIn.js';
+import { healthyReport, machineFixture, START, TECHNICIAN } from '../../app/standIn/fixtures.js';
+import { toIso } from '../../rules/time.js';
+import { rotateAccessCode } from '../../server/machines/administer.js';
+import { PASSWORD, startWorld } from '../../server/test/support/world.js';
+
+// Each starts with one user who has access to `machines`, all healthy, and gives the same controls.
+
+async function standIn(t, machines) {
+  const fake = createStandIn({ machines });
+  return {
+    ...fake,
+    server: 'https://monitor.example.com',
+    password: TECHNICIAN.password,
+    newToken: () => fake.credentialsFor().token,
+  };
+}
+
+async function realServer(t, machines) {
+  const world = await startWorld(t, { machines, start: toIso(START) });
+  const beating = new Set();
+  function report(body) {
+    beating.add(body.machineId);
+    return world.machine(body.machineId).call('POST', '/reports', body);
+  }
+  for (const { id } of machines) await report(healthyReport(id, START));
+  return {
+    server: world.service.url,
+    password: PASSWORD,
+    newToken: async () => (await world.addDevice(world.phone.user)).token,
+    now: world.clock.now,
+    report,
+    silence: (machineId) => beating.delete(machineId),
+    advance: (ms) => world.pass(ms, [...beating]),
+    rotateCode: (machineId) => rotateAccessCode(world.store, machineId),
+    async addMachine(fields) {
+      await world.addMachines([machineFixture(fields)]);
+      return world.secrets[fields.id].accessCode;
+    },
+  };
+}
+
+export default { 'stand-in': standIn, 'real server': realServer };
