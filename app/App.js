@@ -5,7 +5,7 @@ import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import PropTypes from 'prop-types';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './components/ErrorBoundary';
 import Toast from './components/Toast';
@@ -13,7 +13,7 @@ import useToast from './hooks/useToast';
 import RootNavigator from './navigation/RootNavigator';
 import GestureRoot from './platform/GestureRoot';
 import SyncProvider from './sync/SyncProvider';
-import { fonts, themedStyles } from './theme';
+import { fonts, ThemeContext, THEMES } from './theme';
 
 const FONT_FILES = {
   [fonts.regular]: Figtree_400Regular,
@@ -29,24 +29,24 @@ function CurrentToast() {
 
 /** `services` replaces the network and the notification gateway, for tests. */
 export default function App({ services }) {
-  const styles = useStyles();
+  const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
   // The system's font is better than no app, so a failure to load is let through.
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   return (
-    <GestureRoot style={styles.root}>
-      <SafeAreaProvider>
-        <StatusBar style="auto" />
-        <SyncProvider services={services}>
-          <ErrorBoundary>{(hasFonts || fontError) && <RootNavigator />}</ErrorBoundary>
-          <CurrentToast />
-        </SyncProvider>
-      </SafeAreaProvider>
-    </GestureRoot>
+    <ThemeContext value={theme}>
+      <GestureRoot style={[styles.root, { backgroundColor: theme.colors.page }]}>
+        <SafeAreaProvider>
+          <StatusBar style="auto" />
+          <SyncProvider services={services}>
+            <ErrorBoundary>{(hasFonts || fontError) && <RootNavigator />}</ErrorBoundary>
+            <CurrentToast />
+          </SyncProvider>
+        </SafeAreaProvider>
+      </GestureRoot>
+    </ThemeContext>
   );
 }
 
 App.propTypes = { services: PropTypes.object };
 
-const useStyles = themedStyles(({ colors }) =>
-  StyleSheet.create({ root: { flex: 1, backgroundColor: colors.page } }),
-);
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 const BLUE = '#185a9d';
 const MINT = '#43cea2';
@@ -106,7 +106,9 @@ export const typography = {
   tag: face(fonts.bold, 12, 16),
 };
 
-export const useTheme = () => (useColorScheme() === 'dark' ? dark : light);
+// One listener for the system's setting, in App: one for each Text made lists slow to draw.
+export const ThemeContext = createContext(light);
+export const useTheme = () => useContext(ThemeContext);
 
 /** `color` is a name from `colors`, or a tone for that tone's text. */
 export const textColor = (theme, color) => theme.tones[color]?.text ?? theme.colors[color];

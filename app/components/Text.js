@@ -1,18 +1,12 @@
 import PropTypes from 'prop-types';
-import { Text as NativeText } from 'react-native';
-import { textColor, typography, useTheme } from '../theme';
+import { StyleSheet, Text as NativeText } from 'react-native';
+import { textColor, themedStyles, typography } from '../theme';
 
 /** `color` is a theme colour or a tone. `level` makes it a heading for screen readers. */
 export default function Text({ variant = 'body', color = 'text', level, style, ...rest }) {
-  const theme = useTheme();
+  const inks = useInks();
   const heading = level && { role: 'heading', 'aria-level': level };
-  return (
-    <NativeText
-      style={[typography[variant], { color: textColor(theme, color) }, style]}
-      {...heading}
-      {...rest}
-    />
-  );
+  return <NativeText style={[faces[variant], inks[color], style]} {...heading} {...rest} />;
 }
 
 Text.propTypes = {
@@ -21,3 +15,12 @@ Text.propTypes = {
   level: PropTypes.number,
   style: PropTypes.any,
 };
+
+const faces = StyleSheet.create(typography);
+
+const useInks = themedStyles((theme) => {
+  const names = Object.keys({ ...theme.colors, ...theme.tones });
+  return StyleSheet.create(
+    Object.fromEntries(names.map((name) => [name, { color: textColor(theme, name) }])),
+  );
+});

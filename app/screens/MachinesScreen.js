@@ -11,6 +11,7 @@ import Screen from '../components/Screen';
 import SearchBox from '../components/SearchBox';
 import useConnection from '../hooks/useConnection';
 import useFleet from '../hooks/useFleet';
+import useFocusJump from '../hooks/useFocusJump';
 import useHeldWhileTouched from '../hooks/useHeldWhileTouched';
 import useLayout from '../hooks/useLayout';
 import useMachineQuery from '../hooks/useMachineQuery';
@@ -49,10 +50,14 @@ export default function MachinesScreen() {
     [sorted, search, filters],
   );
   const [selectedId, select] = useSelection(matches, filter, byId);
+  const [focusDetail, detailProps] = useFocusJump();
   const open = useCallback(
-    (machineId) =>
-      isWide ? select(machineId) : navigation.navigate('MachineDetail', { machineId }),
-    [isWide, select, navigation],
+    (machineId) => {
+      if (!isWide) return navigation.navigate('MachineDetail', { machineId });
+      select(machineId);
+      focusDetail();
+    },
+    [isWide, select, focusDetail, navigation],
   );
   const openRestock = () =>
     navigation.navigate('Restock', { filter: filter || undefined, search: search || undefined });
@@ -121,7 +126,7 @@ export default function MachinesScreen() {
             />
           </View>
           {isWide && selectedId && (
-            <View style={styles.pane}>
+            <View style={styles.pane} {...detailProps}>
               <MachineDetail key={selectedId} machineId={selectedId} hasTitle />
             </View>
           )}
