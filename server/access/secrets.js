@@ -18,6 +18,7 @@ const codeCharacter = () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];
 const codeGroup = () => codeCharacter() + codeCharacter() + codeCharacter() + codeCharacter();
 
 export const newAccessCode = () => `${codeGroup()}-${codeGroup()}-${codeGroup()}`;
+export const newOneTimeCode = () => `${codeGroup()}-${codeGroup()}`;
 export const newPassword = () => `${newAccessCode()}-${codeGroup()}`.toLowerCase();
 export const hashAccessCode = (machineId, code) => hashToken(`${machineId} ${normalizeCode(code)}`);
 

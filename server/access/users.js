@@ -8,6 +8,8 @@ import { hashPassword } from './secrets.js';
 const EMAIL = /^[^\s@,;<>"()\p{C}]+@[^\s@,;<>"()\p{C}]+$/u;
 export const LONGEST_EMAIL = 254;
 
+export const isEmailAddress = (text) => text.length <= LONGEST_EMAIL && EMAIL.test(text);
+
 export const toUserRecord = ({ id, email, role, createdAt }) => ({
   id,
   email,
@@ -34,9 +36,7 @@ function hashNewPassword(password) {
 
 export async function addUser(store, { email: typed, role, password }) {
   const email = normalizeEmail(typed);
-  if (email.length > LONGEST_EMAIL || !EMAIL.test(email)) {
-    throw invalidInput(`"${typed}" is not an e-mail address`);
-  }
+  if (!isEmailAddress(email)) throw invalidInput(`"${typed}" is not an e-mail address`);
   const passwordHash = await hashNewPassword(password);
   return store.write(async (tx) => {
     if (await findUser(tx, email)) throw invalidInput(`There is already a user ${email}`);

@@ -13,7 +13,7 @@ import {
   toAlert,
   watchForChanges,
 } from './alertStore.js';
-import { dropOffers, loadLedger, loadOffersFor, saveOffers } from './offerStore.js';
+import { busyUntil, dropOffers, loadLedger, loadOffersFor, saveOffers } from './offerStore.js';
 
 // One round looks at the worst alerts of each stage, so a mass outage cannot hold the write lock.
 const ROUND_SIZES = { waiting: 500, held: 100, released: 500 };
@@ -30,6 +30,21 @@ const unansweredBy = (deviceId) => (eb) =>
     ),
   );
 
+// Takes the values of `wishesOf`.
+const wanted = (param) => (eb) =>
+  eb.and([
+    eb('urgency', '<=', param('leastUrgency')),
+    eb.or([eb('deliveredAt', 'is', null), eb(eb.val(param('repeats')), '=', eb.lit(1))]),
+    unansweredBy(param('deviceId'))(eb),
+  ]);
+
+const wishesOf = ({ userId, deviceId, leastUrgency = 2, onlyUndelivered = false }) => ({
+  userId,
+  deviceId,
+  leastUrgency,
+  repeats: Number(!onlyUndelivered),
+});
+
 const atStage = (param) => (eb) =>
   eb.and([eb('alerts.userId', '=', param('userId')), eb('stage', '=', param('stage'))]);
 
@@ -42,8 +57,7 @@ const worstReadyIds = (db, param) =>
     .whereRef('machineStates.machineId', '=', 'alerts.machineId')
     .where(atStage(param))
     .where('ringAt', '<=', param('readyBy'))
-    .where('urgency', '<=', param('leastUrgency'))
-    .where(unansweredBy(param('deviceId')))
+    .where(wanted(param))
     .orderBy('urgency')
     .orderBy('score', 'desc')
     .orderBy('createdAt')
@@ -67,7 +81,7 @@ const selectAnyCandidate = prepared((db, param) =>
     .select('id')
     .where('userId', '=', param('userId'))
     .where('stage', 'is not', null)
-    .where(unansweredBy(param('deviceId')))
+    .where(wanted(param))
     .limit(1),
 );
 
@@ -79,11 +93,11 @@ const selectNextRing = prepared((db, param) =>
     .where('ringAt', '>', param('readyBy')),
 );
 
-async function loadRound(tx, { userId, deviceId, delay = 0, leastUrgency = 2 }) {
+async function loadRound(tx, { delay = 0, ...device }) {
   const candidates = [];
   const ringTimes = [];
   for (const [stage, limit] of Object.entries(ROUND_SIZES)) {
-    const values = { userId, deviceId, stage, limit, leastUrgency, readyBy: tx.now - delay };
+    const values = { ...wishesOf(device), stage, limit, readyBy: tx.now - delay };
     for (const row of await selectReady(tx, values)) {
       candidates.push({ alert: toAlert(row), access: row, score: row.score });
     }
@@ -94,14 +108,22 @@ async function loadRound(tx, { userId, deviceId, delay = 0, leastUrgency = 2 }) 
 }
 
 async function playRound(tx, device) {
-  const { userId, deviceId, permission, accepts = () => true } = device;
+  const { userId, deviceId, permission, oneAtATime = false } = device;
+  const freeAt = oneAtATime ? await busyUntil(tx, device) : null;
+  if (freeAt !== null) return { alerts: [], nextCheckAt: freeAt };
+
   const { candidates, ringTimes } = await loadRound(tx, device);
-  const wanted = candidates.filter(({ alert }) => accepts(alert));
-  const changedAlerts = watchForChanges(wanted.map(({ alert }) => alert));
+  const changedAlerts = watchForChanges(candidates.map(({ alert }) => alert));
   const preferences = (await loadPreferences(tx, [userId])).get(userId);
   const offers = await loadLedger(tx, userId);
-  const plan = planDeliveries(wanted, { offers, deviceId, permission, preferences, now: tx.now });
-  const changed = changedAlerts();
+  const request = { offers, deviceId, permission, preferences, now: tx.now };
+  const plan = planDeliveries(candidates, request);
+  let changed = changedAlerts();
+  if (oneAtATime && plan.show.length > 0) {
+    // The first may never be shown, so the others neither take a place nor lose theirs to it yet.
+    plan.show.length = plan.offers.length = 1;
+    changed = changed.filter((alert) => alert === plan.show[0]);
+  }
   await saveAlerts(tx, changed);
   await saveOffers(tx, userId, plan.offers);
   await dropOffers(tx, plan.lapsedOffers);
@@ -116,10 +138,11 @@ async function playRound(tx, device) {
 /**
  * What one device should show now: `{alerts, nextCheckAt}`. `device` is `{userId, deviceId,
  * permission}`. It may also wait `delay` ms after an alert is ready, take only those up to
- * `leastUrgency`, and take only those that `accepts(alert)`.
+ * `leastUrgency`, and take `onlyUndelivered` ones. A device that takes `oneAtATime` gets nothing
+ * while an offer to it is open, so several servers can act for it.
  */
 export async function claimDeliveries(store, device) {
-  if ((await selectAnyCandidate(store, device)).length === 0) {
+  if ((await selectAnyCandidate(store, wishesOf(device))).length === 0) {
     return { alerts: [], nextCheckAt: null };
   }
   for (;;) {
@@ -129,6 +152,10 @@ export async function claimDeliveries(store, device) {
     await nextTurn();
   }
 }
+
+/** Frees the place of an alert that the device could not show now, and will ask for again. */
+export const withdrawOffer = (store, { deviceId }, id) =>
+  store.write((tx) => dropOffers(tx, [{ alertId: Number(id), deviceId }]));
 
 /** `PATCH /alerts`: a device's answers and the user's marks. Returns how many alerts it found. */
 export function updateAlerts(store, { userId, deviceId }, { ids, delivered, ...marks }) {

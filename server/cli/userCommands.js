@@ -1,6 +1,7 @@
 import { text } from 'node:stream/consumers';
 import { Option } from 'commander';
 import { ROLES } from '../../rules/credentials.js';
+import { issueCode } from '../access/oneTimeCodes.js';
 import { newPassword } from '../access/secrets.js';
 import { addUser, listUsers, removeUser, requireUser, setPassword } from '../access/users.js';
 import { jsonOption, withStore } from './options.js';
@@ -31,6 +32,11 @@ async function replacePassword(store, email, options) {
   tell(`Replaced the password of ${email}, who is now signed out everywhere.`);
 }
 
+async function printCode(store, email) {
+  print(await issueCode(store, (await requireUser(store, email)).id));
+  tell(`${email} can sign in with it once, within 10 minutes, and then choose a new password.`);
+}
+
 async function list(store, options) {
   printRecords(await listUsers(store), ['id', 'email', 'role', 'createdAt'], options);
 }
@@ -58,6 +64,10 @@ export default function userCommands(program) {
     .description("replace a user's password, and end their sessions")
     .addOption(passwordOption())
     .action(withStore(replacePassword));
+  users
+    .command('issue-code <email>')
+    .description('print a one-time code that the user can sign in with')
+    .action(withStore(printCode));
   users
     .command('remove <email>')
     .description('remove a user with their sessions, access and alerts')

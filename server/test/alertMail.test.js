@@ -1,0 +1,237 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { pino } from 'pino';
+import { HOUR, MINUTE, SECOND } from '../../rules/time.js';
+import { startService } from '../service.js';
+import { openStore } from '../storage/store.js';
+import { eventually } from './support/client.js';
+import { POSTGRES_URL } from './support/database.js';
+import { startMailWorld } from './support/mailWorld.js';
+import { machineIds } from './support/world.js';
+
+const OFFLINE = 'Store #1234: machine BL-42 went offline';
+
+const prefer = (world, preferences) => world.phone.call('PUT', '/preferences', preferences);
+const fates = async (world) => (await world.phone.alerts()).map(({ delivery }) => delivery);
+
+/** A subscriber whose machines have all just gone offline. */
+async function startOutage(t, options) {
+  const world = await startMailWorld(t, options);
+  await prefer(world, { emailCritical: true });
+  await world.report(Object.keys(world.secrets).map((machineId) => ({ machineId })));
+  await world.pass(10 * MINUTE + 1);
+  return world;
+}
+
+/** Makes the SMTP server take in a message and then say nothing. Resolves once it has one. */
+const hang = ({ smtp }) =>
+  new Promise((resolve) => {
+    smtp.onMessage = (message) => new Promise(() => resolve(message));
+  });
+const recover = ({ smtp }) => (smtp.onMessage = () => {});
+
+test('a critical alert that no device showed for 2 minutes is e-mailed, once', async (t) => {
+  const world = await startOutage(t);
+  await world.pass(2 * MINUTE - SECOND);
+  assert.deepEqual(world.smtp.messages, []);
+  await world.pass(SECOND);
+  const [{ recipients, from, text }] = world.smtp.messages;
+  assert.deepEqual(recipients, ['technician@example.com']);
+  assert.deepEqual(from, { name: 'Monitoring', address: 'alerts@example.com' });
+  assert.match(text, /^Where: Corner Mart · BL-42$/m);
+  assert.match(text, /^Since: Wed, Jan 6, 8:10\sAM CST$/m);
+  assert.match(text, /^https:\/\/monitor\.example\.com\/machines\/BL-42$/m);
+  assert.deepEqual(await fates(world), ['delivered']);
+
+  await world.restart();
+  await world.pass(2 * HOUR);
+  assert.deepEqual(world.smtp.subjects, [OFFLINE]);
+  assert.equal((await world.phone.ring()).length, 1, 'e-mail must not silence the phone');
+});
+
+for (const [when, prepare] of Object.entries({
+  'a device showed it': (world) => world.phone.ring(),
+  'it was read': (world) => world.phone.call('POST', '/alerts/read-all'),
+  'it resolved': (world) => world.report({ machineId: 'BL-42' }),
+  'the user opted out': (world) => prefer(world, { emailCritical: false }),
+  'the machine is muted': ({ phone }) =>
+    phone.call('PATCH', '/machine-access/BL-42', { muted: true }),
+})) {
+  test(`no e-mail when ${when}`, async (t) => {
+    const world = await startOutage(t);
+    await prepare(world);
+    await world.pass(5 * MINUTE);
+    assert.deepEqual(world.smtp.messages, []);
+  });
+}
+
+test('a device that may not show notifications does not stop the e-mail', async (t) => {
+  const world = await startOutage(t);
+  await world.phone.ask('denied');
+  await world.pass(2 * MINUTE);
+  assert.deepEqual(world.smtp.subjects, [OFFLINE]);
+});
+
+test('warnings are not e-mailed, and names stay text in every part', async (t) => {
+  const id = 'A/1 #2?';
+  const storeNumber = '=?UTF-8?Q?7?= <b>é';
+  const world = await startMailWorld(t, { machines: [{ id, storeNumber, siteName: '.' }] });
+  await prefer(world, { emailCritical: true });
+  const flavorName = '<a href="x">Piña</a> Bcc: other@example.com';
+  await world.report({ machineId: id, slots: [{ slot: 1, flavorName, quantityPct: 10 }] });
+  await world.pass(5 * MINUTE, [id]);
+  assert.deepEqual(world.smtp.messages, []);
+
+  await world.report({ machineId: id, slots: [{ slot: 1, quantityPct: 0 }] });
+  await world.pass(3 * MINUTE, [id]);
+  const [{ subject, text, html, recipients }] = world.smtp.messages;
+  assert.equal(subject, `Store #${storeNumber}: 1 flavor just ran out`);
+  assert.ok(text.includes(`Flavors: ${flavorName}\n`));
+  assert.ok(text.includes('/machines/A%2F1%20%232%3F\n'));
+  assert.equal(html, undefined);
+  assert.deepEqual(recipients, ['technician@example.com']);
+});
+
+test("e-mail shares the hour's 5 places with the phone, and held alerts catch up", async (t) => {
+  const world = await startOutage(t, { machines: machineIds(7) });
+  await world.pass(2 * MINUTE);
+  assert.equal(world.smtp.messages.length, 5);
+  assert.deepEqual((await fates(world)).slice(5), ['throttled', 'throttled']);
+  const rung = (await world.phone.ring()).map(({ message }) => message);
+  assert.deepEqual(rung.sort(), world.smtp.subjects.sort());
+
+  await world.pass(HOUR - SECOND);
+  assert.equal(world.smtp.messages.length, 5);
+  await world.pass(SECOND);
+  assert.equal(new Set(world.smtp.subjects).size, 7);
+});
+
+test('overdue cleaning is e-mailed whatever the count', async (t) => {
+  const world = await startMailWorld(t, { machines: machineIds(12) });
+  await prefer(world, { emailCritical: true });
+  const cleanings = [{ at: world.at(-30 * HOUR), result: 'complete' }];
+  await world.report(machineIds(12).map((machineId) => ({ machineId, cleanings })));
+  await world.pass(2 * MINUTE);
+  await world.pass(2 * SECOND);
+  assert.equal(world.smtp.messages.length, 12);
+});
+
+test('quiet hours hold the e-mail until they end', async (t) => {
+  const world = await startOutage(t);
+  await prefer(world, { quietStart: '14:00', quietEnd: '14:30' });
+  await world.pass(19 * MINUTE);
+  assert.deepEqual(await fates(world), ['quiet_hours']);
+  await world.pass(MINUTE);
+  assert.deepEqual(world.smtp.subjects, [OFFLINE]);
+});
+
+test('with SMTP down, tries back off, and the alert is sent once it is back', async (t) => {
+  const world = await startOutage(t);
+  await world.smtp.stop();
+  await world.pass(2 * MINUTE);
+  for (let step = 0; step < 14; step++) await world.pass(5 * SECOND);
+  const waits = world.logs.flatMap(({ retryInMs }) => retryInMs ?? []);
+  assert.deepEqual(waits, [10_000, 20_000, 40_000, 80_000]);
+  assert.deepEqual(await fates(world), ['waiting']);
+
+  await world.smtp.start();
+  await world.pass(80 * SECOND);
+  await world.pass(HOUR);
+  assert.deepEqual(world.smtp.subjects, [OFFLINE]);
+});
+
+test("a dead SMTP server uses none of the phone's places", async (t) => {
+  const world = await startOutage(t, { machines: machineIds(12) });
+  await world.smtp.stop();
+  await world.pass(2 * MINUTE);
+  assert.deepEqual(new Set(await fates(world)), new Set(['waiting']));
+  // The ones that e-mail would have taken resolve, so the phone needs 5 new places.
+  await world.report(machineIds(7).map((machineId) => ({ machineId })));
+  assert.equal((await world.phone.ring()).length, 5);
+});
+
+test('a hanging SMTP server stalls neither reports, the phone nor a shutdown', async (t) => {
+  const world = await startOutage(t, { machines: machineIds(7) });
+  const hanging = hang(world);
+  const pass = world.pass(2 * MINUTE);
+  await hanging;
+  await world.report({ machineId: 'M7' });
+  assert.equal((await world.phone.ring()).length, 5);
+  await Promise.all([world.stop(), pass]);
+  assert.ok(world.logs.some(({ reason }) => reason === 'the server is stopping'));
+});
+
+test('a message that timed out is sent again under the same Message-ID', async (t) => {
+  const world = await startOutage(t, { sendTimeout: 3 * SECOND });
+  const [lost] = await Promise.all([hang(world), world.pass(2 * MINUTE)]);
+  assert.deepEqual(await fates(world), ['waiting']);
+  recover(world);
+  await eventually(() => world.pass(MINUTE).then(() => world.smtp.messages[0]), 'the retry');
+  assert.equal(world.smtp.messages[0].messageId, lost.messageId);
+});
+
+test('a message that is refused for good does not block the next', async (t) => {
+  const world = await startOutage(t, { machines: machineIds(2) });
+  world.smtp.onMessage = ({ subject }) => {
+    if (subject.includes('M1')) throw Object.assign(new Error('Spam'), { responseCode: 554 });
+  };
+  await world.pass(2 * MINUTE);
+  assert.deepEqual(world.smtp.subjects, ['Store #1234: machine M2 went offline']);
+  assert.equal((await world.phone.ring()).length, 2);
+});
+
+test('a database outage just after sending does not repeat the message', async (t) => {
+  const world = await startOutage(t);
+  const other = await openStore(world.database.location, { clock: world.clock });
+  let unlock;
+  world.smtp.onMessage = () =>
+    new Promise((locked) => other.write(() => new Promise((end) => locked((unlock = end)))));
+  await world.pass(2 * MINUTE);
+  unlock();
+  await other.close();
+  recover(world);
+  await world.pass(5 * MINUTE);
+  assert.deepEqual(world.smtp.subjects, [OFFLINE]);
+  assert.deepEqual(await fates(world), ['delivered']);
+});
+
+async function withSecondServer(world, use) {
+  const store = await openStore(world.database.location, { clock: world.clock });
+  const log = pino({ level: 'silent' });
+  const service = await startService(store, { ...world.serviceOptions, log, timers: false });
+  await use(service).finally(() => service.stop().then(() => store.close()));
+}
+
+test('after a server freezes or dies while sending, the next one sends in 2 minutes', async (t) => {
+  const world = await startOutage(t);
+  const hanging = hang(world);
+  const frozen = world.pass(2 * MINUTE);
+  await hanging;
+  recover(world);
+  await withSecondServer(world, async ({ runJobs }) => {
+    await runJobs();
+    assert.deepEqual(world.smtp.subjects, []);
+    world.clock.advance(2 * MINUTE);
+    await runJobs();
+  });
+  await Promise.all([world.stop(), frozen]);
+  await world.start();
+  await world.pass(HOUR);
+  assert.deepEqual(world.smtp.subjects, [OFFLINE]);
+});
+
+if (POSTGRES_URL) {
+  test('two servers send each alert once, and 5 an hour between them', async (t) => {
+    const world = await startOutage(t, { machines: machineIds(7) });
+    await world
+      .addUser('manager@example.com')
+      .then((device) => device.call('PUT', '/preferences', { emailCritical: true }));
+    await withSecondServer(world, async ({ runJobs }) => {
+      for (let round = 0; round < 3; round++)
+        await Promise.all([world.pass(2 * MINUTE), runJobs()]);
+    });
+    const sent = world.smtp.messages.map(({ recipients, subject }) => `${recipients} ${subject}`);
+    assert.equal(sent.length, 10);
+    assert.equal(new Set(sent).size, 10);
+  });
+}

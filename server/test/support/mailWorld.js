@@ -1,0 +1,15 @@
+import { readMailSettings } from '../../mail/settings.js';
+import { startSmtp } from './smtp.js';
+import { startWorld } from './world.js';
+
+/** A world whose server sends through `world.smtp`. Other options go to `startWorld`. */
+export async function startMailWorld(t, { sendTimeout, ...options } = {}) {
+  const smtp = await startSmtp(t);
+  const settings = readMailSettings({
+    smtpUrl: smtp.url,
+    mailFrom: 'Monitoring <alerts@example.com>',
+    publicUrl: 'https://monitor.example.com/',
+  });
+  const world = await startWorld(t, { ...options, mail: { ...settings, sendTimeout } });
+  return Object.assign(world, { smtp });
+}
