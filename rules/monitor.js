@@ -3,7 +3,14 @@ import { ConditionCheck } from './conditions.js';
 import { priorityScore } from './priority.js';
 import { applySlotReading, neverTaken, unusedSlots } from './slotReadings.js';
 import { expiryOf, nextFreshnessChange, slotSeverity } from './slots.js';
-import { closeSpell, holdsExpiredFlavor, OFFLINE_AFTER, openSpell, OUTAGE } from './spells.js';
+import {
+  closeSpell,
+  holdsExpiredFlavor,
+  holdsFlavor,
+  OFFLINE_AFTER,
+  openSpell,
+  OUTAGE,
+} from './spells.js';
 import { DAY, soonest } from './time.js';
 
 // A heartbeat further back than this is likelier a reset clock than the machine's true first day.
@@ -58,18 +65,17 @@ function applyHeartbeat(state, heartbeat, { now, resumedAt }, outcome) {
 
 function applySlot(state, reading, at, outcome) {
   const slot = state.slots[reading.slot - 1];
-  const expiry = expiryOf(slot);
-  const { expiresAt } = slot;
-  if (holdsExpiredFlavor(slot, at, expiry)) {
-    openSpell(state.openSpells, slot.slot, expiry, outcome.spells);
-  }
+  const before = { ...slot };
   if (!applySlotReading(state, reading, at)) return;
   outcome.changed = true;
-  if (holdsExpiredFlavor(slot, at, slot.expiresAt === expiresAt ? expiry : expiryOf(slot))) {
-    openSpell(state.openSpells, slot.slot, at, outcome.spells);
-  } else {
-    closeSpell(state.openSpells, slot.slot, at, outcome.spells);
-  }
+  if (slot.expiresAt === before.expiresAt && holdsFlavor(slot) === holdsFlavor(before)) return;
+
+  // In a backlog, what the slot held may have expired since the reading before.
+  const { openSpells } = state;
+  if (holdsExpiredFlavor(before, at))
+    openSpell(openSpells, slot.slot, expiryOf(before), outcome.spells);
+  if (holdsExpiredFlavor(slot, at)) openSpell(openSpells, slot.slot, at, outcome.spells);
+  else closeSpell(openSpells, slot.slot, at, outcome.spells);
 }
 
 function applyReading(state, reading, context, outcome) {

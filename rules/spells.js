@@ -28,8 +28,10 @@ export function closeSpell(open, slot, at, updates) {
 
 export const isVoidSpell = ({ startedAt, endedAt }) => endedAt !== null && endedAt <= startedAt;
 
+export const holdsFlavor = (slot) => isInUse(slot) && !isEmpty(slot);
+
 export const holdsExpiredFlavor = (slot, at, expiry = expiryOf(slot)) =>
-  isExpired(expiry, at) && isInUse(slot) && !isEmpty(slot);
+  isExpired(expiry, at) && holdsFlavor(slot);
 
 /** Spell updates that take the time a late heartbeat vouches for out of the given outages. */
 export function outagesCorrectedBy(heartbeat, outages) {

@@ -1,7 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { unavailable } from '../errors.js';
 import { detect } from './detect.js';
-import { ALIVE_EVERY, LAPSE, noteAlive, noteResumed } from './downtime.js';
+import { ALIVE_EVERY, LAPSE, noteAlive, noteResumed, noteStarted } from './downtime.js';
 import { dueMachineIds } from './stateStore.js';
 
 // Bounds on one transaction, so that other requests get a turn between two of them.
@@ -10,12 +10,18 @@ const DEADLINES_A_COMMIT = 256;
 /** Beyond this many waiting reports, senders are told to retry. */
 const LONGEST_QUEUE = 20_000;
 
+// How a busy server fills a commit: up to 16 ms, or until the flush is well shared.
+const WAIT_MS = 2;
+const MOST_WAITS = 8;
+const ENOUGH_REPORTS = 200;
+
 const DEADLINES_ONLY = { machineIds: [], read: () => [], passesDeadlines: true };
 
 /** Feeds detection. Whatever waits is committed together, so many reports share one disk flush. */
 export class Engine {
   #queue = [];
   #queuedReports = 0;
+  #isBusy = false;
   #draining = null;
   #markStarted;
   #started = new Promise((resolve) => (this.#markStarted = resolve));
@@ -28,7 +34,7 @@ export class Engine {
 
   /** `alone` says that no other server kept the service up. Nothing is detected before this. */
   async start({ alone }) {
-    await this.store.write(alone ? noteResumed : noteAlive);
+    await this.store.write((tx) => noteStarted(tx, { alone }));
     this.lastCommit = this.clock.monotonic();
     this.#markStarted();
   }
@@ -76,8 +82,9 @@ export class Engine {
   async #drain() {
     await this.#started;
     while (this.#queue.length > 0) {
-      await nextTurn();
+      await this.#gather();
       const jobs = this.#takeBatch();
+      this.#isBusy = jobs.length > 1;
       try {
         await this.#write((tx) => this.#detect(tx, jobs));
         for (const job of jobs) job.resolve();
@@ -86,6 +93,17 @@ export class Engine {
       }
     }
     this.#draining = null;
+  }
+
+  /** A lone sender never waits. Under load, a commit waits briefly while more reports arrive. */
+  async #gather() {
+    let seen = 0;
+    await nextTurn();
+    for (let waits = 0; this.#isBusy && waits < MOST_WAITS; waits++) {
+      if (this.#queue.length === seen || this.#queuedReports >= ENOUGH_REPORTS) return;
+      seen = this.#queue.length;
+      await sleep(WAIT_MS);
+    }
   }
 
   #takeBatch() {

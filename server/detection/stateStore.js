@@ -1,5 +1,6 @@
 import { newMachineState } from '../../rules/monitor.js';
 import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
+import { fromSlotColumn, toSlotColumn } from './slotColumn.js';
 
 const STATE_COLUMNS = [
   'version',
@@ -28,7 +29,7 @@ function toState(row) {
     lastCleanedAt: row.lastCleanedAt,
     updatedAt: row.updatedAt,
     clockErrorMs,
-    slots: JSON.parse(row.slots),
+    slots: fromSlotColumn(row.slots),
     takenAt: relativeTo(row.lastHeartbeat, ages),
     open,
     openSpells,
@@ -49,7 +50,7 @@ function toRow({ machine, state, outcome }, version) {
     onlineSince: state.onlineSince,
     lastCleanedAt: state.lastCleanedAt,
     updatedAt: state.updatedAt,
-    slots: outcome.changed ? JSON.stringify(state.slots) : machine.slots,
+    slots: outcome.changed ? toSlotColumn(state.slots) : machine.slots,
     memory: JSON.stringify([state.clockErrorMs, ages, state.open, state.openSpells]),
   };
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { toMachineRecord } from '../../rules/records.js';
 import { toIso } from '../../rules/time.js';
+import { fromSlotColumn } from '../detection/slotColumn.js';
 import { pagesOf } from '../storage/batches.js';
 import { toCursor, versionSince } from '../storage/cursor.js';
 import { prepared, preparedForList } from '../storage/prepared.js';
@@ -89,17 +90,16 @@ async function* pagesByIds(store, userId, ids) {
   }
 }
 
-/** The JSON of `fields`, left open for one more. */
-const openObject = (fields) => JSON.stringify(fields).slice(0, -1);
-
-// The stored slots are already the JSON that clients get.
-const toMachineJson = (row) =>
-  `${openObject(toMachineRecord(row, row, row))},"slots":${row.slots ?? '[]'}}`;
+function toRecord(row) {
+  const record = toMachineRecord(row, row, row);
+  record.slots = fromSlotColumn(row.slots);
+  return record;
+}
 
 async function* toJsonChunks(head, pages) {
-  let separator = `${openObject(head)},"machines":[`;
+  let separator = `${JSON.stringify(head).slice(0, -1)},"machines":[`;
   for await (const rows of pages) {
-    yield separator + rows.map(toMachineJson).join(',');
+    yield separator + JSON.stringify(rows.map(toRecord)).slice(1, -1);
     separator = ',';
   }
   yield separator === ',' ? ']}' : `${separator}]}`;

@@ -1,6 +1,9 @@
+import { lastWeek } from '../../rules/days.js';
 import { toCleaningRecord, toMachineRecord, toOutageRecord } from '../../rules/records.js';
 import { OUTAGE } from '../../rules/spells.js';
 import { DAY, toIso } from '../../rules/time.js';
+import { listLogs, selectMachines } from '../compliance/logs.js';
+import { fromSlotColumn } from '../detection/slotColumn.js';
 import { loadMachines } from '../detection/stateStore.js';
 import { notFound } from '../errors.js';
 import { selectMachinesOf } from './fleetSync.js';
@@ -30,6 +33,12 @@ const recentOutages = ({ db }, machineId) =>
     .limit(MOST_OUTAGES)
     .execute();
 
+async function recentDays(store, { id, timezone }, now) {
+  const machines = await selectMachines(store, { machineIds: [id] })(1);
+  const [log] = await listLogs(store, machines, lastWeek(now, timezone), now);
+  return log.days;
+}
+
 export async function machineDetail(store, userId, machineId, now) {
   const row = await selectMachinesOf(store.db, userId)
     .where('access.machineId', '=', machineId)
@@ -38,10 +47,11 @@ export async function machineDetail(store, userId, machineId, now) {
   if (!loaded) throw notFound('You have no machine with this ID');
   return {
     ...toMachineRecord(row, row, row),
-    slots: JSON.parse(row.slots ?? '[]'),
+    slots: fromSlotColumn(row.slots),
     serverTime: toIso(now),
     clockErrorMs: loaded.state.clockErrorMs,
     cleanings: (await recentCleanings(store, machineId, now)).map(toCleaningRecord),
     outages: (await recentOutages(store, machineId)).map(toOutageRecord),
+    cleaningDays: await recentDays(store, row, now),
   };
 }

@@ -18,7 +18,11 @@ function openFile(path) {
   // SQLite would create the file readable by everyone, and gives its side files the same mode.
   if (path !== ':memory:') closeSync(openSync(path, 'a', 0o600));
   const file = new Database(path, { timeout: OPEN_WAIT_MS });
+  // A report rewrites one small row, and with it a whole page. This applies to a new file only.
+  file.pragma('page_size = 2048');
   file.pragma('journal_mode = WAL');
+  // With a longer log, a page that changed many times is copied to the main file only once.
+  file.pragma('wal_autocheckpoint = 10000');
   file.pragma('synchronous = FULL');
   file.pragma('fullfsync = ON');
   file.pragma('foreign_keys = ON');
@@ -27,10 +31,27 @@ function openFile(path) {
   return file;
 }
 
+// The driver's own row objects are slow to make and slow to read; its arrays are neither.
+function withPlainRows(statement) {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  const toRow = (values) => {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
+    return row;
+  };
+  statement.raw();
+  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
+}
+
 export function sqliteBackend(path) {
   const file = openFile(path);
   // Kysely prepares every statement anew, which costs more than running most of them.
-  const statements = new LRUCache({ max: 300, memoMethod: (sql) => file.prepare(sql) });
+  const statements = new LRUCache({
+    max: 300,
+    memoMethod: (sql) => withPlainRows(file.prepare(sql)),
+  });
   const database = {
     prepare: (sql) => statements.memo(sql),
     close: () => file.close(),

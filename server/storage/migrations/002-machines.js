@@ -28,7 +28,6 @@ async function createMachines(db, dialect) {
     .addColumn('onlineSince', 'bigint')
     .addColumn('lastCleanedAt', 'bigint')
     .addColumn('updatedAt', 'bigint')
-    // The slots as the API gives them, so that a whole fleet is sent without parsing.
     .addColumn('slots', 'text')
     .addColumn('memory', 'text')
     .execute();
