@@ -30,6 +30,14 @@ export const wrongPassword = () =>
 export const machineNotRecognised = () =>
   new Refusal('not_recognised', 'Machine ID or code not recognised', { status: 404 });
 
+const inMinutes = (seconds) => (seconds <= 60 ? 'a minute' : `${Math.ceil(seconds / 60)} minutes`);
+
+export const rateLimited = (retryAfterSeconds, reason = 'Too many attempts') =>
+  new Refusal('rate_limited', `${reason}. Try again in ${inMinutes(retryAfterSeconds)}.`, {
+    status: 429,
+    retryAfterSeconds,
+  });
+
 export const unavailable = (reason, cause) =>
   new Refusal('unavailable', `${reason}. Try again shortly.`, {
     status: 503,

@@ -3,11 +3,16 @@ export class Job {
   #running = null;
   #isWantedAgain = false;
   #isFailing = false;
-  #isStopped = false;
+  #stopping = new AbortController();
   #timer;
 
+  /** `work(signal)` should end early once the signal aborts. */
   constructor(name, work, log) {
     Object.assign(this, { name, work, log });
+  }
+
+  get isFailing() {
+    return this.#isFailing;
   }
 
   /** Resolves after a run that began no earlier than this call. */
@@ -21,7 +26,7 @@ export class Job {
   }
 
   async stop() {
-    this.#isStopped = true;
+    this.#stopping.abort();
     clearInterval(this.#timer);
     await this.#running;
   }
@@ -30,19 +35,19 @@ export class Job {
     do {
       this.#isWantedAgain = false;
       await this.#runOnce();
-    } while (this.#isWantedAgain && !this.#isStopped);
+    } while (this.#isWantedAgain && !this.#stopping.signal.aborted);
     this.#running = null;
   }
 
   // An outage is logged when it starts and ends, not on every try.
   async #runOnce() {
+    const { signal } = this.#stopping;
     try {
-      if (!this.#isStopped) await this.work();
+      if (!signal.aborted) await this.work(signal);
       if (this.#isFailing) this.log.info({ job: this.name }, 'job recovered');
       this.#isFailing = false;
     } catch (err) {
-      if (!this.#isFailing)
-        this.log.error({ job: this.name, err }, 'job failed, and will be retried');
+      if (!this.#isFailing) this.log.error({ job: this.name, err }, 'job failed; it is retried');
       this.#isFailing = true;
     }
   }

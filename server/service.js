@@ -1,9 +1,12 @@
+import { refreshTallies } from './compliance/refreshTallies.js';
 import { Engine } from './detection/engine.js';
 import { invalidInput } from './errors.js';
 import { EventHub } from './events/eventHub.js';
 import { buildApp } from './http/app.js';
 import { DEFAULT_WEB_DIR } from './http/webApp.js';
 import { Job } from './job.js';
+import { RateLimits } from './limits/rateLimits.js';
+import { applyRetention } from './operations/retention.js';
 
 const LISTEN_FAULTS = {
   EADDRINUSE: 'the port is in use. Stop what uses it, or choose another with --port.',
@@ -13,19 +16,24 @@ const LISTEN_FAULTS = {
 };
 
 /** By name: how often each job runs in milliseconds, and its work. */
-const schedule = ({ engine, hub }) => ({
+const schedule = ({ store, log, engine, hub, mailer }) => ({
   deadlines: [250, () => engine.tick()],
   alertEvents: [250, () => hub.sendAlertChanges()],
   windowEvents: [500, () => hub.sendClosedWindows()],
   machineEvents: [1000, () => hub.sendMachineChanges()],
+  tallies: [5000, (signal) => refreshTallies(store, signal)],
   endedSessions: [1000, () => hub.closeEndedSessions()],
+  retention: [300_000, (signal) => applyRetention({ store, log }, signal)],
+  ...(mailer && { alertMail: [2000, () => mailer.sendAlerts()] }),
 });
 
-async function listen(app, host, port) {
+const loadMetrics = () => import('./operations/metrics.js');
+
+async function listen(app, host, port, flagPrefix = '--') {
   try {
     await app.listen({ host, port, backlog: 4096 });
   } catch (error) {
-    const cause = LISTEN_FAULTS[error.code] ?? error.message;
+    const cause = LISTEN_FAULTS[error.code]?.replace('--', flagPrefix) ?? error.message;
     throw invalidInput(`Cannot listen on ${host}:${port}: ${cause}`);
   }
   return `http://${host.includes(':') ? `[${host}]` : host}:${app.server.address().port}`;
@@ -39,7 +47,9 @@ export async function startService(store, options) {
   const { log, host = '127.0.0.1', port = 0, webDir = DEFAULT_WEB_DIR, timers = true } = options;
   const engine = new Engine(store);
   const hub = new EventHub(store, await store.service());
-  const services = { store, log, engine, hub };
+  const { mail } = options;
+  const mailer = mail && new (await import('./mail/mailer.js')).Mailer(store, log, mail);
+  const services = { limits: new RateLimits(store), store, log, engine, hub, mailer };
   const jobs = Object.entries(schedule(services)).map(([name, [everyMs, work]]) => ({
     everyMs,
     job: new Job(name, work, log),
@@ -48,25 +58,31 @@ export async function startService(store, options) {
   const onAnnouncement = () => alertEvents.run();
   store.on('announced', onAnnouncement);
 
-  const app = await buildApp(services, { webDir });
+  const app = await buildApp(services, { ...options, webDir });
+  const metricsApp = options.metrics && (await loadMetrics()).buildMetricsApp(app, services, jobs);
   // Listening comes first, so that a second start on a busy port is not taken for a restart.
   const url = await listen(app, host, port);
-  let presence;
+  if (mailer) mailer.publicUrl ??= url;
+  let presence, metricsUrl;
 
   async function stop() {
-    await app.close();
+    await Promise.all([app.close(), metricsApp?.close()]);
     store.off('announced', onAnnouncement);
-    await Promise.all(jobs.map(({ job }) => job.stop()));
+    await Promise.all([mailer?.stop(), ...jobs.map(({ job }) => job.stop())]);
     await engine.stop().catch((err) => log.warn({ err }, 'could not record the time of stopping'));
     await presence?.leave();
   }
 
   try {
+    metricsUrl =
+      metricsApp &&
+      (await listen(metricsApp, options.metrics.host, options.metrics.port, '--metrics-'));
     presence = await store.backend.joinServers(onAnnouncement);
     await engine.start(presence);
+    await presence.admitOthers?.();
   } catch (error) {
     app.server.closeAllConnections();
-    await Promise.all([app.close(), presence?.leave()]);
+    await Promise.all([app.close(), metricsApp?.close(), presence?.leave()]);
     throw error;
   }
   if (timers) for (const { job, everyMs } of jobs) job.every(everyMs);
@@ -74,5 +90,5 @@ export async function startService(store, options) {
   async function runJobs() {
     for (const { job } of jobs) await job.run();
   }
-  return { ...services, url, app, runJobs, stop };
+  return { ...services, url, metricsUrl, app, runJobs, stop };
 }

@@ -22,7 +22,7 @@ const access = record({
   addedAt: time,
 });
 
-export default function accessRoutes(app, { store, engine }) {
+export default function accessRoutes(app, { store, engine, limits }) {
   const add = {
     summary: 'Add a machine by its ID and access code',
     body: input({ machineId: line(200), code: { ...string, maxLength: 200 } }, [
@@ -31,9 +31,10 @@ export default function accessRoutes(app, { store, engine }) {
     ]),
     response: replies({ 200: access }),
   };
-  app.post('/machine-access', { schema: add }, async ({ session, body }) => {
+  app.post('/machine-access', { schema: add }, async (request) => {
+    const { session, body } = request;
     await engine.catchUp();
-    return addMachineByCode(store, session.userId, body);
+    return limits.addMachine(request, () => addMachineByCode(store, session.userId, body));
   });
 
   const update = {

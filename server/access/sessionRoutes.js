@@ -11,6 +11,7 @@ import {
   string,
   time,
 } from '../http/schemas.js';
+import { signInWithCode } from './oneTimeCodes.js';
 import {
   changePassword,
   closeSession,
@@ -24,16 +25,31 @@ const user = record({ id: string, email: string, role: oneOf(ROLES), createdAt: 
 const email = line(LONGEST_EMAIL);
 const password = { ...string, maxLength: PASSWORD_LENGTH.max };
 
-export default function sessionRoutes(app, { store, mailer }) {
+export default function sessionRoutes(app, { store, mailer, limits }) {
   const signIn = {
     summary: 'Sign in with a password or a one-time code',
     security: [],
     body: input({ email, password, code: line(40) }, ['email']),
     response: replies({ 200: record({ token: string, user }) }),
   };
-  app.post('/sessions', { schema: signIn }, async ({ body }) => {
-    if (body.password === undefined) throw invalidInput('The body must have a password');
-    return signInWithPassword(store, body.email, body.password);
+  app.post('/sessions', { schema: signIn }, async (request) => {
+    const { body } = request;
+    const secret = body.password ?? body.code;
+    if (secret === undefined) throw invalidInput('The body must have a password or a code');
+    const check = body.password === undefined ? signInWithCode : signInWithPassword;
+    return limits.signIn(request, () => check(store, body.email, secret));
+  });
+
+  const askForCode = {
+    summary: 'E-mail a one-time code. The reply does not tell whether the address is known',
+    security: [],
+    body: input({ email }, ['email']),
+    response: replies({ 202: record({}) }),
+  };
+  app.post('/one-time-codes', { schema: askForCode }, async (request, reply) => {
+    await limits.requestCode(request);
+    mailer?.sendCode(request.body.email);
+    return reply.code(202).send({});
   });
 
   const current = {
@@ -59,8 +75,10 @@ export default function sessionRoutes(app, { store, mailer }) {
     body: input({ password, currentPassword: password }, ['password']),
     response: replies({ 204: noContent }),
   };
-  app.put('/password', { schema: newPassword }, async ({ session, body }, reply) => {
-    await changePassword(store, session, body);
+  app.put('/password', { schema: newPassword }, async (request, reply) => {
+    await limits.changePassword(request, () =>
+      changePassword(store, request.session, request.body),
+    );
     return reply.code(204).send();
   });
 }

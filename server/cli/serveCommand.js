@@ -1,35 +1,54 @@
 import { resolve } from 'node:path';
 import { Option } from 'commander';
+import { mailNotices, readMailSettings } from '../mail/settings.js';
+import { VERSION } from '../version.js';
+import { withMailOptions } from './mailOptions.js';
+import { metricsHostOption, metricsPortOption, trustProxyOption } from './operationOptions.js';
 import { openDatabase, portOption } from './options.js';
 import { print, tell } from './output.js';
+import { stopSignal } from './stopSignal.js';
 
 // A request is told to retry rather than left waiting longer than this for a locked database.
 const LOCK_WAIT_MS = 5000;
 
-async function serve({ host, port, webDir: givenWebDir, logLevel }, command) {
+async function serve({ host, port, webDir: givenWebDir, logLevel, trustProxy }, command) {
+  const { metricsHost, metricsPort } = command.opts();
+  const metrics = metricsPort === undefined ? undefined : { host: metricsHost, port: metricsPort };
+  const mail = readMailSettings(command.opts());
   // Loaded here, so that the other commands start without the HTTP server's modules.
-  const { pino } = await import('pino');
+  const { createLog } = await import('../operations/log.js');
   const { startService } = await import('../service.js');
   const { DEFAULT_WEB_DIR, hasWebApp } = await import('../http/webApp.js');
 
   const webDir = resolve(givenWebDir ?? DEFAULT_WEB_DIR);
-  const log = pino({ level: logLevel }, process.stderr);
+  const log = createLog(logLevel);
   const store = await openDatabase(command, { creates: true, lockWaitMs: LOCK_WAIT_MS });
   try {
-    const service = await startService(store, { host, port, webDir, log });
-    const stopping = new Promise((stop) => process.once('SIGINT', stop).once('SIGTERM', stop));
+    const service = await startService(store, {
+      host,
+      port,
+      webDir,
+      log,
+      mail,
+      trustProxy,
+      metrics,
+    });
+    const stopping = stopSignal(log);
+    const { url, metricsUrl } = service;
+    log.info({ version: VERSION, database: store.dialect, url, metricsUrl }, 'started');
     if (!hasWebApp(webDir)) tell('The web app is not built, so only the API is served.');
-    print(`Listening on ${service.url}`);
+    mailNotices(command.opts()).forEach(tell);
+    print(`Listening on ${url}`);
     await stopping;
     await service.stop();
+    log.info('stopped');
   } finally {
     await store.close();
   }
 }
 
 export default function serveCommand(program) {
-  program
-    .command('serve')
+  withMailOptions(program.command('serve'))
     .description('run the service: the API, detection and the web app')
     .addOption(
       new Option('--host <address>', 'the address to listen on')
@@ -44,5 +63,8 @@ export default function serveCommand(program) {
         .env('VMM_LOG_LEVEL')
         .default('info'),
     )
+    .addOption(trustProxyOption())
+    .addOption(metricsPortOption())
+    .addOption(metricsHostOption())
     .action(serve);
 }

@@ -1,4 +1,5 @@
 import { SECOND } from '../../rules/time.js';
+import { isCopy, newEpoch } from '../storage/cursor.js';
 
 /** How often a server notes that the service is up, and so how exactly a crash is dated. */
 export const ALIVE_EVERY = 5 * SECOND;
@@ -20,4 +21,13 @@ export async function noteResumed(tx) {
   const resumed = { aliveAt: tx.now, resumedAt: tx.now };
   await tx.db.updateTable('service').set(resumed).execute();
   Object.assign(tx.service, resumed);
+}
+
+/**
+ * A server's first write. PostgreSQL can go on counting a server whose host lost power, so other
+ * servers are taken to have kept the service up only if one of them has shown life lately.
+ */
+export async function noteStarted(tx, { alone }) {
+  if (isCopy(tx.service)) await tx.db.updateTable('service').set({ epoch: newEpoch() }).execute();
+  await (alone || tx.now - tx.service.aliveAt > LAPSE ? noteResumed : noteAlive)(tx);
 }

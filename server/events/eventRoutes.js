@@ -1,4 +1,6 @@
+import { unavailable } from '../errors.js';
 import { replies, string } from '../http/schemas.js';
+import { StreamQuota } from '../limits/streamQuota.js';
 
 const schema = {
   summary: 'Server-sent events, "alerts" and "machines", that mean "sync now"',
@@ -6,11 +8,15 @@ const schema = {
 };
 
 export default function eventRoutes(app, { hub }) {
+  const quota = new StreamQuota();
+  let isClosing = false;
   const options = { schema, sse: 'manual', compress: false, exposeHeadRoute: false };
   app.get('/events', options, async ({ session }, reply) => {
     const { sse, raw } = reply;
     // The client may have left while its session was being looked up.
     if (raw.destroyed) return;
+    if (isClosing) throw unavailable('The server is stopping');
+    sse.onClose(quota.take(session.userId));
     const stream = {
       sessionId: session.id,
       // One that has stopped reading has events enough waiting. Writing fails only once it closed.
@@ -22,5 +28,8 @@ export default function eventRoutes(app, { hub }) {
     sse.sendHeaders();
     raw.write(': connected\n\n');
   });
-  app.addHook('preClose', async () => hub.closeAll());
+  app.addHook('preClose', async () => {
+    isClosing = true;
+    hub.closeAll();
+  });
 }

@@ -1,4 +1,5 @@
 import { Refusal } from '../errors.js';
+import { refusalLog } from './requestLog.js';
 
 const STATUS_CODES = { 404: 'not_found', 413: 'too_large', 414: 'too_large', 429: 'rate_limited' };
 
@@ -16,10 +17,14 @@ function toRefusal(error, request) {
   return new Refusal(STATUS_CODES[status] ?? 'invalid_input', message, { status });
 }
 
-export const errorHandler = (store) => (error, request, reply) => {
-  const { code, message, status, retryAfterSeconds } = toRefusal(store.explain(error), request);
-  if (status === 500) request.log.error({ err: error, route: request.routeOptions?.url }, 'fault');
-  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
-  if (status === 401) reply.header('www-authenticate', 'Bearer');
-  return reply.code(status).type('application/json').send({ code, message });
-};
+export function errorHandler({ store, log }) {
+  const logRefusal = refusalLog(log, store.clock);
+  return (error, request, reply) => {
+    const refusal = toRefusal(store.explain(error), request);
+    const { code, message, status, retryAfterSeconds } = refusal;
+    logRefusal(request, refusal, error);
+    if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+    if (status === 401) reply.header('www-authenticate', 'Bearer');
+    return reply.code(status).type('application/json').send({ code, message });
+  };
+}

@@ -1,3 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
+export const newEpoch = () => randomUUID().slice(0, 8);
+
+// A copy may be restored more than once, so it takes yet another epoch when a server starts on it.
+export const epochForCopy = () => `copy_${newEpoch()}`;
+export const isCopy = ({ epoch }) => epoch.startsWith('copy');
+
 /** A sync cursor: everything up to this version of this database has been sent. */
 export const toCursor = ({ epoch, version }) => `${epoch}.${version}`;
 

@@ -2,12 +2,16 @@ import { Migrator, sql } from 'kysely';
 import * as accounts from './migrations/001-accounts.js';
 import * as machines from './migrations/002-machines.js';
 import * as alerts from './migrations/003-alerts.js';
+import * as figures from './migrations/004-figures.js';
+import * as operations from './migrations/005-operations.js';
 
 // A released migration never changes: add the next one.
 const MIGRATIONS = {
   '001-accounts': accounts,
   '002-machines': machines,
   '003-alerts': alerts,
+  '004-figures': figures,
+  '005-operations': operations,
 };
 
 const OPEN_WAIT_MS = 30_000;
@@ -31,6 +35,17 @@ async function runMigrationsAtomically({ db }) {
   await sql`pragma busy_timeout = 0`.execute(db);
 }
 
+// Servers that start together wait for the one that is migrating.
+async function runMigrationsInTurn({ db, dialect, backend }) {
+  for (const giveUpAt = performance.now() + OPEN_WAIT_MS; ;) {
+    try {
+      return await backend.withoutTimeLimit(() => runMigrations(db, dialect));
+    } catch (error) {
+      if (!backend.isLocked(error) || performance.now() > giveUpAt) throw error;
+    }
+  }
+}
+
 async function appliedMigrations({ db }) {
   const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
   if (!tables.some(({ name }) => name === 'kysely_migration')) return [];
@@ -44,5 +59,5 @@ export async function migrate(store) {
   }
   if (applied.length === Object.keys(MIGRATIONS).length) return;
   if (store.dialect === 'sqlite') await runMigrationsAtomically(store);
-  else await runMigrations(store.db, store.dialect);
+  else await runMigrationsInTurn(store);
 }

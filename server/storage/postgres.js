@@ -6,6 +6,8 @@ const CHANNEL = 'vmm_changes';
 // Each running server holds this advisory lock in shared mode. The number spells "vmm".
 const PRESENCE_LOCK = 0x766d6d;
 const RECONNECT_MS = 1000;
+// A connection that says nothing for this long in mid-query has lost its server.
+const SILENCE_MS = 15_000;
 const LOCK_NOT_AVAILABLE = '55P03';
 
 // Times and sums arrive as bigint or numeric, and all of them fit a JavaScript number.
@@ -17,6 +19,7 @@ const connectionSettings = (connectionString) => ({
   connectionString,
   types,
   keepAlive: true,
+  keepAliveInitialDelayMillis: SILENCE_MS,
   connectionTimeoutMillis: 5000,
   lock_timeout: 1000,
   // A server that froze or lost its network must not keep the write lock from the others.
@@ -29,7 +32,7 @@ function outageReason({ code = '', message }) {
   if (code === '53100') return 'The disk that holds the database is full';
   if (code === '25006') return 'The database cannot be written';
   // SQLSTATE classes for connections, resources, shutdown and I/O; then the socket's own errors.
-  const isDown = /^(08(?!P01)|25P03|53|57|58|E[A-Z_]+$)/.test(code);
+  const isDown = /^(08(?!P01)|25P03|53|57|58|E[A-Z]+$|EAI_)/.test(code);
   // The driver gives its own connection errors no code.
   const isCut = code === '' && /connection|timeout exceeded/i.test(message);
   return isDown || isCut ? 'The database cannot be reached' : undefined;
@@ -43,22 +46,27 @@ async function joinServers(settings, onAnnouncement) {
   let hasLeft = false;
 
   async function connect() {
-    client = new pg.Client(settings).on('error', ignore).on('notification', onAnnouncement);
+    client = new pg.Client({ ...settings, lock_timeout: SILENCE_MS });
+    client.on('error', ignore).on('notification', onAnnouncement);
     await client.connect();
     const { rows } = await client.query('select pg_try_advisory_lock($1) as alone', [
       PRESENCE_LOCK,
     ]);
     await client.query('select pg_advisory_lock_shared($1)', [PRESENCE_LOCK]);
-    if (rows[0].alone) await client.query('select pg_advisory_unlock($1)', [PRESENCE_LOCK]);
     await client.query(`listen ${CHANNEL}`);
     client.once('end', reconnect);
     return rows[0].alone;
   }
 
+  // The first server keeps the others waiting until it has recorded the downtime. Losing the
+  // connection frees the lock as well.
+  const admitOthers = () =>
+    client.query('select pg_advisory_unlock($1)', [PRESENCE_LOCK]).catch(ignore);
+
   async function reconnect() {
     while (!hasLeft) {
       try {
-        await connect();
+        if (await connect()) await admitOthers();
         return;
       } catch {
         await client.end();
@@ -71,7 +79,29 @@ async function joinServers(settings, onAnnouncement) {
     hasLeft = true;
     return client.end();
   };
-  return { alone: await connect(), leave };
+  try {
+    const alone = await connect();
+    return { alone, leave, admitOthers: alone ? admitOthers : undefined };
+  } catch (error) {
+    await leave();
+    throw error;
+  }
+}
+
+/**
+ * Cuts a busy connection that has gone silent, so that its request fails and can be retried. The
+ * driver's own query timeout would return it to the pool with its transaction still open.
+ * Returns a function that runs slow work, such as a migration, without the limit.
+ */
+function cutSilentConnections(pool) {
+  let limitMs = SILENCE_MS;
+  pool.on('connect', ({ connection: { stream } }) => stream.on('timeout', () => stream.destroy()));
+  pool.on('acquire', ({ connection }) => connection.stream.setTimeout(limitMs));
+  pool.on('release', (error, { connection }) => connection.stream.setTimeout(0));
+  return (work) => {
+    limitMs = 0;
+    return work().finally(() => (limitMs = SILENCE_MS));
+  };
 }
 
 export function postgresBackend(url) {
@@ -83,6 +113,7 @@ export function postgresBackend(url) {
     dialect: new PostgresDialect({ pool }),
     isLocked: (error) => error.code === LOCK_NOT_AVAILABLE,
     outageReason,
+    withoutTimeLimit: cutSilentConnections(pool),
     announce: (transaction) => sql`notify ${sql.id(CHANNEL)}`.execute(transaction),
     joinServers: (onAnnouncement) => joinServers(settings, onAnnouncement),
   };

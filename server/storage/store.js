@@ -32,6 +32,8 @@ const readService = prepared((db) => db.selectFrom('service').selectAll());
  */
 class Store extends EventEmitter {
   #lastWrite = Promise.resolve();
+  /** The refusal that the last write met, if the database was unavailable. */
+  #outage;
 
   constructor(backend, { clock, lockWaitMs }) {
     super();
@@ -52,11 +54,16 @@ class Store extends EventEmitter {
   write(work) {
     const giveUpAt = performance.now() + this.lockWaitMs;
     const result = this.#lastWrite.then(() => this.#commitOnceUnlocked(work, giveUpAt));
-    this.#lastWrite = result.catch(() => {});
+    this.#lastWrite = result.then(
+      () => (this.#outage = undefined),
+      (error) => (this.#outage = error?.code === 'unavailable' ? error : undefined),
+    );
     return result;
   }
 
   async #commitOnceUnlocked(work, giveUpAt) {
+    // Each try at a dead database takes seconds, so a queue of them would only grow.
+    if (this.#outage && performance.now() >= giveUpAt) throw this.#outage;
     for (;;) {
       const attempt = { began: false, announced: false };
       try {

@@ -1,0 +1,71 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { DAY } from '../../rules/time.js';
+import { SESSION_LIFETIME } from '../access/sessions.js';
+import { pagesOf } from '../storage/batches.js';
+
+const BATCH_SIZE = 500;
+// Long enough for another process that waits for the write lock to get it.
+const GIVE_WAY_MS = 15;
+
+// While an alert may still ring, its offers are the memory of which devices have shown it.
+const alertWillNotRing = sql`not exists
+  (select 1 from alerts where alerts.id = offers."alertId" and stage is not null)`;
+
+/** A row goes `keep` after the time in the first column of `order`, which is unique as a whole. */
+const RULES = [
+  { table: 'alerts', order: ['resolvedAt', 'id'], keep: 90 * DAY },
+  {
+    table: 'offers',
+    order: ['offeredAt', 'alertId', 'deviceId'],
+    keep: 7 * DAY,
+    onlyIf: alertWillNotRing,
+  },
+  { table: 'spells', order: ['endedAt', 'machineId', 'slot', 'startedAt'], keep: 400 * DAY },
+  { table: 'downtimes', order: ['endedAt', 'startedAt'], keep: 400 * DAY },
+  { table: 'sessions', order: ['lastUsedAt', 'id'], keep: SESSION_LIFETIME },
+  { table: 'oneTimeCodes', order: ['expiresAt', 'userId'], keep: 0 },
+  { table: 'attempts', order: ['expiresAt', 'counter', 'id'], keep: 0 },
+];
+
+async function purge(store, { table, order, keep, onlyIf = sql`true` }, signal) {
+  const cutoff = store.clock.now() - keep;
+  const position = sql`(${sql.join(order.map((column) => sql.ref(column)))})`;
+  const positionOf = (row) => sql`(${sql.join(order.map((column) => row[column]))})`;
+  const readPage = (last) =>
+    order
+      .reduce((query, column) => query.orderBy(column), store.db.selectFrom(table))
+      .select([...order, onlyIf.as('isSpent')])
+      .where(order[0], '<', cutoff)
+      .$if(Boolean(last), (query) => query.where(position, '>', positionOf(last)))
+      .limit(BATCH_SIZE)
+      .execute();
+
+  let removed = 0;
+  for await (const rows of pagesOf(readPage, BATCH_SIZE)) {
+    if (signal.aborted) break;
+    if (!rows.some(({ isSpent }) => isSpent)) continue;
+    // The conditions are judged again under the write lock, as a row may have come back to life.
+    const { numDeletedRows } = await store.write(({ db }) =>
+      db
+        .deleteFrom(table)
+        .where(position, '>=', positionOf(rows[0]))
+        .where(position, '<=', positionOf(rows.at(-1)))
+        .where(onlyIf)
+        .executeTakeFirst(),
+    );
+    removed += Number(numDeletedRows);
+    await sleep(GIVE_WAY_MS);
+  }
+  return removed;
+}
+
+/** Removes what is past its time, a short transaction at a time, until done or `signal` aborts. */
+export async function applyRetention({ store, log }, signal) {
+  const removed = {};
+  for (const rule of RULES) {
+    const count = await purge(store, rule, signal);
+    if (count > 0) removed[rule.table] = count;
+  }
+  if (Object.keys(removed).length > 0) log.info({ removed }, 'removed records past retention');
+}
