@@ -4,7 +4,9 @@ import { join } from 'node:path';
 import { APP, capture, environmentWithout, node, npm, ROOT, succeeds } from './run.js';
 
 // An operator's own settings, such as a database or an SMTP server, must never reach a test.
-const env = environmentWithout(/^VMM_(?!TEST_|MODEL_|FAULT_|FUZZ_)/);
+const env = environmentWithout(
+  /^VMM_(DATABASE|HOST|PORT|WEB_|LOG_|SMTP_|MAIL_|PUBLIC_|TRUST_|METRICS_)/,
+);
 const WORKERS = Math.min(4, Math.max(2, availableParallelism()));
 const PACKAGE_TESTS = join('test', 'package');
 
