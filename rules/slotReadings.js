@@ -31,10 +31,13 @@ export function applySlotReading({ slots, takenAt }, reading, at) {
   if (isOtherFlavor && !isNewest(FLAVOR)) return false;
 
   if (takes(FLAVOR, reading.flavorName)) slot.flavorName = reading.flavorName;
-  if (isOtherFlavor && takes(EXPIRY, null)) slot.expiresAt = null;
+  if (isOtherFlavor && isNewest(EXPIRY)) slot.expiresAt = takenAt[first + EXPIRY] = null;
   if (isOtherFlavor && slot.flavorName === null && takes(QUANTITY, null)) slot.quantityPct = null;
   if (takes(QUANTITY, reading.quantityPct)) slot.quantityPct = reading.quantityPct;
-  if (takes(EXPIRY, reading.expiresAt)) slot.expiresAt = reading.expiresAt;
+  // A late date that names no flavor may be that of the flavor before.
+  const mayBeOtherFlavor =
+    reading.flavorName === undefined && takenAt[first + EXPIRY] === null && !isNewest(FLAVOR);
+  if (!mayBeOtherFlavor && takes(EXPIRY, reading.expiresAt)) slot.expiresAt = reading.expiresAt;
   if (takes(PAR, reading.parLevelPct)) slot.parLevelPct = reading.parLevelPct ?? DEFAULT_PAR_PCT;
 
   return (
