@@ -1,5 +1,6 @@
 import { cleaningKey } from '../../rules/readings.js';
 import { isVoidSpell, OFFLINE_AFTER, OUTAGE, outagesCorrectedBy } from '../../rules/spells.js';
+import { markStale } from '../compliance/changes.js';
 import { prepared, preparedForRows, preparedUpsert } from '../storage/prepared.js';
 
 const CLEANING_COLUMNS = ['machineId', 'statedAt', 'at', 'durationMin', 'result'];
@@ -21,6 +22,10 @@ export async function keepNewCleanings(tx, readings) {
   for (const reading of withCleanings) {
     reading.cleanings = reading.cleanings.filter((cleaning) => fresh.delete(cleaningKey(cleaning)));
   }
+  await markStale(
+    tx,
+    withCleanings.flatMap(({ cleanings }) => cleanings),
+  );
 }
 
 const upsertSpells = preparedUpsert('spells', {
@@ -54,6 +59,7 @@ async function writeSpells(tx, spells) {
     else kept.push(spell);
   }
   await upsertSpells(tx, kept);
+  await markStale(tx, spells);
 }
 
 async function correctOutages(tx, machineId, heartbeats) {

@@ -4,6 +4,8 @@ import preferenceRoutes from '../access/preferenceRoutes.js';
 import sessionRoutes from '../access/sessionRoutes.js';
 import { findSession } from '../access/sessions.js';
 import alertRoutes from '../alerts/alertRoutes.js';
+import figureRoutes from '../compliance/figureRoutes.js';
+import logRoutes from '../compliance/logRoutes.js';
 import { unauthorized } from '../errors.js';
 import eventRoutes from '../events/eventRoutes.js';
 import machineRoutes from '../machines/machineRoutes.js';
@@ -19,6 +21,8 @@ const ROUTES = [
   preferenceRoutes,
   machineRoutes,
   alertRoutes,
+  figureRoutes,
+  logRoutes,
   eventRoutes,
   healthRoutes,
 ];

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { DEFAULT_INTERVAL_HOURS } from '../../rules/cleaning.js';
 import { revoke } from '../access/machineAccess.js';
 import { hashAccessCode, hashToken, newAccessCode, newToken } from '../access/secrets.js';
+import { beforeRemoving, beforeUpdating } from '../compliance/changes.js';
 import { preparedForList, preparedUpsert } from '../storage/prepared.js';
 import { listMachines, MACHINE_FIELDS, requireMachine } from './machineStore.js';
 
@@ -79,6 +80,7 @@ export function importMachines(store, rows) {
       }
     });
     await upsertNew(tx, fresh);
+    await beforeUpdating(tx, updated, known);
     await upsertDetails(tx, updated);
     const { version, now } = tx;
     await upsertVersions(
@@ -130,6 +132,7 @@ export const removeMachine = (store, id) =>
   store.write(async (tx) => {
     await updateMachine(tx, id, { removedAt: tx.now, accessCodeHash: null, reportTokenHash: null });
     await revokeFromUsers(tx, id, { onlyByCode: false });
+    await beforeRemoving(tx, id);
     await tx.db.deleteFrom('machineStates').where('machineId', '=', id).execute();
     await tx.db
       .updateTable('spells')

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { cleaningDay } from '../compliance/schemas.js';
 import {
   boolean,
   input,
@@ -69,6 +70,7 @@ const detail = record({
   clockErrorMs: integer,
   cleanings: listOf(cleaning),
   outages: listOf(record({ startedAt: time, endedAt: orNull(time) })),
+  cleaningDays: listOf(cleaningDay),
 });
 
 export default function machineRoutes(app, { store, engine }) {

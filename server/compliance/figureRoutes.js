@@ -1,0 +1,41 @@
+import { MOST_FIGURE_DAYS } from '../../rules/cleaningLog.js';
+import { toDay } from '../../rules/days.js';
+import { rangeFault, summaryRange, toDays } from '../../rules/figureRequests.js';
+import { PERIODS, sumByAccount, sumByStore } from '../../rules/summaries.js';
+import { invalidInput } from '../errors.js';
+import { input, listOf, oneOf, record, replies } from '../http/schemas.js';
+import { sumFigures } from './figures.js';
+import { date, storeCounts, summary } from './schemas.js';
+
+/** The days of a range of dates, which is refused if it has more than `mostDays`. */
+export function checkedDays(range, mostDays) {
+  const fault = rangeFault(range, mostDays);
+  if (fault) throw invalidInput(fault);
+  return toDays(range);
+}
+
+export default function figureRoutes(app, { store, engine }) {
+  const sumFor = async ({ userId }, days, sum) =>
+    sumFigures(store, { userId, days, now: await engine.catchUp() }, sum);
+
+  const summaries = {
+    summary: "Figures by account for a date, a range of dates, or each machine's own today",
+    querystring: input({ date, from: date, to: date }),
+    response: replies({ 200: record({ summaries: listOf(summary) }) }),
+  };
+  app.get('/daily-summaries', { schema: summaries }, async ({ session, query }) => {
+    const range = summaryRange(query);
+    return sumFor(session, range && checkedDays(range, MOST_FIGURE_DAYS), sumByAccount());
+  });
+
+  const periods = listOf(record({ from: date, to: date }));
+  const stores = {
+    summary: "Each store's cleanings over the 7 days or 4 weeks that end on a date",
+    querystring: input({ period: oneOf(Object.keys(PERIODS)), date }, ['period', 'date']),
+    response: replies({ 200: record({ periods, stores: listOf(storeCounts) }) }),
+  };
+  app.get('/compliance/stores', { schema: stores }, async ({ session, query }) => {
+    const sum = sumByStore(query.period, toDay(query.date));
+    return sumFor(session, sum.days, sum);
+  });
+}

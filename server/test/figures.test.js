@@ -1,0 +1,247 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY, HOUR, MINUTE } from '../../rules/time.js';
+import { removeMachine, rotateAccessCode } from '../machines/administer.js';
+import {
+  beat,
+  clean,
+  cleaning,
+  figures,
+  logOf,
+  outcomesOf,
+  scores,
+  summariesOf,
+} from './support/figures.js';
+import { startWorld } from './support/world.js';
+
+// Unless a test says otherwise, it is 08:00 on 6 January in Chicago, where the machines are.
+const noon = (day) => `2027-01-0${day}T12:00:00-06:00`;
+const fieldOf = (summaries, field) => summaries.map((summary) => summary[field]);
+
+for (const [hours, date, start, times] of [
+  [23, '2027-03-14', '2027-03-16T00:00:00Z', ['00:00:00-06:00', '23:59:00-05:00']],
+  [
+    25,
+    '2026-11-01',
+    '2026-11-03T00:00:00Z',
+    ['01:30:00-05:00', '01:30:00-06:00', '23:59:00-06:00'],
+  ],
+]) {
+  test(`a ${hours}-hour day is observed for ${hours} hours, and logs each offset`, async (t) => {
+    const world = await startWorld(t, { start });
+    await beat(world, 'BL-42', world.at(-4 * DAY));
+    await clean(world, 'BL-42', ...times.map((time) => `${date}T${time}`));
+
+    const [summary] = await summariesOf(world, date);
+    assert.equal(summary.observedMs, hours * HOUR);
+    assert.deepEqual([summary.cleaningsDone, summary.cleaningsExpected], [times.length, 1]);
+    const { entries } = await logOf(world, 'BL-42', date, date);
+    assert.deepEqual(
+      entries.map(({ time, utcOffset }) => `${time}:00${utcOffset.slice(3)}`),
+      times,
+    );
+  });
+}
+
+test("a cleaning counts on its store's own day, and today is each store's own", async (t) => {
+  const machines = [
+    { id: 'LA', accountName: 'A', timezone: 'America/Los_Angeles' },
+    { id: 'NZ', accountName: 'B', timezone: 'Pacific/Auckland' },
+  ];
+  const world = await startWorld(t, { machines, start: '2026-08-26T04:00:00Z' });
+  for (const { id } of machines) await clean(world, id, '2026-08-26T03:00:00Z');
+
+  const { summaries } = await figures(world, '/daily-summaries');
+  assert.deepEqual(fieldOf(summaries, 'date'), ['2026-08-25', '2026-08-26']);
+  assert.deepEqual(scores(summaries), ['1/1', '1/1']);
+  assert.deepEqual(scores(await summariesOf(world, '2026-08-26')), ['0/0', '1/1']);
+  const { cleaningDays } = await world.phone.get('/machines/LA');
+  assert.deepEqual([cleaningDays.length, cleaningDays.at(-1).date], [7, '2026-08-25']);
+  assert.equal(cleaningDays.at(-1).outcome, 'cleaned');
+});
+
+test('two chains with one store number are two stores', async (t) => {
+  const machines = ['A1', 'A2', 'B1'].map((id) => ({ id, accountName: id[0] }));
+  const world = await startWorld(t, { machines });
+  for (const { id } of machines) await world.report({ machineId: id, at: noon(4) });
+  await clean(world, 'A1', noon(5));
+
+  const { stores } = await figures(world, '/compliance/stores?period=day&date=2027-01-05');
+  assert.deepEqual(
+    stores.map((s) => [s.accountId, s.storeNumber, s.machines, s.credited[6], s.expected[6]]),
+    [
+      ['a', '1234', 2, 1, 2],
+      ['b', '1234', 1, 0, 1],
+    ],
+  );
+  const grid = '/compliance/grid?accountId=b&storeNumber=1234&from=2027-01-05&to=2027-01-05';
+  assert.deepEqual(fieldOf((await world.phone.get(grid)).machines, 'id'), ['B1']);
+});
+
+for (const [interval, expected, outcomes] of [
+  [4, ['0/0', '1/6', '0/6', '0/6', '0/6', '0/6'], 'not_due late missed missed missed pending'],
+  [24, ['0/0', '1/1', '0/1', '0/1', '0/1', '0/1'], 'not_due cleaned missed missed missed pending'],
+  [
+    72,
+    ['0/0', '1/1', '0/0', '0/0', '0/1', '0/1'],
+    'not_due cleaned not_due not_due missed pending',
+  ],
+]) {
+  test(`what is expected of a machine with an interval of ${interval} hours`, async (t) => {
+    const world = await startWorld(t, { machines: [{ id: 'M', cleaningIntervalHours: interval }] });
+    await beat(world, 'M', noon(1));
+    await clean(world, 'M', noon(2));
+
+    assert.deepEqual(scores(await summariesOf(world, '2027-01-01', '2027-01-06')), expected);
+    assert.deepEqual(scores(await summariesOf(world, '2027-01-04')), [expected[3]]);
+    assert.deepEqual(await outcomesOf(world, 'M', '2027-01-01', '2027-01-06'), outcomes.split(' '));
+  });
+}
+
+test("a double cleaning hides no other machine's miss, nor another day's", async (t) => {
+  const world = await startWorld(t, { machines: ['A', 'B'] });
+  for (const id of 'AB') await world.report({ machineId: id, at: noon(3) });
+  await clean(world, 'A', noon(4), '2027-01-04T18:00:00-06:00', noon(4));
+
+  const [summary] = await summariesOf(world, '2027-01-04');
+  assert.deepEqual([summary.cleaningsDone, ...scores([summary])], [2, '1/2']);
+  const { stores } = await figures(world, '/compliance/stores?period=week&date=2027-01-05');
+  assert.deepEqual([stores[0].credited.at(-1), stores[0].expected.at(-1)], [1, 4]);
+});
+
+test('a silent day is no miss, and the backlog corrects it', async (t) => {
+  const world = await startWorld(t);
+  await beat(world, 'BL-42', noon(3), '2027-01-03T23:55:00-06:00');
+  await beat(world, 'BL-42', noon(5));
+  const range = ['2027-01-04', '2027-01-05'];
+  assert.deepEqual(await outcomesOf(world, 'BL-42', ...range), ['no_data', 'missed']);
+  assert.deepEqual(fieldOf(await summariesOf(world, ...range), 'uptimePct'), [0, 50]);
+
+  await beat(world, 'BL-42', '2027-01-04T06:00:00-06:00', noon(5));
+  await clean(world, 'BL-42', noon(4));
+
+  const summaries = await summariesOf(world, ...range);
+  assert.deepEqual(fieldOf(summaries, 'uptimePct'), [75, 100]);
+  assert.deepEqual(scores(summaries), ['1/1', '0/1']);
+  assert.deepEqual(await outcomesOf(world, 'BL-42', ...range), ['cleaned', 'missed']);
+});
+
+test('a cleaning is late from the moment when the machine is overdue', async (t) => {
+  const world = await startWorld(t);
+  await beat(world, 'BL-42', noon(1));
+  const times = ['01T13:00', '02T16:59', '03T20:59'].map((time) => `2027-01-${time}:00-06:00`);
+  await clean(world, 'BL-42', ...times);
+  await world.report({ machineId: 'BL-42', cleanings: [cleaning(noon(4), 'aborted')] });
+
+  const outcomes = await outcomesOf(world, 'BL-42', '2027-01-02', '2027-01-04');
+  assert.deepEqual(outcomes, ['cleaned', 'late', 'aborted']);
+});
+
+test('a machine that never reported is in no figure', async (t) => {
+  const world = await startWorld(t);
+  const [summary] = (await figures(world, '/daily-summaries')).summaries;
+  assert.deepEqual([summary.cleaningsExpected, summary.uptimePct], [0, null]);
+  const { days, entries } = await logOf(world, 'BL-42', '2027-01-05', '2027-01-05');
+  assert.deepEqual([days[0].outcome, entries], ['no_data', []]);
+});
+
+test('a user sees the figures and logs of their own machines only', async (t) => {
+  const world = await startWorld(t, { machines: ['MINE', 'OTHER'] });
+  for (const id of ['MINE', 'OTHER']) await clean(world, id, world.at());
+  const manager = await world.addUser('manager@example.com', []);
+  const code = world.secrets.MINE.accessCode;
+  await manager.call('POST', '/machine-access', { machineId: 'MINE', code });
+
+  const range = { from: '2027-01-06', to: '2027-01-06' };
+  const query = new URLSearchParams({ ...range, accountId: 'corner-mart', storeNumber: '1234' });
+  const request = { ...range, machineIds: ['MINE', 'OTHER'] };
+  const everything = async () =>
+    JSON.stringify([
+      await manager.get(`/compliance/grid?${query}`),
+      await manager.get(`/cleaning-log.csv?${query}`),
+      await manager.call('POST', '/cleaning-log', request),
+      await manager.call('POST', '/cleaning-log.csv', request),
+    ]).match(/MINE|OTHER/g);
+  assert.deepEqual(await everything(), Array(4).fill('MINE'));
+  assert.deepEqual(scores(await summariesOf(world, range.from, range.to, manager)), ['1/1']);
+
+  await rotateAccessCode(world.store, 'MINE');
+  assert.equal(await everything(), null);
+  assert.deepEqual(await summariesOf(world, range.from, range.to, manager), []);
+});
+
+test("the server's downtime is left out of uptime", async (t) => {
+  const world = await startWorld(t, { machines: ['UP', { id: 'DOWN', accountName: 'Z' }] });
+  await world.report([{ machineId: 'UP' }, { machineId: 'DOWN' }]);
+  await world.pass(HOUR, ['UP']);
+  await world.restart(3 * HOUR);
+  await world.pass(HOUR, ['UP']);
+  await world.report({ machineId: 'DOWN' });
+
+  const summaries = await summariesOf(world, '2027-01-06');
+  assert.deepEqual(fieldOf(summaries, 'observedMs'), [2 * HOUR, 2 * HOUR]);
+  assert.deepEqual(fieldOf(summaries, 'onlineMs'), [2 * HOUR, 10 * MINUTE]);
+});
+
+test('an expired slot counts once on each day that it held flavor', async (t) => {
+  const world = await startWorld(t);
+  const slot = (number, quantityPct) => ({ slot: number, flavorName: 'Mocha', quantityPct });
+  const slots = [slot(1, 50), slot(2, 50), slot(3, 0)].map((s) => ({ ...s, expiresAt: noon(3) }));
+  await world.report([
+    { machineId: 'BL-42', at: noon(2), slots },
+    { machineId: 'BL-42', at: noon(4), slots: [slot(1, 0)] },
+  ]);
+
+  const summaries = await summariesOf(world, '2027-01-02', '2027-01-07');
+  assert.deepEqual(fieldOf(summaries, 'expiredSlots'), [0, 2, 2, 1, 1, 0]);
+});
+
+test('past days keep their interval, and follow a corrected time zone', async (t) => {
+  const world = await startWorld(t);
+  await world.report({ machineId: 'BL-42', at: noon(3) });
+  await clean(world, 'BL-42', noon(4));
+  const lastDays = async () => scores(await summariesOf(world, '2027-01-04', '2027-01-06'));
+  assert.deepEqual(await lastDays(), ['1/1', '0/1', '0/1']);
+
+  await world.addMachines([{ id: 'BL-42', cleaningIntervalHours: 4 }]);
+  assert.deepEqual(await lastDays(), ['1/1', '0/1', '0/6']);
+  await world.addMachines([{ id: 'BL-42', timezone: 'Asia/Tokyo' }]);
+  assert.deepEqual(await lastDays(), ['0/0', '1/1', '0/6']);
+});
+
+test('a machine that was removed and added again keeps its earlier days', async (t) => {
+  const world = await startWorld(t);
+  await beat(world, 'BL-42', noon(3));
+  await clean(world, 'BL-42', noon(4));
+  await removeMachine(world.store, 'BL-42');
+  await world.pass(2 * DAY);
+  await world.addMachines(['BL-42']);
+  await clean(world, 'BL-42', world.at());
+
+  const owner = await world.addUser('owner@example.com');
+  const summaries = await summariesOf(world, '2027-01-04', '2027-01-08', owner);
+  assert.deepEqual(scores(summaries), ['1/1', '0/1', '0/0', '0/0', '1/1']);
+});
+
+test('dates from a reset clock store next to nothing, and break no figure', async (t) => {
+  const world = await startWorld(t);
+  await world.report({ machineId: 'BL-42', at: '1970-01-01T00:00:00Z' });
+  await clean(world, 'BL-42', '0001-01-01T00:00:00Z', '1970-01-01T12:00:00Z', noon(5));
+
+  assert.deepEqual(scores(await summariesOf(world, '2027-01-04', '2027-01-05')), ['0/1', '1/1']);
+  assert.deepEqual(scores(await summariesOf(world, '1970-01-01')), ['1/1']);
+  for (const date of ['0000-01-01', '9999-12-31']) {
+    assert.deepEqual(scores(await summariesOf(world, date)), ['0/0']);
+  }
+  assert.equal((await world.store.db.selectFrom('tallyBlocks').selectAll().execute()).length, 3);
+});
+
+test('a plain report leaves the stored figures alone', async (t) => {
+  const world = await startWorld(t);
+  await clean(world, 'BL-42', world.at());
+  await world.pass(MINUTE);
+  await clean(world, 'BL-42', world.at(-MINUTE));
+  await world.report({ machineId: 'BL-42', slots: [{ slot: 1, flavorName: 'Mocha' }] });
+
+  assert.deepEqual(await world.store.db.selectFrom('staleTallies').selectAll().execute(), []);
+});
