@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY, HOUR, MINUTE } from '../../rules/time.js';
+import { issueCode } from '../access/oneTimeCodes.js';
+import { applyRetention } from '../operations/retention.js';
+import { countRows } from '../storage/tables.js';
+import { machineIds, startWorld } from './support/world.js';
+
+const purge = ({ service }, signal = new AbortController().signal) =>
+  applyRetention(service, signal);
+
+/** Machines that go offline once and come back, and that need no cleaning for a year. */
+async function afterOneOutage(t, count) {
+  const ids = machineIds(count);
+  const machines = ids.map((id) => ({ id, cleaningIntervalHours: 8760 }));
+  const world = await startWorld(t, { machines });
+  const cleanings = [{ at: world.at(), result: 'complete' }];
+  await world.report(ids.map((machineId) => ({ machineId, cleanings })));
+  await world.pass(11 * MINUTE);
+  await world.phone.ring();
+  await world.report(ids.map((machineId) => ({ machineId })));
+  return world;
+}
+
+async function passWithPhoneInUse(world, days) {
+  for (let left = days; left > 0; left -= 15) {
+    await world.pass(Math.min(left, 15) * DAY);
+    await world.phone.ring();
+  }
+  await world.service.runJobs();
+}
+
+test('a resolved alert goes after 90 days; an open one stays, and never rings again', async (t) => {
+  const world = await afterOneOutage(t, 1);
+  await passWithPhoneInUse(world, 90);
+  const [resolved, open] = await world.phone.alerts();
+  assert.ok(resolved.resolvedAt && !open.resolvedAt && open.delivered);
+
+  await world.pass(MINUTE);
+  assert.deepEqual(await world.phone.alerts(), [open]);
+  await passWithPhoneInUse(world, 30);
+  assert.deepEqual(await world.phone.alerts(), [open]);
+  assert.deepEqual(await world.phone.ask(), []);
+  const offers = await world.store.db.selectFrom('offers').selectAll().execute();
+  assert.deepEqual(
+    offers.map(({ alertId, shownAt }) => [String(alertId), shownAt]),
+    [[open.id, Date.parse(open.deliveredAt)]],
+  );
+});
+
+test('cleanings are kept for good, and a finished outage for 400 days', async (t) => {
+  const world = await afterOneOutage(t, 1);
+  await world.restart(HOUR);
+  const count = (tables) => Promise.all(tables.map((table) => countRows(world.store, table)));
+  await world.pass(399 * DAY);
+  assert.deepEqual(await count(['cleanings', 'spells', 'downtimes']), [1, 2, 1]);
+  await world.pass(3000 * DAY);
+  assert.deepEqual(await count(['cleanings', 'spells', 'downtimes']), [1, 1, 0]);
+});
+
+test('sessions, codes and attempts go once they have lapsed, and not before', async (t) => {
+  const world = await startWorld(t);
+  const tables = ['sessions', 'oneTimeCodes', 'attempts'];
+  const counts = () => Promise.all(tables.map((table) => countRows(world.store, table)));
+  await issueCode(world.store, world.phone.user.id);
+  await world.phone.send('POST', '/machine-access', { machineId: 'BL-42', code: 'wrong' });
+  await world.pass(9 * MINUTE);
+  assert.deepEqual(await counts(), [1, 1, 1]);
+  await world.pass(29 * DAY);
+  assert.deepEqual(await counts(), [1, 0, 0]);
+  await world.pass(DAY);
+  assert.deepEqual(await counts(), [0, 0, 0]);
+});
+
+test('a backlog goes in batches, which stop when the server does', async (t) => {
+  const world = await afterOneOutage(t, 1000);
+  await world.addUser('owner@example.com');
+  world.clock.advance(91 * DAY);
+
+  const stopping = new AbortController();
+  const write = world.store.write.bind(world.store);
+  t.mock.method(world.store, 'write', (work) => write(work).finally(() => stopping.abort()));
+  await purge(world, stopping.signal);
+  assert.equal(await countRows(world.store, 'alerts'), 500);
+
+  await purge(world);
+  assert.equal(await countRows(world.store, 'alerts'), 0);
+  assert.deepEqual(world.logs.at(-1).removed, { alerts: 500, offers: 5, sessions: 2 });
+});
