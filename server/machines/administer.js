@@ -3,6 +3,7 @@ import { DEFAULT_INTERVAL_HOURS } from '../../rules/cleaning.js';
 import { revoke } from '../access/machineAccess.js';
 import { hashAccessCode, hashToken, newAccessCode, newToken } from '../access/secrets.js';
 import { beforeRemoving, beforeUpdating } from '../compliance/changes.js';
+import { invalidInput } from '../errors.js';
 import { preparedForList, preparedUpsert } from '../storage/prepared.js';
 import { listMachines, MACHINE_FIELDS, requireMachine } from './machineStore.js';
 
@@ -62,12 +63,33 @@ function newCredentials(id) {
   };
 }
 
+const withoutZeros = (text) => text.replace(/^0+/, '');
+const placeKey = ({ id, storeNumber, accountName }) =>
+  [withoutZeros(id), withoutZeros(storeNumber), accountName].join('\n');
+
+/** A spreadsheet drops leading zeros on saving, which would make a twin of a known machine. */
+function refuseLostZeros(rows, known) {
+  const listed = new Set(rows.map(({ id }) => id));
+  const unlisted = [...known.values()].filter(({ id }) => id.startsWith('0') && !listed.has(id));
+  if (unlisted.length === 0) return;
+  const padded = new Map(unlisted.map((machine) => [placeKey(machine), machine.id]));
+  const twin = rows.find(
+    (row) => /^[1-9]/.test(row.id) && !known.has(row.id) && padded.has(placeKey(row)),
+  );
+  if (!twin) return;
+  throw invalidInput(
+    `Nothing was imported: ${twin.id} looks like machine ${padded.get(placeKey(twin))} of the same store ` +
+      'without its leading zeros. Format the column as text, or list both if they are two machines.',
+  );
+}
+
 /** Adds or updates machines, all or nothing. `added` has the new ones' secrets, known only here. */
 export function importMachines(store, rows) {
   // Made before the write lock is taken, since hashing is most of a large import.
   const credentials = rows.map(({ id }) => newCredentials(id));
   return store.write(async (tx) => {
     const known = new Map((await listMachines(tx)).map((machine) => [machine.id, machine]));
+    refuseLostZeros(rows, known);
     const [added, fresh, updated] = [[], [], []];
     rows.forEach((row, index) => {
       const before = known.get(row.id);

@@ -104,6 +104,8 @@ test('an import updates known machines, keeps absent columns, and is all or noth
     `machines import ${await file('bad.csv', `${FLEET}7,1,A,Mars/Olympus`)}`,
     /Line 4: timezone/,
   );
+  const resaved = await file('resaved.csv', full.replace('010261', '10261'));
+  await refuses(`machines import ${resaved}`, /10261 looks like machine 010261/);
   assert.equal((await list('machines')).length, 1);
 
   const added = JSON.parse(await vmm(`machines import ${await file('fleet.csv', FLEET)} --json`));
