@@ -57,8 +57,8 @@ const selectCleanings = preparedForList((db, ids, param) =>
     .selectFrom('cleanings')
     .selectAll()
     .where('machineId', 'in', ids)
-    .where('at', '>=', param('start'))
-    .where('at', '<', param('end'))
+    .where('at', '>=', param('since'))
+    .where('at', '<', param('until'))
     .orderBy('machineId')
     .orderBy('at')
     .orderBy('statedAt'),
@@ -69,8 +69,8 @@ const selectSpells = preparedForList((db, ids, param) =>
     .selectFrom('spells')
     .selectAll()
     .where('machineId', 'in', ids)
-    .where('startedAt', '<', param('end'))
-    .where((eb) => eb('endedAt', 'is', null).or('endedAt', '>', param('start'))),
+    .where('startedAt', '<', param('until'))
+    .where((eb) => eb('endedAt', 'is', null).or('endedAt', '>', param('since'))),
 );
 
 const selectCleanedBefore = preparedForList((db, ids, param) =>
@@ -82,7 +82,7 @@ const selectCleanedBefore = preparedForList((db, ids, param) =>
         .selectFrom('cleanings')
         .select('at')
         .whereRef('machineId', '=', 'machines.id')
-        .where('at', '<', param('start'))
+        .where('at', '<', param('since'))
         .where('result', '=', 'complete')
         .orderBy('at', 'desc')
         .limit(sql.lit(1))
@@ -93,12 +93,12 @@ const selectCleanedBefore = preparedForList((db, ids, param) =>
 
 /** By machine ID: the time of the last complete cleaning before `start`, or null. */
 export const cleanedBefore = async (source, ids, { start }) =>
-  new Map((await selectCleanedBefore(source, ids, { start })).map(({ id, at }) => [id, at]));
+  new Map((await selectCleanedBefore(source, ids, { since: start })).map(({ id, at }) => [id, at]));
 
 /** Returns `eventsOf(machineId)`: its `{cleanings, spells}` from `start` until `end`. */
 export async function loadEvents(source, ids, { start, end }) {
   const load = async (select) =>
-    groupBy(await select(source, ids, { start, end }), ({ machineId }) => machineId);
+    groupBy(await select(source, ids, { since: start, until: end }), ({ machineId }) => machineId);
   const [cleanings, spells] = [await load(selectCleanings), await load(selectSpells)];
   return (id) => ({ cleanings: cleanings.get(id) ?? NONE, spells: spells.get(id) ?? NONE });
 }

@@ -158,7 +158,7 @@ test('a user sees the figures and logs of their own machines only', async (t) =>
   const everything = async () =>
     JSON.stringify([
       await manager.get(`/compliance/grid?${query}`),
-      await manager.get(`/cleaning-log.csv?${query}`),
+      await manager.get(`/cleaning-log.csv?${new URLSearchParams(range)}`),
       await manager.call('POST', '/cleaning-log', request),
       await manager.call('POST', '/cleaning-log.csv', request),
     ]).match(/MINE|OTHER/g);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { DAY, HOUR, MINUTE, toIso } from '../../rules/time.js';
+import { DAY, HOUR, MINUTE } from '../../rules/time.js';
 import { refreshTallies } from '../compliance/refreshTallies.js';
 import { cleaning, summariesOf } from './support/figures.js';
 import { startWorld } from './support/world.js';
@@ -102,6 +102,11 @@ async function recompute(world, edits) {
   });
 }
 
+const toRow = (summary) => [
+  ...[summary.date, summary.cleaningsDone, summary.cleaningsCredited, summary.cleaningsExpected],
+  ...[summary.observedMs / STEP, summary.onlineMs / STEP, summary.expiredSlots],
+];
+
 test('the stored figures equal a plain recomputation from the events', async () => {
   const holds = async (start, timezone, cleaningIntervalHours, steps) => {
     const endings = [];
@@ -117,12 +122,10 @@ test('the stored figures equal a plain recomputation from the events', async () 
       }
       await world.service.engine.catchUp();
       const wanted = await recompute(world, edits);
-      const summaries = await summariesOf(world, wanted[0][0], wanted.at(-1)[0]);
-      const stored = summaries.map((each) => [
-        ...[each.date, each.cleaningsDone, each.cleaningsCredited, each.cleaningsExpected],
-        ...[each.observedMs / STEP, each.onlineMs / STEP, each.expiredSlots],
-      ]);
-      assert.deepEqual(stored, wanted, `at ${toIso(world.clock.now())}`);
+      for (const days of [wanted, wanted.slice(-4, -2), wanted.slice(-1)]) {
+        const summaries = await summariesOf(world, days[0][0], days.at(-1)[0]);
+        assert.deepEqual(summaries.map(toRow), days);
+      }
     } finally {
       for (const end of endings) await end();
     }
