@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, themedStyles, TOUCH_TARGET } from '../theme';
+import { radius, themedStyles, TOUCH_TARGET } from '../theme';
 import { formatCount } from '../utils/format';
 import Icon from './Icon';
 import Text from './Text';
@@ -49,7 +49,7 @@ const useStyles = themedStyles(({ colors, tones }) =>
       alignItems: 'center',
       gap: 6,
       minHeight: 36,
-      paddingHorizontal: space.md,
+      paddingHorizontal: 10,
       borderRadius: radius.card,
       borderWidth: 1,
       borderColor: tones.neutral.fill,

@@ -25,5 +25,5 @@ ChipRow.propTypes = { children: PropTypes.node };
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
-  content: { columnGap: space.sm, paddingHorizontal: space.lg, alignItems: 'center' },
+  content: { columnGap: 6, paddingHorizontal: space.lg, alignItems: 'center' },
 });

@@ -34,7 +34,7 @@ export default function Header({ title, subtitle, leading, actions, status, fram
                   variant={title.length > LONG_TITLE ? 'heading' : 'title'}
                   color="onHeader"
                   level={1}
-                  numberOfLines={2}
+                  numberOfLines={3}
                   maxFontSizeMultiplier={1.4}
                   style={styles.title}
                 >

@@ -6,7 +6,9 @@ import { textColor, themedStyles, typography } from '../theme';
 export default function Text({ variant = 'body', color = 'text', level, style, ...rest }) {
   const inks = useInks();
   const heading = level && { role: 'heading', 'aria-level': level };
-  return <NativeText style={[faces[variant], inks[color], style]} {...heading} {...rest} />;
+  return (
+    <NativeText style={[styles.text, faces[variant], inks[color], style]} {...heading} {...rest} />
+  );
 }
 
 Text.propTypes = {
@@ -16,6 +18,8 @@ Text.propTypes = {
   style: PropTypes.any,
 };
 
+// In a browser, a long word would otherwise push its neighbours out of the row.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });
 const faces = StyleSheet.create(typography);
 
 const useInks = themedStyles((theme) => {

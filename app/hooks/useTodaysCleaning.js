@@ -1,3 +1,4 @@
+import { MINUTE } from '../../rules/time';
 import useConnection from './useConnection';
 import useServerQuery from './useServerQuery';
 
@@ -8,6 +9,8 @@ export default function useTodaysCleaning(enabled) {
   const { isOffline } = useConnection();
   const { data, isError } = useServerQuery('/daily-summaries', undefined, {
     enabled: enabled && !isOffline,
+    // Midnight in a store is not a change that any event tells of.
+    refetchInterval: 5 * MINUTE,
   });
   return {
     today: data && {

@@ -19,14 +19,22 @@ export const WEB_DIR = path.resolve(
 async function serve(env, port) {
   const child = spawn(process.execPath, [VMM, 'serve', '--port', String(port)], {
     env,
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
-  const exited = once(child, 'exit');
+  let notices = '';
+  const keep = (text) => (notices += text);
+  child.stderr.on('data', keep);
+  const exited = once(child, 'close');
   for await (const line of createInterface(child.stdout)) {
     const url = /^Listening on (\S+)/.exec(line)?.[1];
-    if (url) return { url, stop: () => (child.kill(), exited) };
+    if (!url) continue;
+    child.stdout.resume();
+    // The notices at the start, such as that there is no SMTP, matter only when it fails.
+    child.stderr.off('data', keep).on('data', (text) => process.stderr.write(text));
+    return { url, stop: () => (child.kill(), exited) };
   }
-  throw new Error('vmm serve ended before it listened');
+  await exited;
+  throw new Error(`vmm serve ended before it listened: ${notices}`);
 }
 
 /**

@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
+import { cleaningRate } from '../../../rules/rates';
 import { space } from '../../theme';
 import { formatCount } from '../../utils/format';
 import Card from '../Card';
@@ -8,8 +9,7 @@ import Text from '../Text';
 
 /** `today` is `{credited, expected}`. Without it, `missing` says why. */
 export default function CleaningRateCard({ today, missing, onPress }) {
-  // Rounded down, so that 100% means that none is left.
-  const percent = today?.expected ? Math.floor((100 * today.credited) / today.expected) : null;
+  const percent = today ? cleaningRate(today.credited, today.expected) : null;
   const progress =
     percent === null
       ? 'No cleanings expected today'

@@ -32,7 +32,7 @@ function MachineCard({ assessment, now, isSelected, isUnderStore, onOpen }) {
       style={[styles.card, isSelected && styles.selected]}
     >
       <View style={styles.line}>
-        <Text variant="heading" numberOfLines={2} style={styles.id}>
+        <Text variant="heading" style={styles.id}>
           {machine.id}
         </Text>
         {reported && (

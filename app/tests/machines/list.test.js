@@ -127,6 +127,15 @@ test('no row moves while a finger is on the list', async () => {
   expect(listedIds()).toEqual(['QS-7', 'BL-42', 'BL-43']);
 });
 
+test('a touch whose end is never reported does not freeze the list', async () => {
+  const { standIn, sync } = await openMachines();
+  fireEvent(cardOf('BL-42'), 'touchStart');
+  setSlots(standIn, 'QS-7', { 1: { quantityPct: 0 } });
+  await sync();
+  await settle(15_000);
+  expect(listedIds()[0]).toBe('QS-7');
+});
+
 test('a scrolled list updates its cards in place, and offers the new order', async () => {
   const { standIn, sync } = await openMachines();
   scrollListTo(100);
