@@ -1,9 +1,9 @@
 import { cleaningDueAt, cleaningState } from './cleaning.js';
-import { dayAt, offsetAt, toDate } from './days.js';
+import { dayAt, offsetAt } from './days.js';
 import { dailyFigures, scheduleBefore } from './rates.js';
 import { OFFLINE_AFTER } from './spells.js';
 import { tallyDays } from './tallies.js';
-import { DAY, MINUTE, toIso } from './time.js';
+import { DAY, HOUR, MINUTE, toIso } from './time.js';
 
 export const OUTCOMES = ['cleaned', 'late', 'aborted', 'missed', 'no_data', 'pending', 'not_due'];
 
@@ -51,14 +51,15 @@ function outcomeOf(figures, runs, today) {
   return isOver ? 'missed' : 'pending';
 }
 
-const clockText = (ms) => toIso(ms).slice(11, 16);
+const twoDigits = (number) => String(Math.floor(number)).padStart(2, '0');
+const clockText = (ms) => `${twoDigits(ms / HOUR)}:${twoDigits((ms % HOUR) / MINUTE)}`;
 
 function offsetText(offset) {
   const size = Math.round(Math.abs(offset) / MINUTE) * MINUTE;
   return `UTC${offset < 0 ? '-' : '+'}${clockText(size)}`;
 }
 
-function runEntry(run, date, { day, start, end }, zone) {
+function runEntry(run, { day, date, start, end }, zone) {
   const clocksChange = end - start !== DAY;
   const offset = clocksChange ? offsetAt(run.at, zone) : day * DAY - start;
   const notes = [
@@ -69,7 +70,7 @@ function runEntry(run, date, { day, start, end }, zone) {
     date,
     result: run.result,
     at: toIso(run.at),
-    time: clockText(run.at + offset),
+    time: clockText(run.at + offset - day * DAY),
     utcOffset: offsetText(offset),
     durationMin: run.durationMin,
     note: notes.filter(Boolean).join('. '),
@@ -101,10 +102,10 @@ export function machineLog(machine, history, span) {
   const days = allFigures.map((figures, index) => {
     const { done, expected } = figures;
     const runs = runsOn.get(figures.day);
-    const date = toDate(figures.day);
+    const times = span.calendar[index];
     const outcome = outcomeOf(figures, runs, span.today);
-    const day = { date, outcome, done, aborted: runs.length - done, expected };
-    for (const run of runs) entries.push(runEntry(run, date, span.calendar[index], span.zone));
+    const day = { date: times.date, outcome, done, aborted: runs.length - done, expected };
+    for (const run of runs) entries.push(runEntry(run, times, span.zone));
     if (figures.day < span.today && done < expected) entries.push(shortfallEntry(day));
     return day;
   });

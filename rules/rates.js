@@ -1,5 +1,5 @@
 import { cleaningDueAt } from './cleaning.js';
-import { dayAt, startOfDay } from './days.js';
+import { dayAt, startOfDay, toDate } from './days.js';
 import { EMPTY_TALLY, upBetween } from './tallies.js';
 
 const HOURS_A_DAY = 24;
@@ -21,7 +21,8 @@ function makeSpan(zone, days, { now, downtimes }) {
   const calendar = [];
   for (let day = from; day <= to; day++) {
     const [start, end] = [startOfDay(day, zone), startOfDay(day + 1, zone)];
-    calendar.push({ day, start, end, upMs: upBetween(start, Math.min(end, now), downtimes) });
+    const upMs = upBetween(start, Math.min(end, now), downtimes);
+    calendar.push({ day, date: toDate(day), start, end, upMs });
   }
   const [start, end] = [calendar[0].start, calendar.at(-1).end];
   return { zone, from, to, today, start, end, now, downtimes, calendar };

@@ -8,7 +8,7 @@ import { blockOf, firstDayOf, isTallied, packTallies } from './tallyBlocks.js';
 
 // Bounds on one transaction, so that reports never wait long.
 const MOST_MACHINES = 256;
-const MOST_MACHINE_DAYS = 3000;
+const MOST_MACHINE_DAYS = 2000;
 // Longer than another process waits between two tries for the write lock.
 const GIVE_WAY_MS = 15;
 
