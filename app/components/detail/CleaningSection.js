@@ -36,7 +36,7 @@ export default function CleaningSection({ assessment, history, missing, now }) {
         <Text variant="label">Last 7 days</Text>
         {history ? (
           <CleaningWeek
-            days={history.cleaningDays ?? []}
+            days={history.cleaningDays}
             cleanings={history.cleanings}
             zone={machine.timezone}
           />
