@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { sql } from 'kysely';
+import { toIso } from '../../../rules/time.js';
+import { grantAccess } from '../../../server/access/machineAccess.js';
+import { addRelay } from '../../../server/access/relays.js';
+import { newPassword } from '../../../server/access/secrets.js';
+import { openSession } from '../../../server/access/sessions.js';
+import { addUser } from '../../../server/access/users.js';
+import { importMachines } from '../../../server/machines/administer.js';
+import { openStore } from '../../../server/storage/store.js';
+import { startVmm } from '../../../server/test/support/commandLine.js';
+import { scratchDatabase } from '../../../server/test/support/database.js';
+import { startPostgres } from '../../../server/test/support/postgresCluster.js';
+import { machineIds as makeIds } from '../../../server/test/support/world.js';
+import { Traffic } from './Traffic.js';
+
+const PLACE = { storeNumber: '1234', accountName: 'Corner Mart', timezone: 'America/Chicago' };
+
+export async function withStore(location, work) {
+  const store = await openStore(location);
+  return work(store).finally(() => store.close());
+}
+
+async function furnish(store, machineIds) {
+  await importMachines(
+    store,
+    machineIds.map((id) => ({ id, ...PLACE })),
+  );
+  const person = { email: 'technician@example.com', role: 'technician', password: newPassword() };
+  const { id } = await addUser(store, person);
+  await grantAccess(store, id, machineIds);
+  const { token } = await store.write((tx) => openSession(tx, { id, createdAt: tx.now }));
+  return { relayToken: await addRelay(store, 'test'), sessionToken: token };
+}
+
+async function readBack({ db, dialect }) {
+  if (dialect === 'sqlite') {
+    const { rows } = await sql`pragma integrity_check`.execute(db);
+    assert.deepEqual(rows, [{ integrity_check: 'ok' }]);
+  }
+  const cleanings = await db.selectFrom('cleanings').select(['machineId', 'statedAt']).execute();
+  return {
+    cleanings: cleanings.map(({ machineId, statedAt }) => `${machineId} ${toIso(statedAt)}`),
+    alerts: await db
+      .selectFrom('alerts')
+      .selectAll()
+      .where('type', '=', 'cleaning_overdue')
+      .execute(),
+  };
+}
+
+// A heartbeat alone is no change, so a copy may lag in that one field.
+const comparable = ({ status, ...machine }) => ({ ...machine, ...status, lastHeartbeat: null });
+const sorted = (list) => list.toSorted();
+
+/** Real `vmm serve` processes on one database, under traffic. */
+class Rig {
+  servers = [];
+
+  async startServer(index = this.servers.length, location = this.database.location) {
+    return (this.servers[index] = await startVmm(location));
+  }
+
+  /** Ends the traffic, and checks every promise that must outlast a fault. */
+  async verify(t) {
+    const { traffic } = this;
+    await traffic.flows();
+    await traffic.finish();
+    const stored = await withStore(this.database.location, readBack);
+    const machinesOf = (alerts) => sorted(alerts.map(({ machineId }) => machineId));
+    const shown = [...traffic.shown.values()].filter(({ type }) => type === 'cleaning_overdue');
+
+    assert.deepEqual(sorted(stored.cleanings), sorted(traffic.acknowledgedCleanings));
+    assert.deepEqual(
+      machinesOf(stored.alerts),
+      sorted(traffic.overdue),
+      'each alert is raised once',
+    );
+    assert.deepEqual(machinesOf(shown), sorted(traffic.overdue), 'each alert is shown once');
+    assert.ok(stored.alerts.every(({ deliveredAt }) => deliveredAt !== null));
+    assert.deepEqual(traffic.offeredAfterConfirming, []);
+    for (const { status, headers, body } of traffic.refusals) {
+      assert.deepEqual([status, body.code], [503, 'unavailable'], body.message);
+      assert.ok(headers.get('retry-after') > 0);
+    }
+    for (const machine of (await traffic.phone.get('/machines')).machines) {
+      assert.deepEqual(comparable(traffic.fleetCopy.get(machine.id)), comparable(machine));
+    }
+    for (const { url } of this.servers)
+      assert.equal((await fetch(`${url}/api/v1/health`)).status, 200);
+    const counts = [stored.cleanings.length, shown.length, traffic.refusals.length];
+    t.diagnostic(`${counts[0]} reports, ${counts[1]} alerts, ${counts[2]} refusals`);
+  }
+}
+
+/**
+ * Resolves once traffic flows. `on` is 'sqlite', 'own postgres' for a cluster that the test may
+ * harm (`rig.postgres`), or by default whichever database the suite is run on.
+ */
+export async function startRig(t, { on, servers = 1, machines = 2000 } = {}) {
+  const rig = new Rig();
+  t.after(async () => {
+    rig.traffic?.abandon();
+    await Promise.all(rig.servers.map((server) => server.stop('SIGKILL')));
+    await rig.database?.drop().catch(() => {});
+    await rig.postgres?.stop();
+  });
+  if (on === 'own postgres') rig.postgres = await startPostgres();
+  rig.database = await scratchDatabase(on === 'sqlite' ? null : rig.postgres?.url);
+  const machineIds = makeIds(machines);
+  const tokens = await withStore(rig.database.location, (store) => furnish(store, machineIds));
+  while (rig.servers.length < servers) await rig.startServer();
+  const urls = () => rig.servers.map(({ url }) => url);
+  rig.traffic = new Traffic({ urls, machineIds, ...tokens });
+  await rig.traffic.flows();
+  return rig;
+}
