@@ -3,7 +3,8 @@ import { isExists } from 'date-fns/isExists';
 
 const DATE = String.raw`\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])`;
 const CLOCK = String.raw`([01]\d|2[0-3]):[0-5]\d`;
-const DATE_ONLY = new RegExp(`^${DATE}$`);
+// Counting days from a year near 0 or 9999 would leave the four digits.
+const DATE_ONLY = new RegExp(`^(?=19|2)${DATE}$`);
 const DATE_TIME = new RegExp(
   String.raw`^${DATE}[Tt ]${CLOCK}(:[0-5]\d(\.\d{1,12})?)?([Zz]|[+-]([01]\d|2[0-3]):?[0-5]\d)$`,
 );
