@@ -75,7 +75,7 @@ export class Client {
   }
 
   /** Opens the event stream: `{status, lines, events, isClosed, close}`. */
-  async listen() {
+  async listen(onEvent = () => {}) {
     const request = get(`${this.serverUrl()}/api/v1/events`, {
       headers: this.headers,
       agent: false,
@@ -88,7 +88,9 @@ export class Client {
     const lines = createInterface({ input: response }).on('error', end).on('close', end);
     lines.on('line', (line) => {
       stream.lines.push(line);
-      if (line.startsWith('event: ')) stream.events.push(line.slice('event: '.length));
+      if (!line.startsWith('event: ')) return;
+      stream.events.push(line.slice('event: '.length));
+      onEvent(stream.events.at(-1));
     });
     return stream;
   }
