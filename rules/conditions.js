@@ -35,7 +35,7 @@ export class ConditionCheck {
 
   // The lower step opens silently under the top one, so that getting better never alerts.
   ladder(top, slot, isTop, isLower, flavorName) {
-    if (!isLower && this.open.length === 0) return;
+    if (!isLower && (this.open.length === 0 || !this.find(STEP_BELOW[top], slot))) return;
     this.set(top, slot, isTop, { flavorName });
     this.set(STEP_BELOW[top], slot, isLower, { flavorName, silently: isTop });
   }

@@ -1,9 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { markAlert } from '../../rules/alerts.js';
 import { planDeliveries } from '../../rules/delivery.js';
 import { answerOffer } from '../../rules/ledger.js';
 import { loadPreferences } from '../access/preferences.js';
+import { giveWay } from '../giveWay.js';
 import { groupBy } from '../groupBy.js';
 import { prepared } from '../storage/prepared.js';
 import {
@@ -149,7 +149,7 @@ export async function claimDeliveries(store, device) {
     const round = await store.write((tx) => playRound(tx, device));
     // What is to be shown goes out at once. Its release is a change, so the device asks again.
     if (round.alerts.length > 0 || !round.mayHaveMore) return round;
-    await nextTurn();
+    await giveWay();
   }
 }
 

@@ -1,8 +1,8 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
 import { machineLog } from '../../rules/cleaningLog.js';
 import { BYTE_ORDER_MARK, CSV_HEADER, CSV_OPTIONS, csvRows } from '../../rules/cleaningLogCsv.js';
 import { spansOf } from '../../rules/rates.js';
+import { giveWay } from '../giveWay.js';
 import { groupBy } from '../groupBy.js';
 import { MACHINE_FIELDS } from '../machines/machineStore.js';
 import { pagesOf } from '../storage/batches.js';
@@ -74,7 +74,7 @@ export async function* logsOf(store, pages, days, now) {
   const step = Math.ceil(MACHINE_DAYS_A_STEP / (days.to - days.from + 1));
   for await (const machines of pages) {
     for (let start = 0; start < machines.length; start += step) {
-      if (start > 0) await nextTurn();
+      if (start > 0) await giveWay();
       yield logsIn(store, machines.slice(start, start + step), spanIn);
     }
   }

@@ -1,5 +1,6 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { unavailable } from '../errors.js';
+import { giveWay } from '../giveWay.js';
 import { detect } from './detect.js';
 import { ALIVE_EVERY, LAPSE, noteAlive, noteResumed, noteStarted } from './downtime.js';
 import { dueMachineIds } from './stateStore.js';
@@ -98,7 +99,7 @@ export class Engine {
   /** A lone sender never waits. Under load, a commit waits briefly while more reports arrive. */
   async #gather() {
     let seen = 0;
-    await nextTurn();
+    await giveWay();
     for (let waits = 0; this.#isBusy && waits < MOST_WAITS; waits++) {
       if (this.#queue.length === seen || this.#queuedReports >= ENOUGH_REPORTS) return;
       seen = this.#queue.length;

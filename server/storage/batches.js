@@ -1,8 +1,9 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { giveWay } from '../giveWay.js';
 
 const BATCH_SIZE = 1024;
 // Longer than another process waits between two tries for the write lock.
-const GIVE_WAY_MS = 15;
+const LOCK_FREE_MS = 15;
 
 /**
  * Runs `work(tx, batch)` over a long list, a transaction at a time, so that reports keep being
@@ -10,7 +11,7 @@ const GIVE_WAY_MS = 15;
  */
 export async function writeInBatches(store, items, work, onProgress = () => {}) {
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    if (start > 0) await sleep(GIVE_WAY_MS);
+    if (start > 0) await sleep(LOCK_FREE_MS);
     const batch = items.slice(start, start + BATCH_SIZE);
     await store.write((tx) => work(tx, batch));
     onProgress(start + batch.length, items.length);
@@ -19,7 +20,7 @@ export async function writeInBatches(store, items, work, onProgress = () => {}) 
 
 /** Yields the pages of `readPage(lastRowOfPreviousPage)`, letting other requests run in between. */
 export async function* pagesOf(readPage, pageSize) {
-  for (let last; ; await nextTurn()) {
+  for (let last; ; await giveWay()) {
     const rows = await readPage(last);
     if (rows.length > 0) yield rows;
     if (rows.length < pageSize) return;
