@@ -12,7 +12,14 @@ const GIVE_WAY_MS = 15;
 const alertWillNotRing = sql`not exists
   (select 1 from alerts where alerts.id = offers."alertId" and stage is not null)`;
 
-/** A row goes `keep` after the time in the first column of `order`, which is unique as a whole. */
+// An outage of 12 hours or more may be why a day reads "no data" and not "missed", so it is kept
+// with the cleanings. The index "spells_age" has the same condition.
+const notInCleaningLog = sql`("endedAt" - "startedAt" < 43200000 or slot > 0)`;
+
+/**
+ * A row goes `keep` after the time in the first column of `order`, which is unique as a whole.
+ * `among` narrows by index, and `onlyIf` is tried row by row.
+ */
 const RULES = [
   { table: 'alerts', order: ['resolvedAt', 'id'], keep: 90 * DAY },
   {
@@ -21,14 +28,18 @@ const RULES = [
     keep: 7 * DAY,
     onlyIf: alertWillNotRing,
   },
-  { table: 'spells', order: ['endedAt', 'machineId', 'slot', 'startedAt'], keep: 400 * DAY },
-  { table: 'downtimes', order: ['endedAt', 'startedAt'], keep: 400 * DAY },
+  {
+    table: 'spells',
+    order: ['endedAt', 'machineId', 'slot', 'startedAt'],
+    keep: 400 * DAY,
+    among: notInCleaningLog,
+  },
   { table: 'sessions', order: ['lastUsedAt', 'id'], keep: SESSION_LIFETIME },
   { table: 'oneTimeCodes', order: ['expiresAt', 'userId'], keep: 0 },
   { table: 'attempts', order: ['expiresAt', 'counter', 'id'], keep: 0 },
 ];
 
-async function purge(store, { table, order, keep, onlyIf = sql`true` }, signal) {
+async function purge(store, { table, order, keep, among = sql`true`, onlyIf = sql`true` }, signal) {
   const cutoff = store.clock.now() - keep;
   const position = sql`(${sql.join(order.map((column) => sql.ref(column)))})`;
   const positionOf = (row) => sql`(${sql.join(order.map((column) => row[column]))})`;
@@ -37,6 +48,7 @@ async function purge(store, { table, order, keep, onlyIf = sql`true` }, signal) 
       .reduce((query, column) => query.orderBy(column), store.db.selectFrom(table))
       .select([...order, onlyIf.as('isSpent')])
       .where(order[0], '<', cutoff)
+      .where(among)
       .$if(Boolean(last), (query) => query.where(position, '>', positionOf(last)))
       .limit(BATCH_SIZE)
       .execute();
@@ -51,6 +63,7 @@ async function purge(store, { table, order, keep, onlyIf = sql`true` }, signal) 
         .deleteFrom(table)
         .where(position, '>=', positionOf(rows[0]))
         .where(position, '<=', positionOf(rows.at(-1)))
+        .where(among)
         .where(onlyIf)
         .executeTakeFirst(),
     );

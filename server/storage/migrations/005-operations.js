@@ -19,6 +19,6 @@ export async function up(db, dialect) {
     .where(sql`"resolvedAt" is not null`)
     .execute();
   await index(db, 'spells', 'age', ['endedAt', 'machineId', 'slot', 'startedAt'])
-    .where(sql`"endedAt" is not null`)
+    .where(sql`("endedAt" - "startedAt" < 43200000 or slot > 0)`)
     .execute();
 }
