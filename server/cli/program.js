@@ -1,6 +1,8 @@
 import { Command } from 'commander';
 import { VERSION } from '../version.js';
 import accessCommands from './accessCommands.js';
+import cleaningCommands from './cleaningCommands.js';
+import databaseCommands from './databaseCommands.js';
 import demoCommand from './demoCommand.js';
 import machineCommands from './machineCommands.js';
 import { databaseOption } from './options.js';
@@ -16,7 +18,9 @@ const COMMANDS = [
   machineCommands,
   accessCommands,
   relayCommands,
+  cleaningCommands,
   replayCommand,
+  databaseCommands,
 ];
 
 const FILE_FAULTS = {

@@ -42,7 +42,13 @@ function withPlainRows(statement) {
     return row;
   };
   statement.raw();
-  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
 }
 
 export function sqliteBackend(path) {
