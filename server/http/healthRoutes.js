@@ -13,6 +13,10 @@ export default function healthRoutes(app, { store, engine }) {
     return { status: 'ok' };
   });
 
-  const openApi = { summary: 'This document', security: [] };
+  const openApi = {
+    summary: 'This document',
+    security: [],
+    response: replies({ 200: { type: 'object', description: 'OpenAPI 3.0' } }),
+  };
   app.get('/openapi.json', { schema: openApi }, async () => app.swagger());
 }
