@@ -1,10 +1,13 @@
 import AddMachineScreen from '../screens/AddMachineScreen';
 import AlertsScreen from '../screens/AlertsScreen';
+import ComplianceScreen from '../screens/ComplianceScreen';
+import DailyChartsScreen from '../screens/DailyChartsScreen';
 import DashboardScreen from '../screens/DashboardScreen';
 import MachineDetailScreen from '../screens/MachineDetailScreen';
 import MachinesScreen from '../screens/MachinesScreen';
 import RestockScreen from '../screens/RestockScreen';
 import SettingsScreen from '../screens/SettingsScreen';
+import StoreGridScreen from '../screens/StoreGridScreen';
 
 /** The drawer's sections, in its order. */
 export const SECTIONS = [
@@ -15,6 +18,20 @@ export const SECTIONS = [
     path: 'machines',
     icon: 'server',
     component: MachinesScreen,
+  },
+  {
+    name: 'Compliance',
+    title: 'Compliance',
+    path: 'compliance',
+    icon: 'check-square',
+    component: ComplianceScreen,
+  },
+  {
+    name: 'DailyCharts',
+    title: 'Daily charts',
+    path: 'daily-charts',
+    icon: 'trending-up',
+    component: DailyChartsScreen,
   },
   { name: 'Alerts', title: 'Alerts', path: 'alerts', icon: 'bell', component: AlertsScreen },
   {
@@ -35,6 +52,7 @@ export const STACKED = [
     component: MachineDetailScreen,
   },
   { name: 'Restock', title: 'Restock list', path: 'restock', component: RestockScreen },
+  { name: 'StoreGrid', title: 'Store', path: 'compliance/store', component: StoreGridScreen },
   { name: 'AddMachine', title: 'Add machine', path: 'add-machine', component: AddMachineScreen },
 ];
 

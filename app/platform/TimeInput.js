@@ -5,20 +5,32 @@ import { Platform } from 'react-native';
 import Button from '../components/Button';
 import { formatTime } from '../utils/format';
 
-/** The system's time picker. `value` and what `onChange` gets are `HH:mm`. */
-export default function TimeInput({ label, value, onChange }) {
-  // Any day without a clock change will do.
-  const date = new Date(2001, 0, 15, ...value.split(':').map(Number));
+// Noon is on its day whatever the clocks do, and 15 January 2001 had no clock change.
+const atNoon = (day) => day && new Date(`${day}T12:00`);
+const MODES = {
+  time: { pattern: 'HH:mm', parse: (time) => new Date(`2001-01-15T${time}`), show: formatTime },
+  date: { pattern: 'yyyy-MM-dd', parse: atNoon, show: (date) => format(date, 'PP') },
+};
+
+/**
+ * The system's picker. `value` and what `onChange` gets are `HH:mm`, or in the mode `date`
+ * `YYYY-MM-DD`, from `min` to `max`.
+ */
+export default function TimeInput({ mode = 'time', label, value, min, max, onChange }) {
+  const { pattern, parse, show } = MODES[mode];
+  const date = parse(value);
   const picker = {
-    mode: 'time',
+    mode,
     value: date,
-    onValueChange: (event, picked) => onChange(format(picked, 'HH:mm')),
+    minimumDate: atNoon(min),
+    maximumDate: atNoon(max),
+    onValueChange: (event, picked) => onChange(format(picked, pattern)),
   };
   if (Platform.OS === 'ios') return <DateTimePicker accessibilityLabel={label} {...picker} />;
   return (
     <Button
-      label={formatTime(date)}
-      aria-label={`${label}, ${formatTime(date)}`}
+      label={show(date)}
+      aria-label={`${label}, ${show(date)}`}
       variant="secondary"
       onPress={() => DateTimePickerAndroid.open(picker)}
     />
@@ -26,6 +38,9 @@ export default function TimeInput({ label, value, onChange }) {
 }
 
 TimeInput.propTypes = {
+  mode: PropTypes.oneOf(['time', 'date']),
+  min: PropTypes.string,
+  max: PropTypes.string,
   label: PropTypes.string.isRequired,
   value: PropTypes.string.isRequired,
   onChange: PropTypes.func.isRequired,

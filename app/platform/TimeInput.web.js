@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useEffect, useRef } from 'react';
 import { fonts, radius, space, TOUCH_TARGET, useTheme } from '../theme';
 
-export default function TimeInput({ label, value, onChange }) {
+export default function TimeInput({ mode = 'time', label, value, min, max, onChange }) {
   const { colors, dark } = useTheme();
   const input = useRef(null);
   // Not a controlled input: writing the value back between two digits would restart the typing.
@@ -12,13 +12,16 @@ export default function TimeInput({ label, value, onChange }) {
   return (
     <input
       ref={input}
-      type="time"
+      type={mode}
+      min={min}
+      max={max}
       required
       aria-label={label}
-      onChange={({ target }) => target.value && onChange(target.value)}
+      onChange={({ target }) => target.validity.valid && onChange(target.value)}
       onBlur={({ target }) => (target.value = value)}
       style={{
         minHeight: TOUCH_TARGET,
+        minWidth: 112,
         padding: `0 ${space.md}px`,
         border: `1px solid ${colors.outline}`,
         borderRadius: radius.control,
@@ -32,6 +35,9 @@ export default function TimeInput({ label, value, onChange }) {
 }
 
 TimeInput.propTypes = {
+  mode: PropTypes.oneOf(['time', 'date']),
+  min: PropTypes.string,
+  max: PropTypes.string,
   label: PropTypes.string.isRequired,
   value: PropTypes.string.isRequired,
   onChange: PropTypes.func.isRequired,

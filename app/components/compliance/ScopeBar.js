@@ -1,0 +1,75 @@
+import PropTypes from 'prop-types';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, themedStyles } from '../../theme';
+import { listAccounts } from '../../utils/compliance';
+import Chip from '../Chip';
+import IconButton from '../IconButton';
+import SearchBox from '../SearchBox';
+import AccountSheet from './AccountSheet';
+
+/** The search box and, for a user with several accounts, the choice of one. */
+export default function ScopeBar({ assessments, scope, onChange }) {
+  const styles = useStyles();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const hasAccounts = useMemo(() => listAccounts(assessments).length > 1, [assessments]);
+  const choose = (account) => {
+    setIsChoosing(false);
+    onChange({ ...scope, account });
+  };
+  return (
+    <View>
+      <View style={styles.bar}>
+        <SearchBox
+          label="Search by machine, store or account"
+          placeholder="Machine, store or account"
+          value={scope.search}
+          onChange={(search) => onChange({ ...scope, search })}
+          style={styles.search}
+        />
+        {hasAccounts && (
+          <IconButton
+            icon="filter"
+            label="Filter by account"
+            onPress={() => setIsChoosing(true)}
+            style={styles.filter}
+          />
+        )}
+      </View>
+      {scope.account && (
+        <View style={styles.chip}>
+          <Chip removable label={scope.account.accountName} onPress={() => choose(null)} />
+        </View>
+      )}
+      {isChoosing && (
+        <AccountSheet
+          assessments={assessments}
+          chosenId={scope.account?.accountId}
+          onChoose={choose}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+ScopeBar.propTypes = {
+  assessments: PropTypes.array.isRequired,
+  scope: PropTypes.shape({ search: PropTypes.string, account: PropTypes.object }).isRequired,
+  onChange: PropTypes.func.isRequired,
+};
+
+const useStyles = themedStyles(({ colors, shadows }) =>
+  StyleSheet.create({
+    bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    search: { flex: 1 },
+    filter: {
+      width: 48,
+      height: 48,
+      borderRadius: radius.card,
+      backgroundColor: colors.card,
+      boxShadow: shadows.card,
+    },
+    chip: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.xs, marginBottom: -6 },
+  }),
+);

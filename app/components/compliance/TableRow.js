@@ -1,0 +1,82 @@
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+import { useTheme } from '../../theme';
+import { dueText } from '../../utils/compliance';
+import { formatAgo, formatDateTime } from '../../utils/format';
+import { CLEANING_LOOKS, storeName } from '../../utils/machineStatus';
+import Pill from '../Pill';
+import Text from '../Text';
+import Touchable from '../Touchable';
+import useTableStyles from './tableStyles';
+
+const NO_DATA = { label: 'No data yet', tone: 'neutral' };
+const BEFORE_THE_CLOCK = /, (?=[^,]*$)/;
+
+/** The `[when, note]` of the Last cleaned and Due columns. */
+function cellsOf(assessment, now) {
+  const { machine, reported, offline, lastCleanedAt, dueAt } = assessment;
+  if (!reported) return { cleaned: ['–'], due: ['–'] };
+  const when = (time) => formatDateTime(time, machine.timezone, now);
+  const age = lastCleanedAt === null ? null : formatAgo(lastCleanedAt, now);
+  // An offline machine may have been cleaned since.
+  const note = [age, offline && 'offline'].filter(Boolean).join(' · ');
+  return {
+    cleaned: [lastCleanedAt === null ? 'Never cleaned' : when(lastCleanedAt), note],
+    due: [when(dueAt), dueText(assessment, now)],
+  };
+}
+
+export default function TableRow({ assessment, now, hasStateColumn, onOpen }) {
+  const styles = useTableStyles();
+  const { tones } = useTheme();
+  const { machine, reported, cleaning } = assessment;
+  const look = CLEANING_LOOKS[cleaning] ?? NO_DATA;
+  const { cleaned, due } = cellsOf(assessment, now);
+  const times = reported ? ['Last cleaned', ...cleaned, 'Due', ...due] : [];
+
+  const cell = ([when, note], style, color) => (
+    <View style={style}>
+      <Text variant="detail">{hasStateColumn ? when : when.replace(BEFORE_THE_CLOCK, '\n')}</Text>
+      {Boolean(note) && (
+        <Text variant={color ? 'tag' : 'caption'} color={color ?? 'muted'} style={styles.pill}>
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+  const state = (
+    <View style={hasStateColumn ? styles.state : styles.pill}>
+      <Pill {...look} variant={cleaning === 'ok' ? 'soft' : 'filled'} />
+    </View>
+  );
+  return (
+    <View style={styles.rule}>
+      <Touchable
+        testID="compliance-row"
+        aria-label={[machine.id, storeName(machine), look.label, ...times]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => onOpen(machine.id)}
+        style={[styles.row, { borderLeftColor: tones[look.tone].fill }]}
+      >
+        <View style={styles.machine}>
+          <Text variant="label">{machine.id}</Text>
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            #{machine.storeNumber} · {machine.accountName}
+          </Text>
+          {!hasStateColumn && state}
+        </View>
+        {cell(cleaned, styles.cleaned)}
+        {cell(due, styles.due, cleaning === 'ok' ? undefined : look.tone)}
+        {hasStateColumn && state}
+      </Touchable>
+    </View>
+  );
+}
+
+TableRow.propTypes = {
+  assessment: PropTypes.object.isRequired,
+  now: PropTypes.number.isRequired,
+  hasStateColumn: PropTypes.bool.isRequired,
+  onOpen: PropTypes.func.isRequired,
+};
