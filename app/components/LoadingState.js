@@ -7,7 +7,7 @@ export default function LoadingState({ label = 'Loading' }) {
   const { colors } = useTheme();
   return (
     <View style={styles.state}>
-      <ActivityIndicator size="large" color={colors.primary} aria-label={label} />
+      <ActivityIndicator size="large" color={colors.primary} accessibilityLabel={label} />
       <Text color="muted">{label}…</Text>
     </View>
   );

@@ -8,7 +8,7 @@ export default function SyncSpinner({ requested }) {
   const { colors } = useTheme();
   const { isSyncing } = useFleet();
   if (!isSyncing && !requested) return null;
-  return <ActivityIndicator color={colors.onHeader} aria-label="Updating" />;
+  return <ActivityIndicator color={colors.onHeader} accessibilityLabel="Updating" />;
 }
 
 SyncSpinner.propTypes = { requested: PropTypes.bool };

@@ -24,7 +24,7 @@ export default function ToggleRow({ label, description, value, onChange, disable
         )}
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

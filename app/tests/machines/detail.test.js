@@ -13,6 +13,12 @@ async function openDetail(standIn) {
 const slotCard = (number) => within(screen.getByTestId(`slot-${number}`));
 const todo = () => within(screen.getByTestId('todo'));
 
+/** Android's switch calls its value `on`. */
+function isOn(label) {
+  const { value, on } = screen.getByLabelText(label).props;
+  return value ?? on;
+}
+
 async function flip(label, value) {
   fireEvent(screen.getByLabelText(label), 'valueChange', value);
   await settle();
@@ -95,14 +101,14 @@ test('mute answers at once, and rolls back with a message when the server fails'
   let answer;
   const endWait = standIn.simulate(new Promise((resolve) => (answer = resolve)));
   await flip('Mute this machine', true);
-  expect(screen.getByLabelText('Mute this machine')).toBeChecked();
+  expect(isOn('Mute this machine')).toBe(true);
   endWait();
   answer();
   await settle();
 
   standIn.simulate(500, 'PATCH /machine-access/BL-42');
   await flip('Watch this machine', false);
-  expect(screen.getByLabelText('Watch this machine')).toBeChecked();
+  expect(isOn('Watch this machine')).toBe(true);
   expect(screen.getByRole('alert')).toBeOnTheScreen();
 
   await pressButton('Back');
