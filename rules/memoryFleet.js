@@ -8,6 +8,12 @@ import { cleaningKey } from './readings.js';
 
 const offerKey = ({ alertId, deviceId }) => `${alertId} ${deviceId}`;
 
+/** The IDs of the alerts that a device has shown or refused. */
+function answeredBy({ answered }, deviceId) {
+  if (!answered.has(deviceId)) answered.set(deviceId, new Set());
+  return answered.get(deviceId);
+}
+
 /**
  * The rules wired to plain maps in place of a database, for `vmm replay` and the app's stand-in.
  * Every method takes the time; nothing happens between calls.
@@ -31,7 +37,7 @@ export class MemoryFleet {
       alerts: new Map(),
       mayRing: new Set(),
       offers: new Map(),
-      answered: new Set(),
+      answered: new Map(),
     });
   }
 
@@ -84,10 +90,11 @@ export class MemoryFleet {
   /** As `POST /deliveries`: returns `{show, nextCheckAt}`. */
   deliveries(userId, deviceId, permission, now) {
     const user = this.users.get(userId);
+    const answered = answeredBy(user, deviceId);
     const candidates = [];
     for (const alert of user.mayRing) {
       if (alert.stage === null) user.mayRing.delete(alert);
-      else if (!user.answered.has(offerKey({ alertId: alert.id, deviceId }))) {
+      else if (!answered.has(alert.id)) {
         const { state, access } = this.machines.get(alert.machineId);
         candidates.push({ alert, access: access.get(userId), score: state.score });
       }
@@ -108,7 +115,7 @@ export class MemoryFleet {
     const alerts = ids.map((id) => user.alerts.get(id)).filter(Boolean);
     for (const alert of alerts) {
       const key = offerKey({ alertId: alert.id, deviceId });
-      const isForgottenAnswer = user.answered.has(key) && !user.offers.has(key);
+      const isForgottenAnswer = answeredBy(user, deviceId).has(alert.id) && !user.offers.has(key);
       if (delivered !== undefined && !(isForgottenAnswer && alert.deliveredAt !== null)) {
         const offers = [...user.offers.values()].filter(({ alertId }) => alertId === alert.id);
         this.storeOffers(user, answerOffer(alert, offers, deviceId, delivered, now));
@@ -121,7 +128,7 @@ export class MemoryFleet {
   storeOffers(user, offers) {
     for (const offer of offers) {
       user.offers.set(offerKey(offer), offer);
-      if (isAnswered(offer)) user.answered.add(offerKey(offer));
+      if (isAnswered(offer)) answeredBy(user, offer.deviceId).add(offer.alertId);
     }
   }
 }

@@ -3,7 +3,7 @@ import { markAlert } from '../../rules/alerts.js';
 import { planDeliveries } from '../../rules/delivery.js';
 import { answerOffer } from '../../rules/ledger.js';
 import { loadPreferences } from '../access/preferences.js';
-import { giveWay } from '../giveWay.js';
+import { takingTurns } from '../takingTurns.js';
 import { groupBy } from '../groupBy.js';
 import { prepared } from '../storage/prepared.js';
 import {
@@ -145,6 +145,7 @@ export async function claimDeliveries(store, device) {
   if ((await selectAnyCandidate(store, wishesOf(device))).length === 0) {
     return { alerts: [], nextCheckAt: null };
   }
+  const giveWay = takingTurns();
   for (;;) {
     const round = await store.write((tx) => playRound(tx, device));
     // What is to be shown goes out at once. Its release is a change, so the device asks again.

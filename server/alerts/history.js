@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { alertFilter } from '../../rules/search.js';
 import { invalidInput } from '../errors.js';
-import { giveWay } from '../giveWay.js';
+import { takingTurns } from '../takingTurns.js';
 import { toCursor, versionSince } from '../storage/cursor.js';
 import { prepared } from '../storage/prepared.js';
 import { announceAlerts, placedAlertRecord, selectPlacedAlerts, toAlert } from './alertStore.js';
@@ -35,6 +35,7 @@ const inHistory = (query, userId, after) =>
 const newestFirst = (query) => query.orderBy('createdAt', 'desc').orderBy('alerts.id', 'desc');
 
 async function* windowsOf({ db }, userId, after) {
+  const giveWay = takingTurns();
   for (let start = after; start !== OLDEST; await giveWay()) {
     const keys = inHistory(db.selectFrom('alerts').select(['createdAt', 'id']), userId, start);
     const last = await newestFirst(keys)

@@ -2,7 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 import { machineLog } from '../../rules/cleaningLog.js';
 import { BYTE_ORDER_MARK, CSV_HEADER, CSV_OPTIONS, csvRows } from '../../rules/cleaningLogCsv.js';
 import { spansOf } from '../../rules/rates.js';
-import { giveWay } from '../giveWay.js';
+import { takingTurns } from '../takingTurns.js';
 import { groupBy } from '../groupBy.js';
 import { MACHINE_FIELDS } from '../machines/machineStore.js';
 import { pagesOf } from '../storage/batches.js';
@@ -72,6 +72,7 @@ async function logsIn(store, machines, spanIn) {
 export async function* logsOf(store, pages, days, now) {
   const spanIn = spansOf(days, { now, downtimes: await selectDowntimes(store, timesAround(days)) });
   const step = Math.ceil(MACHINE_DAYS_A_STEP / (days.to - days.from + 1));
+  const giveWay = takingTurns();
   for await (const machines of pages) {
     for (let start = 0; start < machines.length; start += step) {
       if (start > 0) await giveWay();

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { unavailable } from '../errors.js';
-import { giveWay } from '../giveWay.js';
+import { takingTurns } from '../takingTurns.js';
 import { detect } from './detect.js';
 import { ALIVE_EVERY, LAPSE, noteAlive, noteResumed, noteStarted } from './downtime.js';
 import { dueMachineIds } from './stateStore.js';
@@ -82,7 +82,9 @@ export class Engine {
 
   async #drain() {
     await this.#started;
+    const giveWay = takingTurns();
     while (this.#queue.length > 0) {
+      await giveWay();
       await this.#gather();
       const jobs = this.#takeBatch();
       this.#isBusy = jobs.length > 1;
@@ -99,7 +101,6 @@ export class Engine {
   /** A lone sender never waits. Under load, a commit waits briefly while more reports arrive. */
   async #gather() {
     let seen = 0;
-    await giveWay();
     for (let waits = 0; this.#isBusy && waits < MOST_WAITS; waits++) {
       if (this.#queue.length === seen || this.#queuedReports >= ENOUGH_REPORTS) return;
       seen = this.#queue.length;

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { toMachineRecord } from '../../rules/records.js';
 import { toIso } from '../../rules/time.js';
 import { fromSlotColumn } from '../detection/slotColumn.js';
-import { giveWay } from '../giveWay.js';
+import { takingTurns } from '../takingTurns.js';
 import { pagesOf } from '../storage/batches.js';
 import { toCursor, versionSince } from '../storage/cursor.js';
 import { prepared, preparedForList } from '../storage/prepared.js';
@@ -85,6 +85,7 @@ async function findChanges(store, userId, since) {
 }
 
 async function* pagesByIds(store, userId, ids) {
+  const giveWay = takingTurns();
   for (let start = 0; start < ids.length; start += PAGE_SIZE) {
     if (start > 0) await giveWay();
     const rows = await selectByIds(store, ids.slice(start, start + PAGE_SIZE), { userId });

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { giveWay } from '../giveWay.js';
+import { takingTurns } from '../takingTurns.js';
 
 const BATCH_SIZE = 1024;
 // Longer than another process waits between two tries for the write lock.
@@ -20,6 +20,7 @@ export async function writeInBatches(store, items, work, onProgress = () => {}) 
 
 /** Yields the pages of `readPage(lastRowOfPreviousPage)`, letting other requests run in between. */
 export async function* pagesOf(readPage, pageSize) {
+  const giveWay = takingTurns();
   for (let last; ; await giveWay()) {
     const rows = await readPage(last);
     if (rows.length > 0) yield rows;

@@ -1,0 +1,24 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+const IDLE_TURN_MS = 0.05;
+const SHARE_MS = { least: 5, most: 200 };
+
+/**
+ * Returns `giveWay()`, to await between the pieces of one long job. Other requests then run until
+ * they are done, or have had as long as the piece took. One turn of the event loop would not be
+ * enough, because Node accepts only one new connection in each.
+ */
+export function takingTurns() {
+  let pieceBeganAt = performance.now();
+  return async function giveWay() {
+    let turnAt = performance.now();
+    const until = turnAt + Math.min(Math.max(turnAt - pieceBeganAt, SHARE_MS.least), SHARE_MS.most);
+    // The turn that is under way may be past the point at which it looks for requests.
+    await nextTurn();
+    do {
+      turnAt = performance.now();
+      await nextTurn();
+      pieceBeganAt = performance.now();
+    } while (pieceBeganAt - turnAt >= IDLE_TURN_MS && pieceBeganAt < until);
+  };
+}
