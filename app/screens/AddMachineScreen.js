@@ -47,8 +47,8 @@ export default function AddMachineScreen() {
       <Page>
         <Card style={styles.form}>
           <Text color="muted">
-            Enter the ID and the access code that your operator gave you. You will then get this
-            machine’s alerts.
+            Enter the ID and the access code that your administrator gave you. You will then get
+            this machine’s alerts.
           </Text>
           <FormField
             label="Machine ID"

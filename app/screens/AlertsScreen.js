@@ -17,7 +17,10 @@ import Text from '../components/Text';
 import useAlertActions from '../hooks/useAlertActions';
 import useAlerts from '../hooks/useAlerts';
 import useClientState from '../hooks/useClientState';
+import useHeldWhileTouched from '../hooks/useHeldWhileTouched';
+import useLayout from '../hooks/useLayout';
 import useRefresh from '../hooks/useRefresh';
+import '../platform/promptRows';
 import { space } from '../theme';
 import { dayOf, formatCount, formatDayHeading } from '../utils/format';
 
@@ -47,13 +50,18 @@ export default function AlertsScreen() {
   const { markAllRead, clearRead } = useAlertActions();
   const refresh = useRefresh();
   // Rows tell time in minutes, so they need not be drawn again on every sync.
-  const { now, unread, heldBack, hasAny } = useClientState((state) => ({
+  const { now, unread, heldBack, hasAny, isKnown } = useClientState((state) => ({
     now: Math.floor(state.now / MINUTE) * MINUTE,
     unread: state.unread,
     heldBack: state.heldBack,
     hasAny: state.alerts.length > 0,
+    isKnown: state.hasAlerts,
   }));
-  const items = useMemo(() => withDayHeadings(alerts), [alerts]);
+  const layout = useLayout();
+  const isShort = layout.isShort && layout.isWide;
+  const [held, touchHandlers] = useHeldWhileTouched(alerts);
+  const steadyAlerts = held.length > 0 ? held : alerts;
+  const items = useMemo(() => withDayHeadings(steadyAlerts), [steadyAlerts]);
   const isFiltered = Object.values(filters).some(Boolean);
 
   const openAlert = useCallback(
@@ -100,26 +108,31 @@ export default function AlertsScreen() {
 
   // These act on the whole history, which would surprise anyone looking at a part of it.
   const actions = hasAny &&
-    !isFiltered && {
+    !(filters.search || filters.open || filters.critical) && {
       markAllRead: { ...markAllRead, disabled: isOffline || unread === 0 },
       clearRead: { ...clearRead, disabled: isOffline },
     };
 
+  // A phone on its side has height for one line of controls.
+  const searchBox = (
+    <SearchBox
+      label="Search alerts"
+      placeholder="Store, machine or flavor"
+      value={filters.search}
+      onChange={(search) => setFilters({ ...filters, search })}
+      style={isShort && styles.inlineSearch}
+    />
+  );
+
   return (
     <Screen
       title="Alerts"
-      subtitle={unreadText(unread)}
+      subtitle={isKnown ? unreadText(unread) : undefined}
       onRefresh={refresh}
-      headerContent={
-        <SearchBox
-          label="Search alerts"
-          placeholder="Store, machine or flavor"
-          value={filters.search}
-          onChange={(search) => setFilters({ ...filters, search })}
-        />
-      }
+      headerContent={!isShort && searchBox}
     >
-      <View style={styles.chips}>
+      <View style={[styles.controls, isShort && styles.oneLine]}>
+        {isShort && searchBox}
         <ChipRow>
           {Object.entries(CHIPS).map(([name, label]) => (
             <Chip
@@ -131,35 +144,40 @@ export default function AlertsScreen() {
           ))}
         </ChipRow>
       </View>
-      <List
-        // A new question starts at the top.
-        key={JSON.stringify(filters)}
-        data={items}
-        extraData={now}
-        keyExtractor={({ id }) => id}
-        getItemType={({ headingAt }) => (headingAt ? 'heading' : 'alert')}
-        renderItem={renderItem}
-        onEndReached={() => hasMore && loadMore()}
-        onEndReachedThreshold={2}
-        maintainVisibleContentPosition={{ autoscrollToTopThreshold: space.xxl }}
-        ListHeaderComponent={<AlertListHeader heldBack={heldBack} {...actions} />}
-        ListEmptyComponent={renderEmpty()}
-        ListFooterComponent={
-          alerts.length > 0 ? (
-            <AlertListFooter
-              hasMore={hasMore}
-              hasFailed={Boolean(error)}
-              isOffline={isOffline}
-              onRetry={loadMore}
-            />
-          ) : null
-        }
-      />
+      <View style={styles.list} {...touchHandlers}>
+        <List
+          // A new question starts at the top.
+          key={JSON.stringify(filters)}
+          data={items}
+          extraData={now}
+          keyExtractor={({ id }) => id}
+          getItemType={({ headingAt }) => (headingAt ? 'heading' : 'alert')}
+          renderItem={renderItem}
+          onEndReached={() => hasMore && loadMore()}
+          onEndReachedThreshold={2}
+          maintainVisibleContentPosition={{ autoscrollToTopThreshold: space.xxl }}
+          ListHeaderComponent={<AlertListHeader heldBack={heldBack} {...actions} />}
+          ListEmptyComponent={renderEmpty()}
+          ListFooterComponent={
+            alerts.length > 0 ? (
+              <AlertListFooter
+                hasMore={hasMore}
+                hasFailed={Boolean(error)}
+                isOffline={isOffline}
+                onRetry={loadMore}
+              />
+            ) : null
+          }
+        />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { paddingTop: space.sm },
+  oneLine: { flexDirection: 'row' },
+  inlineSearch: { flex: 1, marginLeft: space.lg },
+  controls: { paddingTop: space.sm, paddingBottom: space.xs },
+  list: { flex: 1 },
   day: { marginTop: space.xs, marginBottom: -space.xs },
 });

@@ -12,6 +12,7 @@ import keepLive from './keepLive';
 
 // Figures cost the server far more than a sync does, and a live fleet changes every second.
 const REFRESH_QUERIES_EVERY = 5 * SECOND;
+const TOAST_LASTS = 7 * SECOND;
 
 const createQueryClient = (store) =>
   new QueryClient({
@@ -74,6 +75,13 @@ export default function SyncProvider({ services, children }) {
   );
   const [queryClient] = useState(() => createQueryClient(client.store));
   const session = useStore(client.store, (state) => state.session);
+  const toast = useStore(client.store, (state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => client.store.setState({ toast: null }), TOAST_LASTS);
+    return () => clearTimeout(timer);
+  }, [client, toast]);
 
   useEffect(() => {
     const { store } = client;

@@ -98,7 +98,7 @@ test('an expired session returns to Sign-in, and leaves nothing on the phone', a
   expect([badge(app), app.gateway.tray.size]).toEqual([0, 0]);
 });
 
-test('a server error shows one toast and keeps the data', async () => {
+test('a server error shows one toast, for a while, and keeps the data', async () => {
   const app = await renderApp();
   await openSection('Machines');
 
@@ -107,7 +107,7 @@ test('a server error shows one toast and keeps the data', async () => {
 
   expect(screen.getByText(/The server had a problem/)).toBeOnTheScreen();
   expect(screen.getAllByTestId('machine-card')).toHaveLength(3);
-  await pressButton('Dismiss');
+  await settle(10_000);
   await app.sync();
   expect(screen.queryByText(/The server had a problem/)).toBeNull();
 });

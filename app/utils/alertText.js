@@ -27,7 +27,7 @@ export function deliveryTag(alert) {
     case 'waiting':
       return { icon: 'clock', label: 'Waiting to ring' };
     case 'throttled':
-      return { icon: 'pause', label: `Throttled: over ${HOURLY_LIMIT} an hour` };
+      return { icon: 'pause-circle', label: `Throttled: over ${HOURLY_LIMIT} an hour` };
     case 'muted':
       return { icon: 'bell-off', label: 'Muted by your settings' };
     case 'quiet_hours':

@@ -1,6 +1,7 @@
 import createStandIn from '../../app/standIn/createStandIn.js';
 import { healthyReport, machineFixture, START, TECHNICIAN } from '../../app/standIn/fixtures.js';
 import { toIso } from '../../rules/time.js';
+import { issueCode } from '../../server/access/oneTimeCodes.js';
 import { rotateAccessCode } from '../../server/machines/administer.js';
 import { PASSWORD, startWorld } from '../../server/test/support/world.js';
 
@@ -28,6 +29,7 @@ async function realServer(t, machines) {
     server: world.service.url,
     password: PASSWORD,
     newToken: async () => (await world.addDevice(world.phone.user)).token,
+    issueCode: () => issueCode(world.store, world.phone.user.id),
     now: world.clock.now,
     report,
     silence: (machineId) => beating.delete(machineId),

@@ -15,7 +15,7 @@ export default function AlertListHeader({ heldBack, markAllRead, clearRead }) {
       {heldBack > 0 && (
         <Notice
           icon="pause-circle"
-          text={`The limit of ${HOURLY_LIMIT} notifications an hour is holding back ${plural(heldBack, 'open alert')}. Critical ones ring when there is room.`}
+          text={`The limit of ${HOURLY_LIMIT} an hour is holding back ${plural(heldBack, 'open alert')}. Critical ones ring later.`}
         />
       )}
       {markAllRead && (

@@ -98,7 +98,7 @@ export default function NotificationSettings() {
               description={
                 current.emailAvailable
                   ? 'Sent when no device of yours has shown one within 2 minutes'
-                  : 'Your operator has not set up e-mail on this server'
+                  : 'Your administrator has not set up e-mail on this server'
               }
               value={preferences.emailCritical}
               disabled={!current.emailAvailable && !preferences.emailCritical}

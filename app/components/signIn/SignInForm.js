@@ -16,7 +16,7 @@ const INVALID = 'Invalid credentials';
 const NOT_OUR_SERVER = 'No monitoring server answers at that address';
 const REFUSALS = { 400: INVALID, 401: INVALID, 404: NOT_OUR_SERVER, 405: NOT_OUR_SERVER };
 const CODE_SENT =
-  'If that address has an account, a code is on its way. If none comes, ask your operator for one.';
+  'If that address has an account, a code is on its way. If none comes, ask your administrator for one.';
 
 /** `method` is `password`, `code`, or `forgot`: a code, and then a new password. */
 export default function SignInForm({ server, canEditServer, onRequestCode, onSubmit }) {
@@ -68,7 +68,7 @@ export default function SignInForm({ server, canEditServer, onRequestCode, onSub
         <FormField
           label="Server address"
           placeholder="monitor.example.com"
-          hint="Your operator can tell you this."
+          hint="Your administrator can tell you this."
           inputMode="url"
           {...form.field('server')}
         />
@@ -100,6 +100,7 @@ export default function SignInForm({ server, canEditServer, onRequestCode, onSub
             autoComplete="one-time-code"
             enterKeyHint="go"
             {...form.field('code')}
+            autoCapitalize="characters"
           />
         </>
       ) : (

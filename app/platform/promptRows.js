@@ -1,0 +1,1 @@
+// FlashList adds rows as they are needed. See the web twin.
