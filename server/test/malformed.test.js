@@ -7,7 +7,7 @@ import { damage, spoiledRequests } from './support/malformed.js';
 import { documentedRoutes, replyFault, sendRaw, urlOf } from './support/openApi.js';
 
 const REQUESTS = Number(process.env.VMM_TEST_REQUESTS ?? 10_000);
-const SEED = Number(process.env.VMM_TEST_SEED ?? 1);
+const SEED = Number(process.env.VMM_SEED ?? 1);
 
 // By the number of fields, except that checking a password is slow on purpose.
 function weightOf({ schema }) {

@@ -59,7 +59,7 @@ test('a short outage goes after 400 days, and the cleaning log reads the same fo
   const path = `/cleaning-log.csv?from=${from}&to=${world.at(-DAY).slice(0, 10)}`;
   const readLog = async () => (await world.addDevice(world.phone.user)).get(path);
   const log = await readLog();
-  assert.match(log, /complete[^]*no_data/);
+  assert.match(log, /Complete[^]*No data/);
 
   await world.pass(396 * DAY);
   assert.equal(await countRows(world.store, 'spells'), 3);
