@@ -175,7 +175,7 @@ export default function AlertsScreen() {
 }
 
 const styles = StyleSheet.create({
-  oneLine: { flexDirection: 'row' },
+  oneLine: { flexDirection: 'row', alignItems: 'center' },
   inlineSearch: { flex: 1, marginLeft: space.lg },
   controls: { paddingTop: space.sm, paddingBottom: space.xs },
   list: { flex: 1 },

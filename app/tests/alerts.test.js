@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { DAY, HOUR, MINUTE } from '../../rules/time';
 import createStandIn from '../standIn/createStandIn';
 import { healthyReport, quantityReport } from '../standIn/fixtures';
@@ -196,4 +197,19 @@ test('a revoked code takes the machine and its alerts off the phone', async () =
   expect(alertRows()).toHaveLength(0);
   await openSection('Machines');
   expect(screen.queryByText('BL-99')).toBeNull();
+});
+
+test('coming back to the foreground syncs at once', async () => {
+  AppState.addEventListener.mockClear();
+  const app = await renderApp();
+  const enter = (state) =>
+    act(async () => AppState.addEventListener.mock.calls.forEach(([, listen]) => listen(state)));
+  await enter('background');
+  app.standIn.silence('BL-42');
+  app.standIn.advance(11 * MINUTE);
+
+  await enter('active');
+  await settle();
+
+  expect(rung(app)).toEqual([[FIXED, 'critical']]);
 });

@@ -1,6 +1,9 @@
+import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
+import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
+import { defineBackgroundSync, scheduleBackgroundSync } from '../platform/backgroundTask';
 import gateway from '../platform/notificationGateway';
 import tokenStore from '../platform/tokenStore';
 
@@ -18,6 +21,11 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(),
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK: 1, setItemAsync: jest.fn() }));
 
@@ -110,4 +118,13 @@ test('the token is stored so that a locked phone can read it', async () => {
   await tokenStore.write({ token: 'secret' });
   const [[, , options]] = SecureStore.setItemAsync.mock.calls;
   expect(options).toEqual({ keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK });
+});
+
+test('the background task asks for every 15 minutes, and tells the system how it went', async () => {
+  defineBackgroundSync(jest.fn().mockResolvedValueOnce(true).mockResolvedValueOnce(false));
+  await scheduleBackgroundSync();
+
+  const [name, task] = TaskManager.defineTask.mock.lastCall;
+  expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 15 });
+  expect([await task(), await task()]).toEqual([1, 2]);
 });

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { MINUTE } from '../../rules/time';
 import { TECHNICIAN } from '../standIn/fixtures';
 import syncInBackground from '../sync/syncInBackground';
@@ -7,6 +8,16 @@ import renderApp, { openSection, press, pressButton, settle, type } from './supp
 
 const preferencesOn = ({ standIn }) => standIn.world.fleet.users.get('user-1').preferences;
 const watchBox = (id) => screen.getByRole('checkbox', { name: new RegExp(`^Watch ${id}`) });
+
+/** iOS draws its picker in the page, and Android opens a dialog. */
+async function pickTime(label, date) {
+  const control = screen.getByLabelText(label);
+  const { open } = jest.requireMock('@react-native-community/datetimepicker').DateTimePickerAndroid;
+  if (Platform.OS === 'android') await press(control);
+  const picker = Platform.OS === 'android' ? open.mock.lastCall[0] : control.props;
+  await act(async () => picker.onValueChange({}, date));
+  await settle();
+}
 
 test('a type that is switched off is stored as muted and does not ring', async () => {
   const app = await renderApp();
@@ -50,7 +61,8 @@ test("quiet hours are saved in the phone's time zone, and so is the e-mail opt-i
     timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     emailCritical: true,
   });
-  expect(screen.getByLabelText(/^Start of quiet hours/)).toBeOnTheScreen();
+  await pickTime(/^Start of quiet hours/, new Date(2001, 0, 15, 21, 5));
+  expect(preferencesOn(app)).toMatchObject({ quietStart: '21:05', quietEnd: '07:00' });
   await flip('Quiet hours', false);
   expect(preferencesOn(app)).toMatchObject({ quietStart: null, quietEnd: null });
 });

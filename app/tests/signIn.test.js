@@ -132,3 +132,13 @@ test('Add machine is blocked when the connection goes while it is open', async (
   expect(screen.getByText('Adding a machine needs a connection.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add machine' })).toBeDisabled();
 });
+
+test('a release build says that it needs HTTPS', async () => {
+  await renderApp({ signedIn: false });
+  await type('Server address', 'http://monitor.example.com');
+  const release = jest.replaceProperty(global, '__DEV__', false);
+  await pressButton('Sign in');
+  release.restore();
+
+  expect(screen.getByText('The address must start with https://')).toBeOnTheScreen();
+});

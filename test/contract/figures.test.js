@@ -40,6 +40,9 @@ contract('a summary has these fields, for a date, a range or today', async ({ ap
   assert.equal(range.length, 8);
   assert.deepEqual(range.slice(2, 4), summaries);
   assert.deepEqual((await api.get('/daily-summaries')).summaries, range.slice(6));
+
+  const [all] = (await api.get('/daily-summaries', { date: day.date, combined: true })).summaries;
+  assert.deepEqual([all.accountId, all.cleaningsExpected, all.uptimePct], [null, 3, 66.67]);
 });
 
 contract('stores, grid, detail and log tell the same days', async ({ api, backend }) => {
