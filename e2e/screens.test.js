@@ -47,6 +47,7 @@ const SCREENS = [
   ['/machines/unknown', 'unknown', 'Not one of your machines'],
   ['/restock', 'Restock list', '0 of 4 slots ticked'],
   ['/compliance', 'Compliance', /BL-42/],
+  ['/compliance/store?account=corner-mart&store=1234', 'Store #1234', /BL-42/],
   ['/daily-charts', 'Daily charts', /uptime/i],
   ['/alerts', 'Alerts', /went offline/],
   ['/settings', 'Settings', /Quiet hours/],

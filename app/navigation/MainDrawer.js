@@ -23,8 +23,14 @@ export default function MainDrawer() {
         overlayAccessibilityLabel: 'Close menu',
       }}
     >
-      {SECTIONS.map(({ name, title, component }) => (
-        <Drawer.Screen key={name} name={name} component={component} options={{ title }} />
+      {SECTIONS.map(({ name, title, component, getComponent }) => (
+        <Drawer.Screen
+          key={name}
+          name={name}
+          component={component}
+          getComponent={getComponent}
+          options={{ title }}
+        />
       ))}
     </Drawer.Navigator>
   );

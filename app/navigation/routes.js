@@ -1,7 +1,5 @@
 import AddMachineScreen from '../screens/AddMachineScreen';
 import AlertsScreen from '../screens/AlertsScreen';
-import ComplianceScreen from '../screens/ComplianceScreen';
-import DailyChartsScreen from '../screens/DailyChartsScreen';
 import DashboardScreen from '../screens/DashboardScreen';
 import MachineDetailScreen from '../screens/MachineDetailScreen';
 import MachinesScreen from '../screens/MachinesScreen';
@@ -9,7 +7,7 @@ import RestockScreen from '../screens/RestockScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import StoreGridScreen from '../screens/StoreGridScreen';
 
-/** The drawer's sections, in its order. */
+/** The drawer's sections, in its order. Those with charts load on first use, for a faster start. */
 export const SECTIONS = [
   { name: 'Dashboard', title: 'Dashboard', path: '', icon: 'grid', component: DashboardScreen },
   {
@@ -24,14 +22,14 @@ export const SECTIONS = [
     title: 'Compliance',
     path: 'compliance',
     icon: 'check-square',
-    component: ComplianceScreen,
+    getComponent: () => require('../screens/ComplianceScreen').default,
   },
   {
     name: 'DailyCharts',
     title: 'Daily charts',
     path: 'daily-charts',
     icon: 'trending-up',
-    component: DailyChartsScreen,
+    getComponent: () => require('../screens/DailyChartsScreen').default,
   },
   { name: 'Alerts', title: 'Alerts', path: 'alerts', icon: 'bell', component: AlertsScreen },
   {

@@ -54,11 +54,12 @@ export function isTicked(item, ticks, now) {
 
 /** The ticks whose slots still wait for their refill. */
 export function standingTicks(ticks, byId, now) {
-  const stands = ([key, { machineId }]) =>
-    byId.has(machineId) &&
-    restockItemsOf(byId.get(machineId), now).some(
-      (item) => item.key === key && isTicked(item, ticks, now),
-    );
+  const stands = ([key, { machineId, at }]) => {
+    // After a restart the cache can be older than the tick, and then it tells nothing about it.
+    if (now < at) return true;
+    const items = byId.has(machineId) ? restockItemsOf(byId.get(machineId), now) : [];
+    return items.some((item) => item.key === key && isTicked(item, ticks, now));
+  };
   return Object.fromEntries(Object.entries(ticks).filter(stands));
 }
 

@@ -1,9 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { DAY, HOUR, MINUTE } from '../../../rules/time';
 import createStandIn from '../../standIn/createStandIn';
 import { openSection, press, pressButton, type } from '../support/renderApp';
 import { openMachines, setSlots } from './helpers';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 function shortFleet() {
   const standIn = createStandIn();
@@ -46,6 +50,24 @@ test('a tick is made offline and outlives a restart', async () => {
   await openRestock({ standIn, device });
   expect(item('QS-7, slot 1')).toBeChecked();
   expect(item('BL-42, slot 1')).not.toBeChecked();
+});
+
+test('a tick outlives a restart from a cache that is older than the shortage', async () => {
+  const { standIn, device, kill, advance } = await openRestock();
+  const { rows } = device.storage;
+  const earlierRows = new Map(rows);
+  setSlots(standIn, 'BL-42', { 1: { quantityPct: 0 } });
+  await advance(MINUTE);
+  await press(item('BL-42, slot 1'));
+  kill();
+  for (const [key, text] of earlierRows) rows.set(key, text);
+
+  const reconnect = standIn.simulate('timeout');
+  const { sync } = await openRestock({ standIn, device });
+  expect(screen.getByText('Nothing to bring')).toBeOnTheScreen();
+  reconnect();
+  await sync();
+  expect(item('BL-42, slot 1')).toBeChecked();
 });
 
 test('a tick stays through sales, and a refill clears it for good', async () => {
@@ -94,6 +116,19 @@ test('the list is shared as text', async () => {
     '[x] QS-7, slot 5: Mango, 80% left. Replace slot 5',
     '[ ] QS-7, slot 1: Vanilla, 10% left. Refill slot 1',
   ]);
+});
+
+test('a list too long for a message is shared whole, as a file', async () => {
+  const machines = Array.from({ length: 150 }, (_, n) => ({ id: `BL-${n}` }));
+  const standIn = createStandIn({ machines });
+  const allEmpty = Object.fromEntries([...'12345678'].map((slot) => [slot, { quantityPct: 0 }]));
+  for (const { id } of machines) setSlots(standIn, id, allEmpty);
+  await openRestock({ standIn });
+  await pressButton('Share as text');
+
+  const [uri, { mimeType }] = shareAsync.mock.calls[0];
+  expect(mimeType).toBe('text/plain');
+  expect((await new File(uri).text()).match(/^\[ \] /gm)).toHaveLength(1200);
 });
 
 test('a stocked fleet has nothing to bring', async () => {
