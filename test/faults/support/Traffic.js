@@ -38,10 +38,10 @@ export class Traffic {
     this.loops = Promise.allSettled(steps.map((step) => this.#repeat(step)));
   }
 
-  /** Resolves once more reports have been acknowledged. */
+  /** Resolves once more reports have been acknowledged, and the phone has the fleet. */
   flows() {
     const wanted = this.acknowledgedCleanings.length + 100;
-    const hasFlowed = () => this.acknowledgedCleanings.length >= wanted;
+    const hasFlowed = () => this.acknowledgedCleanings.length >= wanted && this.fleetCopy.size > 0;
     return eventually(hasFlowed, 'reports to be acknowledged', PATIENCE_MS);
   }
 
