@@ -30,11 +30,14 @@ const toSummary = ({ accountId, accountName }, total) => ({
   expiredSlots: total.expiredSlots,
 });
 
-/** One DailySummary for each account and day. */
-export function sumByAccount() {
+const ALL_ACCOUNTS = { accountId: null, accountName: null };
+
+/** One DailySummary for each account and day, or if `combined` one for each day. */
+export function sumByAccount({ combined }) {
   const accounts = new Map();
   return {
-    add({ accountId, accountName }, figures) {
+    add(machine, figures) {
+      const { accountId, accountName } = combined ? ALL_ACCOUNTS : machine;
       if (!accounts.has(accountId)) {
         accounts.set(accountId, { accountId, accountName, totals: figures.map(newTotal) });
       }
@@ -50,10 +53,12 @@ export function sumByAccount() {
         total.expiredSlots += day.expiredSlots;
       });
     },
-    result() {
+    /** Yields a list for each day, since thousands of accounts make a long reply. */
+    *result() {
       const inOrder = [...accounts.values()].sort((a, b) => compare(a.accountId, b.accountId));
-      const ofDay = (_, index) => inOrder.map((each) => toSummary(each, each.totals[index]));
-      return { summaries: inOrder[0]?.totals.flatMap(ofDay) ?? [] };
+      for (const index of inOrder[0]?.totals.keys() ?? []) {
+        yield inOrder.map((account) => toSummary(account, account.totals[index]));
+      }
     },
   };
 }

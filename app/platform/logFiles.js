@@ -32,7 +32,7 @@ export function startCsv(name) {
 }
 
 export async function deliverPdf(name, html) {
-  const { uri } = await printToFileAsync({ html, ...PAGE });
+  const { uri } = await printToFileAsync({ html, ...PAGE, textZoom: 100 });
   const file = newFile(name);
   await new File(uri).move(file);
   await share(file, 'application/pdf', 'com.adobe.pdf');

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { addDays } from '../../rules/days';
+import ExportRow from '../components/compliance/ExportRow';
 import MachineTable from '../components/compliance/MachineTable';
 import ScopeBar from '../components/compliance/ScopeBar';
 import StateSummary from '../components/compliance/StateSummary';
@@ -15,7 +17,6 @@ import useFleet from '../hooks/useFleet';
 import useHeldWhileTouched from '../hooks/useHeldWhileTouched';
 import useLayout from '../hooks/useLayout';
 import { currentDates, selectScope } from '../utils/compliance';
-import { sumOf } from '../utils/dailyCharts';
 import { storeKeyOf, storeParams } from '../utils/machineList';
 import { CLEANING_LOOKS } from '../utils/machineStatus';
 
@@ -32,8 +33,8 @@ function useToday(account) {
     ({ accountId }) => !account || accountId === account.accountId,
   );
   if (!summaries) return undefined;
-  const credited = sumOf(summaries, 'cleaningsCredited');
-  return { credited, expected: sumOf(summaries, 'cleaningsExpected') };
+  const total = (field) => summaries.reduce((sum, summary) => sum + summary[field], 0);
+  return { credited: total('cleaningsCredited'), expected: total('cleaningsExpected') };
 }
 
 function subjectOf({ search, account }, state) {
@@ -58,7 +59,7 @@ export default function ComplianceScreen() {
   const [view, setView] = useState('table');
   const [scope, setScope] = useState(EVERYTHING);
   const [chosenState, setChosenState] = useState(null);
-  const [chosenDate, setChosenDate] = useState(null);
+  const [chosenDates, setChosenDates] = useState({});
   const [toExport, setToExport] = useState(null);
 
   const isTable = view === 'table';
@@ -72,7 +73,9 @@ export default function ComplianceScreen() {
     () => currentDates(assessments, now),
     [assessments, now],
   );
-  const date = chosenDate ?? today;
+  // A week that took in today would look worse every morning.
+  const date = chosenDates[view] ?? (view === 'week' ? earliest && addDays(earliest, -1) : today);
+  const setDate = (next) => setChosenDates({ ...chosenDates, [view]: next });
 
   const todaysCounts = useToday(scope.account);
   const summary = assessments.length > 0 && (
@@ -87,11 +90,17 @@ export default function ComplianceScreen() {
       todayLabel={scope.account ? `Today at ${scope.account.accountName}` : 'Cleanings today'}
     />
   );
+  const openExport = () =>
+    setToExport({
+      assessments: isTable ? listed : withWholeStores(listed, assessments),
+      subject: subjectOf(scope, state),
+    });
   const controls = (
     <>
       {isShort && summary}
       <SegmentedTabs label="View" options={VIEWS} value={view} onChange={setView} />
       <ScopeBar assessments={assessments} scope={scope} onChange={setScope} />
+      <ExportRow listed={listed.length} total={assessments.length} onExport={openExport} />
     </>
   );
   const showAll = () => {
@@ -107,24 +116,9 @@ export default function ComplianceScreen() {
       action={{ label: 'Show all machines', variant: 'secondary', onPress: showAll }}
     />
   );
-  const exportAction = {
-    icon: 'file-text',
-    label: 'Export cleaning log',
-    disabled: listed.length === 0,
-    onPress: () =>
-      setToExport({
-        assessments: isTable ? listed : withWholeStores(listed, assessments),
-        subject: subjectOf(scope, state),
-      }),
-  };
 
   return (
-    <Screen
-      title="Compliance"
-      actions={[exportAction]}
-      headerContent={!isShort && summary}
-      onRefresh={refresh}
-    >
+    <Screen title="Compliance" headerContent={!isShort && summary} onRefresh={refresh}>
       <FleetGate>
         <View style={styles.body} {...touchHandlers}>
           {isTable ? (
@@ -139,7 +133,7 @@ export default function ComplianceScreen() {
             <StoreRates
               key={view}
               assessments={inScope}
-              stepper={{ period: view, date, max: latest, onChange: setChosenDate }}
+              stepper={{ period: view, date, max: latest, onChange: setDate }}
               isRunning={date >= earliest}
               controls={controls}
               empty={empty}

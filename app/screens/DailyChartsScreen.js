@@ -37,7 +37,7 @@ function DailyCharts() {
   const dates = Array.from({ length: DAYS }, (_, index) => addDays(latest, index + 1 - DAYS));
   const [picked, setPicked] = useState(null);
   const date = dates.includes(picked) ? picked : today;
-  const figures = useFigures('/daily-summaries', { from: dates[0], to: latest });
+  const figures = useFigures('/daily-summaries', { from: dates[0], to: latest, combined: true });
   if (!figures.data) {
     return (
       <Page>

@@ -1,7 +1,7 @@
 import { compare, compareByLastCleaned } from '../../rules/priority';
 import { cleaningRate } from '../../rules/rates';
 import { foldForSearch } from '../../rules/search';
-import { dayOf, formatCount, formatDay, formatDuration } from './format';
+import { dayOf, formatCount, formatDay, formatDuration, plural } from './format';
 import { selectMachines, SORTS, storeKeyOf } from './machineList';
 
 const compareByDue = (a, b) => compare(a.dueAt, b.dueAt) || compareByLastCleaned(a, b);
@@ -104,8 +104,17 @@ export const rankStores = (stores) =>
     .map((store) => ({ ...store, key: storeKeyOf(store), trend: trendOf(store) }))
     .sort((a, b) => compareWorstFirst(a, b) || compare(a.key, b.key));
 
-export function changeText(change, period) {
-  if (change === null) return `No ${period} before to compare`;
+/** Every day starts at 0%, so one that is still running is not judged until all is done. */
+export const isUndecided = ({ credited, expected }, period, isRunning) =>
+  period === 'day' && isRunning && credited < expected;
+
+export function changeText(trend, period, isRunning) {
+  const { rates, change } = trend;
+  const before = rates.at(-2);
+  if (before === null) return `None expected the ${period} before`;
+  if (change === null || isUndecided(trend, period, isRunning)) {
+    return `${before}% the ${period} before`;
+  }
   if (change === 0) return `Same as the ${period} before`;
-  return `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} pts on the ${period} before`;
+  return `${change > 0 ? 'Up' : 'Down'} ${plural(Math.abs(change), 'pt')} on the ${period} before`;
 }

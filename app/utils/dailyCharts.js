@@ -1,20 +1,17 @@
-import { uptimePct } from '../../rules/rates';
+const NO_FIGURES = { done: null, credited: 0, expected: 0, uptime: null, expiredSlots: null };
 
-export const sumOf = (summaries, field) =>
-  summaries.reduce((total, summary) => total + summary[field], 0);
-
-/** One day over all accounts. What is not known is null, never 0. */
+/** A day's figures from the combined summaries. What is not known is null, never 0. */
 export function dayFigures(summaries, date) {
-  const own = summaries.filter((summary) => summary.date === date);
-  const [onlineMs, observedMs] = [sumOf(own, 'onlineMs'), sumOf(own, 'observedMs')];
-  const done = sumOf(own, 'cleaningsDone');
+  const summary = summaries.find((each) => each.date === date);
+  if (!summary) return NO_FIGURES;
+  const { cleaningsDone, onlineMs, observedMs } = summary;
   return {
     // While every machine is silent, nobody knows whether they were cleaned.
-    done: done > 0 || onlineMs > 0 ? done : null,
-    credited: sumOf(own, 'cleaningsCredited'),
-    expected: sumOf(own, 'cleaningsExpected'),
-    uptime: uptimePct(onlineMs, observedMs),
-    expiredSlots: observedMs > 0 ? sumOf(own, 'expiredSlots') : null,
+    done: cleaningsDone > 0 || onlineMs > 0 ? cleaningsDone : null,
+    credited: summary.cleaningsCredited,
+    expected: summary.cleaningsExpected,
+    uptime: summary.uptimePct,
+    expiredSlots: observedMs > 0 ? summary.expiredSlots : null,
   };
 }
 

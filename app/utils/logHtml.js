@@ -89,7 +89,7 @@ function summaryHtml(logs) {
     plural(logs.length, 'machine'),
     `${formatCount(count('complete'))} complete`,
     `${formatCount(count('aborted'))} aborted`,
-    plural(count('missed'), 'missed day'),
+    `${plural(count('missed'), 'day')} with a miss`,
     `${plural(count('no_data'), 'day')} without data`,
   ];
   return `<p class="summary"><b>${scoreText(logs)}</b><br>${counts.join(' · ')}</p>`;

@@ -1,9 +1,11 @@
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MOST_FIGURE_DAYS } from '../../rules/cleaningLog.js';
 import { toDay } from '../../rules/days.js';
 import { rangeFault, summaryRange, toDays } from '../../rules/figureRequests.js';
 import { PERIODS, sumByAccount, sumByStore } from '../../rules/summaries.js';
 import { invalidInput } from '../errors.js';
-import { input, listOf, oneOf, record, replies } from '../http/schemas.js';
+import { boolean, input, listOf, oneOf, record, replies } from '../http/schemas.js';
 import { sumFigures } from './figures.js';
 import { date, storeCounts, summary } from './schemas.js';
 
@@ -14,18 +16,32 @@ export function checkedDays(range, mostDays) {
   return toDays(range);
 }
 
+async function* toJsonChunks(lists) {
+  let separator = '';
+  yield '{"summaries":[';
+  for (const summaries of lists) {
+    yield separator + JSON.stringify(summaries).slice(1, -1);
+    separator = ',';
+    await nextTurn();
+  }
+  yield ']}';
+}
+
 export default function figureRoutes(app, { store, engine }) {
   const sumFor = async ({ userId }, days, sum) =>
     sumFigures(store, { userId, days, now: await engine.catchUp() }, sum);
 
   const summaries = {
     summary: "Figures by account for a date, a range of dates, or each machine's own today",
-    querystring: input({ date, from: date, to: date }),
+    querystring: input({ date, from: date, to: date, combined: boolean }),
     response: replies({ 200: record({ summaries: listOf(summary) }) }),
   };
-  app.get('/daily-summaries', { schema: summaries }, async ({ session, query }) => {
+  app.get('/daily-summaries', { schema: summaries }, async ({ session, query }, reply) => {
     const range = summaryRange(query);
-    return sumFor(session, range && checkedDays(range, MOST_FIGURE_DAYS), sumByAccount());
+    const days = range && checkedDays(range, MOST_FIGURE_DAYS);
+    const lists = await sumFor(session, days, sumByAccount(query));
+    reply.type('application/json');
+    return Readable.from(toJsonChunks(lists), { objectMode: false });
   });
 
   const periods = listOf(record({ from: date, to: date }));

@@ -13,8 +13,8 @@ import {
 export const date = { type: 'string', format: 'date' };
 
 export const summary = record({
-  accountId: string,
-  accountName: string,
+  accountId: orNull(string),
+  accountName: orNull(string),
   date,
   cleaningsDone: integer,
   cleaningsCredited: integer,

@@ -53,7 +53,8 @@ export default function DailyChart({ title, dates, values, chosenDate, isPercent
           yAxisTextStyle={{ ...typography.caption, color: colors.muted }}
           yAxisThickness={0}
           xAxisColor={colors.outline}
-          xAxisLabelsHeight={0}
+          xAxisLabelsHeight={MARGIN}
+          overflowBottom={MARGIN}
           rulesType="solid"
           rulesColor={colors.hairline}
           color={known.length > 0 ? colors.primary : 'transparent'}

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
-import { useTheme } from '../../theme';
+import { TONES, useTheme } from '../../theme';
 import { rateText, rateTone } from '../../utils/compliance';
 import Text from '../Text';
 
@@ -12,16 +12,13 @@ const GAP = 4;
 const LOWEST_BAR = 6;
 
 /** A store's rate in each period, the chosen one last. The card's text is what is read aloud. */
-export default function RateBars({ rates, labels, isRunning }) {
+export default function RateBars({ rates, labels, lastTone }) {
   const { colors, tones } = useTheme();
   const step = WIDTH / rates.length;
-  const bars = rates.map((rate, index) => {
-    const isUnfinished = isRunning && index === rates.length - 1 && rate < 100;
-    return {
-      value: rate === null ? 0 : Math.max(rate, LOWEST_BAR),
-      frontColor: tones[isUnfinished ? 'info' : rateTone(rate)].fill,
-    };
-  });
+  const bars = rates.map((rate, index) => ({
+    value: rate === null ? 0 : Math.max(rate, LOWEST_BAR),
+    frontColor: tones[index === rates.length - 1 ? lastTone : rateTone(rate)].fill,
+  }));
   return (
     <View aria-hidden style={styles.frame}>
       <View style={styles.row}>
@@ -29,7 +26,8 @@ export default function RateBars({ rates, labels, isRunning }) {
           <View key={index} style={[styles.track, { backgroundColor: colors.hairline }]} />
         ))}
       </View>
-      <View style={styles.chart}>
+      {/* In a browser the chart would take the keyboard's focus. */}
+      <View inert style={styles.chart}>
         <BarChart
           data={bars}
           width={WIDTH}
@@ -74,7 +72,7 @@ RateBars.propTypes = {
   rates: PropTypes.arrayOf(PropTypes.number).isRequired,
   /** One for each bar. Where it is null, the bar's rate is shown. */
   labels: PropTypes.arrayOf(PropTypes.string).isRequired,
-  isRunning: PropTypes.bool,
+  lastTone: PropTypes.oneOf(TONES).isRequired,
 };
 
 const styles = StyleSheet.create({

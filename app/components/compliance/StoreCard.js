@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import { changeText, countsText, rateText, rateTone } from '../../utils/compliance';
+import { changeText, countsText, isUndecided, rateText, rateTone } from '../../utils/compliance';
 import { storeName } from '../../utils/machineStatus';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -13,40 +13,31 @@ const CHANGE_LOOKS = {
   0: { icon: 'minus', color: 'muted' },
   1: { icon: 'trending-up', color: 'ok' },
 };
+const UNDECIDED = { icon: 'clock', color: 'muted' };
 
-/** `isRunning` says that the period is not over. A day that is not over is not judged yet. */
+/** `isRunning` says that the period is not over. */
 export default function StoreCard({ store, period, labels, isRunning, onOpen }) {
-  const { rates, rate, change } = store.trend;
-  const isOpen = isRunning && period === 'day';
-  const tone = isOpen && rate !== null && rate < 100 ? 'info' : rateTone(rate);
-  const counts = countsText(store.trend, isRunning);
-  const comparison = changeText(change, period);
-  const { icon, color } = CHANGE_LOOKS[Math.sign(change)];
-  const changeColor = tone === 'info' ? 'muted' : color;
+  const { trend } = store;
+  const { rates, rate, change } = trend;
+  const isOpen = isUndecided(trend, period, isRunning);
+  const tone = isOpen ? 'info' : rateTone(rate);
+  const { icon, color } = isOpen ? UNDECIDED : CHANGE_LOOKS[Math.sign(change)];
   return (
-    <Card
-      testID="store-card"
-      tone={tone}
-      aria-label={[storeName(store), rate !== null && rateText(rate), counts, comparison]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={() => onOpen(store)}
-      style={styles.card}
-    >
+    <Card testID="store-card" tone={tone} onPress={() => onOpen(store)} style={styles.card}>
       <Text variant="strong">{storeName(store)}</Text>
       <View style={styles.figures}>
         <View style={styles.words}>
           <Text variant="figure" color={tone} maxFontSizeMultiplier={1.3}>
             {rateText(rate)}
           </Text>
-          <Text variant="detail">{counts}</Text>
+          <Text variant="detail">{countsText(trend, isRunning)}</Text>
         </View>
-        <RateBars rates={rates} labels={labels} isRunning={isOpen} />
+        <RateBars rates={rates} labels={labels} lastTone={tone} />
       </View>
       <View style={styles.change}>
-        <Icon name={icon} size={14} color={changeColor} />
-        <Text variant="detail" color={changeColor} style={styles.words}>
-          {comparison}
+        <Icon name={icon} size={14} color={color} />
+        <Text variant="detail" color={color} style={styles.words}>
+          {changeText(trend, period, isRunning)}
         </Text>
       </View>
     </Card>

@@ -25,7 +25,7 @@ function overallLines(stores, period, isRunning) {
     rateText(trend.rate),
     countsText(trend, isRunning),
   ];
-  return [parts.filter((part) => part !== '–').join(' · '), changeText(trend.change, period)];
+  return [parts.filter((part) => part !== '–').join(' · '), changeText(trend, period, isRunning)];
 }
 
 /** The stores that the `assessments` are in, worst first, over the period that ends on `date`. */

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useTheme } from '../../theme';
 import { dueText } from '../../utils/compliance';
 import { formatAgo, formatDateTime } from '../../utils/format';
-import { CLEANING_LOOKS, storeName } from '../../utils/machineStatus';
+import { CLEANING_LOOKS } from '../../utils/machineStatus';
 import Pill from '../Pill';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -29,16 +29,15 @@ function cellsOf(assessment, now) {
 export default function TableRow({ assessment, now, hasStateColumn, onOpen }) {
   const styles = useTableStyles();
   const { tones } = useTheme();
-  const { machine, reported, cleaning } = assessment;
+  const { machine, cleaning } = assessment;
   const look = CLEANING_LOOKS[cleaning] ?? NO_DATA;
   const { cleaned, due } = cellsOf(assessment, now);
-  const times = reported ? ['Last cleaned', ...cleaned, 'Due', ...due] : [];
 
   const cell = ([when, note], style, color) => (
     <View style={style}>
       <Text variant="detail">{hasStateColumn ? when : when.replace(BEFORE_THE_CLOCK, '\n')}</Text>
       {Boolean(note) && (
-        <Text variant={color ? 'tag' : 'caption'} color={color ?? 'muted'} style={styles.pill}>
+        <Text variant={color ? 'tag' : 'caption'} color={color ?? 'muted'} style={styles.note}>
           {note}
         </Text>
       )}
@@ -53,9 +52,6 @@ export default function TableRow({ assessment, now, hasStateColumn, onOpen }) {
     <View style={styles.rule}>
       <Touchable
         testID="compliance-row"
-        aria-label={[machine.id, storeName(machine), look.label, ...times]
-          .filter(Boolean)
-          .join(', ')}
         onPress={() => onOpen(machine.id)}
         style={[styles.row, { borderLeftColor: tones[look.tone].fill }]}
       >

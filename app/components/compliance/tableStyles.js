@@ -26,6 +26,7 @@ export default themedStyles(({ colors, tones }) => {
     due: { flex: 11 },
     state: { width: 104 },
     shrinks: { flexShrink: 1 },
-    pill: { marginTop: 2 },
+    note: { marginTop: 2 },
+    pill: { marginTop: space.xs },
   });
 });
