@@ -8,6 +8,8 @@ const BATCH_SIZE = 500;
 // Long enough for another process that waits for the write lock to get it.
 const GIVE_WAY_MS = 15;
 
+const isResolved = sql`"resolvedAt" is not null`;
+
 // While an alert may still ring, its offers are the memory of which devices have shown it.
 const alertWillNotRing = sql`not exists
   (select 1 from alerts where alerts.id = offers."alertId" and stage is not null)`;
@@ -18,10 +20,11 @@ const notInCleaningLog = sql`("endedAt" - "startedAt" < 43200000 or slot > 0)`;
 
 /**
  * A row goes `keep` after the time in the first column of `order`, which is unique as a whole.
- * `among` narrows by index, and `onlyIf` is tried row by row.
+ * `among` repeats a partial index's condition, without which a delete reads the whole table,
+ * and `onlyIf` is tried row by row.
  */
 const RULES = [
-  { table: 'alerts', order: ['resolvedAt', 'id'], keep: 90 * DAY },
+  { table: 'alerts', order: ['resolvedAt', 'id'], keep: 90 * DAY, among: isResolved },
   {
     table: 'offers',
     order: ['offeredAt', 'alertId', 'deviceId'],
