@@ -16,7 +16,7 @@ import useFigures from '../hooks/useFigures';
 import useFleet from '../hooks/useFleet';
 import useHeldWhileTouched from '../hooks/useHeldWhileTouched';
 import useLayout from '../hooks/useLayout';
-import { currentDates, selectScope } from '../utils/compliance';
+import { currentDates, selectScope, sortTable } from '../utils/compliance';
 import { storeKeyOf, storeParams } from '../utils/machineList';
 import { CLEANING_LOOKS } from '../utils/machineStatus';
 
@@ -57,6 +57,7 @@ export default function ComplianceScreen() {
   const { isShort } = useLayout();
   const [{ assessments, now, refresh }, touchHandlers] = useHeldWhileTouched(useFleet());
   const [view, setView] = useState('table');
+  const [order, setOrder] = useState({ column: 'due', isReversed: false });
   const [scope, setScope] = useState(EVERYTHING);
   const [chosenState, setChosenState] = useState(null);
   const [chosenDates, setChosenDates] = useState({});
@@ -64,7 +65,8 @@ export default function ComplianceScreen() {
 
   const isTable = view === 'table';
   const state = isTable ? chosenState : null;
-  const inScope = useMemo(() => selectScope(assessments, scope), [assessments, scope]);
+  const sorted = useMemo(() => sortTable(assessments, order), [assessments, order]);
+  const inScope = useMemo(() => selectScope(sorted, scope), [sorted, scope]);
   const listed = useMemo(
     () => (state ? inScope.filter(({ cleaning }) => cleaning === state) : inScope),
     [inScope, state],
@@ -123,7 +125,9 @@ export default function ComplianceScreen() {
         <View style={styles.body} {...touchHandlers}>
           {isTable ? (
             <MachineTable
-              assessments={listed}
+              rows={listed}
+              order={order}
+              onOrder={setOrder}
               now={now}
               controls={controls}
               empty={empty}

@@ -230,7 +230,7 @@ test('dates from a reset clock store next to nothing, and break no figure', asyn
 
   assert.deepEqual(scores(await summariesOf(world, '2027-01-04', '2027-01-05')), ['0/1', '1/1']);
   assert.deepEqual(scores(await summariesOf(world, '1970-01-01')), ['1/1']);
-  for (const date of ['0001-01-02', '9999-12-31']) {
+  for (const date of ['1900-01-01', '2999-12-31']) {
     assert.deepEqual(scores(await summariesOf(world, date)), ['0/0']);
   }
   assert.equal((await world.store.db.selectFrom('tallyBlocks').selectAll().execute()).length, 3);

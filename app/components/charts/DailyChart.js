@@ -53,7 +53,7 @@ export default function DailyChart({ title, dates, values, chosenDate, isPercent
           yAxisTextStyle={{ ...typography.caption, color: colors.muted }}
           yAxisThickness={0}
           xAxisColor={colors.outline}
-          xAxisLabelsHeight={MARGIN}
+          xAxisLabelsHeight={0}
           overflowBottom={MARGIN}
           rulesType="solid"
           rulesColor={colors.hairline}

@@ -97,6 +97,7 @@ const useStyles = themedStyles(({ colors }) =>
       alignItems: 'baseline',
       columnGap: space.sm,
       minHeight: TOUCH_TARGET,
+      paddingVertical: 6,
       paddingLeft: 6,
     },
     days: { flexDirection: 'row' },

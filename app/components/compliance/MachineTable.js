@@ -1,17 +1,13 @@
 import PropTypes from 'prop-types';
-import { useMemo, useState } from 'react';
 import useLayout from '../../hooks/useLayout';
-import { sortTable } from '../../utils/compliance';
 import ComplianceList from './ComplianceList';
 import TableHead from './TableHead';
 import TableRow from './TableRow';
 
 const idOf = ({ machine }) => machine.id;
 
-export default function MachineTable({ assessments, now, controls, empty, onOpen }) {
+export default function MachineTable({ rows, order, onOrder, now, controls, empty, onOpen }) {
   const { isWide } = useLayout();
-  const [order, setOrder] = useState({ column: 'due', isReversed: false });
-  const rows = useMemo(() => sortTable(assessments, order), [assessments, order]);
   return (
     <ComplianceList
       data={rows}
@@ -23,13 +19,15 @@ export default function MachineTable({ assessments, now, controls, empty, onOpen
       ListEmptyComponent={empty}
       controls={controls}
     >
-      {rows.length > 0 && <TableHead order={order} onOrder={setOrder} hasStateColumn={isWide} />}
+      {rows.length > 0 && <TableHead order={order} onOrder={onOrder} hasStateColumn={isWide} />}
     </ComplianceList>
   );
 }
 
 MachineTable.propTypes = {
-  assessments: PropTypes.array.isRequired,
+  rows: PropTypes.array.isRequired,
+  order: PropTypes.object.isRequired,
+  onOrder: PropTypes.func.isRequired,
   now: PropTypes.number.isRequired,
   controls: PropTypes.node,
   empty: PropTypes.element,

@@ -24,13 +24,13 @@ function Progress({ done, total, onCancel }) {
   const text = `${formatCount(done)} of ${plural(total, 'machine')}`;
   const value = { 'aria-valuemin': 0, 'aria-valuemax': total, 'aria-valuenow': done };
   return (
-    <>
+    <View style={styles.form}>
       <View accessible role="progressbar" aria-label="Exporting" {...value}>
         <Text variant="detail">{done < total ? `Reading ${text}…` : 'Making the file…'}</Text>
         <LevelBar percent={(100 * done) / total} tone="info" />
       </View>
       <Button variant="secondary" label="Cancel" disabled={done === total} onPress={onCancel} />
-    </>
+    </View>
   );
 }
 
@@ -67,7 +67,7 @@ export default function ExportSheet({ assessments, now, subject, initialRange, o
         <Text variant="strong">{subject}</Text>
         <Text variant="detail" color="muted">
           {plural(machineIds.length, 'machine')}
-          {!fault && ` · ${plural(daysIn(range), 'day')}`} · in each store’s local time
+          {!fault && ` · ${plural(daysIn(range), 'day')}`} · local times
         </Text>
       </View>
       {progress ? (

@@ -62,5 +62,5 @@ RangePicker.propTypes = {
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  field: { flexGrow: 1, gap: space.xs },
+  field: { flexGrow: 1, flexBasis: 140, gap: space.xs },
 });
