@@ -11,6 +11,15 @@ import { MINUTE } from './time.js';
 
 export const GROUPING_WINDOW = MINUTE;
 
+const isCurrent = ({ conditions }) => conditions.some(({ open, outranked }) => open && !outranked);
+
+/** True when only the throttle or quiet hours keep the alert from ringing. */
+export const isOnlyHeld = (alert) =>
+  ['throttled', 'quiet_hours'].includes(alert.suppressedReason) &&
+  isCurrent(alert) &&
+  !alert.read &&
+  !alert.cleared;
+
 export function suppress(alert, reason) {
   alert.stage = reason !== 'muted' && alert.severity === 'critical' ? 'held' : null;
   if (alert.deliveredAt === null) alert.suppressedReason = reason;
@@ -66,7 +75,7 @@ function settleCondition(alert, { raised, type, slot, at }) {
   if (raised) condition.outranked = true;
   else condition.open = false;
   if (!alert.conditions.some(({ open }) => open)) alert.resolvedAt = Math.max(at, alert.createdAt);
-  if (!alert.conditions.some(({ open, outranked }) => open && !outranked)) alert.stage = null;
+  if (!isCurrent(alert)) alert.stage = null;
   return true;
 }
 

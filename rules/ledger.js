@@ -1,3 +1,4 @@
+import { isOnlyHeld } from './alerts.js';
 import { bypassesThrottle } from './alertTypes.js';
 import { HOUR, MINUTE } from './time.js';
 
@@ -51,8 +52,9 @@ export function answerOffer(alert, offers, deviceId, shown, now) {
     alert.inAppOnly = true;
     return [answer];
   }
+  // While this confirmation was on its way, another device's round may have held the alert back.
+  if (alert.stage !== null || isOnlyHeld(alert)) alert.stage = 'released';
   Object.assign(alert, { deliveredAt: now, suppressedReason: 'none' });
-  if (alert.stage !== null) alert.stage = 'released';
   const others = offers.filter((offer) => offer !== own);
   return [answer, ...others.map((offer) => ({ ...offer, holdsPlace: false }))];
 }

@@ -39,3 +39,9 @@ test('the four promises of delivery hold', async (t) => {
     [],
   );
 });
+
+test('a warning that is confirmed after it was held back still rings on the other device', async (t) => {
+  const world = await startWorld(t);
+  // In the first story the throttle holds it back, and in the second quiet hours do.
+  for (const seed of [2017, 7554]) await playStory(world, seed);
+});
