@@ -36,8 +36,14 @@ const forBodies = newAjv({ removeAdditional: true });
 // A URL holds only text, so its numbers and booleans are converted. A body's never are.
 const forUrls = newAjv({ coerceTypes: true });
 
+// Ajv converts "1e999" to Infinity and then skips its range, so what it made is checked again.
+function compileForUrl(schema) {
+  const validate = forUrls.compile(schema);
+  return (data) => (validate(data) && validate(data)) || { error: validate.errors };
+}
+
 export const compileSchema = ({ schema, httpPart = 'body' }) =>
-  (httpPart === 'body' ? forBodies : forUrls).compile(schema);
+  httpPart === 'body' ? forBodies.compile(schema) : compileForUrl(schema);
 
 /** "slots[0].quantityPct must be number": the first of Ajv's errors, as a sentence. */
 export function describeFault([{ instancePath, keyword, params, message }], whole) {

@@ -45,6 +45,15 @@ test('nesting and the number of objects are limited', async (t) => {
   assert.match((await send(many)).message, /more than 200000 objects/);
 });
 
+test('a number in a URL cannot pass its limit by being infinite', async (t) => {
+  const { phone } = await startWorld(t);
+  for (const limit of ['501', '1e999', 'Infinity', '-Infinity']) {
+    const { status, body } = await phone.send('GET', `/alerts?limit=${limit}`);
+    assert.equal(status, 400, limit);
+    assert.match(body.message, /^limit must be/);
+  }
+});
+
 test('brackets, quotes and backslashes inside text never change the depth', () => {
   const text = fc.string({ unit: fc.constantFrom(...'[]{}"\\é'), maxLength: 60 });
   const layers = fc.array(text, { minLength: DEEPEST_NESTING - 3, maxLength: DEEPEST_NESTING + 3 });
