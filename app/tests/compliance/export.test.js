@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { files } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import createStandIn from '../../standIn/createStandIn';
@@ -21,6 +20,8 @@ jest.mock('expo-file-system', () => {
   }
   return { File, Directory: File, Paths: { cache: 'cache' }, files: contents };
 });
+
+const { files } = jest.requireMock('expo-file-system');
 
 beforeEach(() => jest.clearAllMocks());
 
