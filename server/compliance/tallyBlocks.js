@@ -1,11 +1,15 @@
 import { sql } from 'kysely';
-import { DAY } from '../../rules/time.js';
+import { EMPTY_TALLY } from '../../rules/tallies.js';
+import { DAY, MINUTE } from '../../rules/time.js';
 
-// Tallies are stored as lists of numbers, several days to a row, because reading a row costs far
-// more than reading a number. Rows can be joined with commas in any order.
+// Reading a row costs far more than reading a number, so a row holds 8 days as a list of numbers:
+// the block, then a code for each day. An odd code is followed by `offlineMs` and `expiredSlots`.
+// Rows can be joined with commas in any order.
 
 const DAYS_A_BLOCK = 8;
-const NUMBERS_A_DAY = 5;
+// A code has room for the minute of the last cleaning, counted from the day before in UTC.
+// Due times are only compared with midnights, so the seconds never matter.
+const MINUTES = 5000;
 
 export const blockOf = (day) => Math.floor(day / DAYS_A_BLOCK);
 export const firstDayOf = (block) => block * DAYS_A_BLOCK;
@@ -17,31 +21,36 @@ export const IS_UNTALLIED = sql`("endedAt" is null or "endedAt" - "startedAt" > 
 export const isTallied = ({ startedAt, endedAt }) =>
   endedAt !== null && endedAt - startedAt <= LONGEST_TALLIED;
 
-/** The rows of "tallyBlocks" for a machine's tallies. */
-export function packTallies(machineId, tallies) {
-  const blocks = new Map();
-  for (const [day, { done, lastDoneAt, offlineMs, expiredSlots }] of tallies) {
-    const block = blockOf(day);
-    if (!blocks.has(block)) blocks.set(block, []);
-    blocks.get(block).push(day, done, done && lastDoneAt - day * DAY, offlineMs, expiredSlots);
-  }
-  return [...blocks].map(([block, numbers]) => ({ machineId, block, tallies: numbers.join() }));
+function packDay(day, { done, lastDoneAt, offlineMs, expiredSlots }) {
+  const minute = done > 0 ? Math.floor((lastDoneAt - (day - 1) * DAY) / MINUTE) : 0;
+  const code = 2 * (done * MINUTES + minute);
+  return offlineMs > 0 || expiredSlots > 0 ? [code + 1, offlineMs, expiredSlots] : [code];
 }
+
+/** The rows of "tallyBlocks" for a machine's tallies. */
+export const packTallies = (machineId, tallies) =>
+  [...new Set([...tallies.keys()].map(blockOf))].map((block) => {
+    const days = Array.from({ length: DAYS_A_BLOCK }, (_, index) => firstDayOf(block) + index);
+    const numbers = days.flatMap((day) => packDay(day, tallies.get(day) ?? EMPTY_TALLY));
+    return { machineId, block, tallies: [block, ...numbers].join() };
+  });
 
 /** The tallies of the days `from` to `to`, out of joined rows. */
 export function unpackTallies(joined, { from, to }) {
   const tallies = new Map();
   const numbers = JSON.parse(`[${joined ?? ''}]`);
-  for (let start = 0; start < numbers.length; start += NUMBERS_A_DAY) {
-    const day = numbers[start];
-    if (day < from || day > to) continue;
-    const done = numbers[start + 1];
-    tallies.set(day, {
-      done,
-      lastDoneAt: done > 0 ? day * DAY + numbers[start + 2] : null,
-      offlineMs: numbers[start + 3],
-      expiredSlots: numbers[start + 4],
-    });
+  for (let next = 0; next < numbers.length;) {
+    const first = firstDayOf(numbers[next++]);
+    for (let day = first; day < first + DAYS_A_BLOCK; day++) {
+      const code = numbers[next++];
+      const offlineMs = code % 2 === 1 ? numbers[next++] : 0;
+      const expiredSlots = code % 2 === 1 ? numbers[next++] : 0;
+      if (code === 0 || day < from || day > to) continue;
+      const cleanings = Math.floor(code / 2);
+      const done = Math.floor(cleanings / MINUTES);
+      const lastDoneAt = done > 0 ? (day - 1) * DAY + (cleanings % MINUTES) * MINUTE : null;
+      tallies.set(day, { done, lastDoneAt, offlineMs, expiredSlots });
+    }
   }
   return tallies;
 }
