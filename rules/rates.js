@@ -2,10 +2,7 @@ import { cleaningDueAt } from './cleaning.js';
 import { dayAt, startOfDay, toDate } from './days.js';
 import { EMPTY_TALLY, upBetween } from './tallies.js';
 
-const HOURS_A_DAY = 24;
-
-/** Whether what is expected of a day depends on when the machine was cleaned before it. */
-export const outlastsDay = (intervalHours) => intervalHours > HOURS_A_DAY;
+export const HOURS_A_DAY = 24;
 
 /** Rounded down, so that 100% means that none was left out. Null when nothing was expected. */
 export const cleaningRate = (credited, expected) =>
@@ -55,7 +52,7 @@ export function scheduleBefore(time, history) {
 
 function expectedOn({ start, end }, { intervalHours, firstHeartbeat }, done, lastCleanedAt) {
   if (firstHeartbeat >= start && done === 0) return 0;
-  if (!outlastsDay(intervalHours)) return Math.floor(HOURS_A_DAY / intervalHours);
+  if (intervalHours <= HOURS_A_DAY) return Math.floor(HOURS_A_DAY / intervalHours);
   return done > 0 || cleaningDueAt(lastCleanedAt, firstHeartbeat, intervalHours) < end ? 1 : 0;
 }
 

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { dailyFigures, outlastsDay, spansOf } from '../../rules/rates.js';
+import { dailyFigures, HOURS_A_DAY, spansOf } from '../../rules/rates.js';
 import { addSpell, tallyDays } from '../../rules/tallies.js';
 import { DAY } from '../../rules/time.js';
 import { groupBy } from '../groupBy.js';
@@ -7,7 +7,6 @@ import { MACHINE_FIELDS } from '../machines/machineStore.js';
 import { pagesOf } from '../storage/batches.js';
 import { prepared } from '../storage/prepared.js';
 import {
-  cleanedBefore,
   loadEvents,
   nestedRows,
   parseRows,
@@ -18,8 +17,21 @@ import {
 } from './historyQueries.js';
 import { blockOf, IS_UNTALLIED, unpackTallies } from './tallyBlocks.js';
 
-const PAGE_SIZE = 512;
+const PAGE_SIZE = 1024;
 const SPELL_COLUMNS = ['slot', 'startedAt', 'endedAt'];
+
+// With an interval over a day, what is expected depends on the cleaning before the first day.
+// That day starts between `earliest` and `latest`, by zone, so each candidate is read.
+function earlierCleanings(earliest, latest) {
+  const isLong = (column) => sql`${sql.ref(column)} > ${sql.lit(HOURS_A_DAY)}`;
+  const lastBefore = sql`(select at from cleanings where "machineId" = machines.id
+    and result = 'complete' and at < ${earliest} order by at desc limit 1)`;
+  const isCandidate = sql`result = 'complete'
+    and at >= coalesce(${lastBefore}, ${earliest}) and at < ${latest}`;
+  return sql`case when ${isLong('cleaningIntervalHours')} or exists (select 1 from "pastSchedules"
+      where "machineId" = machines.id and ${isLong('intervalHours')})
+    then ${nestedRows('cleanings', ['at'], isCandidate)} end`;
+}
 
 const selectPage = prepared((db, param) =>
   db
@@ -31,12 +43,15 @@ const selectPage = prepared((db, param) =>
         where blocks."machineId" = machines.id
         and block between ${param('firstBlock')} and ${param('lastBlock')})`.as('tallies'),
       nestedRows('spells', SPELL_COLUMNS, IS_UNTALLIED).as('spells'),
+      earlierCleanings(param('earliest'), param('latest')).as('cleanings'),
       sql`(select since from "staleTallies" as stale
         where stale."machineId" = machines.id)`.as('staleSince'),
     ])
     .whereRef('machines.id', '=', 'access.machineId')
     .where('access.userId', '=', param('userId'))
     .where('access.machineId', '>', param('afterId'))
+    // Without this, PostgreSQL joins each page from the first machine on.
+    .where('machines.id', '>', param('afterId'))
     .orderBy('access.machineId')
     .limit(sql.lit(PAGE_SIZE)),
 );
@@ -47,16 +62,19 @@ function storedTallies(row, span) {
   return tallies;
 }
 
-const idsOf = (rows) => rows.map(({ id }) => id);
+const lastCleaningBefore = (row, { start }) =>
+  parseRows(row.cleanings, ['at']).reduce(
+    (last, { at }) => (at < start ? Math.max(at, last ?? at) : last),
+    null,
+  );
 
 async function addMachines(store, rows, span, sum) {
   const isStale = ({ staleSince }) => staleSince !== null && staleSince < span.end;
-  const looksBack = (row) => outlastsDay(row.cleaningIntervalHours) || row.pastSchedules !== null;
-  const eventsOf = await loadEvents(store, idsOf(rows.filter(isStale)), span);
-  const lastCleanings = await cleanedBefore(store, idsOf(rows.filter(looksBack)), span);
+  const staleIds = rows.filter(isStale).map(({ id }) => id);
+  const eventsOf = await loadEvents(store, staleIds, span);
   for (const row of rows) {
     const history = scheduleOf(row);
-    history.cleanedBefore = lastCleanings.get(row.id) ?? null;
+    history.cleanedBefore = lastCleaningBefore(row, span);
     history.tallies = isStale(row) ? tallyDays(eventsOf(row.id), span) : storedTallies(row, span);
     sum.add(row, dailyFigures(history, span));
   }
@@ -71,7 +89,8 @@ export async function sumFigures(store, { userId, days, now }, sum) {
   const { from, to } = days ?? { from: todayInUtc - 1, to: todayInUtc + 1 };
   const downtimes = await selectDowntimes(store, timesAround({ from, to }));
   const spanIn = spansOf(days, { now, downtimes });
-  const scope = { userId, firstBlock: blockOf(from), lastBlock: blockOf(to) };
+  const { start: earliest, end: latest } = timesAround({ from, to: days ? from : to });
+  const scope = { userId, earliest, latest, firstBlock: blockOf(from), lastBlock: blockOf(to) };
   const readPage = (last) => selectPage(store, { ...scope, afterId: last?.id ?? '' });
   for await (const rows of pagesOf(readPage, PAGE_SIZE)) {
     for (const [zone, own] of groupBy(rows, ({ timezone }) => timezone)) {

@@ -43,7 +43,9 @@ export function selectMachines({ db }, { userId, accountId, storeNumber, machine
     .$if(storeNumber !== undefined, (q) => q.where('storeNumber', '=', storeNumber))
     .$if(machineIds !== undefined, (q) => q.where('machines.id', 'in', machineIds))
     .orderBy(key);
-  return (limit, afterId = '') => query.where(key, '>', afterId).limit(limit).execute();
+  // The bound is given for both tables, or PostgreSQL joins each page from the first machine on.
+  return (limit, afterId = '') =>
+    query.where(key, '>', afterId).where('machines.id', '>', afterId).limit(limit).execute();
 }
 
 /** Every machine in the scope, a page at a time. */
