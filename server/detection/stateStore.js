@@ -59,7 +59,8 @@ const selectByIds = preparedForList((db, ids) =>
   db
     .selectFrom('machines')
     .innerJoin('machineStates', 'machineId', 'id')
-    .select(['id', 'storeNumber', 'accountId', 'cleaningIntervalHours', ...STATE_COLUMNS])
+    .select(['id', 'storeNumber', 'accountId', 'cleaningIntervalHours', 'reportTokenHash'])
+    .select(STATE_COLUMNS)
     .where('id', 'in', ids)
     .where('removedAt', 'is', null),
 );

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { liveSessionIds } from '../access/sessions.js';
 import { prepared } from '../storage/prepared.js';
 
@@ -8,14 +9,20 @@ const selectStampedUsers = (column) =>
 const usersWithAlertChanges = selectStampedUsers('alertsVersion');
 const usersWithAccessChanges = selectStampedUsers('accessVersion');
 
-const usersWithMachineChanges = prepared((db, param) =>
+const SAMPLE_SIZE = 200;
+
+const selectChangedAccess = (db, param) =>
   db
     .selectFrom('machineStates as state')
     .crossJoin('machineAccess as access')
     .select('userId')
-    .distinct()
     .whereRef('access.machineId', '=', 'state.machineId')
-    .where('state.version', '>', param('since')),
+    .where('state.version', '>', param('since'));
+const someUsersWithMachineChanges = prepared((db, param) =>
+  selectChangedAccess(db, param).limit(sql.lit(SAMPLE_SIZE)),
+);
+const allUsersWithMachineChanges = prepared((db, param) =>
+  selectChangedAccess(db, param).distinct(),
 );
 
 const usersWithClosedWindows = prepared((db, param) =>
@@ -76,6 +83,14 @@ export class EventHub {
   }
 
   sendMachineChanges() {
+    // In a busy fleet, the first few changes often concern everyone who is connected.
+    const usersWithMachineChanges = async (store, values) => {
+      const some = await someUsersWithMachineChanges(store, values);
+      const found = new Set(some.map(({ userId }) => userId));
+      const isEnough =
+        some.length < SAMPLE_SIZE || [...this.#streams.keys()].every((id) => found.has(id));
+      return isEnough ? some : allUsersWithMachineChanges(store, values);
+    };
     return this.#sendChanges('machines', [usersWithMachineChanges, usersWithAccessChanges]);
   }
 

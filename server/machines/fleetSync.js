@@ -27,6 +27,9 @@ export const selectMachinesOf = (db, userId) =>
 const selectPage = prepared((db, param) =>
   selectMachinesOf(db, param('userId'))
     .where('access.machineId', '>', param('afterId'))
+    // Without these, PostgreSQL joins each page from the first machine on.
+    .where('machines.id', '>', param('afterId'))
+    .where('state.machineId', '>', param('afterId'))
     .orderBy('access.machineId')
     .limit(sql.lit(PAGE_SIZE)),
 );

@@ -1,35 +1,12 @@
 import { toReadings } from '../../rules/readings.js';
-import { hashToken, isTokenOf } from '../access/secrets.js';
 import { forbidden, invalidInput } from '../errors.js';
-import { prepared } from '../storage/prepared.js';
+import { isRelay, mayReportFor } from './reporters.js';
 import { reportFault } from './reportSchema.js';
 
 export const MOST_REPORTS = 1000;
 
-const selectMachine = prepared((db, param) =>
-  db.selectFrom('machines').select('id as machineId').where('reportTokenHash', '=', param('hash')),
-);
-
-const selectRelay = prepared((db, param) =>
-  db.selectFrom('relays').select('accountId').where('tokenHash', '=', param('hash')),
-);
-
-/** `{machineId}` for a machine's token, `{accountId}` for a relay's (null: all), or undefined. */
-export async function findReporter(store, token) {
-  const select = isTokenOf('relay', token) ? selectRelay : selectMachine;
-  return (await select(store, { hash: hashToken(token) }))[0];
-}
-
-const isRelay = (reporter) => reporter.machineId === undefined;
-
-function mayReportFor(reporter, machine) {
-  if (!machine) return false;
-  if (!isRelay(reporter)) return reporter.machineId === machine.id;
-  return reporter.accountId === null || reporter.accountId === machine.accountId;
-}
-
 /** Stores one report or a list, and resolves with the reply once the change is durable. */
-export async function receiveReports({ store, engine, log }, reporter, body) {
+export async function receiveReports({ store, engine, log }, reporters, reporter, body) {
   const arrivedAt = store.clock.now();
   const isList = Array.isArray(body);
   const reports = isList ? body : [body];
@@ -37,7 +14,7 @@ export async function receiveReports({ store, engine, log }, reporter, body) {
     throw invalidInput(`A request holds at most ${MOST_REPORTS} reports, not ${reports.length}`);
   }
   const faults = reports.map(reportFault);
-  if (!isList && faults[0]) throw invalidInput(faults[0]);
+  const isMalformed = Boolean(faults[0]);
 
   const notices = [];
   const onNotice = (machineId, text) => notices.push(`${machineId}: ${text}`);
@@ -53,7 +30,8 @@ export async function receiveReports({ store, engine, log }, reporter, body) {
   };
   const machineIds = reports.filter((_, index) => !faults[index]).map((report) => report.machineId);
   if (machineIds.length > 0) await engine.submit({ machineIds, read });
-  if (!isList && faults[0]) throw forbidden(faults[0]);
+  if (machineIds.length === 0 || faults.some(Boolean)) await reporters.recheck(reporter);
+  if (!isList && faults[0]) throw (isMalformed ? invalidInput : forbidden)(faults[0]);
 
   if (notices.length > 0) {
     log.warn(

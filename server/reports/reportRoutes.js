@@ -1,7 +1,7 @@
-import { unauthorized } from '../errors.js';
 import { bearerToken } from '../http/bearer.js';
 import { integer, listOf, record, replies, string } from '../http/schemas.js';
-import { findReporter, MOST_REPORTS, receiveReports } from './receive.js';
+import { MOST_REPORTS, receiveReports } from './receive.js';
+import { Reporters } from './reporters.js';
 import { reportSchema } from './reportSchema.js';
 
 const BODY_LIMIT = 5 * 2 ** 20;
@@ -19,6 +19,7 @@ const schema = {
 };
 
 export default async function reportRoutes(app, { services }) {
+  const reporters = new Reporters(services.store);
   app.decorateRequest('reporter', null);
   app.post('/reports', {
     schema,
@@ -28,9 +29,8 @@ export default async function reportRoutes(app, { services }) {
     // Before the body is read, so that a stranger cannot make the server parse 5 MB.
     onRequest: async (request, reply) => {
       reply.header('x-content-type-options', 'nosniff');
-      request.reporter = await findReporter(services.store, bearerToken(request));
-      if (!request.reporter) throw unauthorized('machine or relay');
+      request.reporter = await reporters.find(bearerToken(request));
     },
-    handler: (request) => receiveReports(services, request.reporter, request.body),
+    handler: ({ reporter, body }) => receiveReports(services, reporters, reporter, body),
   });
 }

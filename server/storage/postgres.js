@@ -24,7 +24,8 @@ const connectionSettings = (connectionString) => ({
   lock_timeout: 1000,
   // A server that froze or lost its network must not keep the write lock from the others.
   idle_in_transaction_session_timeout: 10_000,
-  options: '-c synchronous_commit=on',
+  // Queries here are short, and compiling one to machine code takes longer than running it.
+  options: '-c synchronous_commit=on -c jit=off',
 });
 
 function outageReason({ code = '', message }) {

@@ -12,10 +12,12 @@ const param = (name) => new Placeholder((values) => values[name]);
 /** `build(db, size)` may use placeholders as values; the result runs it on a store or transaction. */
 function compileOnce(build) {
   const compiled = { sqlite: new Map(), postgres: new Map() };
-  return async ({ db, dialect }, values, size) => {
+  return async ({ db, dialect }, values, size, list, start) => {
     if (!compiled[dialect].has(size)) compiled[dialect].set(size, build(db, size).compile());
     const query = compiled[dialect].get(size);
-    const parameters = query.parameters.map((p) => (p instanceof Placeholder ? p.read(values) : p));
+    const parameters = query.parameters.map((p) =>
+      p instanceof Placeholder ? p.read(values, list, start) : p,
+    );
     return (await db.executeQuery({ ...query, parameters })).rows;
   };
 }
@@ -36,7 +38,7 @@ function preparedInChunks(build, placeholderAt) {
     const rows = [];
     for (let start = 0, size = LARGEST_CHUNK; start < list.length; start += size) {
       while (size > list.length - start) size /= 2;
-      for (const row of await run(source, { ...values, list, start }, size)) rows.push(row);
+      for (const row of await run(source, values, size, list, start)) rows.push(row);
     }
     return rows;
   };
@@ -44,16 +46,13 @@ function preparedInChunks(build, placeholderAt) {
 
 /** `items` stands for a list of plain values, as in `where('id', 'in', items)`. */
 export const preparedForList = (build) =>
-  preparedInChunks(build, (index) => new Placeholder(({ list, start }) => list[start + index]));
+  preparedInChunks(build, (index) => new Placeholder((_, list, start) => list[start + index]));
 
 /** `items` stands for rows with these columns, as in `insertInto(table).values(items)`. */
 export const preparedForRows = (columns, build) =>
   preparedInChunks(build, (index) =>
     Object.fromEntries(
-      columns.map((name) => [
-        name,
-        new Placeholder(({ list, start }) => list[start + index][name]),
-      ]),
+      columns.map((name) => [name, new Placeholder((_, list, start) => list[start + index][name])]),
     ),
   );
 

@@ -1,10 +1,13 @@
 import PropTypes from 'prop-types';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { formatAgo, formatDateTime, formatDuration } from '../../utils/format';
 import { CLEANING_LOOKS } from '../../utils/machineStatus';
+import Button from '../Button';
 import Card from '../Card';
 import Divider from '../Divider';
+import ExportSheet from '../log/ExportSheet';
 import Pill from '../Pill';
 import Section from '../Section';
 import Text from '../Text';
@@ -14,6 +17,7 @@ import StaleNotice from './StaleNotice';
 
 export default function CleaningSection({ assessment, history, missing, now }) {
   const { machine, cleaning, lastCleanedAt, dueAt } = assessment;
+  const [isExporting, setIsExporting] = useState(false);
   const look = CLEANING_LOOKS[cleaning];
   const when = (time) => formatDateTime(time, machine.timezone, now);
   const last =
@@ -45,7 +49,21 @@ export default function CleaningSection({ assessment, history, missing, now }) {
             {missing}
           </Text>
         )}
+        <Button
+          variant="secondary"
+          icon="file-text"
+          label="Cleaning log"
+          onPress={() => setIsExporting(true)}
+        />
       </Card>
+      {isExporting && (
+        <ExportSheet
+          assessments={[assessment]}
+          now={now}
+          subject={`Machine ${machine.id}`}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
     </Section>
   );
 }
