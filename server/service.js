@@ -20,7 +20,7 @@ const schedule = ({ store, log, engine, hub, mailer }) => ({
   deadlines: [250, () => engine.tick()],
   alertEvents: [250, () => hub.sendAlertChanges()],
   windowEvents: [500, () => hub.sendClosedWindows()],
-  machineEvents: [1000, () => hub.sendMachineChanges()],
+  machineEvents: [200, () => hub.sendMachineChanges()],
   tallies: [5000, (signal) => refreshTallies(store, signal)],
   endedSessions: [1000, () => hub.closeEndedSessions()],
   retention: [300_000, (signal) => applyRetention({ store, log }, signal)],

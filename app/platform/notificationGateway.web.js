@@ -19,7 +19,11 @@ new MutationObserver(showBadgeInTitle).observe(document.querySelector('title'), 
 
 // Some phone browsers have no notifications at all.
 const permission = async () => PERMISSIONS[window.Notification?.permission ?? 'denied'];
-const playTone = (sound) => new Audio(Asset.fromModule(tones[sound]).uri).play();
+
+// One player for each tone, so that a run of alerts does not play hundreds over each other.
+const players = {};
+const playTone = (sound) =>
+  (players[sound] ??= new Audio(Asset.fromModule(tones[sound]).uri)).play();
 
 /** The NotificationGateway in a browser: its notifications, and the tab's title as the badge. */
 export default {

@@ -20,7 +20,6 @@ import useClientState from '../hooks/useClientState';
 import useHeldWhileTouched from '../hooks/useHeldWhileTouched';
 import useLayout from '../hooks/useLayout';
 import useRefresh from '../hooks/useRefresh';
-import '../platform/promptRows';
 import { space } from '../theme';
 import { dayOf, formatCount, formatDayHeading } from '../utils/format';
 

@@ -3,6 +3,9 @@ import { deviceMayShow, OFFER_LIFETIME } from '../../rules/ledger.js';
 import { DAY, toMs } from '../../rules/time.js';
 
 const LEDGER = 'ledger';
+// Overdue cleaning has no limit, and the ledger is written whole for each alert. Answering a long
+// run in parts keeps it small.
+const ANSWER_EVERY = 20;
 
 /**
  * Shows what the server offers this device. The device's own ledger has an entry for each alert,
@@ -36,7 +39,11 @@ export default function createNotifier({ api, storage, gateway, clock, signal })
       const ids = idsWhere((entry) => isOwed(entry) && entry.shown === delivered);
       if (ids.length === 0) continue;
       await api.patch('/alerts', { ids, delivered });
-      for (const id of ids) ledger[id].answered = true;
+      for (const id of ids) {
+        // An answered alert is not offered again, so only its place in the throttle matters.
+        if (ledger[id].throttled) ledger[id].answered = true;
+        else delete ledger[id];
+      }
       await save();
     }
   }
@@ -77,7 +84,8 @@ export default function createNotifier({ api, storage, gateway, clock, signal })
       delete ledger[id];
     }
 
-    for (const alert of data.alerts) {
+    for (const [index, alert] of data.alerts.entries()) {
+      if (index % ANSWER_EVERY === ANSWER_EVERY - 1) await sendAnswers();
       const entry = ledger[alert.id];
       // The phone may have slept since it asked.
       const elapsed = Math.abs(clock() - askedAt);

@@ -1,28 +1,20 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { unavailable } from '../errors.js';
 import { takingTurns } from '../takingTurns.js';
 import { detect } from './detect.js';
 import { ALIVE_EVERY, LAPSE, noteAlive, noteResumed, noteStarted } from './downtime.js';
+import { ReportQueue } from './reportQueue.js';
 import { dueMachineIds } from './stateStore.js';
 
-// Bounds on one transaction, so that other requests get a turn between two of them.
-const REPORTS_A_COMMIT = 1000;
+// Bounds one transaction, so that other requests get a turn between two of them.
 const DEADLINES_A_COMMIT = 256;
 /** Beyond this many waiting reports, senders are told to retry. */
 const LONGEST_QUEUE = 20_000;
-
-// How a busy server fills a commit: up to 16 ms, or until the flush is well shared.
-const WAIT_MS = 2;
-const MOST_WAITS = 8;
-const ENOUGH_REPORTS = 200;
 
 const DEADLINES_ONLY = { machineIds: [], read: () => [], passesDeadlines: true };
 
 /** Feeds detection. Whatever waits is committed together, so many reports share one disk flush. */
 export class Engine {
-  #queue = [];
-  #queuedReports = 0;
-  #isBusy = false;
+  #queue = new ReportQueue();
   #draining = null;
   #markStarted;
   #started = new Promise((resolve) => (this.#markStarted = resolve));
@@ -46,7 +38,7 @@ export class Engine {
 
   /** Resolves once the submission (see `detect`) is durable. */
   submit(submission) {
-    if (this.#queuedReports > LONGEST_QUEUE) {
+    if (this.#queue.reports > LONGEST_QUEUE) {
       return Promise.reject(unavailable('The server has more reports than it can store'));
     }
     return this.#enqueue(submission);
@@ -73,9 +65,9 @@ export class Engine {
   }
 
   #enqueue(submission) {
-    this.#queuedReports += submission.machineIds.length;
+    const { machineIds, passesDeadlines: isUrgent = false } = submission;
     return new Promise((resolve, reject) => {
-      this.#queue.push({ submission, resolve, reject });
+      this.#queue.add({ submission, size: machineIds.length, isUrgent, resolve, reject });
       this.#draining ??= this.#drain();
     });
   }
@@ -83,11 +75,9 @@ export class Engine {
   async #drain() {
     await this.#started;
     const giveWay = takingTurns();
-    while (this.#queue.length > 0) {
+    while (!this.#queue.isEmpty) {
       await giveWay();
-      await this.#gather();
-      const jobs = this.#takeBatch();
-      this.#isBusy = jobs.length > 1;
+      const jobs = await this.#queue.take();
       try {
         await this.#write((tx) => this.#detect(tx, jobs));
         for (const job of jobs) job.resolve();
@@ -96,26 +86,6 @@ export class Engine {
       }
     }
     this.#draining = null;
-  }
-
-  /** A lone sender never waits. Under load, a commit waits briefly while more reports arrive. */
-  async #gather() {
-    let seen = 0;
-    for (let waits = 0; this.#isBusy && waits < MOST_WAITS; waits++) {
-      if (this.#queue.length === seen || this.#queuedReports >= ENOUGH_REPORTS) return;
-      seen = this.#queue.length;
-      await sleep(WAIT_MS);
-    }
-  }
-
-  #takeBatch() {
-    let count = 0;
-    let reports = 0;
-    while (count < this.#queue.length && reports < REPORTS_A_COMMIT) {
-      reports += this.#queue[count++].submission.machineIds.length;
-    }
-    this.#queuedReports -= reports;
-    return this.#queue.splice(0, count);
   }
 
   async #write(work) {

@@ -1,19 +1,16 @@
 import { newMachineState } from '../../rules/monitor.js';
+import { MINUTE } from '../../rules/time.js';
 import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
 import { fromSlotColumn, toSlotColumn } from './slotColumn.js';
 
-const STATE_COLUMNS = [
-  'version',
-  'nextDeadline',
-  'score',
-  'firstHeartbeat',
-  'lastHeartbeat',
-  'onlineSince',
-  'lastCleanedAt',
-  'updatedAt',
-  'slots',
-  'memory',
-];
+// Most reports change only the first of these.
+const ROUTINE_COLUMNS = ['version', 'lastHeartbeat', 'updatedAt', 'slots', 'memory'];
+const RARE_COLUMNS = ['nextDeadline', 'score', 'firstHeartbeat', 'onlineSince', 'lastCleanedAt'];
+const STATE_COLUMNS = [...ROUTINE_COLUMNS, ...RARE_COLUMNS];
+
+// Each heartbeat moves the next deadline on. Checking a machine too early is harmless, so the
+// stored deadline, and with it an index, is left alone until it is this near.
+const DEADLINE_LEAD = 5 * MINUTE;
 
 // A field's time is stored as its age at the last heartbeat, which is mostly a single digit.
 // Subtracting twice gives the time back.
@@ -38,12 +35,14 @@ function toState(row) {
   };
 }
 
-function toRow({ machine, state, outcome }, version) {
+function toRow({ machine, state, outcome }, { version, now }) {
+  const keepsDeadline =
+    machine.nextDeadline > now + DEADLINE_LEAD && machine.nextDeadline <= state.nextDeadline;
   const ages = relativeTo(state.lastHeartbeat, state.takenAt);
   return {
     machineId: machine.id,
     version: outcome.changed ? version : machine.version,
-    nextDeadline: state.nextDeadline,
+    nextDeadline: keepsDeadline ? machine.nextDeadline : state.nextDeadline,
     score: state.score,
     firstHeartbeat: state.firstHeartbeat,
     lastHeartbeat: state.lastHeartbeat,
@@ -74,10 +73,8 @@ const selectDue = prepared((db, param) =>
     .limit(param('limit')),
 );
 
-const upsertStates = preparedUpsert('machineStates', {
-  key: ['machineId'],
-  changing: STATE_COLUMNS,
-});
+const upsertOf = (changing) => preparedUpsert('machineStates', { key: ['machineId'], changing });
+const [upsertRoutine, upsertWhole] = [upsertOf(ROUTINE_COLUMNS), upsertOf(STATE_COLUMNS)];
 
 /** `{machine, state}` for each of the machines that is in service. */
 export const loadMachines = async (source, ids) =>
@@ -86,8 +83,13 @@ export const loadMachines = async (source, ids) =>
 export const dueMachineIds = async (source, now, limit) =>
   (await selectDue(source, { now, limit })).map(({ machineId }) => machineId);
 
-export const saveStates = (tx, monitored) =>
-  upsertStates(
-    tx,
-    monitored.map((each) => toRow(each, tx.version)),
-  );
+export async function saveStates(tx, monitored) {
+  const [routine, whole] = [[], []];
+  for (const each of monitored) {
+    const row = toRow(each, tx);
+    const isRoutine = RARE_COLUMNS.every((column) => row[column] === each.machine[column]);
+    (isRoutine ? routine : whole).push(row);
+  }
+  await upsertRoutine(tx, routine);
+  await upsertWhole(tx, whole);
+}

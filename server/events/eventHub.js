@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { SECOND } from '../../rules/time.js';
 import { liveSessionIds } from '../access/sessions.js';
 import { prepared } from '../storage/prepared.js';
 
@@ -42,6 +43,9 @@ const usersWithClosedWindows = prepared((db, param) =>
 export class EventHub {
   /** By user: a set of `{sessionId, send(event), close()}`. */
   #streams = new Map();
+  /** The users who are owed a `machines` event, and when those of the last second got theirs. */
+  #owed = new Set();
+  #toldAt = new Map();
 
   constructor(store, { version }) {
     this.store = store;
@@ -67,31 +71,46 @@ export class EventHub {
     }
   }
 
-  async #sendChanges(event, queries) {
+  /** The rows that `find(store, {since})` gives for what was committed since it was last asked. */
+  async #changes(kind, find) {
     const { version } = await this.store.service();
-    const since = this.seen[event];
-    if (version !== since && this.#streams.size > 0) {
-      const found = [];
-      for (const query of queries) found.push(await query(this.store, { since }));
-      this.#send(event, found.flat());
-    }
-    this.seen[event] = version;
+    const since = this.seen[kind];
+    const rows =
+      version !== since && this.#streams.size > 0 ? await find(this.store, { since }) : [];
+    this.seen[kind] = version;
+    return rows;
   }
 
-  sendAlertChanges() {
-    return this.#sendChanges('alerts', [usersWithAlertChanges]);
+  async sendAlertChanges() {
+    this.#send('alerts', await this.#changes('alerts', usersWithAlertChanges));
   }
 
-  sendMachineChanges() {
+  #usersWithMachineChanges = async (store, values) => {
     // In a busy fleet, the first few changes often concern everyone who is connected.
-    const usersWithMachineChanges = async (store, values) => {
-      const some = await someUsersWithMachineChanges(store, values);
-      const found = new Set(some.map(({ userId }) => userId));
-      const isEnough =
-        some.length < SAMPLE_SIZE || [...this.#streams.keys()].every((id) => found.has(id));
-      return isEnough ? some : allUsersWithMachineChanges(store, values);
-    };
-    return this.#sendChanges('machines', [usersWithMachineChanges, usersWithAccessChanges]);
+    const some = await someUsersWithMachineChanges(store, values);
+    const found = new Set(some.map(({ userId }) => userId));
+    const isKnown = (userId) => found.has(userId) || this.#owed.has(userId);
+    const isEnough = some.length < SAMPLE_SIZE || [...this.#streams.keys()].every(isKnown);
+    const rows = isEnough ? some : await allUsersWithMachineChanges(store, values);
+    return rows.concat(await usersWithAccessChanges(store, values));
+  };
+
+  /** A first change goes out at once. More within a second wait for its end. */
+  async sendMachineChanges() {
+    const rows = await this.#changes('machines', this.#usersWithMachineChanges);
+    for (const { userId } of rows) this.#owed.add(userId);
+    const now = this.store.clock.now();
+    for (const [userId, at] of this.#toldAt)
+      if (Math.abs(now - at) >= SECOND) this.#toldAt.delete(userId);
+    const due = [...this.#owed].filter((userId) => !this.#toldAt.has(userId));
+    for (const userId of due) {
+      this.#owed.delete(userId);
+      this.#toldAt.set(userId, now);
+    }
+    this.#send(
+      'machines',
+      due.map((userId) => ({ userId })),
+    );
   }
 
   /** A flavor alert may ring once its grouping window closes, which changes no row. */

@@ -84,7 +84,10 @@ test('events reach only those whose machines or alerts changed', async (t) => {
   await eventually(() => stream.events.includes('alerts'), 'an event with no timer running');
   await world.pass(MINUTE);
   await world.report({ machineId: 'M2' });
-  await world.pass(0);
+  await world.pass(999);
+  await eventually(() => otherStream.events.length > 0, 'an event for the other user');
+  assert.ok(stream.events.length <= 3, 'a second machines event waits out the second');
+  await world.pass(1);
   await eventually(() => stream.events.length === 4 && otherStream.events.length > 0, 'the events');
   assert.deepEqual(stream.events, ['alerts', 'alerts', 'machines', 'machines']);
   assert.deepEqual(otherStream.events, ['machines']);

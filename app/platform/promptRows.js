@@ -1,1 +1,0 @@
-// FlashList adds rows as they are needed. See the web twin.
