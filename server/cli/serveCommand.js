@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { Option } from 'commander';
 import { mailNotices, readMailSettings } from '../mail/settings.js';
 import { VERSION } from '../version.js';
+import { tuneHeapForServing } from './heap.js';
 import { withMailOptions } from './mailOptions.js';
 import { metricsHostOption, metricsPortOption, trustProxyOption } from './operationOptions.js';
 import { openDatabase, portOption } from './options.js';
@@ -20,6 +21,7 @@ async function serve({ host, port, webDir: givenWebDir, logLevel, trustProxy }, 
   const { startService } = await import('../service.js');
   const { DEFAULT_WEB_DIR, hasWebApp } = await import('../http/webApp.js');
 
+  tuneHeapForServing();
   const webDir = resolve(givenWebDir ?? DEFAULT_WEB_DIR);
   const log = createLog(logLevel);
   const store = await openDatabase(command, { creates: true, lockWaitMs: LOCK_WAIT_MS });

@@ -1,7 +1,7 @@
 import { newMachineState } from '../../rules/monitor.js';
 import { MINUTE } from '../../rules/time.js';
 import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
-import { fromSlotColumn, toSlotColumn } from './slotColumn.js';
+import { fromAges, fromSlotColumn, toAges, toSlotColumn } from './slotColumn.js';
 
 // Most reports change only the first of these.
 const ROUTINE_COLUMNS = ['version', 'lastHeartbeat', 'updatedAt', 'slots', 'memory'];
@@ -11,10 +11,6 @@ const STATE_COLUMNS = [...ROUTINE_COLUMNS, ...RARE_COLUMNS];
 // Each heartbeat moves the next deadline on. Checking a machine too early is harmless, so the
 // stored deadline, and with it an index, is left alone until it is this near.
 const DEADLINE_LEAD = 5 * MINUTE;
-
-// A field's time is stored as its age at the last heartbeat, which is mostly a single digit.
-// Subtracting twice gives the time back.
-const relativeTo = (base, times) => times.map((time) => (time === null ? null : base - time));
 
 function toState(row) {
   if (row.memory === null) return newMachineState();
@@ -27,7 +23,7 @@ function toState(row) {
     updatedAt: row.updatedAt,
     clockErrorMs,
     slots: fromSlotColumn(row.slots),
-    takenAt: relativeTo(row.lastHeartbeat, ages),
+    takenAt: fromAges(ages, row.lastHeartbeat),
     open,
     openSpells,
     score: row.score,
@@ -38,7 +34,7 @@ function toState(row) {
 function toRow({ machine, state, outcome }, { version, now }) {
   const keepsDeadline =
     machine.nextDeadline > now + DEADLINE_LEAD && machine.nextDeadline <= state.nextDeadline;
-  const ages = relativeTo(state.lastHeartbeat, state.takenAt);
+  const ages = toAges(state.takenAt, state.lastHeartbeat);
   return {
     machineId: machine.id,
     version: outcome.changed ? version : machine.version,

@@ -9,10 +9,13 @@ const DATE_TIME = new RegExp(
   String.raw`^${DATE}[Tt ]${CLOCK}(:[0-5]\d(\.\d{1,12})?)?([Zz]|[+-]([01]\d|2[0-3]):?[0-5]\d)$`,
 );
 
+const MONTH_END = /^.{5}(02-(29|30)|..-31)/;
+
 // Date.parse would take 30 February for 2 March.
 function dayExists(text) {
-  const day = Number(text.slice(8, 10));
-  return day <= 28 || isExists(Number(text.slice(0, 4)), Number(text.slice(5, 7)) - 1, day);
+  if (!MONTH_END.test(text)) return true;
+  const [year, month, day] = text.slice(0, 10).split('-').map(Number);
+  return isExists(year, month - 1, day);
 }
 
 const FORMATS = {

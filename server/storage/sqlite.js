@@ -34,13 +34,9 @@ function openFile(path) {
 // The driver's own row objects are slow to make and slow to read; its arrays are neither.
 function withPlainRows(statement) {
   if (!statement.reader) return statement;
-  const names = statement.columns().map(({ name }) => name);
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
-  const toRow = (values) => {
-    const row = { ...blank };
-    for (let index = 0; index < names.length; index++) row[names[index]] = values[index];
-    return row;
-  };
+  // A function for each statement keeps its rows to one shape. Only column names go into it.
+  const field = ({ name }, index) => `${JSON.stringify(name)}: values[${index}]`;
+  const toRow = new Function('values', `return {${statement.columns().map(field)}}`);
   statement.raw();
   return {
     reader: true,
