@@ -18,14 +18,14 @@ function openFile(path) {
   // SQLite would create the file readable by everyone, and gives its side files the same mode.
   if (path !== ':memory:') closeSync(openSync(path, 'a', 0o600));
   const file = new Database(path, { timeout: OPEN_WAIT_MS });
-  // A report rewrites one small row, and with it a whole page. This applies to a new file only.
-  file.pragma('page_size = 2048');
   file.pragma('journal_mode = WAL');
   // With a longer log, a page that changed many times is copied to the main file only once.
-  file.pragma('wal_autocheckpoint = 10000');
+  file.pragma('wal_autocheckpoint = 8000');
   file.pragma('synchronous = FULL');
   file.pragma('fullfsync = ON');
   file.pragma('foreign_keys = ON');
+  // A statement that writes many rows keeps an undo log, which would otherwise spill to a file.
+  file.pragma('temp_store = MEMORY');
   // Waiting inside SQLite would stop the whole process, so the store waits between tries instead.
   file.pragma('busy_timeout = 0');
   return file;
