@@ -111,7 +111,8 @@ test('metrics are off unless asked for, and then only on a port of their own', a
   ]) {
     assert.ok(lines.includes(line), line);
   }
-  world.clock.stall(11 * MINUTE);
+  // The next check of A is 9 minutes away: its last heartbeat did not move the stored deadline.
+  world.clock.stall(10 * MINUTE);
   assert.match(await scrape(), /^vmm_detection_running 0$[^]*^vmm_detection_lag_seconds 59.999$/m);
 });
 
