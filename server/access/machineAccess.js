@@ -2,10 +2,11 @@ import { toAccessRecord } from '../../rules/records.js';
 import { alertNewcomer } from '../alerts/raising.js';
 import { loadMachines } from '../detection/stateStore.js';
 import { machineNotRecognised, notFound } from '../errors.js';
-import { writeInBatches } from '../storage/batches.js';
+import { pagesOf, writeInBatches } from '../storage/batches.js';
 import { preparedForRows } from '../storage/prepared.js';
 import { hashAccessCode } from './secrets.js';
 
+const ACCESS_PAGE = 5000;
 const ACCESS_COLUMNS = ['userId', 'machineId', 'watched', 'muted', 'addedAt', 'byCode', 'version'];
 
 const insertAccess = preparedForRows(ACCESS_COLUMNS, (db, rows) =>
@@ -113,14 +114,22 @@ export const updateAccess = (store, userId, machineId, flags) =>
 
 /** Without `machineIds`, sets every machine of the user. */
 export async function setWatched(store, userId, { watched, machineIds }) {
-  const differing = await store.db
-    .selectFrom('machineAccess')
-    .select('machineId')
-    .where('userId', '=', userId)
-    .where('watched', '!=', Number(watched))
-    .execute();
+  const readPage = (last) =>
+    store.db
+      .selectFrom('machineAccess')
+      .select(['machineId', 'watched'])
+      .where('userId', '=', userId)
+      .where('machineId', '>', last?.machineId ?? '')
+      .orderBy('machineId')
+      .limit(ACCESS_PAGE)
+      .execute();
   const wanted = machineIds && new Set(machineIds);
-  const ids = differing.map(({ machineId }) => machineId).filter((id) => wanted?.has(id) ?? true);
+  const ids = [];
+  for await (const rows of pagesOf(readPage, ACCESS_PAGE)) {
+    for (const { machineId, watched: before } of rows) {
+      if (before !== Number(watched) && (wanted?.has(machineId) ?? true)) ids.push(machineId);
+    }
+  }
   await writeInBatches(store, ids, (tx, batch) => setFlags(tx, userId, batch, { watched }));
 }
 

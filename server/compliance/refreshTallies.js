@@ -1,7 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { tallyDays } from '../../rules/tallies.js';
 import { DAY } from '../../rules/time.js';
 import { groupBy } from '../groupBy.js';
+import { writePolitely } from '../storage/batches.js';
 import { prepared, preparedForList, preparedForRows } from '../storage/prepared.js';
 import { FIRST_HEARTBEAT, loadEvents, selectDowntimes, timesAround } from './historyQueries.js';
 import { blockOf, firstDayOf, isTallied, packTallies } from './tallyBlocks.js';
@@ -9,8 +9,6 @@ import { blockOf, firstDayOf, isTallied, packTallies } from './tallyBlocks.js';
 // Bounds on one transaction, so that reports never wait long.
 const MOST_MACHINES = 256;
 const MOST_MACHINE_DAYS = 2000;
-// Longer than another process waits between two tries for the write lock.
-const GIVE_WAY_MS = 15;
 
 const NO_END = Number.MAX_SAFE_INTEGER;
 
@@ -78,7 +76,6 @@ async function refreshBatch(tx, afterId) {
 export async function refreshTallies(store, signal) {
   let afterId = '';
   while (!signal?.aborted && (await selectStale(store, { afterId, limit: 1 })).length > 0) {
-    if (afterId !== '') await sleep(GIVE_WAY_MS);
-    afterId = await store.write((tx) => refreshBatch(tx, afterId));
+    afterId = await writePolitely(store, (tx) => refreshBatch(tx, afterId));
   }
 }

@@ -1,12 +1,9 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { DAY } from '../../rules/time.js';
 import { SESSION_LIFETIME } from '../access/sessions.js';
-import { pagesOf } from '../storage/batches.js';
+import { pagesOf, writePolitely } from '../storage/batches.js';
 
 const BATCH_SIZE = 500;
-// Long enough for another process that waits for the write lock to get it.
-const GIVE_WAY_MS = 15;
 
 const isResolved = sql`"resolvedAt" is not null`;
 
@@ -61,7 +58,7 @@ async function purge(store, { table, order, keep, among = sql`true`, onlyIf = sq
     if (signal.aborted) break;
     if (!rows.some(({ isSpent }) => isSpent)) continue;
     // The conditions are judged again under the write lock, as a row may have come back to life.
-    const { numDeletedRows } = await store.write(({ db }) =>
+    const { numDeletedRows } = await writePolitely(store, ({ db }) =>
       db
         .deleteFrom(table)
         .where(position, '>=', positionOf(rows[0]))
@@ -71,7 +68,6 @@ async function purge(store, { table, order, keep, among = sql`true`, onlyIf = sq
         .executeTakeFirst(),
     );
     removed += Number(numDeletedRows);
-    await sleep(GIVE_WAY_MS);
   }
   return removed;
 }

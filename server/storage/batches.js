@@ -5,15 +5,26 @@ const BATCH_SIZE = 1024;
 // Longer than another process waits between two tries for the write lock.
 const LOCK_FREE_MS = 15;
 
+/** One write of many: afterwards the lock stays free for at least as long as it was held. */
+export async function writePolitely(store, work) {
+  let beganAt;
+  const result = await store.write((tx) => {
+    beganAt = performance.now();
+    return work(tx);
+  });
+  await sleep(Math.max(LOCK_FREE_MS, performance.now() - beganAt));
+  return result;
+}
+
 /**
  * Runs `work(tx, batch)` over a long list, a transaction at a time, so that reports keep being
  * stored meanwhile. For work that is safe to repeat after it stopped half-way.
  */
 export async function writeInBatches(store, items, work, onProgress = () => {}) {
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    if (start > 0) await sleep(LOCK_FREE_MS);
     const batch = items.slice(start, start + BATCH_SIZE);
-    await store.write((tx) => work(tx, batch));
+    const write = (tx) => work(tx, batch);
+    await (start + BATCH_SIZE < items.length ? writePolitely(store, write) : store.write(write));
     onProgress(start + batch.length, items.length);
   }
 }
