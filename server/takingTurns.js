@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-const IDLE_TURN_MS = 0.05;
+const IDLE_TURN_MS = 0.02;
 const SHARE_MS = { least: 5, most: 200 };
 
 /**
