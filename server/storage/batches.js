@@ -5,14 +5,17 @@ const BATCH_SIZE = 1024;
 // Longer than another process waits between two tries for the write lock.
 const LOCK_FREE_MS = 15;
 
-/** One write of many: afterwards the lock stays free for at least as long as it was held. */
-export async function writePolitely(store, work) {
+// Work that nobody waits for must not tip a busy server over.
+const BACKGROUND_REST = 6;
+
+/** One write of many: afterwards the lock stays free for `rest` times as long as it was held. */
+export async function writePolitely(store, work, rest = BACKGROUND_REST) {
   let beganAt;
   const result = await store.write((tx) => {
     beganAt = performance.now();
     return work(tx);
   });
-  await sleep(Math.max(LOCK_FREE_MS, performance.now() - beganAt));
+  await sleep(Math.max(LOCK_FREE_MS, rest * (performance.now() - beganAt)));
   return result;
 }
 
@@ -24,7 +27,7 @@ export async function writeInBatches(store, items, work, onProgress = () => {}) 
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
     const batch = items.slice(start, start + BATCH_SIZE);
     const write = (tx) => work(tx, batch);
-    await (start + BATCH_SIZE < items.length ? writePolitely(store, write) : store.write(write));
+    await (start + BATCH_SIZE < items.length ? writePolitely(store, write, 1) : store.write(write));
     onProgress(start + batch.length, items.length);
   }
 }

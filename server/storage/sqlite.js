@@ -20,6 +20,7 @@ function openFile(path) {
   const file = new Database(path, { timeout: OPEN_WAIT_MS });
   file.pragma('journal_mode = WAL');
   // With a longer log, a page that changed many times is copied to the main file only once.
+  // But requests wait for that copy, so it must stay short.
   file.pragma('wal_autocheckpoint = 8000');
   file.pragma('synchronous = FULL');
   file.pragma('fullfsync = ON');
