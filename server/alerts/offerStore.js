@@ -28,7 +28,7 @@ const selectUnanswered = prepared((db, param) =>
     .where('shownAt', 'is', null),
 );
 
-const selectForAlerts = preparedForList((db, alertIds) =>
+export const loadOffersFor = preparedForList((db, alertIds) =>
   db.selectFrom('offers').selectAll().where('alertId', 'in', alertIds),
 );
 
@@ -49,8 +49,6 @@ export async function busyUntil(tx, { userId, deviceId }) {
   const [offer] = await selectUnanswered(tx, { userId, deviceId, since: tx.now - OFFER_LIFETIME });
   return offer ? offer.offeredAt + OFFER_LIFETIME : null;
 }
-
-export const loadOffersFor = selectForAlerts;
 
 export const saveOffers = (tx, userId, offers) =>
   upsertOffers(

@@ -65,10 +65,12 @@ export class EventHub {
     };
   }
 
-  #send(event, rows) {
-    for (const userId of new Set(rows.map((row) => row.userId))) {
-      for (const stream of this.#streams.get(userId) ?? []) stream.send(event);
-    }
+  #tell(userId, event) {
+    for (const stream of this.#streams.get(userId) ?? []) stream.send(event);
+  }
+
+  #sendAlerts(rows) {
+    for (const userId of new Set(rows.map((row) => row.userId))) this.#tell(userId, 'alerts');
   }
 
   /** The rows that `find(store, {since})` gives for what was committed since it was last asked. */
@@ -82,7 +84,7 @@ export class EventHub {
   }
 
   async sendAlertChanges() {
-    this.#send('alerts', await this.#changes('alerts', usersWithAlertChanges));
+    this.#sendAlerts(await this.#changes('alerts', usersWithAlertChanges));
   }
 
   #usersWithMachineChanges = async (store, values) => {
@@ -102,22 +104,18 @@ export class EventHub {
     const now = this.store.clock.now();
     for (const [userId, at] of this.#toldAt)
       if (Math.abs(now - at) >= SECOND) this.#toldAt.delete(userId);
-    const due = [...this.#owed].filter((userId) => !this.#toldAt.has(userId));
-    for (const userId of due) {
+    for (const userId of this.#owed) {
+      if (this.#toldAt.has(userId)) continue;
       this.#owed.delete(userId);
       this.#toldAt.set(userId, now);
+      this.#tell(userId, 'machines');
     }
-    this.#send(
-      'machines',
-      due.map((userId) => ({ userId })),
-    );
   }
 
   /** A flavor alert may ring once its grouping window closes, which changes no row. */
   async sendClosedWindows() {
     const span = { from: this.seen.rings, to: this.store.clock.now() };
-    if (this.#streams.size > 0)
-      this.#send('alerts', await usersWithClosedWindows(this.store, span));
+    if (this.#streams.size > 0) this.#sendAlerts(await usersWithClosedWindows(this.store, span));
     this.seen.rings = span.to;
   }
 
