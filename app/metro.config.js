@@ -1,15 +1,16 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const RULES = path.resolve(__dirname, '../rules');
+const SHARED = ['../rules', '../memory'].map((folder) => path.resolve(__dirname, folder));
 const config = getDefaultConfig(__dirname);
 
-config.watchFolders = [...config.watchFolders, RULES];
+config.watchFolders = [...config.watchFolders, ...SHARED];
 
-// The rules take their packages from the app, or the bundle would hold the server's copies too.
+// Shared code takes its packages from the app, or the bundle would hold the server's copies too.
 config.resolver.resolveRequest = (context, name, platform) => {
-  const isPackageOfRules = context.originModulePath.startsWith(RULES) && !name.startsWith('.');
-  const from = isPackageOfRules ? { ...context, originModulePath: __filename } : context;
+  const isShared = SHARED.some((folder) => context.originModulePath.startsWith(folder));
+  const from =
+    isShared && !name.startsWith('.') ? { ...context, originModulePath: __filename } : context;
   return context.resolveRequest(from, name, platform);
 };
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { healthyReport, numberedFleet } from '../app/standIn/fixtures.js';
-import { MINUTE, toIso } from '../rules/time.js';
+import { MINUTE, toIso } from '../rules/time/units.js';
 import { eventually } from '../server/test/support/client.js';
 import {
   browserTest,

@@ -3,8 +3,8 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import { machineFixture } from '../app/standIn/fixtures.js';
-import { dayAt, startOfDay } from '../rules/days.js';
-import { HOUR, MINUTE, toIso } from '../rules/time.js';
+import { dayAt, startOfDay } from '../rules/time/days.js';
+import { HOUR, MINUTE, toIso } from '../rules/time/units.js';
 import {
   browserTest,
   button,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after } from 'node:test';
-import { MINUTE, toIso } from '../rules/time.js';
+import { MINUTE, toIso } from '../rules/time/units.js';
 import { Client, eventually } from '../server/test/support/client.js';
 import { startSmtp } from '../server/test/support/smtp.js';
 import { browserTest, waitForScreen } from './support/harness.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { healthyReport, machineFixture, SMALL_FLEET } from '../app/standIn/fixtures.js';
-import { HOUR, MINUTE, toIso } from '../rules/time.js';
+import { HOUR, MINUTE, toIso } from '../rules/time/units.js';
 import {
   browserTest,
   button,

@@ -46,7 +46,7 @@ const sourcesIn = (folder) =>
 
 function fingerprintOfSources() {
   const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
-  for (const path of [APP, join(ROOT, 'rules')].flatMap(sourcesIn).sort()) {
+  for (const path of [APP, join(ROOT, 'rules'), join(ROOT, 'memory')].flatMap(sourcesIn).sort()) {
     hash.update(relative(ROOT, path)).update(readFileSync(path));
   }
   return hash.digest('hex');

@@ -2,8 +2,8 @@ import { refreshTallies } from './compliance/refreshTallies.js';
 import { Engine } from './detection/engine.js';
 import { invalidInput } from './errors.js';
 import { EventHub } from './events/eventHub.js';
-import { buildApp } from './http/app.js';
-import { DEFAULT_WEB_DIR } from './http/webApp.js';
+import { buildApp } from './api/app.js';
+import { DEFAULT_WEB_DIR } from './api/webApp.js';
 import { Job } from './job.js';
 import { RateLimits } from './limits/rateLimits.js';
 import { applyRetention } from './operations/retention.js';
@@ -16,14 +16,14 @@ const LISTEN_FAULTS = {
 };
 
 /** By name: how often each job runs in milliseconds, and its work. */
-const schedule = ({ store, log, engine, hub, mailer }) => ({
+const schedule = ({ database, log, engine, hub, mailer }) => ({
   deadlines: [250, () => engine.tick()],
   alertEvents: [250, () => hub.sendAlertChanges()],
   windowEvents: [500, () => hub.sendClosedWindows()],
   machineEvents: [200, () => hub.sendMachineChanges()],
-  tallies: [5000, (signal) => refreshTallies(store, signal)],
+  tallies: [5000, (signal) => refreshTallies(database, signal)],
   endedSessions: [1000, () => hub.closeEndedSessions()],
-  retention: [300_000, (signal) => applyRetention({ store, log }, signal)],
+  retention: [300_000, (signal) => applyRetention({ database, log }, signal)],
   ...(mailer && { alertMail: [2000, () => mailer.sendAlerts()] }),
 });
 
@@ -40,23 +40,24 @@ async function listen(app, host, port, flagPrefix = '--') {
 }
 
 /**
- * Runs the whole service on an open store, and returns `{url, app, runJobs, stop}` with the
+ * Runs the whole service on an open database, and returns `{url, app, runJobs, stop}` with the
  * services. Without `timers`, background work happens only in `runJobs()`.
  */
-export async function startService(store, options) {
+export async function startService(database, options) {
   const { log, host = '127.0.0.1', port = 0, webDir = DEFAULT_WEB_DIR, timers = true } = options;
-  const engine = new Engine(store);
-  const hub = new EventHub(store, await store.service());
+  const engine = new Engine(database);
+  const hub = new EventHub(database, await database.service());
   const { mail } = options;
-  const mailer = mail && new (await import('./mail/mailer.js')).Mailer(store, log, mail);
-  const services = { limits: new RateLimits(store), store, log, engine, hub, mailer };
+  const mailer =
+    mail && new (await import('./channels/mail/mailer.js')).Mailer(database, log, mail);
+  const services = { limits: new RateLimits(database), database, log, engine, hub, mailer };
   const jobs = Object.entries(schedule(services)).map(([name, [everyMs, work]]) => ({
     everyMs,
     job: new Job(name, work, log),
   }));
   const { job: alertEvents } = jobs.find(({ job }) => job.name === 'alertEvents');
   const onAnnouncement = () => alertEvents.run();
-  store.on('announced', onAnnouncement);
+  database.on('announced', onAnnouncement);
 
   const app = await buildApp(services, { ...options, webDir });
   const metricsApp = options.metrics && (await loadMetrics()).buildMetricsApp(app, services, jobs);
@@ -67,7 +68,7 @@ export async function startService(store, options) {
 
   async function stop() {
     await Promise.all([app.close(), metricsApp?.close()]);
-    store.off('announced', onAnnouncement);
+    database.off('announced', onAnnouncement);
     await Promise.all([mailer?.stop(), ...jobs.map(({ job }) => job.stop())]);
     await engine.stop().catch((err) => log.warn({ err }, 'could not record the time of stopping'));
     await presence?.leave();
@@ -77,7 +78,7 @@ export async function startService(store, options) {
     metricsUrl =
       metricsApp &&
       (await listen(metricsApp, options.metrics.host, options.metrics.port, '--metrics-'));
-    presence = await store.backend.joinServers(onAnnouncement);
+    presence = await database.backend.joinServers(onAnnouncement);
     await engine.start(presence);
     await presence.admitOthers?.();
   } catch (error) {

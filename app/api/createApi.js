@@ -1,5 +1,5 @@
 import { create } from 'axios';
-import { SECOND } from '../../rules/time.js';
+import { SECOND } from '../../rules/time/units.js';
 
 export const apiUrl = (server) => `${server}/api/v1`;
 export const bearer = (token) => ({ Authorization: `Bearer ${token}` });

@@ -1,5 +1,5 @@
 import { createParser } from 'eventsource-parser';
-import { SECOND } from '../../rules/time.js';
+import { SECOND } from '../../rules/time/units.js';
 import { apiUrl, bearer } from './createApi.js';
 
 const FIRST_RETRY = SECOND;

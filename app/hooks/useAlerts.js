@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { alertFilter } from '../../rules/search';
-import { compareNewestFirst } from '../sync/historyCopy';
+import { alertFilter } from '../../rules/alerts/alertSearch';
+import { compareNewestFirst } from '../sync/inboxCopy';
 import useClientState from './useClientState';
 import useConnection from './useConnection';
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
-import { MINUTE } from '../../rules/time';
+import { MINUTE } from '../../rules/time/units';
 import useConnection from './useConnection';
 import useServerQuery from './useServerQuery';
 

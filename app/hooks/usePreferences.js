@@ -1,5 +1,5 @@
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
-import { mergePreferences } from '../../rules/preferences';
+import { mergePreferences } from '../../rules/alerts/preferences';
 import { errorText } from '../api/errors';
 import useApi from './useApi';
 import useServerQuery, { serverQueryKey } from './useServerQuery';

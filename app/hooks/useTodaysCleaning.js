@@ -1,4 +1,4 @@
-import { MINUTE } from '../../rules/time';
+import { MINUTE } from '../../rules/time/units';
 import useConnection from './useConnection';
 import useServerQuery from './useServerQuery';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MINUTE } from '../../rules/time';
+import { MINUTE } from '../../rules/time/units';
 import AlertListFooter from '../components/alerts/AlertListFooter';
 import AlertListHeader from '../components/alerts/AlertListHeader';
 import AlertRow from '../components/alerts/AlertRow';

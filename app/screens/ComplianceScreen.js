@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { addDays } from '../../rules/days';
+import { addDays } from '../../rules/time/days';
 import ExportRow from '../components/compliance/ExportRow';
 import MachineTable from '../components/compliance/MachineTable';
 import ScopeBar from '../components/compliance/ScopeBar';

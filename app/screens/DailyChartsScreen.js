@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { addDays } from '../../rules/days';
-import { cleaningRate } from '../../rules/rates';
+import { addDays } from '../../rules/time/days';
+import { cleaningRate } from '../../rules/compliance/rates';
 import Card from '../components/Card';
 import DailyChart from '../components/charts/DailyChart';
 import DateStepper from '../components/compliance/DateStepper';

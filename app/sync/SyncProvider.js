@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
-import { SECOND } from '../../rules/time';
+import { SECOND } from '../../rules/time/units';
 import { isServerFault, SERVER_FAULT } from '../api/errors';
 import ClientContext from './ClientContext';
 import createClient from './createClient';

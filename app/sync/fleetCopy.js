@@ -1,6 +1,6 @@
-import { assessMachine } from '../../rules/assessment.js';
-import { compareByPriority } from '../../rules/priority.js';
-import { MINUTE, toMs } from '../../rules/time.js';
+import { assessMachine } from '../../rules/machines/assessment.js';
+import { compareByPriority } from '../../rules/machines/priority.js';
+import { MINUTE, toMs } from '../../rules/time/units.js';
 import { isTimeout } from '../api/errors.js';
 
 // A whole fleet, or a night's changes to it, can take this long on a weak signal.

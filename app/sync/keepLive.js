@@ -1,4 +1,4 @@
-import { HOUR, SECOND } from '../../rules/time.js';
+import { HOUR, SECOND } from '../../rules/time/units.js';
 
 const POLL_WITHOUT_STREAM = 15 * SECOND;
 // With the stream open, polling only moves the clock that the screens go by.

@@ -1,6 +1,6 @@
 import { bypassesThrottle, soundFor } from '../../rules/alertTypes.js';
-import { deviceMayShow, OFFER_LIFETIME } from '../../rules/ledger.js';
-import { DAY, toMs } from '../../rules/time.js';
+import { deviceMayShow, OFFER_LIFETIME } from '../../rules/delivery/ledger.js';
+import { DAY, toMs } from '../../rules/time/units.js';
 
 const LEDGER = 'ledger';
 // Overdue cleaning has no limit, and the ledger is written whole for each alert. Answering a long

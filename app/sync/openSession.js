@@ -1,10 +1,10 @@
-import { badgeCount } from '../../rules/assessment.js';
-import { SECOND } from '../../rules/time.js';
+import { badgeCount } from '../../rules/machines/assessment.js';
+import { SECOND } from '../../rules/time/units.js';
 import createApi from '../api/createApi.js';
 import { errorText, statusOf } from '../api/errors.js';
 import createCache from './cache.js';
 import createFleetCopy from './fleetCopy.js';
-import openHistoryCopy from './historyCopy.js';
+import openHistoryCopy from './inboxCopy.js';
 import createNotifier from './notifier.js';
 import createSyncRoutine from './syncRoutine.js';
 import { openUserStorage } from './userStorage.js';

@@ -1,4 +1,4 @@
-import { toIso, toMs } from '../../rules/time.js';
+import { toIso, toMs } from '../../rules/time/units.js';
 
 // Machines as arrays, with repeated names listed once: a quarter of their size as the API's JSON.
 // A change to this layout needs a new FORMAT in cache.js.

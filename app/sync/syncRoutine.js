@@ -1,4 +1,4 @@
-import { badgeCount } from '../../rules/assessment.js';
+import { badgeCount } from '../../rules/machines/assessment.js';
 import { isServerFault, isUnreachable, SERVER_FAULT } from '../api/errors.js';
 
 /**

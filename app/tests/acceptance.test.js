@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { HOUR, MINUTE, toIso } from '../../rules/time';
+import { HOUR, MINUTE, toIso } from '../../rules/time/units';
 import createStandIn from '../standIn/createStandIn';
 import { healthyReport, numberedFleet, quantityReport } from '../standIn/fixtures';
 import { formatTime } from '../utils/format';

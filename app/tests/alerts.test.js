@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { DAY, HOUR, MINUTE } from '../../rules/time';
+import { DAY, HOUR, MINUTE } from '../../rules/time/units';
 import createStandIn from '../standIn/createStandIn';
 import { healthyReport, quantityReport } from '../standIn/fixtures';
 import { alertRows, goOffline, rung } from './support/phone';

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '../../rules/time';
+import { DAY, HOUR, MINUTE } from '../../rules/time/units';
 import { dayOf, formatAgo, formatDateTime, formatDuration, plural } from '../utils/format';
 
 const plain = (text) => text.replace(/\s/g, ' ');

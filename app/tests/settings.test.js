@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { MINUTE } from '../../rules/time';
+import { MINUTE } from '../../rules/time/units';
 import { TECHNICIAN } from '../standIn/fixtures';
 import syncInBackground from '../sync/syncInBackground';
 import { flip, goOffline, openSettings, rung } from './support/phone';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { MINUTE } from '../../rules/time';
+import { MINUTE } from '../../rules/time/units';
 import createStandIn from '../standIn/createStandIn';
 import { TECHNICIAN } from '../standIn/fixtures';
 import { badge, goOffline, openSettings, signIn } from './support/phone';

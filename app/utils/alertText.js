@@ -1,6 +1,6 @@
-import { HOURLY_LIMIT } from '../../rules/ledger';
-import { alertFlavors, alertPlace } from '../../rules/messages';
-import { MINUTE, toMs } from '../../rules/time';
+import { HOURLY_LIMIT } from '../../rules/delivery/ledger';
+import { alertFlavors, alertPlace } from '../../rules/alerts/messages';
+import { MINUTE, toMs } from '../../rules/time/units';
 import { formatDuration } from './format';
 
 // Grouping alone takes a minute, which is no delay worth a mention.

@@ -1,6 +1,6 @@
-import { compare, compareByLastCleaned } from '../../rules/priority';
-import { cleaningRate } from '../../rules/rates';
-import { foldForSearch } from '../../rules/search';
+import { compare, compareByLastCleaned } from '../../rules/machines/priority';
+import { cleaningRate } from '../../rules/compliance/rates';
+import { foldForSearch } from '../../rules/machines/search';
 import { dayOf, formatCount, formatDay, formatDuration, plural } from './format';
 import { selectMachines, SORTS, storeKeyOf } from './machineList';
 

@@ -1,6 +1,6 @@
-import { LOG_LIMITS } from '../../rules/cleaningLog';
-import { BYTE_ORDER_MARK } from '../../rules/cleaningLogCsv';
-import { daysIn } from '../../rules/figureRequests';
+import { LOG_LIMITS } from '../../rules/compliance/cleaningLog';
+import { BYTE_ORDER_MARK } from '../../rules/compliance/cleaningLogCsv';
+import { daysIn } from '../../rules/compliance/figureRequests';
 import { deliverPdf, startCsv } from '../platform/logFiles';
 import { formatCount } from './format';
 import logHtml from './logHtml';

@@ -1,5 +1,5 @@
 import { string } from 'yup';
-import { PASSWORD_LENGTH } from '../../rules/credentials';
+import { PASSWORD_LENGTH } from '../../rules/access/credentials';
 
 /** "Monitor.example.com/" → "https://monitor.example.com". */
 export function toServerAddress(text) {

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '../../rules/time.js';
+import { DAY, HOUR, MINUTE } from '../../rules/time/units.js';
 
 // Times are milliseconds or ISO strings. `zone` is a store's IANA zone; without it, the phone's.
 

@@ -1,5 +1,5 @@
-import { logTotals, RESULT_LABELS } from '../../rules/cleaningLog';
-import { cleaningRate } from '../../rules/rates';
+import { logTotals, RESULT_LABELS } from '../../rules/compliance/cleaningLog';
+import { cleaningRate } from '../../rules/compliance/rates';
 import { countsText, rateText } from './compliance';
 import { formatCount, formatDay, plural } from './format';
 import { storeName } from './machineStatus';

@@ -1,6 +1,6 @@
-import { MACHINE_FILTERS } from '../../rules/assessment';
-import { compare, compareByLastCleaned } from '../../rules/priority';
-import { foldForSearch, machineSearchText } from '../../rules/search';
+import { MACHINE_FILTERS } from '../../rules/machines/assessment';
+import { compare, compareByLastCleaned } from '../../rules/machines/priority';
+import { foldForSearch, machineSearchText } from '../../rules/machines/search';
 
 export const CHIP_LABELS = {
   offline: 'Offline',

@@ -1,5 +1,5 @@
-import { isCriticalSlot, isWarningSlot, SLOT_PROBLEMS } from '../../rules/slots';
-import { toMs } from '../../rules/time';
+import { isCriticalSlot, isWarningSlot, SLOT_PROBLEMS } from '../../rules/machines/slots';
+import { toMs } from '../../rules/time/units';
 import { formatAgo, formatDuration, plural } from './format';
 
 // The words and colours for an assessment, so that every screen says the same.

@@ -1,6 +1,6 @@
-import { compare } from '../../rules/priority';
-import { recommendationsFor, recommendationText } from '../../rules/slots';
-import { DAY } from '../../rules/time';
+import { compare } from '../../rules/machines/priority';
+import { recommendationsFor, recommendationText } from '../../rules/machines/slots';
+import { DAY } from '../../rules/time/units';
 import { formatDateTime, plural } from './format';
 import { groupByStore } from './machineList';
 import { storeName } from './machineStatus';

@@ -1,4 +1,4 @@
-import { isCriticalSlot, recommendationsFor } from '../../rules/slots';
+import { isCriticalSlot, recommendationsFor } from '../../rules/machines/slots';
 import { formatAgo, formatDateTime } from './format';
 import { CLEANING_LOOKS, criticalFirst, silenceOf, SLOT_LABELS, slotTone } from './machineStatus';
 import { adviceText, levelText } from './restock';

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { assessMachine, badgeCount, MACHINE_FILTERS } from '../assessment.js';
-import { compareByPriority } from '../priority.js';
-import { foldForSearch, machineSearchText } from '../search.js';
-import { recommendationsFor, recommendationText, slotSeverity } from '../slots.js';
-import { HOUR, toIso } from '../time.js';
+import { assessMachine, badgeCount, MACHINE_FILTERS } from '../machines/assessment.js';
+import { compareByPriority } from '../machines/priority.js';
+import { foldForSearch, machineSearchText } from '../machines/search.js';
+import { recommendationsFor, recommendationText, slotSeverity } from '../machines/slots.js';
+import { HOUR, toIso } from '../time/units.js';
 import { holds } from './support/seeded.js';
 
 const NOW = Date.parse('2027-01-06T14:00:00Z');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, HOUR, MINUTE, SECOND } from '../time.js';
+import { DAY, HOUR, MINUTE, SECOND } from '../time/units.js';
 import { START, Timeline } from './support/timeline.js';
 
 const LOW = '1 flavor is running low';

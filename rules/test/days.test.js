@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { dayAt, startOfDay, toDate, toDay } from '../days.js';
-import { toIso } from '../time.js';
+import { dayAt, startOfDay, toDate, toDay } from '../time/days.js';
+import { toIso } from '../time/units.js';
 
 test('a local day starts at the first instant that has its date', () => {
   const zone = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { assessMachine } from '../assessment.js';
-import { isQuiet, nextQuietCheck } from '../preferences.js';
-import { toMachineRecord } from '../records.js';
-import { HOUR, MINUTE, toIso } from '../time.js';
+import { assessMachine } from '../machines/assessment.js';
+import { isQuiet, nextQuietCheck } from '../alerts/preferences.js';
+import { toMachineRecord } from '../machines/machineRecords.js';
+import { HOUR, MINUTE, toIso } from '../time/units.js';
 import { holds } from './support/seeded.js';
 import { MACHINE, START, Timeline } from './support/timeline.js';
 

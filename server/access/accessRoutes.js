@@ -22,7 +22,7 @@ const access = record({
   addedAt: time,
 });
 
-export default function accessRoutes(app, { store, engine, limits }) {
+export default function accessRoutes(app, { database, engine, limits }) {
   const add = {
     summary: 'Add a machine by its ID and access code',
     body: input({ machineId: line(200), code: { ...string, maxLength: 200 } }, [
@@ -34,7 +34,7 @@ export default function accessRoutes(app, { store, engine, limits }) {
   app.post('/machine-access', { schema: add }, async (request) => {
     const { session, body } = request;
     await engine.catchUp();
-    return limits.addMachine(request, () => addMachineByCode(store, session.userId, body));
+    return limits.addMachine(request, () => addMachineByCode(database, session.userId, body));
   });
 
   const update = {
@@ -46,7 +46,7 @@ export default function accessRoutes(app, { store, engine, limits }) {
   app.patch('/machine-access/:machineId', { schema: update }, async ({ session, params, body }) => {
     // What fell due before this moment is judged by the settings that held then.
     await engine.catchUp();
-    return updateAccess(store, session.userId, params.machineId, body);
+    return updateAccess(database, session.userId, params.machineId, body);
   });
 
   const updateMany = {
@@ -56,7 +56,7 @@ export default function accessRoutes(app, { store, engine, limits }) {
   };
   app.patch('/machine-access', { schema: updateMany }, async ({ session, body }, reply) => {
     await engine.catchUp();
-    await setWatched(store, session.userId, body);
+    await setWatched(database, session.userId, body);
     return reply.code(204).send();
   });
 }

@@ -1,10 +1,10 @@
-import { toAccessRecord } from '../../rules/records.js';
+import { toAccessRecord } from '../../rules/machines/machineRecords.js';
 import { alertNewcomer } from '../alerts/raising.js';
-import { loadMachines } from '../detection/stateStore.js';
+import { loadMachines } from '../detection/stateTable.js';
 import { machineNotRecognised, notFound } from '../errors.js';
 import { pagesOf, writeInBatches } from '../storage/batches.js';
 import { preparedForRows } from '../storage/prepared.js';
-import { hashAccessCode } from './secrets.js';
+import { hashAccessCode } from '../users/secrets.js';
 
 const ACCESS_PAGE = 5000;
 const ACCESS_COLUMNS = ['userId', 'machineId', 'watched', 'muted', 'addedAt', 'byCode', 'version'];
@@ -51,15 +51,15 @@ async function grant(tx, userId, machineIds, { byCode }) {
   return added.size;
 }
 
-export async function grantAccess(store, userId, machineIds, onProgress) {
+export async function grantAccess(database, userId, machineIds, onProgress) {
   let added = 0;
   const grantBatch = async (tx, ids) => (added += await grant(tx, userId, ids, { byCode: false }));
-  await writeInBatches(store, machineIds, grantBatch, onProgress);
+  await writeInBatches(database, machineIds, grantBatch, onProgress);
   return added;
 }
 
-export const addMachineByCode = (store, userId, { machineId: typed, code }) =>
-  store.write(async (tx) => {
+export const addMachineByCode = (database, userId, { machineId: typed, code }) =>
+  database.write(async (tx) => {
     const spellings = [typed, typed.toUpperCase(), typed.toLowerCase()].map((id) => id.trim());
     const machines = await tx.db
       .selectFrom('machines')
@@ -90,10 +90,10 @@ export async function revoke(tx, userId, machineIds) {
   return lost.length;
 }
 
-export async function revokeAccess(store, userId, machineIds, onProgress) {
+export async function revokeAccess(database, userId, machineIds, onProgress) {
   let lost = 0;
   const revokeBatch = async (tx, ids) => (lost += await revoke(tx, userId, ids));
-  await writeInBatches(store, machineIds, revokeBatch, onProgress);
+  await writeInBatches(database, machineIds, revokeBatch, onProgress);
   return lost;
 }
 
@@ -105,17 +105,17 @@ async function setFlags(tx, userId, machineIds, { watched, muted }) {
   return query.returningAll().execute();
 }
 
-export const updateAccess = (store, userId, machineId, flags) =>
-  store.write(async (tx) => {
+export const updateAccess = (database, userId, machineId, flags) =>
+  database.write(async (tx) => {
     const [access] = await setFlags(tx, userId, [machineId], flags);
     if (!access) throw notFound('You have no machine with this ID');
     return toAccessRecord(access);
   });
 
 /** Without `machineIds`, sets every machine of the user. */
-export async function setWatched(store, userId, { watched, machineIds }) {
+export async function setWatched(database, userId, { watched, machineIds }) {
   const readPage = (last) =>
-    store.db
+    database.db
       .selectFrom('machineAccess')
       .select(['machineId', 'watched'])
       .where('userId', '=', userId)
@@ -130,7 +130,7 @@ export async function setWatched(store, userId, { watched, machineIds }) {
       if (before !== Number(watched) && (wanted?.has(machineId) ?? true)) ids.push(machineId);
     }
   }
-  await writeInBatches(store, ids, (tx, batch) => setFlags(tx, userId, batch, { watched }));
+  await writeInBatches(database, ids, (tx, batch) => setFlags(tx, userId, batch, { watched }));
 }
 
 export async function listAccess({ db }, userId) {

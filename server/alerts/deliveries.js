@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { markAlert } from '../../rules/alerts.js';
-import { planDeliveries } from '../../rules/delivery.js';
-import { answerOffer } from '../../rules/ledger.js';
-import { loadPreferences } from '../access/preferences.js';
+import { markAlert } from '../../rules/alerts/alerts.js';
+import { planDeliveries } from '../../rules/delivery/delivery.js';
+import { answerOffer } from '../../rules/delivery/ledger.js';
+import { loadPreferences } from '../users/preferences.js';
 import { takingTurns } from '../takingTurns.js';
 import { groupBy } from '../groupBy.js';
 import { prepared } from '../storage/prepared.js';
@@ -12,8 +12,8 @@ import {
   selectPlacedAlerts,
   toAlert,
   watchForChanges,
-} from './alertStore.js';
-import { busyUntil, dropOffers, loadLedger, loadOffersFor, saveOffers } from './offerStore.js';
+} from './alertTable.js';
+import { busyUntil, dropOffers, loadLedger, loadOffersFor, saveOffers } from './offerTable.js';
 
 // One round looks at the worst alerts of each stage, so a mass outage cannot hold the write lock.
 const ROUND_SIZES = { waiting: 500, held: 100, released: 500 };
@@ -141,13 +141,13 @@ async function playRound(tx, device) {
  * `leastUrgency`, and take `onlyUndelivered` ones. A device that takes `oneAtATime` gets nothing
  * while an offer to it is open, so several servers can act for it.
  */
-export async function claimDeliveries(store, device) {
-  if ((await selectAnyCandidate(store, wishesOf(device))).length === 0) {
+export async function claimDeliveries(database, device) {
+  if ((await selectAnyCandidate(database, wishesOf(device))).length === 0) {
     return { alerts: [], nextCheckAt: null };
   }
   const giveWay = takingTurns();
   for (;;) {
-    const round = await store.write((tx) => playRound(tx, device));
+    const round = await database.write((tx) => playRound(tx, device));
     // What is to be shown goes out at once. Its release is a change, so the device asks again.
     if (round.alerts.length > 0 || !round.mayHaveMore) return round;
     await giveWay();
@@ -155,14 +155,14 @@ export async function claimDeliveries(store, device) {
 }
 
 /** Frees the place of an alert that the device could not show now, and will ask for again. */
-export const withdrawOffer = (store, { deviceId }, id) =>
-  store.write((tx) => dropOffers(tx, [{ alertId: Number(id), deviceId }]));
+export const withdrawOffer = (database, { deviceId }, id) =>
+  database.write((tx) => dropOffers(tx, [{ alertId: Number(id), deviceId }]));
 
 /** `PATCH /alerts`: a device's answers and the user's marks. Returns how many alerts it found. */
-export function updateAlerts(store, { userId, deviceId }, { ids, delivered, ...marks }) {
+export function updateAlerts(database, { userId, deviceId }, { ids, delivered, ...marks }) {
   const alertIds = ids.filter((id) => /^\d{1,16}$/.test(id)).map(Number);
   if (alertIds.length === 0) return 0;
-  return store.write(async (tx) => {
+  return database.write(async (tx) => {
     const rows = await tx.db.selectFrom('alerts').selectAll().where('id', 'in', alertIds).execute();
     const alerts = rows.filter((row) => row.userId === userId).map(toAlert);
     const changedAlerts = watchForChanges(alerts);

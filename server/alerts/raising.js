@@ -1,9 +1,9 @@
-import { applyChanges, GROUPING_WINDOW } from '../../rules/alerts.js';
-import { openConditionsAsChanges } from '../../rules/conditions.js';
-import { loadPreferences } from '../access/preferences.js';
+import { applyChanges, GROUPING_WINDOW } from '../../rules/alerts/alerts.js';
+import { openConditionsAsChanges } from '../../rules/detection/conditions.js';
+import { loadPreferences } from '../users/preferences.js';
 import { groupBy } from '../groupBy.js';
 import { prepared, preparedForList } from '../storage/prepared.js';
-import { saveAlerts, toAlert } from './alertStore.js';
+import { saveAlerts, toAlert } from './alertTable.js';
 
 const selectAccess = preparedForList((db, machineIds) =>
   db

@@ -1,8 +1,8 @@
 import { Option } from 'commander';
 import { grantAccess, listAccess, revokeAccess } from '../access/machineAccess.js';
-import { requireUser } from '../access/users.js';
-import { machineIdsIn } from '../machines/machineStore.js';
-import { jsonOption, requireOneOf, withStore } from './options.js';
+import { requireUser } from '../users/users.js';
+import { machineIdsIn } from '../fleet/machineTable.js';
+import { jsonOption, requireOneOf, withDatabase } from './options.js';
 import { count, printRecords, progress, tell } from './output.js';
 
 const COLUMNS = ['email', 'machineId', 'watched', 'muted', 'addedAt', 'grantedBy'];
@@ -13,18 +13,18 @@ function changeCommand(command, change, verb) {
     new Option('--account <id>', "one account's machines"),
     new Option('--machine <id>', 'one machine'),
   ]).action(
-    withStore(async (store, email, scope) => {
-      const user = await requireUser(store, email);
-      const machineIds = await machineIdsIn(store, scope);
-      const changed = await change(store, user.id, machineIds, progress('Machines'));
+    withDatabase(async (database, email, scope) => {
+      const user = await requireUser(database, email);
+      const machineIds = await machineIdsIn(database, scope);
+      const changed = await change(database, user.id, machineIds, progress('Machines'));
       tell(`${user.email} ${verb} ${count(changed, 'machine')}.`);
     }),
   );
 }
 
-async function list(store, email, options) {
-  const user = email === undefined ? undefined : await requireUser(store, email);
-  printRecords(await listAccess(store, user?.id), COLUMNS, options);
+async function list(database, email, options) {
+  const user = email === undefined ? undefined : await requireUser(database, email);
+  printRecords(await listAccess(database, user?.id), COLUMNS, options);
 }
 
 export default function accessCommands(program) {
@@ -35,7 +35,7 @@ export default function accessCommands(program) {
     .command('list [email]')
     .description("print everyone's access, or one user's")
     .addOption(jsonOption())
-    .action(withStore(list));
+    .action(withDatabase(list));
   const revoke = access.command('revoke <email>').description('take machines from a user');
   changeCommand(revoke, revokeAccess, 'lost');
 }

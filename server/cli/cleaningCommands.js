@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { InvalidArgumentError, Option } from 'commander';
-import { requireOneOf, withStore } from './options.js';
+import { requireOneOf, withDatabase } from './options.js';
 import { progress } from './output.js';
 
 function date(text) {
@@ -9,9 +9,9 @@ function date(text) {
   throw new InvalidArgumentError('It must be a date such as 2027-01-06.');
 }
 
-async function exportLog(store, options) {
+async function exportLog(database, options) {
   const { wholeLog } = await import('../compliance/wholeLog.js');
-  const csv = await wholeLog(store, options, progress('Machines exported'));
+  const csv = await wholeLog(database, options, progress('Machines exported'));
   await pipeline(csv, process.stdout, { end: false });
 }
 
@@ -27,5 +27,5 @@ export default function cleaningCommands(program) {
     new Option('--all', 'every machine'),
     new Option('--account <id>', "one account's machines"),
     new Option('--machine <id>', 'one machine'),
-  ]).action(withStore(exportLog));
+  ]).action(withDatabase(exportLog));
 }

@@ -1,5 +1,5 @@
 import { invalidInput } from '../errors.js';
-import { withStore } from './options.js';
+import { withDatabase } from './options.js';
 import { count, progress, tell } from './output.js';
 
 function sqlitePath(command, advice) {
@@ -26,11 +26,11 @@ async function restore(file, options, command) {
 
 async function move(url, options, command) {
   sqlitePath(command, 'It names the database to move from.');
-  const { isPostgresUrl } = await import('../storage/store.js');
+  const { isPostgresUrl } = await import('../storage/database.js');
   if (!isPostgresUrl(url)) throw invalidInput('The target must be a postgres:// URL');
   const { moveToPostgres } = await import('../operations/moveToPostgres.js');
-  await withStore(async (store) => {
-    const rows = await moveToPostgres(store, url, progress('Rows'));
+  await withDatabase(async (database) => {
+    const rows = await moveToPostgres(database, url, progress('Rows'));
     tell(`Copied ${count(rows, 'row')}. Now set VMM_DATABASE to the URL, and start the server.`);
   })(command);
 }

@@ -35,26 +35,29 @@ export function requireOneOf(command, options) {
 }
 
 /** Opens the command's database. Only a command that `creates` may start a new SQLite file. */
-export async function openDatabase(command, { creates = false, lockWaitMs = LOCK_WAIT_MS } = {}) {
-  const { isPostgresUrl, openStore } = await import('../storage/store.js');
+export async function openChosenDatabase(
+  command,
+  { creates = false, lockWaitMs = LOCK_WAIT_MS } = {},
+) {
+  const { isPostgresUrl, openDatabase } = await import('../storage/database.js');
   const { database } = command.optsWithGlobals();
   if (database === '') throw invalidInput('--database (or VMM_DATABASE) is empty');
   if (!creates && !isPostgresUrl(database) && !database.includes('://') && !existsSync(database)) {
     throw invalidInput(`There is no database at ${database}. Set --database or VMM_DATABASE.`);
   }
-  return openStore(database, { lockWaitMs });
+  return openDatabase(database, { lockWaitMs });
 }
 
-/** An action that gets the open store before its arguments and options. */
-export const withStore =
+/** An action that gets the open database before its arguments and options. */
+export const withDatabase =
   (action, how) =>
   async (...args) => {
-    const store = await openDatabase(args.at(-1), how);
+    const database = await openChosenDatabase(args.at(-1), how);
     try {
-      await action(store, ...args);
+      await action(database, ...args);
     } catch (error) {
-      throw store.explain(error);
+      throw database.explain(error);
     } finally {
-      await store.close();
+      await database.close();
     }
   };

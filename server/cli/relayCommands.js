@@ -1,15 +1,15 @@
 import { Option } from 'commander';
-import { addRelay, listRelays, removeRelay, rotateRelayToken } from '../access/relays.js';
-import { jsonOption, requireOneOf, withStore } from './options.js';
+import { addRelay, listRelays, removeRelay, rotateRelayToken } from '../fleet/relays.js';
+import { jsonOption, requireOneOf, withDatabase } from './options.js';
 import { print, printRecords, tell } from './output.js';
 
-const add = async (store, name, { account }) => print(await addRelay(store, name, account));
+const add = async (database, name, { account }) => print(await addRelay(database, name, account));
 
-const list = async (store, options) =>
-  printRecords(await listRelays(store), ['name', 'accountId', 'createdAt'], options);
+const list = async (database, options) =>
+  printRecords(await listRelays(database), ['name', 'accountId', 'createdAt'], options);
 
-async function remove(store, name) {
-  await removeRelay(store, name);
+async function remove(database, name) {
+  await removeRelay(database, name);
   tell(`Removed ${name}.`);
 }
 
@@ -20,15 +20,15 @@ export default function relayCommands(program) {
   requireOneOf(relays.command('add <name>').description('create a relay, and print its token'), [
     new Option('--all', 'it may report for every machine, future ones included'),
     new Option('--account <id>', "it may report for this account's machines"),
-  ]).action(withStore(add, { creates: true }));
+  ]).action(withDatabase(add, { creates: true }));
   relays
     .command('list')
     .description('print the relays')
     .addOption(jsonOption())
-    .action(withStore(list));
+    .action(withDatabase(list));
   relays
     .command('rotate-token <name>')
     .description('print a new token; the old one stops working')
-    .action(withStore(async (store, name) => print(await rotateRelayToken(store, name))));
-  relays.command('remove <name>').description('remove a relay').action(withStore(remove));
+    .action(withDatabase(async (database, name) => print(await rotateRelayToken(database, name))));
+  relays.command('remove <name>').description('remove a relay').action(withDatabase(remove));
 }

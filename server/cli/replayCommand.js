@@ -1,5 +1,5 @@
-import { withDefaults } from '../machines/administer.js';
-import { readFleetFile } from '../machines/fleetFile.js';
+import { withDefaults } from '../fleet/administer.js';
+import { readFleetFile } from '../fleet/fleetFile.js';
 import { count, print, progress, tell } from './output.js';
 
 async function replay(recording, { fleet, until }) {

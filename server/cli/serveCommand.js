@@ -1,11 +1,11 @@
 import { resolve } from 'node:path';
 import { Option } from 'commander';
-import { mailNotices, readMailSettings } from '../mail/settings.js';
+import { mailNotices, readMailSettings } from '../channels/mail/settings.js';
 import { VERSION } from '../version.js';
 import { tuneHeapForServing } from './heap.js';
 import { withMailOptions } from './mailOptions.js';
 import { metricsHostOption, metricsPortOption, trustProxyOption } from './operationOptions.js';
-import { openDatabase, portOption } from './options.js';
+import { openChosenDatabase, portOption } from './options.js';
 import { print, tell } from './output.js';
 import { stopSignal } from './stopSignal.js';
 
@@ -19,14 +19,14 @@ async function serve({ host, port, webDir: givenWebDir, logLevel, trustProxy }, 
   // Loaded here, so that the other commands start without the HTTP server's modules.
   const { createLog } = await import('../operations/log.js');
   const { startService } = await import('../service.js');
-  const { DEFAULT_WEB_DIR, hasWebApp } = await import('../http/webApp.js');
+  const { DEFAULT_WEB_DIR, hasWebApp } = await import('../api/webApp.js');
 
   tuneHeapForServing();
   const webDir = resolve(givenWebDir ?? DEFAULT_WEB_DIR);
   const log = createLog(logLevel);
-  const store = await openDatabase(command, { creates: true, lockWaitMs: LOCK_WAIT_MS });
+  const database = await openChosenDatabase(command, { creates: true, lockWaitMs: LOCK_WAIT_MS });
   try {
-    const service = await startService(store, {
+    const service = await startService(database, {
       host,
       port,
       webDir,
@@ -37,7 +37,7 @@ async function serve({ host, port, webDir: givenWebDir, logLevel, trustProxy }, 
     });
     const stopping = stopSignal(log);
     const { url, metricsUrl } = service;
-    log.info({ version: VERSION, database: store.dialect, url, metricsUrl }, 'started');
+    log.info({ version: VERSION, database: database.dialect, url, metricsUrl }, 'started');
     if (!hasWebApp(webDir)) tell('The web app is not built, so only the API is served.');
     mailNotices(command.opts()).forEach(tell);
     print(`Listening on ${url}`);
@@ -45,7 +45,7 @@ async function serve({ host, port, webDir: givenWebDir, logLevel, trustProxy }, 
     await service.stop();
     log.info('stopped');
   } finally {
-    await store.close();
+    await database.close();
   }
 }
 

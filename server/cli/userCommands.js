@@ -1,10 +1,10 @@
 import { text } from 'node:stream/consumers';
 import { Option } from 'commander';
-import { ROLES } from '../../rules/credentials.js';
-import { issueCode } from '../access/oneTimeCodes.js';
-import { newPassword } from '../access/secrets.js';
-import { addUser, listUsers, removeUser, requireUser, setPassword } from '../access/users.js';
-import { jsonOption, withStore } from './options.js';
+import { ROLES } from '../../rules/access/credentials.js';
+import { issueCode } from '../users/oneTimeCodes.js';
+import { newPassword } from '../users/secrets.js';
+import { addUser, listUsers, removeUser, requireUser, setPassword } from '../users/users.js';
+import { jsonOption, withDatabase } from './options.js';
 import { print, printRecords, tell } from './output.js';
 
 const passwordOption = () =>
@@ -19,30 +19,30 @@ async function withPassword({ passwordStdin }, save) {
   if (!passwordStdin) print(password);
 }
 
-async function add(store, email, options) {
+async function add(database, email, options) {
   await withPassword(options, (password) =>
-    addUser(store, { email, role: options.role, password }),
+    addUser(database, { email, role: options.role, password }),
   );
   tell(`Added ${email}. Give access with "vmm access grant", or with a machine's code in the app.`);
 }
 
-async function replacePassword(store, email, options) {
-  const { id } = await requireUser(store, email);
-  await withPassword(options, (password) => setPassword(store, id, password));
+async function replacePassword(database, email, options) {
+  const { id } = await requireUser(database, email);
+  await withPassword(options, (password) => setPassword(database, id, password));
   tell(`Replaced the password of ${email}, who is now signed out everywhere.`);
 }
 
-async function printCode(store, email) {
-  print(await issueCode(store, (await requireUser(store, email)).id));
+async function printCode(database, email) {
+  print(await issueCode(database, (await requireUser(database, email)).id));
   tell(`${email} can sign in with it once, within 10 minutes, and then choose a new password.`);
 }
 
-async function list(store, options) {
-  printRecords(await listUsers(store), ['id', 'email', 'role', 'createdAt'], options);
+async function list(database, options) {
+  printRecords(await listUsers(database), ['id', 'email', 'role', 'createdAt'], options);
 }
 
-async function remove(store, email) {
-  await removeUser(store, email);
+async function remove(database, email) {
+  await removeUser(database, email);
   tell(`Removed ${email}.`);
 }
 
@@ -53,23 +53,23 @@ export default function userCommands(program) {
     .description('create a user, and print the password that was made')
     .addOption(new Option('--role <role>', "the user's job").choices(ROLES).makeOptionMandatory())
     .addOption(passwordOption())
-    .action(withStore(add, { creates: true }));
+    .action(withDatabase(add, { creates: true }));
   users
     .command('list')
     .description('print the users')
     .addOption(jsonOption())
-    .action(withStore(list));
+    .action(withDatabase(list));
   users
     .command('set-password <email>')
     .description("replace a user's password, and end their sessions")
     .addOption(passwordOption())
-    .action(withStore(replacePassword));
+    .action(withDatabase(replacePassword));
   users
     .command('issue-code <email>')
     .description('print a one-time code that the user can sign in with')
-    .action(withStore(printCode));
+    .action(withDatabase(printCode));
   users
     .command('remove <email>')
     .description('remove a user with their sessions, access and alerts')
-    .action(withStore(remove));
+    .action(withDatabase(remove));
 }

@@ -1,9 +1,9 @@
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { MOST_FIGURE_DAYS } from '../../rules/cleaningLog.js';
-import { toDay } from '../../rules/days.js';
-import { rangeFault, summaryRange, toDays } from '../../rules/figureRequests.js';
-import { PERIODS, sumByAccount, sumByStore } from '../../rules/summaries.js';
+import { MOST_FIGURE_DAYS } from '../../rules/compliance/cleaningLog.js';
+import { toDay } from '../../rules/time/days.js';
+import { rangeFault, summaryRange, toDays } from '../../rules/compliance/figureRequests.js';
+import { PERIODS, sumByAccount, sumByStore } from '../../rules/compliance/summaries.js';
 import { invalidInput } from '../errors.js';
 import { boolean, input, listOf, oneOf, record, replies } from '../http/schemas.js';
 import { sumFigures } from './figures.js';
@@ -27,9 +27,9 @@ async function* toJsonChunks(lists) {
   yield ']}';
 }
 
-export default function figureRoutes(app, { store, engine }) {
+export default function figureRoutes(app, { database, engine }) {
   const sumFor = async ({ userId }, days, sum) =>
-    sumFigures(store, { userId, days, now: await engine.catchUp() }, sum);
+    sumFigures(database, { userId, days, now: await engine.catchUp() }, sum);
 
   const summaries = {
     summary: "Figures by account for a date, a range of dates, or each machine's own today",

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { dailyFigures, HOURS_A_DAY, spansOf } from '../../rules/rates.js';
-import { addSpell, tallyDays } from '../../rules/tallies.js';
-import { DAY } from '../../rules/time.js';
+import { dailyFigures, HOURS_A_DAY, spansOf } from '../../rules/compliance/rates.js';
+import { addSpell, tallyDays } from '../../rules/compliance/tallies.js';
+import { DAY } from '../../rules/time/units.js';
 import { groupBy } from '../groupBy.js';
-import { MACHINE_FIELDS } from '../machines/machineStore.js';
+import { MACHINE_FIELDS } from '../fleet/machineTable.js';
 import { pagesOf } from '../storage/batches.js';
 import { prepared } from '../storage/prepared.js';
 import {
@@ -14,7 +14,7 @@ import {
   scheduleOf,
   selectDowntimes,
   timesAround,
-} from './historyQueries.js';
+} from './eventQueries.js';
 import { blockOf, IS_UNTALLIED, unpackTallies } from './tallyBlocks.js';
 
 const PAGE_SIZE = 1024;
@@ -68,10 +68,10 @@ const lastCleaningBefore = (row, { start }) =>
     null,
   );
 
-async function addMachines(store, rows, span, sum) {
+async function addMachines(database, rows, span, sum) {
   const isStale = ({ staleSince }) => staleSince !== null && staleSince < span.end;
   const staleIds = rows.filter(isStale).map(({ id }) => id);
-  const eventsOf = await loadEvents(store, staleIds, span);
+  const eventsOf = await loadEvents(database, staleIds, span);
   for (const row of rows) {
     const history = scheduleOf(row);
     history.cleanedBefore = lastCleaningBefore(row, span);
@@ -84,17 +84,17 @@ async function addMachines(store, rows, span, sum) {
  * Feeds a sum of rules/summaries.js with the user's machines, and returns its result.
  * `days` is `{from, to}`, or undefined for each machine's own today.
  */
-export async function sumFigures(store, { userId, days, now }, sum) {
+export async function sumFigures(database, { userId, days, now }, sum) {
   const todayInUtc = Math.floor(now / DAY);
   const { from, to } = days ?? { from: todayInUtc - 1, to: todayInUtc + 1 };
-  const downtimes = await selectDowntimes(store, timesAround({ from, to }));
+  const downtimes = await selectDowntimes(database, timesAround({ from, to }));
   const spanIn = spansOf(days, { now, downtimes });
   const { start: earliest, end: latest } = timesAround({ from, to: days ? from : to });
   const scope = { userId, earliest, latest, firstBlock: blockOf(from), lastBlock: blockOf(to) };
-  const readPage = (last) => selectPage(store, { ...scope, afterId: last?.id ?? '' });
+  const readPage = (last) => selectPage(database, { ...scope, afterId: last?.id ?? '' });
   for await (const rows of pagesOf(readPage, PAGE_SIZE)) {
     for (const [zone, own] of groupBy(rows, ({ timezone }) => timezone)) {
-      await addMachines(store, own, spanIn(zone), sum);
+      await addMachines(database, own, spanIn(zone), sum);
     }
   }
   return sum.result();

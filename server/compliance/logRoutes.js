@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
-import { GRID_PAGE, LOG_LIMITS, MOST_FIGURE_DAYS } from '../../rules/cleaningLog.js';
-import { logRequestFault, toDays } from '../../rules/figureRequests.js';
-import { toIso } from '../../rules/time.js';
+import { GRID_PAGE, LOG_LIMITS, MOST_FIGURE_DAYS } from '../../rules/compliance/cleaningLog.js';
+import { logRequestFault, toDays } from '../../rules/compliance/figureRequests.js';
+import { toIso } from '../../rules/time/units.js';
 import { invalidInput } from '../errors.js';
 import { input, line, listOf, machineId, orNull, record, replies, time } from '../http/schemas.js';
 import { checkedDays } from './figureRoutes.js';
@@ -21,7 +21,7 @@ function sendCsv(reply, { from, to }, lists) {
   return Readable.from(toCsv(lists), { objectMode: false });
 }
 
-export default function logRoutes(app, { store, engine }) {
+export default function logRoutes(app, { database, engine }) {
   const grid = {
     summary: "The logs of a store's machines, a page at a time",
     querystring: input({ accountId: name, storeNumber: name, ...range, cursor: machineId }, [
@@ -36,9 +36,9 @@ export default function logRoutes(app, { store, engine }) {
     const { accountId, storeNumber, cursor } = query;
     const days = checkedDays(query, MOST_FIGURE_DAYS);
     const now = await engine.catchUp();
-    const read = selectMachines(store, { userId, accountId, storeNumber });
+    const read = selectMachines(database, { userId, accountId, storeNumber });
     const found = await read(GRID_PAGE + 1, cursor);
-    const machines = await listLogs(store, found.slice(0, GRID_PAGE), days, now);
+    const machines = await listLogs(database, found.slice(0, GRID_PAGE), days, now);
     return { machines, nextCursor: found.length > GRID_PAGE ? machines.at(-1).id : null };
   });
 
@@ -47,10 +47,13 @@ export default function logRoutes(app, { store, engine }) {
     if (fault) throw invalidInput(fault);
     const now = await engine.catchUp();
     const { machineIds } = body;
-    const found = await selectMachines(store, { userId, machineIds })(machineIds.length);
+    const found = await selectMachines(database, { userId, machineIds })(machineIds.length);
     const byId = new Map(found.map((machine) => [machine.id, machine]));
     const inOrder = [...new Set(machineIds)].flatMap((id) => byId.get(id) ?? []);
-    return { serverTime: toIso(now), machines: await listLogs(store, inOrder, toDays(body), now) };
+    return {
+      serverTime: toIso(now),
+      machines: await listLogs(database, inOrder, toDays(body), now),
+    };
   }
 
   const asJson = {
@@ -72,7 +75,7 @@ export default function logRoutes(app, { store, engine }) {
   };
   app.get('/cleaning-log.csv', { schema: whole }, async ({ session, query }, reply) => {
     const days = checkedDays(query, LOG_LIMITS.days);
-    const pages = machinePages(store, { userId: session.userId, accountId: query.accountId });
-    return sendCsv(reply, query, logsOf(store, pages, days, await engine.catchUp()));
+    const pages = machinePages(database, { userId: session.userId, accountId: query.accountId });
+    return sendCsv(reply, query, logsOf(database, pages, days, await engine.catchUp()));
   });
 }

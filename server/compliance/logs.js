@@ -1,10 +1,15 @@
 import { stringify } from 'csv-stringify/sync';
-import { machineLog } from '../../rules/cleaningLog.js';
-import { BYTE_ORDER_MARK, CSV_HEADER, CSV_OPTIONS, csvRows } from '../../rules/cleaningLogCsv.js';
-import { spansOf } from '../../rules/rates.js';
+import { machineLog } from '../../rules/compliance/cleaningLog.js';
+import {
+  BYTE_ORDER_MARK,
+  CSV_HEADER,
+  CSV_OPTIONS,
+  csvRows,
+} from '../../rules/compliance/cleaningLogCsv.js';
+import { spansOf } from '../../rules/compliance/rates.js';
 import { takingTurns } from '../takingTurns.js';
 import { groupBy } from '../groupBy.js';
-import { MACHINE_FIELDS } from '../machines/machineStore.js';
+import { MACHINE_FIELDS } from '../fleet/machineTable.js';
 import { pagesOf } from '../storage/batches.js';
 import {
   cleanedBefore,
@@ -13,7 +18,7 @@ import {
   scheduleOf,
   selectDowntimes,
   timesAround,
-} from './historyQueries.js';
+} from './eventQueries.js';
 
 const PAGE_SIZE = 256;
 // What is read and written between two turns of the event loop.
@@ -49,18 +54,18 @@ export function selectMachines({ db }, { userId, accountId, storeNumber, machine
 }
 
 /** Every machine in the scope, a page at a time. */
-export function machinePages(store, scope) {
-  const read = selectMachines(store, scope);
+export function machinePages(database, scope) {
+  const read = selectMachines(database, scope);
   return pagesOf((last) => read(PAGE_SIZE, last?.id), PAGE_SIZE);
 }
 
-async function logsIn(store, machines, spanIn) {
+async function logsIn(database, machines, spanIn) {
   const logs = new Map();
   for (const [zone, own] of groupBy(machines, ({ timezone }) => timezone)) {
     const span = spanIn(zone);
     const ids = own.map(({ id }) => id);
-    const eventsOf = await loadEvents(store, ids, span);
-    const lastCleanings = await cleanedBefore(store, ids, span);
+    const eventsOf = await loadEvents(database, ids, span);
+    const lastCleanings = await cleanedBefore(database, ids, span);
     for (const machine of own) {
       const before = { cleanedBefore: lastCleanings.get(machine.id) };
       const history = { ...scheduleOf(machine), ...eventsOf(machine.id), ...before };
@@ -71,22 +76,25 @@ async function logsIn(store, machines, spanIn) {
 }
 
 /** Yields the logs of `pages` of machines over the days `{from, to}`, a few at a time. */
-export async function* logsOf(store, pages, days, now) {
-  const spanIn = spansOf(days, { now, downtimes: await selectDowntimes(store, timesAround(days)) });
+export async function* logsOf(database, pages, days, now) {
+  const spanIn = spansOf(days, {
+    now,
+    downtimes: await selectDowntimes(database, timesAround(days)),
+  });
   const step = Math.ceil(MACHINE_DAYS_A_STEP / (days.to - days.from + 1));
   const giveWay = takingTurns();
   for await (const machines of pages) {
     for (let start = 0; start < machines.length; start += step) {
       if (start > 0) await giveWay();
-      yield logsIn(store, machines.slice(start, start + step), spanIn);
+      yield logsIn(database, machines.slice(start, start + step), spanIn);
     }
   }
 }
 
 /** The logs of a short list of machines, in its order. */
-export async function listLogs(store, machines, days, now) {
+export async function listLogs(database, machines, days, now) {
   const all = [];
-  for await (const logs of logsOf(store, [machines], days, now)) all.push(...logs);
+  for await (const logs of logsOf(database, [machines], days, now)) all.push(...logs);
   return all;
 }
 

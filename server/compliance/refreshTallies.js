@@ -1,9 +1,9 @@
-import { tallyDays } from '../../rules/tallies.js';
-import { DAY } from '../../rules/time.js';
+import { tallyDays } from '../../rules/compliance/tallies.js';
+import { DAY } from '../../rules/time/units.js';
 import { groupBy } from '../groupBy.js';
 import { writePolitely } from '../storage/batches.js';
 import { prepared, preparedForList, preparedForRows } from '../storage/prepared.js';
-import { FIRST_HEARTBEAT, loadEvents, selectDowntimes, timesAround } from './historyQueries.js';
+import { FIRST_HEARTBEAT, loadEvents, selectDowntimes, timesAround } from './eventQueries.js';
 import { blockOf, firstDayOf, isTallied, packTallies } from './tallyBlocks.js';
 
 // Bounds on one transaction, so that reports never wait long.
@@ -73,9 +73,9 @@ async function refreshBatch(tx, afterId) {
 }
 
 /** The job that brings stored tallies up to date with the events, a few machines at a time. */
-export async function refreshTallies(store, signal) {
+export async function refreshTallies(database, signal) {
   let afterId = '';
-  while (!signal?.aborted && (await selectStale(store, { afterId, limit: 1 })).length > 0) {
-    afterId = await writePolitely(store, (tx) => refreshBatch(tx, afterId));
+  while (!signal?.aborted && (await selectStale(database, { afterId, limit: 1 })).length > 0) {
+    afterId = await writePolitely(database, (tx) => refreshBatch(tx, afterId));
   }
 }

@@ -1,4 +1,4 @@
-import { OUTCOMES, RESULT_LABELS } from '../../rules/cleaningLog.js';
+import { OUTCOMES, RESULT_LABELS } from '../../rules/compliance/cleaningLog.js';
 import {
   integer,
   listOf,

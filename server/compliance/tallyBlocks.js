@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { EMPTY_TALLY } from '../../rules/tallies.js';
-import { DAY, MINUTE } from '../../rules/time.js';
+import { EMPTY_TALLY } from '../../rules/compliance/tallies.js';
+import { DAY, MINUTE } from '../../rules/time/units.js';
 
 // Reading a row costs far more than reading a number, so a row holds 8 days as a list of numbers:
 // the block, then a code for each day. An odd code is followed by `offlineMs` and `expiredSlots`.

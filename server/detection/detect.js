@@ -1,8 +1,8 @@
-import { emptyOutcome, monitorMachine } from '../../rules/monitor.js';
+import { emptyOutcome, monitorMachine } from '../../rules/detection/monitor.js';
 import { alertUsers } from '../alerts/raising.js';
 import { groupBy } from '../groupBy.js';
-import { keepNewCleanings, saveSpells } from './historyStore.js';
-import { loadMachines, saveStates } from './stateStore.js';
+import { keepNewCleanings, saveSpells } from './eventTables.js';
+import { loadMachines, saveStates } from './stateTable.js';
 
 /** Stores what the monitor found for each `{machine, state, outcome}`, alerts included. */
 export async function saveOutcomes(tx, monitored) {

@@ -1,4 +1,4 @@
-import { SECOND } from '../../rules/time.js';
+import { SECOND } from '../../rules/time/units.js';
 import { isCopy, newEpoch } from '../storage/cursor.js';
 
 /** How often a server notes that the service is up, and so how exactly a crash is dated. */

@@ -3,7 +3,7 @@ import { takingTurns } from '../takingTurns.js';
 import { detect } from './detect.js';
 import { ALIVE_EVERY, LAPSE, noteAlive, noteResumed, noteStarted } from './downtime.js';
 import { ReportQueue } from './reportQueue.js';
-import { dueMachineIds } from './stateStore.js';
+import { dueMachineIds } from './stateTable.js';
 
 // Bounds one transaction, so that other requests get a turn between two of them.
 const DEADLINES_A_COMMIT = 256;
@@ -19,15 +19,15 @@ export class Engine {
   #markStarted;
   #started = new Promise((resolve) => (this.#markStarted = resolve));
 
-  constructor(store) {
-    this.store = store;
-    this.clock = store.clock;
+  constructor(database) {
+    this.database = database;
+    this.clock = database.clock;
     this.lastCommit = this.clock.monotonic();
   }
 
   /** `alone` says that no other server kept the service up. Nothing is detected before this. */
   async start({ alone }) {
-    await this.store.write((tx) => noteStarted(tx, { alone }));
+    await this.database.write((tx) => noteStarted(tx, { alone }));
     this.lastCommit = this.clock.monotonic();
     this.#markStarted();
   }
@@ -47,7 +47,7 @@ export class Engine {
   /** Passes every deadline up to now, and returns that time. */
   async catchUp() {
     const now = this.clock.now();
-    while ((await dueMachineIds(this.store, now, 1)).length > 0)
+    while ((await dueMachineIds(this.database, now, 1)).length > 0)
       await this.#enqueue(DEADLINES_ONLY);
     return now;
   }
@@ -89,7 +89,7 @@ export class Engine {
   }
 
   async #write(work) {
-    await this.store.write(async (tx) => {
+    await this.database.write(async (tx) => {
       const silence = tx.now - tx.service.aliveAt;
       if (!this.isRunning && silence > LAPSE) await noteResumed(tx);
       else if (silence >= ALIVE_EVERY) await noteAlive(tx);

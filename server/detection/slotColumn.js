@@ -1,4 +1,4 @@
-import { SLOT_COUNT } from '../../rules/slots.js';
+import { SLOT_COUNT } from '../../rules/machines/slots.js';
 
 // A machine's slots are rewritten by nearly every report, so they are stored as one flat list:
 // flavor, quantity, expiry and par, eight times over. That is half the size of their JSON.

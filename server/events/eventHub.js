@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { SECOND } from '../../rules/time.js';
-import { liveSessionIds } from '../access/sessions.js';
+import { SECOND } from '../../rules/time/units.js';
+import { liveSessionIds } from '../users/sessions.js';
 import { prepared } from '../storage/prepared.js';
 
 const selectStampedUsers = (column) =>
@@ -47,9 +47,9 @@ export class EventHub {
   #owed = new Set();
   #toldAt = new Map();
 
-  constructor(store, { version }) {
-    this.store = store;
-    this.seen = { alerts: version, machines: version, rings: store.clock.now() };
+  constructor(database, { version }) {
+    this.database = database;
+    this.seen = { alerts: version, machines: version, rings: database.clock.now() };
   }
 
   get streams() {
@@ -73,12 +73,12 @@ export class EventHub {
     for (const userId of new Set(rows.map((row) => row.userId))) this.#tell(userId, 'alerts');
   }
 
-  /** The rows that `find(store, {since})` gives for what was committed since it was last asked. */
+  /** The rows that `find(database, {since})` gives for what was committed since it was last asked. */
   async #changes(kind, find) {
-    const { version } = await this.store.service();
+    const { version } = await this.database.service();
     const since = this.seen[kind];
     const rows =
-      version !== since && this.#streams.size > 0 ? await find(this.store, { since }) : [];
+      version !== since && this.#streams.size > 0 ? await find(this.database, { since }) : [];
     this.seen[kind] = version;
     return rows;
   }
@@ -87,21 +87,21 @@ export class EventHub {
     this.#sendAlerts(await this.#changes('alerts', usersWithAlertChanges));
   }
 
-  #usersWithMachineChanges = async (store, values) => {
+  #usersWithMachineChanges = async (database, values) => {
     // In a busy fleet, the first few changes often concern everyone who is connected.
-    const some = await someUsersWithMachineChanges(store, values);
+    const some = await someUsersWithMachineChanges(database, values);
     const found = new Set(some.map(({ userId }) => userId));
     const isKnown = (userId) => found.has(userId) || this.#owed.has(userId);
     const isEnough = some.length < SAMPLE_SIZE || [...this.#streams.keys()].every(isKnown);
-    const rows = isEnough ? some : await allUsersWithMachineChanges(store, values);
-    return rows.concat(await usersWithAccessChanges(store, values));
+    const rows = isEnough ? some : await allUsersWithMachineChanges(database, values);
+    return rows.concat(await usersWithAccessChanges(database, values));
   };
 
   /** A first change goes out at once. More within a second wait for its end. */
   async sendMachineChanges() {
     const rows = await this.#changes('machines', this.#usersWithMachineChanges);
     for (const { userId } of rows) this.#owed.add(userId);
-    const now = this.store.clock.now();
+    const now = this.database.clock.now();
     for (const [userId, at] of this.#toldAt)
       if (Math.abs(now - at) >= SECOND) this.#toldAt.delete(userId);
     for (const userId of this.#owed) {
@@ -114,15 +114,15 @@ export class EventHub {
 
   /** A flavor alert may ring once its grouping window closes, which changes no row. */
   async sendClosedWindows() {
-    const span = { from: this.seen.rings, to: this.store.clock.now() };
-    if (this.#streams.size > 0) this.#sendAlerts(await usersWithClosedWindows(this.store, span));
+    const span = { from: this.seen.rings, to: this.database.clock.now() };
+    if (this.#streams.size > 0) this.#sendAlerts(await usersWithClosedWindows(this.database, span));
     this.seen.rings = span.to;
   }
 
   async closeEndedSessions() {
     const { streams } = this;
     const sessionIds = streams.map(({ sessionId }) => sessionId);
-    const live = await liveSessionIds(this.store, sessionIds);
+    const live = await liveSessionIds(this.database, sessionIds);
     for (const stream of streams) if (!live.has(stream.sessionId)) stream.close();
   }
 

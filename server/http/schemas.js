@@ -1,4 +1,4 @@
-import { LONGEST_ID } from '../machines/fleetColumns.js';
+import { LONGEST_ID } from '../../rules/machines/names.js';
 
 // The pieces that routes' JSON schemas are built from.
 

@@ -1,9 +1,9 @@
 import ipaddr from 'ipaddr.js';
 import pLimit from 'p-limit';
-import { normalizeEmail } from '../../rules/credentials.js';
-import { DAY, HOUR, MINUTE } from '../../rules/time.js';
-import { hashToken } from '../access/secrets.js';
-import { countAttempt, forgetAttempt, hasMark, setMark } from './attemptStore.js';
+import { normalizeEmail } from '../../rules/access/credentials.js';
+import { DAY, HOUR, MINUTE } from '../../rules/time/units.js';
+import { hashToken } from '../users/secrets.js';
+import { countAttempt, forgetAttempt, hasMark, setMark } from './attemptTable.js';
 
 const GUESSES = { windowMs: 15 * MINUTE, perPerson: 10, perEmail: 100, perAddress: 100 };
 const CODE_REQUESTS = { windowMs: HOUR, perPerson: 5, perEmail: 20, perAddress: 100 };
@@ -32,8 +32,8 @@ const guessesBy = (...parts) => [
 export class RateLimits {
   #lanes = new Map();
 
-  constructor(store) {
-    this.store = store;
+  constructor(database) {
+    this.database = database;
   }
 
   async signIn(request, work) {
@@ -45,7 +45,7 @@ export class RateLimits {
 
   /** Each request counts, since each may send an e-mail. */
   async requestCode(request) {
-    await countAttempt(this.store, await this.#strangerCounters('send', request, CODE_REQUESTS));
+    await countAttempt(this.database, await this.#strangerCounters('send', request, CODE_REQUESTS));
   }
 
   // By session, so that whoever stole one cannot keep its owner from changing the password.
@@ -62,15 +62,15 @@ export class RateLimits {
     const counter = (most, parts) => ({ key: keyOf(action, parts), most, windowMs });
     const counters = [counter(perPerson, { email, address }), counter(perAddress, { address })];
     // Strangers elsewhere cannot shut a user out of a place where they have signed in before.
-    const isFamiliar = await hasMark(this.store, familiarKey(request));
+    const isFamiliar = await hasMark(this.database, familiarKey(request));
     return isFamiliar ? counters : [...counters, counter(perEmail, { email })];
   }
 
   #guess({ log }, counters, work, onSuccess) {
     return this.#inLanes(counters, async () => {
-      const id = await countAttempt(this.store, counters);
+      const id = await countAttempt(this.database, counters);
       const takeBack = (andThen) =>
-        this.store
+        this.database
           .write((tx) => forgetAttempt(tx, counters, id).then(() => andThen?.(tx)))
           .catch((err) => log.warn({ err }, 'could not take back an attempt'));
       try {

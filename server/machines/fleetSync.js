@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
-import { toMachineRecord } from '../../rules/records.js';
-import { toIso } from '../../rules/time.js';
+import { toMachineRecord } from '../../rules/machines/machineRecords.js';
+import { toIso } from '../../rules/time/units.js';
 import { fromSlotColumn } from '../detection/slotColumn.js';
 import { takingTurns } from '../takingTurns.js';
 import { pagesOf } from '../storage/batches.js';
 import { toCursor, versionSince } from '../storage/cursor.js';
 import { prepared, preparedForList } from '../storage/prepared.js';
-import { MACHINE_FIELDS } from './machineStore.js';
+import { MACHINE_FIELDS } from '../fleet/machineTable.js';
 
 const PAGE_SIZE = 256;
 // Up to this many, checking each of the user's machines beats going through the fleet's changes.
@@ -78,20 +78,21 @@ const selectNewerIds = (table) =>
 const changedAccess = selectNewerIds('machineAccess');
 const revokedAccess = selectNewerIds('revocations');
 
-async function findChanges(store, userId, since) {
-  const idsOf = async (select) => (await select(store, { userId, since })).map((r) => r.machineId);
-  const [scope = {}] = await selectScope(store, { userId });
+async function findChanges(database, userId, since) {
+  const idsOf = async (select) =>
+    (await select(database, { userId, since })).map((r) => r.machineId);
+  const [scope = {}] = await selectScope(database, { userId });
   const changed = new Set(await idsOf(scope.beyondFew ? changedAmongMany : changedAmongFew));
   if (scope.accessVersion > since) for (const id of await idsOf(changedAccess)) changed.add(id);
   const removed = scope.revokedVersion > since ? await idsOf(revokedAccess) : [];
   return { changed: [...changed], removed };
 }
 
-async function* pagesByIds(store, userId, ids) {
+async function* pagesByIds(database, userId, ids) {
   const giveWay = takingTurns();
   for (let start = 0; start < ids.length; start += PAGE_SIZE) {
     if (start > 0) await giveWay();
-    const rows = await selectByIds(store, ids.slice(start, start + PAGE_SIZE), { userId });
+    const rows = await selectByIds(database, ids.slice(start, start + PAGE_SIZE), { userId });
     if (rows.length > 0) yield rows;
   }
 }
@@ -115,15 +116,15 @@ async function* toJsonChunks(head, pages) {
  * The reply to `GET /machines`: `chunks` of JSON, made a page at a time, and whether it `isShort`.
  * The cursor is read before the machines, so a change made meanwhile is sent again, never missed.
  */
-export async function syncMachines(store, userId, cursor, now) {
-  const service = await store.service();
+export async function syncMachines(database, userId, cursor, now) {
+  const service = await database.service();
   const since = versionSince(cursor, service);
   const head = { serverTime: toIso(now), cursor: toCursor(service), full: since === null };
   if (head.full) {
-    const readPage = (last) => selectPage(store, { userId, afterId: last?.id ?? '' });
+    const readPage = (last) => selectPage(database, { userId, afterId: last?.id ?? '' });
     return { chunks: toJsonChunks({ ...head, removed: [] }, pagesOf(readPage, PAGE_SIZE)) };
   }
-  const { changed, removed } = await findChanges(store, userId, since);
-  const chunks = toJsonChunks({ ...head, removed }, pagesByIds(store, userId, changed));
+  const { changed, removed } = await findChanges(database, userId, since);
+  const chunks = toJsonChunks({ ...head, removed }, pagesByIds(database, userId, changed));
   return { chunks, isShort: changed.length <= PAGE_SIZE };
 }

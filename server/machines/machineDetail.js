@@ -1,10 +1,14 @@
-import { lastWeek } from '../../rules/days.js';
-import { toCleaningRecord, toMachineRecord, toOutageRecord } from '../../rules/records.js';
-import { OUTAGE } from '../../rules/spells.js';
-import { DAY, toIso } from '../../rules/time.js';
+import { lastWeek } from '../../rules/time/days.js';
+import {
+  toCleaningRecord,
+  toMachineRecord,
+  toOutageRecord,
+} from '../../rules/machines/machineRecords.js';
+import { OUTAGE } from '../../rules/detection/spells.js';
+import { DAY, toIso } from '../../rules/time/units.js';
 import { listLogs, selectMachines } from '../compliance/logs.js';
 import { fromSlotColumn } from '../detection/slotColumn.js';
-import { loadMachines } from '../detection/stateStore.js';
+import { loadMachines } from '../detection/stateTable.js';
 import { notFound } from '../errors.js';
 import { selectMachinesOf } from './fleetSync.js';
 
@@ -33,25 +37,25 @@ const recentOutages = ({ db }, machineId) =>
     .limit(MOST_OUTAGES)
     .execute();
 
-async function recentDays(store, { id, timezone }, now) {
-  const machines = await selectMachines(store, { machineIds: [id] })(1);
-  const [log] = await listLogs(store, machines, lastWeek(now, timezone), now);
+async function recentDays(database, { id, timezone }, now) {
+  const machines = await selectMachines(database, { machineIds: [id] })(1);
+  const [log] = await listLogs(database, machines, lastWeek(now, timezone), now);
   return log.days;
 }
 
-export async function machineDetail(store, userId, machineId, now) {
-  const row = await selectMachinesOf(store.db, userId)
+export async function machineDetail(database, userId, machineId, now) {
+  const row = await selectMachinesOf(database.db, userId)
     .where('access.machineId', '=', machineId)
     .executeTakeFirst();
-  const [loaded] = row ? await loadMachines(store, [machineId]) : [];
+  const [loaded] = row ? await loadMachines(database, [machineId]) : [];
   if (!loaded) throw notFound('You have no machine with this ID');
   return {
     ...toMachineRecord(row, row, row),
     slots: fromSlotColumn(row.slots),
     serverTime: toIso(now),
     clockErrorMs: loaded.state.clockErrorMs,
-    cleanings: (await recentCleanings(store, machineId, now)).map(toCleaningRecord),
-    outages: (await recentOutages(store, machineId)).map(toOutageRecord),
-    cleaningDays: await recentDays(store, row, now),
+    cleanings: (await recentCleanings(database, machineId, now)).map(toCleaningRecord),
+    outages: (await recentOutages(database, machineId)).map(toOutageRecord),
+    cleaningDays: await recentDays(database, row, now),
   };
 }

@@ -73,7 +73,7 @@ const detail = record({
   cleaningDays: listOf(cleaningDay),
 });
 
-export default function machineRoutes(app, { store, engine }) {
+export default function machineRoutes(app, { database, engine }) {
   const list = {
     summary: "The user's machines, or those that changed since a cursor",
     querystring: input({ since: line(64) }),
@@ -81,7 +81,7 @@ export default function machineRoutes(app, { store, engine }) {
   };
   app.get('/machines', { schema: list }, async ({ session, query }, reply) => {
     const now = await engine.catchUp();
-    const { chunks, isShort } = await syncMachines(store, session.userId, query.since, now);
+    const { chunks, isShort } = await syncMachines(database, session.userId, query.since, now);
     reply.type('application/json');
     if (!isShort) return Readable.from(chunks, { objectMode: false });
     let json = '';
@@ -95,6 +95,6 @@ export default function machineRoutes(app, { store, engine }) {
     response: replies({ 200: detail }),
   };
   app.get('/machines/:id', { schema: one }, async ({ session, params }) =>
-    machineDetail(store, session.userId, params.id, await engine.catchUp()),
+    machineDetail(database, session.userId, params.id, await engine.catchUp()),
   );
 }

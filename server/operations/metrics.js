@@ -1,6 +1,6 @@
 import Fastify from 'fastify';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
-import { SECOND } from '../../rules/time.js';
+import { SECOND } from '../../rules/time/units.js';
 
 const DURATION_BUCKETS = [0.005, 0.025, 0.1, 0.5, 2.5, 10];
 
@@ -53,7 +53,7 @@ async function countMachines({ db }) {
   return { online, offline: heard - online, no_data: all - heard };
 }
 
-function measureService({ store, engine, hub }, jobs, registers) {
+function measureService({ database, engine, hub }, jobs, registers) {
   /** `read` gives a number, or with `label` a number for each of the label's values. */
   const gauge = (name, help, read, label) =>
     new Gauge({
@@ -73,9 +73,9 @@ function measureService({ store, engine, hub }, jobs, registers) {
   const failures = async () =>
     Object.fromEntries(jobs.map(({ job }) => [job.name, Number(job.isFailing)]));
   gauge('vmm_detection_running', '1 while detection can write', async () => +engine.isRunning);
-  gauge('vmm_detection_lag_seconds', 'Age of the oldest deadline', () => detectionLag(store));
+  gauge('vmm_detection_lag_seconds', 'Age of the oldest deadline', () => detectionLag(database));
   gauge('vmm_event_streams', 'Open event streams', async () => hub.streams.length);
-  gauge('vmm_machines', 'Machines in service', () => countMachines(store), 'state');
+  gauge('vmm_machines', 'Machines in service', () => countMachines(database), 'state');
   gauge('vmm_job_failing', '1 while a background job keeps failing', failures, 'task');
 }
 

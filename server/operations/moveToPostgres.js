@@ -2,7 +2,7 @@ import { Kysely, sql } from 'kysely';
 import { invalidInput } from '../errors.js';
 import { epochForCopy } from '../storage/cursor.js';
 import { postgresBackend } from '../storage/postgres.js';
-import { openStore } from '../storage/store.js';
+import { openDatabase } from '../storage/database.js';
 import { countRows, tableNames, tablesParentsFirst } from '../storage/tables.js';
 
 const ROWS_A_STATEMENT = 2000;
@@ -65,7 +65,7 @@ async function copyTables(source, tx, tables, onRows) {
   await sql`analyze ${sql.join(tables.map((table) => sql.table(table)))}`.execute(tx.db);
 }
 
-/** Copies every table of a SQLite store in one transaction, and returns the number of rows. */
+/** Copies every table of a SQLite database in one transaction, and returns the number of rows. */
 export async function moveToPostgres(source, url, onProgress) {
   await holdAlone(source);
   const tables = await tablesParentsFirst(source);
@@ -74,7 +74,7 @@ export async function moveToPostgres(source, url, onProgress) {
   for (const table of tables) total += await countRows(source, table);
   const onRows = (count) => onProgress((done += count), total);
 
-  const target = await openStore(url);
+  const target = await openDatabase(url);
   let presence;
   try {
     presence = await target.backend.joinServers(() => {});

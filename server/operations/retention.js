@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { DAY } from '../../rules/time.js';
-import { SESSION_LIFETIME } from '../access/sessions.js';
+import { DAY } from '../../rules/time/units.js';
+import { SESSION_LIFETIME } from '../users/sessions.js';
 import { pagesOf, writePolitely } from '../storage/batches.js';
 
 const BATCH_SIZE = 500;
@@ -39,13 +39,17 @@ const RULES = [
   { table: 'attempts', order: ['expiresAt', 'counter', 'id'], keep: 0 },
 ];
 
-async function purge(store, { table, order, keep, among = sql`true`, onlyIf = sql`true` }, signal) {
-  const cutoff = store.clock.now() - keep;
+async function purge(
+  database,
+  { table, order, keep, among = sql`true`, onlyIf = sql`true` },
+  signal,
+) {
+  const cutoff = database.clock.now() - keep;
   const position = sql`(${sql.join(order.map((column) => sql.ref(column)))})`;
   const positionOf = (row) => sql`(${sql.join(order.map((column) => row[column]))})`;
   const readPage = (last) =>
     order
-      .reduce((query, column) => query.orderBy(column), store.db.selectFrom(table))
+      .reduce((query, column) => query.orderBy(column), database.db.selectFrom(table))
       .select([...order, onlyIf.as('isSpent')])
       .where(order[0], '<', cutoff)
       .where(among)
@@ -58,7 +62,7 @@ async function purge(store, { table, order, keep, among = sql`true`, onlyIf = sq
     if (signal.aborted) break;
     if (!rows.some(({ isSpent }) => isSpent)) continue;
     // The conditions are judged again under the write lock, as a row may have come back to life.
-    const { numDeletedRows } = await writePolitely(store, ({ db }) =>
+    const { numDeletedRows } = await writePolitely(database, ({ db }) =>
       db
         .deleteFrom(table)
         .where(position, '>=', positionOf(rows[0]))
@@ -73,10 +77,10 @@ async function purge(store, { table, order, keep, among = sql`true`, onlyIf = sq
 }
 
 /** Removes what is past its time, a short transaction at a time, until done or `signal` aborts. */
-export async function applyRetention({ store, log }, signal) {
+export async function applyRetention({ database, log }, signal) {
   const removed = {};
   for (const rule of RULES) {
-    const count = await purge(store, rule, signal);
+    const count = await purge(database, rule, signal);
     if (count > 0) removed[rule.table] = count;
   }
   if (Object.keys(removed).length > 0) log.info({ removed }, 'removed records past retention');

@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
-import { toIso } from '../../rules/time.js';
+import { toIso } from '../../rules/time/units.js';
 import { invalidInput } from '../errors.js';
 import { time } from '../http/schemas.js';
 import { compileSchema, describeFault } from '../http/validation.js';

@@ -1,7 +1,7 @@
 import TinyQueue from 'tinyqueue';
-import { MemoryFleet } from '../../rules/memoryFleet.js';
-import { toReadings } from '../../rules/readings.js';
-import { toAlertRecord } from '../../rules/records.js';
+import { MemoryFleet } from '../../memory/memoryFleet.js';
+import { toReadings } from '../../rules/reports/readings.js';
+import { toAlertRecord } from '../../rules/alerts/alertRecord.js';
 
 const USER = 'replay';
 const PHONE = 'phone';

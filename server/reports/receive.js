@@ -1,4 +1,4 @@
-import { toReadings } from '../../rules/readings.js';
+import { toReadings } from '../../rules/reports/readings.js';
 import { forbidden, invalidInput } from '../errors.js';
 import { isRelay, mayReportFor } from './reporters.js';
 import { reportFault } from './reportSchema.js';
@@ -6,8 +6,8 @@ import { reportFault } from './reportSchema.js';
 export const MOST_REPORTS = 1000;
 
 /** Stores one report or a list, and resolves with the reply once the change is durable. */
-export async function receiveReports({ store, engine, log }, reporters, reporter, body) {
-  const arrivedAt = store.clock.now();
+export async function receiveReports({ database, engine, log }, reporters, reporter, body) {
+  const arrivedAt = database.clock.now();
   const isList = Array.isArray(body);
   const reports = isList ? body : [body];
   if (reports.length > MOST_REPORTS) {

@@ -19,7 +19,7 @@ const schema = {
 };
 
 export default async function reportRoutes(app, { services }) {
-  const reporters = new Reporters(services.store);
+  const reporters = new Reporters(services.database);
   app.decorateRequest('reporter', null);
   app.post('/reports', {
     schema,

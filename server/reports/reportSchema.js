@@ -1,4 +1,4 @@
-import { SLOT_COUNT } from '../../rules/slots.js';
+import { SLOT_COUNT } from '../../rules/machines/slots.js';
 import { integer, line, listOf, machineId, oneOf, orNull, time } from '../http/schemas.js';
 import { compileSchema, describeFault } from '../http/validation.js';
 

@@ -1,4 +1,4 @@
-import { hashToken, isTokenOf } from '../access/secrets.js';
+import { hashToken, isTokenOf } from '../users/secrets.js';
 import { unauthorized } from '../errors.js';
 import { prepared } from '../storage/prepared.js';
 
@@ -29,8 +29,8 @@ export function mayReportFor(reporter, machine) {
 export class Reporters {
   #machineIds = new Map();
 
-  constructor(store) {
-    this.store = store;
+  constructor(database) {
+    this.database = database;
   }
 
   async find(token) {
@@ -38,7 +38,7 @@ export class Reporters {
     if (!isTokenOf('relay', token)) {
       return { machineId: this.#machineIds.get(hash) ?? (await this.#lookUpMachine(hash)), hash };
     }
-    const [relay] = await selectRelay(this.store, { hash });
+    const [relay] = await selectRelay(this.database, { hash });
     if (!relay) throw unauthorized('machine or relay');
     return relay;
   }
@@ -50,7 +50,7 @@ export class Reporters {
 
   async #lookUpMachine(hash) {
     this.#machineIds.delete(hash);
-    const [machine] = await selectMachine(this.store, { hash });
+    const [machine] = await selectMachine(this.database, { hash });
     if (!machine) throw unauthorized('machine or relay');
     this.#machineIds.set(hash, machine.id);
     return machine.id;

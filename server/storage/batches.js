@@ -9,9 +9,9 @@ const LOCK_FREE_MS = 15;
 const BACKGROUND_REST = 6;
 
 /** One write of many: afterwards the lock stays free for `rest` times as long as it was held. */
-export async function writePolitely(store, work, rest = BACKGROUND_REST) {
+export async function writePolitely(database, work, rest = BACKGROUND_REST) {
   let beganAt;
-  const result = await store.write((tx) => {
+  const result = await database.write((tx) => {
     beganAt = performance.now();
     return work(tx);
   });
@@ -23,11 +23,13 @@ export async function writePolitely(store, work, rest = BACKGROUND_REST) {
  * Runs `work(tx, batch)` over a long list, a transaction at a time, so that reports keep being
  * stored meanwhile. For work that is safe to repeat after it stopped half-way.
  */
-export async function writeInBatches(store, items, work, onProgress = () => {}) {
+export async function writeInBatches(database, items, work, onProgress = () => {}) {
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
     const batch = items.slice(start, start + BATCH_SIZE);
     const write = (tx) => work(tx, batch);
-    await (start + BATCH_SIZE < items.length ? writePolitely(store, write, 1) : store.write(write));
+    await (start + BATCH_SIZE < items.length
+      ? writePolitely(database, write, 1)
+      : database.write(write));
     onProgress(start + batch.length, items.length);
   }
 }

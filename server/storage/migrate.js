@@ -29,7 +29,7 @@ async function runMigrations(db, dialect) {
 async function runMigrationsAtomically({ db }) {
   await sql`pragma busy_timeout = ${sql.lit(OPEN_WAIT_MS)}`.execute(db);
   await sql`begin immediate`.execute(db);
-  // After a failure the store is closed, which rolls back.
+  // After a failure the database is closed, which rolls back.
   await runMigrations(db, 'sqlite');
   await sql`commit`.execute(db);
   await sql`pragma busy_timeout = 0`.execute(db);
@@ -52,12 +52,12 @@ async function appliedMigrations({ db }) {
   return (await db.selectFrom('kysely_migration').select('name').execute()).map(({ name }) => name);
 }
 
-export async function migrate(store) {
-  const applied = await appliedMigrations(store);
+export async function migrate(database) {
+  const applied = await appliedMigrations(database);
   if (applied.some((name) => !(name in MIGRATIONS))) {
     throw new Error('a newer version of vmm wrote it. Upgrade vmm, or restore an older backup.');
   }
   if (applied.length === Object.keys(MIGRATIONS).length) return;
-  if (store.dialect === 'sqlite') await runMigrationsAtomically(store);
-  else await runMigrationsInTurn(store);
+  if (database.dialect === 'sqlite') await runMigrationsAtomically(database);
+  else await runMigrationsInTurn(database);
 }

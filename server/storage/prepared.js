@@ -9,7 +9,7 @@ class Placeholder {
 const LARGEST_CHUNK = 512;
 const param = (name) => new Placeholder((values) => values[name]);
 
-/** `build(db, size)` may use placeholders as values; the result runs it on a store or transaction. */
+/** `build(db, size)` may use placeholders as values; the result runs it on a database or transaction. */
 function compileOnce(build) {
   const compiled = { sqlite: new Map(), postgres: new Map() };
   return async ({ db, dialect }, values, size, list, start) => {

@@ -27,7 +27,7 @@ function openFile(path) {
   file.pragma('foreign_keys = ON');
   // A statement that writes many rows keeps an undo log, which would otherwise spill to a file.
   file.pragma('temp_store = MEMORY');
-  // Waiting inside SQLite would stop the whole process, so the store waits between tries instead.
+  // Waiting inside SQLite would stop the whole process, so `write` waits between tries instead.
   file.pragma('busy_timeout = 0');
   return file;
 }

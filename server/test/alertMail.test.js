@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { pino } from 'pino';
-import { HOUR, MINUTE, SECOND } from '../../rules/time.js';
+import { HOUR, MINUTE, SECOND } from '../../rules/time/units.js';
 import { startService } from '../service.js';
-import { openStore } from '../storage/store.js';
+import { openDatabase } from '../storage/database.js';
 import { eventually } from './support/client.js';
 import { POSTGRES_URL } from './support/database.js';
 import { startMailWorld } from './support/mailWorld.js';
@@ -182,7 +182,7 @@ test('a message that is refused for good does not block the next', async (t) => 
 
 test('a database outage just after sending does not repeat the message', async (t) => {
   const world = await startOutage(t);
-  const other = await openStore(world.database.location, { clock: world.clock });
+  const other = await openDatabase(world.scratch.location, { clock: world.clock });
   let unlock;
   world.smtp.onMessage = () =>
     new Promise((locked) => other.write(() => new Promise((end) => locked((unlock = end)))));
@@ -196,10 +196,10 @@ test('a database outage just after sending does not repeat the message', async (
 });
 
 async function withSecondServer(world, use) {
-  const store = await openStore(world.database.location, { clock: world.clock });
+  const database = await openDatabase(world.scratch.location, { clock: world.clock });
   const log = pino({ level: 'silent' });
-  const service = await startService(store, { ...world.serviceOptions, log, timers: false });
-  await use(service).finally(() => service.stop().then(() => store.close()));
+  const service = await startService(database, { ...world.serviceOptions, log, timers: false });
+  await use(service).finally(() => service.stop().then(() => database.close()));
 }
 
 test('after a server freezes or dies while sending, the next one sends in 2 minutes', async (t) => {

@@ -3,26 +3,26 @@ import { readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
-import { MINUTE } from '../../rules/time.js';
+import { MINUTE } from '../../rules/time/units.js';
 import { runVmm } from './support/commandLine.js';
 import { POSTGRES_URL } from './support/database.js';
 import { furnishedWorld } from './support/furnished.js';
 import { machineIds, startWorld } from './support/world.js';
 
 const skip = Boolean(POSTGRES_URL) && 'PostgreSQL has pg_dump';
-const inFolder = ({ database }, name) => join(database.folder, name);
+const inFolder = ({ scratch }, name) => join(scratch.folder, name);
 
 async function backUp(world) {
   const file = inFolder(world, 'backup.db');
-  const { code, stderr } = await runVmm(world.database.location, ['backup', file]);
+  const { code, stderr } = await runVmm(world.scratch.location, ['backup', file]);
   assert.equal(code, 0, stderr);
   return file;
 }
 
 async function restore(world, file) {
   await world.stop();
-  await rm(world.database.location);
-  const { code, stderr } = await runVmm(world.database.location, ['restore', file]);
+  await rm(world.scratch.location);
+  const { code, stderr } = await runVmm(world.scratch.location, ['restore', file]);
   assert.equal(code, 0, stderr);
   await world.start();
 }
@@ -42,7 +42,7 @@ test('a backup made during writes is one moment, whole and private', { skip }, a
 
   const file = await backup;
   assert.equal((await stat(file)).mode & 0o777, 0o600);
-  const names = await readdir(world.database.folder);
+  const names = await readdir(world.scratch.folder);
   assert.deepEqual(
     names.filter((name) => name.startsWith('backup')),
     ['backup.db'],
@@ -84,7 +84,7 @@ test(
 
 test('nothing is overwritten, and a failed copy leaves nothing behind', { skip }, async (t) => {
   const world = await startWorld(t);
-  const { location, folder } = world.database;
+  const { location, folder } = world.scratch;
   const file = await backUp(world);
   const bytes = await readFile(file);
   const [fresh, text, damaged] = ['new.db', 'text.db', 'damaged.db'].map((name) =>
@@ -95,7 +95,7 @@ test('nothing is overwritten, and a failed copy leaves nothing behind', { skip }
   await writeFile(inFolder(world, 'crashed.db-wal'), '');
   const names = await readdir(folder);
 
-  for (const [database, args, message] of [
+  for (const [scratch, args, message] of [
     [location, ['backup', file], /backup.db exists/],
     [location, ['restore', file], /test.db exists/],
     [inFolder(world, 'crashed.db'), ['restore', file], /crashed.db-wal exists/],
@@ -105,7 +105,7 @@ test('nothing is overwritten, and a failed copy leaves nothing behind', { skip }
     [fresh, ['restore', damaged], /damaged.db to .*(damaged|malformed)/],
     ['postgres://127.0.0.1/vmm', ['backup', fresh], /pg_dump/],
   ]) {
-    const { code, stderr } = await runVmm(database, args);
+    const { code, stderr } = await runVmm(scratch, args);
     assert.equal(code, 1, stderr);
     assert.match(stderr, message);
   }

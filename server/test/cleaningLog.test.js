@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
-import { DAY, HOUR, toIso } from '../../rules/time.js';
-import { removeMachine } from '../machines/administer.js';
+import { DAY, HOUR, toIso } from '../../rules/time/units.js';
+import { removeMachine } from '../fleet/administer.js';
 import { runVmm } from './support/commandLine.js';
 import { beat, clean, cleaning, logOf } from './support/figures.js';
 import { machineIds, startWorld } from './support/world.js';
@@ -71,9 +71,9 @@ test('vmm cleanings export prints the whole log, of a removed machine too', asyn
   await beat(world, 'GONE', toIso(world.clock.now() - 3 * DAY));
   await clean(world, 'GONE', '2019-06-01T12:00:00Z', world.at(-DAY));
   await clean(world, 'KEPT', world.at());
-  await removeMachine(world.store, 'GONE');
+  await removeMachine(world.database, 'GONE');
 
-  const run = (...args) => runVmm(world.database.location, ['cleanings', 'export', ...args]);
+  const run = (...args) => runVmm(world.scratch.location, ['cleanings', 'export', ...args]);
   const exported = async (...args) =>
     rowsOf((await run(...args)).stdout).map((row) => `${row.Machine} ${row.Date} ${row.Result}`);
   const gone = ['GONE 2019-06-01 Complete', 'GONE 2021-01-04 Missed', 'GONE 2021-01-05 Complete'];

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, MINUTE, SECOND } from '../../rules/time.js';
+import { HOUR, MINUTE, SECOND } from '../../rules/time/units.js';
 import { machineIds, startWorld } from './support/world.js';
 
 const machinesOf = (alerts) => alerts.map(({ machineId }) => machineId);

@@ -12,12 +12,12 @@ async function sandbox(t) {
   const folder = await mkdtemp(join(tmpdir(), 'vmm-test-'));
   t.after(() => rm(folder, { recursive: true, force: true }));
   const options = { env: { TMPDIR: folder, VMM_SMTP_URL: 'not a URL' } };
-  const database = join(folder, 'real.db');
+  const scratch = join(folder, 'real.db');
   return {
     folder,
-    run: (...args) => runVmm(database, ['demo', ...args], options),
+    run: (...args) => runVmm(scratch, ['demo', ...args], options),
     async start(...args) {
-      const demo = await startVmm(database, ['demo', '--port', '0', ...args], options);
+      const demo = await startVmm(scratch, ['demo', '--port', '0', ...args], options);
       t.after(() => demo.stop());
       return demo;
     },

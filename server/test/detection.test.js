@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, HOUR, MINUTE, SECOND } from '../../rules/time.js';
+import { DAY, HOUR, MINUTE, SECOND } from '../../rules/time/units.js';
 import { machineIds, startWorld } from './support/world.js';
 
 const slots = (...readings) => ({
@@ -13,7 +13,7 @@ test('silence raises one offline alert with no request, dated when it happened',
   const world = await startWorld(t);
   await world.report({ machineId: 'BL-42' });
   const wentOffline = world.at(10 * MINUTE);
-  const stored = () => world.store.db.selectFrom('alerts').select('type').execute();
+  const stored = () => world.database.db.selectFrom('alerts').select('type').execute();
 
   await world.pass(10 * MINUTE);
   assert.deepEqual(await stored(), []);
@@ -144,7 +144,7 @@ for (const [what, goDown] of [
       alerts.map(({ machineId, createdAt }) => [machineId, Date.parse(createdAt)]),
       [['M1', resumedAt + 10 * MINUTE]],
     );
-    const downtimes = await world.store.db.selectFrom('downtimes').selectAll().execute();
+    const downtimes = await world.database.db.selectFrom('downtimes').selectAll().execute();
     assert.deepEqual(downtimes, [{ startedAt: stoppedAt, endedAt: resumedAt }]);
   });
 }

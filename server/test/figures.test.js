@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, HOUR, MINUTE } from '../../rules/time.js';
-import { removeMachine, rotateAccessCode } from '../machines/administer.js';
+import { DAY, HOUR, MINUTE } from '../../rules/time/units.js';
+import { removeMachine, rotateAccessCode } from '../fleet/administer.js';
 import {
   beat,
   clean,
@@ -165,7 +165,7 @@ test('a user sees the figures and logs of their own machines only', async (t) =>
   assert.deepEqual(await everything(), Array(4).fill('MINE'));
   assert.deepEqual(scores(await summariesOf(world, range.from, range.to, manager)), ['1/1']);
 
-  await rotateAccessCode(world.store, 'MINE');
+  await rotateAccessCode(world.database, 'MINE');
   assert.equal(await everything(), null);
   assert.deepEqual(await summariesOf(world, range.from, range.to, manager), []);
 });
@@ -213,7 +213,7 @@ test('a machine that was removed and added again keeps its earlier days', async 
   const world = await startWorld(t);
   await beat(world, 'BL-42', noon(3));
   await clean(world, 'BL-42', noon(4));
-  await removeMachine(world.store, 'BL-42');
+  await removeMachine(world.database, 'BL-42');
   await world.pass(2 * DAY);
   await world.addMachines(['BL-42']);
   await clean(world, 'BL-42', world.at());
@@ -233,7 +233,7 @@ test('dates from a reset clock store next to nothing, and break no figure', asyn
   for (const date of ['1900-01-01', '2999-12-31']) {
     assert.deepEqual(scores(await summariesOf(world, date)), ['0/0']);
   }
-  assert.equal((await world.store.db.selectFrom('tallyBlocks').selectAll().execute()).length, 3);
+  assert.equal((await world.database.db.selectFrom('tallyBlocks').selectAll().execute()).length, 3);
 });
 
 test('a plain report leaves the stored figures alone', async (t) => {
@@ -243,5 +243,5 @@ test('a plain report leaves the stored figures alone', async (t) => {
   await clean(world, 'BL-42', world.at(-MINUTE));
   await world.report({ machineId: 'BL-42', slots: [{ slot: 1, flavorName: 'Mocha' }] });
 
-  assert.deepEqual(await world.store.db.selectFrom('staleTallies').selectAll().execute(), []);
+  assert.deepEqual(await world.database.db.selectFrom('staleTallies').selectAll().execute(), []);
 });

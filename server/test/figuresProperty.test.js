@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { DAY, HOUR, MINUTE } from '../../rules/time.js';
+import { DAY, HOUR, MINUTE } from '../../rules/time/units.js';
 import { refreshTallies } from '../compliance/refreshTallies.js';
 import { cleaning, summariesOf } from './support/figures.js';
 import { startWorld } from './support/world.js';
@@ -45,7 +45,7 @@ async function perform(world, step, edits) {
   if (kind === 'wait') world.clock.advance(steps * STEP);
   if (kind === 'clean') await report({ cleanings: [cleaning(at(ago), result)] });
   if (kind === 'restart') await world.restart(steps * STEP);
-  if (kind === 'refresh') await refreshTallies(world.store);
+  if (kind === 'refresh') await refreshTallies(world.database);
   if (kind === 'beat') {
     await world.report(
       Array.from({ length: count }, (_, n) => ({ machineId: 'M', at: at(ago + n) })),
@@ -62,7 +62,7 @@ async function perform(world, step, edits) {
   }
 }
 
-const rowsOf = (world, table) => world.store.db.selectFrom(table).selectAll().execute();
+const rowsOf = (world, table) => world.database.db.selectFrom(table).selectAll().execute();
 
 /** Each local date's steps, found by asking Intl about every one. */
 function stepsByDate(timeZone, now) {

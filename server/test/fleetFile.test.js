@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { parseFleet } from '../machines/fleetFile.js';
+import { parseFleet } from '../fleet/fleetFile.js';
 
 const HEADER = 'id,storeNumber,accountName,siteName,timezone';
 const LINES = [

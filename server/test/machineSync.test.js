@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, MINUTE } from '../../rules/time.js';
-import { rotateAccessCode } from '../machines/administer.js';
+import { DAY, MINUTE } from '../../rules/time/units.js';
+import { rotateAccessCode } from '../fleet/administer.js';
 import { eventually } from './support/client.js';
 import { machineIds, PASSWORD, startWorld } from './support/world.js';
 
@@ -66,7 +66,7 @@ test('a machine is added by its code, alerts once, and leaves when the code is r
   assert.equal((await partner.alerts()).length, 1);
 
   const { cursor } = await partner.get('/alerts/changes');
-  await rotateAccessCode(world.store, 'BL-42');
+  await rotateAccessCode(world.database, 'BL-42');
   assert.deepEqual(await next(), { changed: [], removed: ['BL-42'] });
   assert.deepEqual(await partner.alerts(), []);
   assert.equal((await partner.get(`/alerts/changes?since=${cursor}`)).reset, true);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readMailSettings } from '../mail/settings.js';
+import { readMailSettings } from '../channels/mail/settings.js';
 import { Client, eventually } from './support/client.js';
 import { runVmm, startVmm } from './support/commandLine.js';
 import { scratchDatabase } from './support/database.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { MINUTE } from '../../rules/time.js';
+import { MINUTE } from '../../rules/time/units.js';
 import { furnishedWorld } from './support/furnished.js';
 import { damage, spoiledRequests } from './support/malformed.js';
 import { documentedRoutes, replyFault, sendRaw, urlOf } from './support/openApi.js';

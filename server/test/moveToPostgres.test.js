@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 import { sql } from 'kysely';
-import { DAY } from '../../rules/time.js';
-import { addRelay } from '../access/relays.js';
-import { openStore } from '../storage/store.js';
+import { DAY } from '../../rules/time/units.js';
+import { addRelay } from '../fleet/relays.js';
+import { openDatabase } from '../storage/database.js';
 import { countRows, tableNames } from '../storage/tables.js';
 import { runVmm } from './support/commandLine.js';
 import { POSTGRES_URL, scratchDatabase } from './support/database.js';
@@ -13,18 +13,18 @@ import { machineIds, PASSWORD } from './support/world.js';
 
 const skip = POSTGRES_MISSING || (Boolean(POSTGRES_URL) && 'part of the run on SQLite');
 
-async function allRows(store) {
+async function allRows(database) {
   const tables = {};
-  for (const table of await tableNames(store)) {
-    const rows = await store.db.selectFrom(table).selectAll().execute();
+  for (const table of await tableNames(database)) {
+    const rows = await database.db.selectFrom(table).selectAll().execute();
     tables[table] = rows.map((row) => JSON.stringify({ ...row, epoch: undefined })).sort();
   }
   return tables;
 }
 
-async function inStore(location, work) {
-  const store = await openStore(location);
-  return work(store).finally(() => store.close());
+async function inDatabase(location, work) {
+  const database = await openDatabase(location);
+  return work(database).finally(() => database.close());
 }
 
 describe('vmm move-to-postgres', { skip }, () => {
@@ -37,7 +37,7 @@ describe('vmm move-to-postgres', { skip }, () => {
     t.after(target.drop);
     return target.location;
   }
-  const move = (world, url) => runVmm(world.database.location, ['move-to-postgres', url]);
+  const move = (world, url) => runVmm(world.scratch.location, ['move-to-postgres', url]);
 
   test('every row of every table arrives, and the service carries on', async (t) => {
     const world = await furnishedWorld(t);
@@ -47,18 +47,18 @@ describe('vmm move-to-postgres', { skip }, () => {
     const { cursor, machines } = await phone.get('/machines');
     const alerts = await phone.alerts();
     await world.stop();
-    const rows = await inStore(world.database.location, allRows);
+    const rows = await inDatabase(world.scratch.location, allRows);
 
     const { code, stderr } = await move(world, url);
     assert.equal(code, 0, stderr);
-    assert.deepEqual(await inStore(url, allRows), rows);
+    assert.deepEqual(await inDatabase(url, allRows), rows);
     assert.deepEqual(
-      await inStore(world.database.location, allRows),
+      await inDatabase(world.scratch.location, allRows),
       rows,
       'the source is as it was',
     );
 
-    world.database.location = url;
+    world.scratch.location = url;
     await world.start();
     const synced = await phone.get(`/machines?since=${cursor}`);
     assert.deepEqual([synced.full, synced.machines], [true, machines]);
@@ -81,13 +81,13 @@ describe('vmm move-to-postgres', { skip }, () => {
     assert.match(await faultOf(empty), /in use. Stop "vmm serve"/);
     await world.stop();
 
-    await inStore(used, (store) => addRelay(store, 'theirs'));
+    await inDatabase(used, (database) => addRelay(database, 'theirs'));
     assert.match(await faultOf(used), /not empty: it has relays/);
-    assert.equal(await inStore(used, (store) => countRows(store, 'relays')), 1);
-    await inStore(foreign, ({ db }) => sql`create table invoices (id text)`.execute(db));
+    assert.equal(await inDatabase(used, (database) => countRows(database, 'relays')), 1);
+    await inDatabase(foreign, ({ db }) => sql`create table invoices (id text)`.execute(db));
     assert.match(await faultOf(foreign), /not empty: it has a table invoices/);
     assert.match(await faultOf(`${empty}_typo`), /Cannot open the PostgreSQL.*does not exist/);
-    await inStore(empty, async ({ backend }) => {
+    await inDatabase(empty, async ({ backend }) => {
       const presence = await backend.joinServers(() => {});
       await presence.admitOthers();
       assert.match(await faultOf(empty).finally(presence.leave), /a server is running on it/);
@@ -99,10 +99,10 @@ describe('vmm move-to-postgres', { skip }, () => {
     const url = await newTarget(t);
     await world.stop();
     const alter = (change) =>
-      inStore(url, ({ db }) => sql.raw(`alter table offers ${change}`).execute(db));
+      inDatabase(url, ({ db }) => sql.raw(`alter table offers ${change}`).execute(db));
     await alter('add constraint never check (false)');
     assert.equal((await move(world, url)).code, 1);
-    assert.equal(await inStore(url, (store) => countRows(store, 'users')), 0);
+    assert.equal(await inDatabase(url, (database) => countRows(database, 'users')), 0);
     await alter('drop constraint never');
     assert.equal((await move(world, url)).code, 0);
   });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE } from '../../rules/time.js';
-import { issueCode } from '../access/oneTimeCodes.js';
+import { MINUTE } from '../../rules/time/units.js';
+import { issueCode } from '../users/oneTimeCodes.js';
 import { eventually } from './support/client.js';
 import { runVmm } from './support/commandLine.js';
 import { startMailWorld } from './support/mailWorld.js';
@@ -15,7 +15,7 @@ const askForCode = (world, email = EMAIL) =>
 const signIn = (world, code, email = EMAIL) =>
   world.client().send('POST', '/sessions', { email, code });
 const statusOf = async (world, code, email) => (await signIn(world, code, email)).status;
-const newCode = (world) => issueCode(world.store, world.phone.user.id);
+const newCode = (world) => issueCode(world.database, world.phone.user.id);
 
 test('an e-mailed code signs in once, whatever its case and spacing, and is stored hashed', async (t) => {
   const world = await startMailWorld(t);
@@ -25,7 +25,7 @@ test('an e-mailed code signs in once, whatever its case and spacing, and is stor
   assert.deepEqual(message.recipients, [EMAIL]);
   const [, first, second] = /Your code: (\w{4})-(\w{4})/.exec(message.text);
 
-  const stored = await world.store.db.selectFrom('oneTimeCodes').selectAll().execute();
+  const stored = await world.database.db.selectFrom('oneTimeCodes').selectAll().execute();
   assert.doesNotMatch(JSON.stringify([stored, world.logs]), new RegExp(`${first}-?${second}`));
   const typed = ` ${first} ${second} `.toLowerCase();
   const replies = await Promise.all([signIn(world, typed), signIn(world, typed)]);
@@ -84,7 +84,7 @@ for (const [wrongTries, status] of [
 test("a code is void once replaced, and is of no use with another user's address", async (t) => {
   const world = await startWorld(t);
   const other = await world.addUser('manager@example.com');
-  await issueCode(world.store, other.user.id);
+  await issueCode(world.database, other.user.id);
   const [old, code] = [await newCode(world), await newCode(world)];
   assert.equal(await statusOf(world, old), 401);
   assert.equal(await statusOf(world, code, other.user.email), 401);
@@ -106,11 +106,11 @@ test('for 30 minutes after a sign-in by code, a new password needs no old one', 
 
 test("without SMTP, asking for a code leaves the operator's code valid", async (t) => {
   const world = await startWorld(t, { start: new Date().toISOString() });
-  const { stdout } = await runVmm(world.database.location, ['users', 'issue-code', EMAIL]);
+  const { stdout } = await runVmm(world.scratch.location, ['users', 'issue-code', EMAIL]);
   assert.equal((await askForCode(world)).status, 202);
   assert.equal(await statusOf(world, stdout.trim()), 200);
 
-  const unknown = await runVmm(world.database.location, ['users', 'issue-code', 'x@example.com']);
+  const unknown = await runVmm(world.scratch.location, ['users', 'issue-code', 'x@example.com']);
   assert.equal(unknown.code, 1);
   assert.match(unknown.stderr, /There is no user x@example.com/);
 });

@@ -4,8 +4,8 @@ import { request } from 'node:http';
 import { Writable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { MINUTE, SECOND } from '../../rules/time.js';
-import { issueCode } from '../access/oneTimeCodes.js';
+import { MINUTE, SECOND } from '../../rules/time/units.js';
+import { issueCode } from '../users/oneTimeCodes.js';
 import { createLog } from '../operations/log.js';
 import { Client, eventually } from './support/client.js';
 import { runVmm, startVmm } from './support/commandLine.js';
@@ -16,9 +16,9 @@ const METRICS = { metrics: { host: '127.0.0.1', port: 0 } };
 /** A furnished database under a real `vmm serve`, on the real clock. */
 async function serve(t, flags) {
   const world = await startWorld(t, { start: new Date().toISOString() });
-  const code = await issueCode(world.store, world.phone.user.id);
+  const code = await issueCode(world.database, world.phone.user.id);
   await world.stop();
-  const server = await startVmm(world.database.location, ['serve', '--port', '0', ...flags]);
+  const server = await startVmm(world.scratch.location, ['serve', '--port', '0', ...flags]);
   t.after(() => server.stop('SIGKILL'));
   return { world, server, code, client: (token) => new Client(() => server.url, token) };
 }
@@ -119,7 +119,7 @@ test('metrics are off unless asked for, and then only on a port of their own', a
 test('a bad --trust-proxy or a busy metrics port is named', async (t) => {
   const world = await startWorld(t);
   const faultOf = async (...flags) =>
-    (await runVmm(world.database.location, ['serve', '--port', '0', ...flags])).stderr;
+    (await runVmm(world.scratch.location, ['serve', '--port', '0', ...flags])).stderr;
   for (const proxies of ['true', '1', '0.0.0.0/0', '10.0.0.0/33']) {
     assert.match(await faultOf('--trust-proxy', proxies), /must be "loopback", or addresses/);
   }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, MINUTE } from '../../rules/time.js';
-import { issueCode } from '../access/oneTimeCodes.js';
+import { HOUR, MINUTE } from '../../rules/time/units.js';
+import { issueCode } from '../users/oneTimeCodes.js';
 import { countStatuses, times, visitorAt } from './support/crowd.js';
 import { machineIds, PASSWORD, startWorld } from './support/world.js';
 
@@ -30,7 +30,7 @@ test('parallel guesses get exactly ten tries, and then a time to come back', asy
     message: 'Too many attempts. Try again in 10 minutes.',
   });
 
-  const code = await issueCode(world.store, world.phone.user.id);
+  const code = await issueCode(world.database, world.phone.user.id);
   assert.equal((await signIn(visitor, { code })).status, 200, 'a code still works');
   world.clock.advance(10 * MINUTE);
   assert.equal((await signIn(visitor, { password: PASSWORD })).status, 200);
@@ -48,7 +48,7 @@ test('a shift signs in at once from one address, beside a colleague who is locke
   const shift = [];
   for (let n = 0; n < 120; n++) {
     const { user } = await world.addUser(`staff${n}@example.com`, []);
-    shift.push({ email: user.email, code: await issueCode(world.store, user.id) });
+    shift.push({ email: user.email, code: await issueCode(world.database, user.id) });
   }
   assert.deepEqual(await guessCodes(visitor, 150), { 401: 10, 429: 140 });
   assert.deepEqual(await countStatuses(shift.map((each) => signIn(visitor, each))), { 200: 120 });
@@ -72,7 +72,7 @@ test('one address gets 100 wrong guesses over all accounts, and an IPv6 /64 is o
 test('strangers cannot lock a user out of a place where the user has signed in', async (t) => {
   const world = await startWorld(t, BEHIND_PROXY);
   const signInAt = async (address) => {
-    const code = await issueCode(world.store, world.phone.user.id);
+    const code = await issueCode(world.database, world.phone.user.id);
     return (await signIn(visitorAt(world, address), { code })).status;
   };
   await guessCodes(visitorAt(world, '198.51.100.0'), 120);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, HOUR, MINUTE } from '../../rules/time.js';
-import { addRelay } from '../access/relays.js';
+import { DAY, HOUR, MINUTE } from '../../rules/time/units.js';
+import { addRelay } from '../fleet/relays.js';
 import { startWorld } from './support/world.js';
 
 const detail = (world) => world.phone.get('/machines/BL-42');
@@ -86,7 +86,7 @@ test('broken JSON and oversized requests are refused', async (t) => {
 
 test('a token reports only for its own machines', async (t) => {
   const world = await startWorld(t, { machines: ['BL-42', { id: 'X', accountName: 'Other' }] });
-  const accountRelay = world.client(await addRelay(world.store, 'other', 'other'));
+  const accountRelay = world.client(await addRelay(world.database, 'other', 'other'));
   const statusOf = async (client, machineId) =>
     (await client.send('POST', '/reports', { machineId })).status;
   assert.equal(await statusOf(world.client('nonsense'), 'BL-42'), 401);

@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { removeUser, setPassword } from '../access/users.js';
+import { removeUser, setPassword } from '../users/users.js';
 import { DEEPEST_NESTING, MOST_CONTAINERS, shapeRefusal } from '../limits/jsonShape.js';
 import { StreamQuota } from '../limits/streamQuota.js';
 import { eventually } from './support/client.js';
@@ -100,8 +100,8 @@ test('a full server refuses a stream as retryable', () => {
 
 for (const [cause, revoke] of Object.entries({
   'signing out': ({ phone }) => phone.call('DELETE', '/sessions/current'),
-  'a new password': ({ store, phone }) => setPassword(store, phone.user.id, 'a new password'),
-  'removing the user': ({ store, phone }) => removeUser(store, phone.user.email),
+  'a new password': ({ database, phone }) => setPassword(database, phone.user.id, 'a new password'),
+  'removing the user': ({ database, phone }) => removeUser(database, phone.user.email),
   '30 days without use': ({ clock }) => clock.advance(30 * 86_400_000),
 })) {
   test(`${cause} closes the session's stream, and no other`, async (t) => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, HOUR, MINUTE } from '../../rules/time.js';
-import { issueCode } from '../access/oneTimeCodes.js';
+import { DAY, HOUR, MINUTE } from '../../rules/time/units.js';
+import { issueCode } from '../users/oneTimeCodes.js';
 import { applyRetention } from '../operations/retention.js';
 import { countRows } from '../storage/tables.js';
 import { machineIds, startWorld } from './support/world.js';
@@ -41,7 +41,7 @@ test('a resolved alert goes after 90 days; an open one stays, and never rings ag
   await passWithPhoneInUse(world, 30);
   assert.deepEqual(await world.phone.alerts(), [open]);
   assert.deepEqual(await world.phone.ask(), []);
-  const offers = await world.store.db.selectFrom('offers').selectAll().execute();
+  const offers = await world.database.db.selectFrom('offers').selectAll().execute();
   assert.deepEqual(
     offers.map(({ alertId, shownAt }) => [String(alertId), shownAt]),
     [[open.id, Date.parse(open.deliveredAt)]],
@@ -62,17 +62,17 @@ test('a short outage goes after 400 days, and the cleaning log reads the same fo
   assert.match(log, /Complete[^]*No data/);
 
   await world.pass(396 * DAY);
-  assert.equal(await countRows(world.store, 'spells'), 3);
+  assert.equal(await countRows(world.database, 'spells'), 3);
   await world.pass(3000 * DAY);
-  assert.equal(await countRows(world.store, 'spells'), 2);
+  assert.equal(await countRows(world.database, 'spells'), 2);
   assert.equal(await readLog(), log);
 });
 
 test('sessions, codes and attempts go once they have lapsed, and not before', async (t) => {
   const world = await startWorld(t);
   const tables = ['sessions', 'oneTimeCodes', 'attempts'];
-  const counts = () => Promise.all(tables.map((table) => countRows(world.store, table)));
-  await issueCode(world.store, world.phone.user.id);
+  const counts = () => Promise.all(tables.map((table) => countRows(world.database, table)));
+  await issueCode(world.database, world.phone.user.id);
   await world.phone.send('POST', '/machine-access', { machineId: 'BL-42', code: 'wrong' });
   await world.pass(9 * MINUTE);
   assert.deepEqual(await counts(), [1, 1, 1]);
@@ -88,12 +88,12 @@ test('a backlog goes in batches, which stop when the server does', async (t) => 
   world.clock.advance(91 * DAY);
 
   const stopping = new AbortController();
-  const write = world.store.write.bind(world.store);
-  t.mock.method(world.store, 'write', (work) => write(work).finally(() => stopping.abort()));
+  const write = world.database.write.bind(world.database);
+  t.mock.method(world.database, 'write', (work) => write(work).finally(() => stopping.abort()));
   await purge(world, stopping.signal);
-  assert.equal(await countRows(world.store, 'alerts'), 500);
+  assert.equal(await countRows(world.database, 'alerts'), 500);
 
   await purge(world);
-  assert.equal(await countRows(world.store, 'alerts'), 0);
+  assert.equal(await countRows(world.database, 'alerts'), 0);
   assert.deepEqual(world.logs.at(-1).removed, { alerts: 500, offers: 5, sessions: 2 });
 });

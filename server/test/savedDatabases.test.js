@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
-import { MINUTE } from '../../rules/time.js';
-import { openStore } from '../storage/store.js';
+import { MINUTE } from '../../rules/time/units.js';
+import { openDatabase } from '../storage/database.js';
 import { runVmm } from './support/commandLine.js';
 import { POSTGRES_URL, scratchDatabase } from './support/database.js';
 import { startWorld } from './support/world.js';
@@ -29,9 +29,9 @@ function narrowed(actual, saved) {
 async function worldFrom(t, dump, start) {
   const world = await startWorld(t, { start });
   await world.stop();
-  await world.database.drop();
-  world.database = await scratchDatabase();
-  const { folder, location } = world.database;
+  await world.scratch.drop();
+  world.scratch = await scratchDatabase();
+  const { folder, location } = world.scratch;
   const path = POSTGRES_URL ? join(folder, 'saved.db') : location;
   new Database(path).exec(read(dump)).close();
   if (POSTGRES_URL) assert.equal((await runVmm(path, ['move-to-postgres', location])).code, 0);
@@ -67,10 +67,10 @@ for (const dump of dumps) {
 
 test('a database from a newer version is refused clearly, and left alone', async (t) => {
   const { location, drop } = await scratchDatabase();
-  const store = await openStore(location);
-  t.after(() => store.close().then(drop));
-  await sql`insert into kysely_migration values ('999-future', '2030-01-01')`.execute(store.db);
-  const before = await store.service();
+  const database = await openDatabase(location);
+  t.after(() => database.close().then(drop));
+  await sql`insert into kysely_migration values ('999-future', '2030-01-01')`.execute(database.db);
+  const before = await database.service();
   for (const args of [
     ['serve', '--port', '0'],
     ['relays', 'add', 'new', '--all'],
@@ -82,5 +82,5 @@ test('a database from a newer version is refused clearly, and left alone', async
       /^error: Cannot open .*a newer version of vmm wrote it\. Upgrade vmm.*\n$/,
     );
   }
-  assert.deepEqual(await store.service(), before);
+  assert.deepEqual(await database.service(), before);
 });

@@ -1,23 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ALERT_TYPES } from '../../rules/alertTypes.js';
-import { assessMachine, MACHINE_FILTERS } from '../../rules/assessment.js';
-import { MemoryFleet } from '../../rules/memoryFleet.js';
-import { toReadings } from '../../rules/readings.js';
-import { DAY, HOUR, MINUTE, SECOND } from '../../rules/time.js';
-import { loadMachines } from '../detection/stateStore.js';
-import { writeHistory } from '../demo/history.js';
+import { assessMachine, MACHINE_FILTERS } from '../../rules/machines/assessment.js';
+import { MemoryFleet } from '../../memory/memoryFleet.js';
+import { toReadings } from '../../rules/reports/readings.js';
+import { DAY, HOUR, MINUTE, SECOND } from '../../rules/time/units.js';
+import { loadMachines } from '../detection/stateTable.js';
+import { writeHistory } from '../demo/pastReports.js';
 import { inventFleet } from '../demo/inventedFleet.js';
 import { SimulatedRelay } from '../demo/relay.js';
 import { setUpDemo } from '../demo/setUp.js';
 import { SimulatedMachine } from '../demo/simulatedMachine.js';
-import { withDefaults } from '../machines/administer.js';
+import { withDefaults } from '../fleet/administer.js';
 import { startWorld } from './support/world.js';
 
 async function startSimulation(t, count, { seed = '1', start } = {}) {
   const world = await startWorld(t, { machines: [], start });
   const rows = inventFleet(count, seed);
-  const { signIn, machines, token } = await setUpDemo(world.store, rows, { seed });
+  const { signIn, machines, token } = await setUpDemo(world.database, rows, { seed });
   const phone = world.client((await world.client().call('POST', '/sessions', signIn)).token);
   const relay = new SimulatedRelay(machines, { url: world.service.url, token, clock: world.clock });
   return { world, phone, relay };
@@ -81,7 +81,7 @@ test('a history that skips heartbeats is the one that every heartbeat would give
   const now = world.clock.now();
   const start = now - 20 * DAY;
   const simulate = (row) => new SimulatedMachine(row, { seed: 'x', start });
-  await writeHistory(world.store, rows.map(simulate), { alertsFrom: start, now });
+  await writeHistory(world.database, rows.map(simulate), { alertsFrom: start, now });
 
   const fleet = new MemoryFleet();
   fleet.addUser('user');
@@ -94,7 +94,7 @@ test('a history that skips heartbeats is the one that every heartbeat would give
       fleet.monitor(row.id, toReadings(reports, { arrivedAt: at, fromRelay: true }), at);
       if (at === now) break;
     }
-    const [{ state }] = await loadMachines(world.store, [row.id]);
+    const [{ state }] = await loadMachines(world.database, [row.id]);
     const essence = ({ slots, lastCleanedAt, score }) => ({ slots, lastCleanedAt, score });
     assert.deepEqual(essence(state), essence(fleet.machines.get(row.id).state));
   }

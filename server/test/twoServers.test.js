@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { pino } from 'pino';
-import { MINUTE } from '../../rules/time.js';
+import { MINUTE } from '../../rules/time/units.js';
 import { startService } from '../service.js';
-import { openStore } from '../storage/store.js';
+import { openDatabase } from '../storage/database.js';
 import { countRows } from '../storage/tables.js';
 import { Client, eventually } from './support/client.js';
 import { countStatuses, times } from './support/crowd.js';
@@ -13,11 +13,11 @@ import { machineIds, startWorld } from './support/world.js';
 // Servers that are really killed are in test/faults.
 
 /** One more server on the world's database and clock. `as(client)` is that client, talking to it. */
-async function joinWorld(t, { database, clock }) {
-  const store = await openStore(database.location, { clock });
-  const service = await startService(store, { log: pino({ level: 'silent' }), timers: false });
+async function joinWorld(t, { scratch, clock }) {
+  const database = await openDatabase(scratch.location, { clock });
+  const service = await startService(database, { log: pino({ level: 'silent' }), timers: false });
   let stopping;
-  const stop = () => (stopping ??= service.stop().then(() => store.close()));
+  const stop = () => (stopping ??= service.stop().then(() => database.close()));
   t.after(stop);
   return { service, stop, as: ({ token }) => new Client(() => service.url, token) };
 }
@@ -30,11 +30,11 @@ describe(
   { skip: !POSTGRES_URL && 'needs VMM_TEST_POSTGRES' },
   () => {
     test('both may start at once on an empty database', async (t) => {
-      const database = await scratchDatabase();
-      t.after(database.drop);
-      const stores = await Promise.all(times(4, () => openStore(database.location)));
-      const services = await Promise.all(stores.map((store) => store.service()));
-      await Promise.all(stores.map((store) => store.close()));
+      const scratch = await scratchDatabase();
+      t.after(scratch.drop);
+      const databases = await Promise.all(times(4, () => openDatabase(scratch.location)));
+      const services = await Promise.all(databases.map((database) => database.service()));
+      await Promise.all(databases.map((database) => database.close()));
       assert.equal(new Set(services.map(({ epoch }) => epoch)).size, 1);
     });
 
@@ -149,7 +149,7 @@ describe(
       await other.stop();
       await world.pass(9 * MINUTE);
       assert.deepEqual(await alertedMachines(world.phone), ['A', 'B']);
-      assert.equal(await countRows(world.store, 'downtimes'), 0);
+      assert.equal(await countRows(world.database, 'downtimes'), 0);
     });
 
     test('after both were down, starting together grants the grace once', async (t) => {
@@ -159,7 +159,7 @@ describe(
       world.clock.stall(15 * MINUTE);
       const [other] = await Promise.all([joinWorld(t, world), world.start()]);
       assert.deepEqual(await alertedMachines(other.as(world.phone)), []);
-      assert.equal(await countRows(world.store, 'downtimes'), 1);
+      assert.equal(await countRows(world.database, 'downtimes'), 1);
       await world.pass(11 * MINUTE);
       assert.deepEqual(await alertedMachines(world.phone), ['BL-42']);
     });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { numberedFleet, quantityReport, START } from '../../app/standIn/fixtures.js';
-import { MINUTE, toIso } from '../../rules/time.js';
+import { MINUTE, toIso } from '../../rules/time/units.js';
 import { assertRefused, contract } from './contract.js';
 
 const GRANTED = { permission: 'granted' };

@@ -1,8 +1,8 @@
 import createStandIn from '../../app/standIn/createStandIn.js';
 import { healthyReport, machineFixture, START, TECHNICIAN } from '../../app/standIn/fixtures.js';
-import { toIso } from '../../rules/time.js';
-import { issueCode } from '../../server/access/oneTimeCodes.js';
-import { rotateAccessCode } from '../../server/machines/administer.js';
+import { toIso } from '../../rules/time/units.js';
+import { issueCode } from '../../server/users/oneTimeCodes.js';
+import { rotateAccessCode } from '../../server/fleet/administer.js';
 import { PASSWORD, startWorld } from '../../server/test/support/world.js';
 
 // Each starts with one user who has access to `machines`, all healthy, and gives the same controls.
@@ -29,12 +29,12 @@ async function realServer(t, machines) {
     server: world.service.url,
     password: PASSWORD,
     newToken: async () => (await world.addDevice(world.phone.user)).token,
-    issueCode: () => issueCode(world.store, world.phone.user.id),
+    issueCode: () => issueCode(world.database, world.phone.user.id),
     now: world.clock.now,
     report,
     silence: (machineId) => beating.delete(machineId),
     advance: (ms) => world.pass(ms, [...beating]),
-    rotateCode: (machineId) => rotateAccessCode(world.store, machineId),
+    rotateCode: (machineId) => rotateAccessCode(world.database, machineId),
     async addMachine(fields) {
       await world.addMachines([machineFixture(fields)]);
       return world.secrets[fields.id].accessCode;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { parse } from 'csv-parse/sync';
-import { HOUR, toIso } from '../../rules/time.js';
+import { HOUR, toIso } from '../../rules/time/units.js';
 import { assertRefused, contract } from './contract.js';
 
 const RANGE = { from: '2027-01-06', to: '2027-01-09' };

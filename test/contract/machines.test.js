@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { FLAVORS, quantityReport, START } from '../../app/standIn/fixtures.js';
 import { packMachines, unpackMachines } from '../../app/sync/packMachines.js';
-import { DAY, HOUR, MINUTE, toIso } from '../../rules/time.js';
+import { DAY, HOUR, MINUTE, toIso } from '../../rules/time/units.js';
 import { assertRefused, contract } from './contract.js';
 
 const idsOf = (machines) => machines.map(({ id }) => id).sort();

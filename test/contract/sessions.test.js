@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { TECHNICIAN } from '../../app/standIn/fixtures.js';
-import { DEFAULT_PREFERENCES } from '../../rules/preferences.js';
+import { DEFAULT_PREFERENCES } from '../../rules/alerts/preferences.js';
 import { assertRefused, contract } from './contract.js';
 
 const { email } = TECHNICIAN;

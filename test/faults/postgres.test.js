@@ -4,7 +4,7 @@ import { connect, createServer } from 'node:net';
 import { test } from 'node:test';
 import { eventually } from '../../server/test/support/client.js';
 import { POSTGRES_MISSING as skip } from '../../server/test/support/postgresCluster.js';
-import { startRig, withStore } from './support/rig.js';
+import { startRig, withDatabase } from './support/rig.js';
 
 const UNREACHABLE = /database cannot be reached/;
 
@@ -26,7 +26,7 @@ test('PostgreSQL is restarted, and then crashes, under two servers', { skip }, a
   }
   stream.events.length = 0;
   await eventually(() => stream.events.includes('machines'), 'the old stream to carry news');
-  const haveRejoined = async () => !(await withStore(rig.database.location, isAlone));
+  const haveRejoined = async () => !(await withDatabase(rig.scratch.location, isAlone));
   await eventually(haveRejoined, 'the servers to be known to each other again');
   await rig.verify(t);
 });
@@ -52,7 +52,7 @@ async function startLink(t, location) {
 
 test('the connections to PostgreSQL go silent, as after a failover', { skip }, async (t) => {
   const rig = await startRig(t, { on: 'own postgres' });
-  const link = await startLink(t, rig.database.location);
+  const link = await startLink(t, rig.scratch.location);
   await rig.servers[0].stop();
   await rig.startServer(0, link.location);
   await rig.traffic.flows();

@@ -4,7 +4,7 @@ import { stat } from 'node:fs/promises';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { eventually } from '../../server/test/support/client.js';
-import { startRig, withStore } from './support/rig.js';
+import { startRig, withDatabase } from './support/rig.js';
 
 const PRLIMIT_MISSING =
   Boolean(spawnSync('prlimit', ['--version']).error) &&
@@ -17,7 +17,7 @@ const limitFileSize = ({ pid }, bytes) =>
 test('the disk fills, and is then freed', { skip: PRLIMIT_MISSING }, async (t) => {
   const rig = await startRig(t, { on: 'sqlite' });
   const [server] = rig.servers;
-  const { size } = await stat(`${rig.database.location}-wal`);
+  const { size } = await stat(`${rig.scratch.location}-wal`);
   // A little room is left, so that a commit fails half-written.
   limitFileSize(server, size + 10_000);
   await rig.traffic.isRefused(/disk that holds the database is full/);
@@ -41,6 +41,6 @@ test('another program holds the write lock, and then lets go', async (t) => {
       clearInterval(keepBusy);
     }
   }
-  await withStore(rig.database.location, (store) => store.write(holdUntilRefused));
+  await withDatabase(rig.scratch.location, (database) => database.write(holdUntilRefused));
   await rig.verify(t);
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { healthyReport, quantityReport } from '../../app/standIn/fixtures.js';
-import { DAY, HOUR, MINUTE } from '../../rules/time.js';
+import { DAY, HOUR, MINUTE } from '../../rules/time/units.js';
 import { injectAdapter } from './injectAdapter.js';
 import * as promises from './promises.js';
 import ShakyPhone from './ShakyPhone.js';
@@ -43,7 +43,7 @@ class Play {
 
   /** "Throttled" would be an easy way to lose an alert, so each needs a full hour behind it. */
   async checkThrottled() {
-    const rows = await this.world.store.db
+    const rows = await this.world.database.db
       .selectFrom('alerts')
       .select('id')
       .where('userId', '=', this.user.user.id)

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { HOUR, MINUTE } from '../../rules/time.js';
+import { HOUR, MINUTE } from '../../rules/time/units.js';
 
 // Written from the promises themselves, with none of the rules' code, so that the two can disagree.
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { HOUR, MINUTE, SECOND } from '../../rules/time.js';
+import { HOUR, MINUTE, SECOND } from '../../rules/time/units.js';
 
 export const MACHINE_COUNT = 10;
 

@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import createDevice from '../../app/standIn/createDevice.js';
 import createStandIn from '../../app/standIn/createStandIn.js';
 import { healthyReport, machineFixture, quantityReport } from '../../app/standIn/fixtures.js';
-import { badgeCount, MACHINE_FILTERS } from '../../rules/assessment.js';
-import { compare } from '../../rules/priority.js';
-import { HOUR, MINUTE, toIso } from '../../rules/time.js';
+import { badgeCount, MACHINE_FILTERS } from '../../rules/machines/assessment.js';
+import { compare } from '../../rules/machines/priority.js';
+import { HOUR, MINUTE, toIso } from '../../rules/time/units.js';
 import { launch } from '../support/phone.js';
 import { phoneWith } from './support.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import openEventStream from '../../app/api/eventStream.js';
-import { SECOND } from '../../rules/time.js';
+import { SECOND } from '../../rules/time/units.js';
 
 function listen(t, fetch) {
   t.mock.timers.enable({ apis: ['setTimeout', 'Date'] });

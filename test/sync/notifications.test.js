@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { quantityReport } from '../../app/standIn/fixtures.js';
 import syncInBackground from '../../app/sync/syncInBackground.js';
-import { DAY, HOUR, MINUTE, toIso } from '../../rules/time.js';
+import { DAY, HOUR, MINUTE, toIso } from '../../rules/time/units.js';
 import { rungIds } from '../support/phone.js';
 import { dieIn, phoneWith } from './support.js';
 

@@ -1,7 +1,7 @@
 import createDevice from '../../app/standIn/createDevice.js';
 import createStandIn from '../../app/standIn/createStandIn.js';
 import { numberedFleet } from '../../app/standIn/fixtures.js';
-import { MINUTE } from '../../rules/time.js';
+import { MINUTE } from '../../rules/time/units.js';
 import { launch } from '../support/phone.js';
 
 /** A signed-in phone that has synced once with a stand-in of `count` healthy machines. */

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { HOURLY_LIMIT } from '../../../rules/ledger';
+import { HOURLY_LIMIT } from '../../../rules/delivery/ledger';
 import { space } from '../../theme';
 import { plural } from '../../utils/format';
 import Button from '../Button';

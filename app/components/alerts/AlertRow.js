@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { alertFlavors, alertPlace } from '../../../rules/messages';
+import { alertFlavors, alertPlace } from '../../../rules/alerts/messages';
 import { space, themedStyles } from '../../theme';
 import { deliveryTag, problemLabel } from '../../utils/alertText';
 import { formatDateTime, formatTime } from '../../utils/format';

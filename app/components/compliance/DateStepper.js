@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { addDays } from '../../../rules/days';
-import { PERIODS } from '../../../rules/summaries';
+import { addDays } from '../../../rules/time/days';
+import { PERIODS } from '../../../rules/compliance/summaries';
 import IconButton from '../IconButton';
 
 /** Moves `date` by a day or a week, between `min` and `max`. `children` say where it stands. */

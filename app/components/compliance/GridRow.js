@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { logTotals } from '../../../rules/cleaningLog';
+import { logTotals } from '../../../rules/compliance/cleaningLog';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { dayText, runText } from '../../utils/cleaningDays';
 import { countsText } from '../../utils/compliance';

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
-import { addDays } from '../../../rules/days';
-import { PERIODS } from '../../../rules/summaries';
+import { addDays } from '../../../rules/time/days';
+import { PERIODS } from '../../../rules/compliance/summaries';
 import { space } from '../../theme';
 import { rangeText } from '../../utils/compliance';
 import Card from '../Card';

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { cleaningRate } from '../../../rules/rates';
+import { cleaningRate } from '../../../rules/compliance/rates';
 import { radius, space, useTheme } from '../../theme';
 import { countsText } from '../../utils/compliance';
 import { formatCount, plural } from '../../utils/format';

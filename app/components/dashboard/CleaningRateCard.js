@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { cleaningRate } from '../../../rules/rates';
+import { cleaningRate } from '../../../rules/compliance/rates';
 import { space } from '../../theme';
 import { formatCount } from '../../utils/format';
 import Card from '../Card';

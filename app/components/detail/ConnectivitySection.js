@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { toMs } from '../../../rules/time';
+import { toMs } from '../../../rules/time/units';
 import { space } from '../../theme';
 import { formatAgo, formatDateTime, formatDuration } from '../../utils/format';
 import Button from '../Button';

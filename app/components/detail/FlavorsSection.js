@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SLOT_PROBLEMS } from '../../../rules/slots';
+import { SLOT_PROBLEMS } from '../../../rules/machines/slots';
 import { space } from '../../theme';
 import Section from '../Section';
 import SlotCard from './SlotCard';

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { MINUTE } from '../../../rules/time';
+import { MINUTE } from '../../../rules/time/units';
 import useAlerts from '../../hooks/useAlerts';
 import useConnection from '../../hooks/useConnection';
 import useFleet from '../../hooks/useFleet';

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { expiryOf, isExpired, isNearExpiry } from '../../../rules/slots';
+import { expiryOf, isExpired, isNearExpiry } from '../../../rules/machines/slots';
 import { space } from '../../theme';
 import { formatAgo, formatDate, formatDuration } from '../../utils/format';
 import { SLOT_LABELS, slotTone } from '../../utils/machineStatus';

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { string } from 'yup';
-import { PASSWORD_LENGTH } from '../../../rules/credentials';
+import { PASSWORD_LENGTH } from '../../../rules/access/credentials';
 import useForm from '../../hooks/useForm';
 import { space } from '../../theme';
 import { newPasswordRule } from '../../utils/formRules';

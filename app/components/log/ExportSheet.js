@@ -1,9 +1,9 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LOG_LIMITS } from '../../../rules/cleaningLog';
-import { addDays } from '../../../rules/days';
-import { daysIn, rangeFault } from '../../../rules/figureRequests';
+import { LOG_LIMITS } from '../../../rules/compliance/cleaningLog';
+import { addDays } from '../../../rules/time/days';
+import { daysIn, rangeFault } from '../../../rules/compliance/figureRequests';
 import useConnection from '../../hooks/useConnection';
 import useLogExport from '../../hooks/useLogExport';
 import { EXPORT_ACTIONS } from '../../platform/logFiles';

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { addDays } from '../../../rules/days';
+import { addDays } from '../../../rules/time/days';
 import TimeInput from '../../platform/TimeInput';
 import { space } from '../../theme';
 import SegmentedTabs from '../SegmentedTabs';

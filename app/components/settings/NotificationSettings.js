@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
-import { HOURLY_LIMIT } from '../../../rules/ledger';
-import { MINUTE } from '../../../rules/time';
+import { HOURLY_LIMIT } from '../../../rules/delivery/ledger';
+import { MINUTE } from '../../../rules/time/units';
 import useClient from '../../hooks/useClient';
 import useClientState from '../../hooks/useClientState';
 import usePreferences from '../../hooks/usePreferences';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { compare } from '../../../rules/priority';
-import { foldForSearch, machineSearchText } from '../../../rules/search';
+import { compare } from '../../../rules/machines/priority';
+import { foldForSearch, machineSearchText } from '../../../rules/machines/search';
 import useFleet from '../../hooks/useFleet';
 import useMachineAccess from '../../hooks/useMachineAccess';
 import { space } from '../../theme';

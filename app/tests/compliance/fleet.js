@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { HOUR, toIso } from '../../../rules/time';
+import { HOUR, toIso } from '../../../rules/time/units';
 import createStandIn from '../../standIn/createStandIn';
 import renderApp, { openSection, press } from '../support/renderApp';
 

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { HOUR, MINUTE, toIso } from '../../../rules/time';
+import { HOUR, MINUTE, toIso } from '../../../rules/time/units';
 import createStandIn from '../../standIn/createStandIn';
 import renderApp, { openSection, press, pressButton, type } from '../support/renderApp';
 import { cardOf, listedIds, openMachines, setSlots } from './helpers';

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { DAY, HOUR, MINUTE, toIso } from '../../../rules/time';
+import { DAY, HOUR, MINUTE, toIso } from '../../../rules/time/units';
 import createStandIn from '../../standIn/createStandIn';
 import { press, pressButton, settle } from '../support/renderApp';
 import { cardOf, openMachines, setSlots } from './helpers';

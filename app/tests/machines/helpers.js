@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { toIso } from '../../../rules/time';
+import { toIso } from '../../../rules/time/units';
 import renderApp, { openSection, press } from '../support/renderApp';
 
 // FlashList reuses its rows, so their order in the tree is not their order on screen.

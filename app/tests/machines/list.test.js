@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { HOUR, MINUTE, toIso } from '../../../rules/time';
+import { HOUR, MINUTE, toIso } from '../../../rules/time/units';
 import createStandIn from '../../standIn/createStandIn';
 import { press, pressButton, settle, type } from '../support/renderApp';
 import { cardOf, listedIds, openMachines, pressChip, scrollListTo, setSlots } from './helpers';

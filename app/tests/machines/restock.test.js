@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { DAY, HOUR, MINUTE } from '../../../rules/time';
+import { DAY, HOUR, MINUTE } from '../../../rules/time/units';
 import createStandIn from '../../standIn/createStandIn';
 import { openSection, press, pressButton, type } from '../support/renderApp';
 import { openMachines, setSlots } from './helpers';

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { MINUTE } from '../../../rules/time';
+import { MINUTE } from '../../../rules/time/units';
 import { quantityReport } from '../../standIn/fixtures';
 import { openSection, press, pressButton, settle, type } from './renderApp';
 

@@ -1,6 +1,6 @@
-import { MemoryFleet } from '../../memoryFleet.js';
-import { toReadings } from '../../readings.js';
-import { MINUTE, toIso } from '../../time.js';
+import { MemoryFleet } from '../../../memory/memoryFleet.js';
+import { toReadings } from '../../reports/readings.js';
+import { MINUTE, toIso } from '../../time/units.js';
 
 export const START = Date.parse('2027-01-06T14:00:00Z');
 export const MACHINE = { id: 'BL-42', storeNumber: '1234', cleaningIntervalHours: 24 };

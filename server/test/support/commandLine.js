@@ -5,12 +5,12 @@ import { fileURLToPath } from 'node:url';
 
 export const VMM = fileURLToPath(new URL('../../bin/vmm.js', import.meta.url));
 
-const environment = (database, env) => ({ ...process.env, VMM_DATABASE: database, ...env });
+const environment = (location, env) => ({ ...process.env, VMM_DATABASE: location, ...env });
 
 /** Runs `vmm` to its end: `{code, stdout, stderr}`. */
-export const runVmm = (database, args, { input = '', env } = {}) =>
+export const runVmm = (location, args, { input = '', env } = {}) =>
   new Promise((resolve) => {
-    const options = { env: environment(database, env), maxBuffer: 2 ** 28 };
+    const options = { env: environment(location, env), maxBuffer: 2 ** 28 };
     const child = execFile(process.execPath, [VMM, ...args], options, (error, stdout, stderr) =>
       resolve({ code: error?.code ?? 0, stdout, stderr }),
     );
@@ -19,8 +19,8 @@ export const runVmm = (database, args, { input = '', env } = {}) =>
   });
 
 /** Starts a serving command: `{url, pid, stdout, stderr, stop(signal)}`, once it listens. */
-export async function startVmm(database, args = ['serve', '--port', '0'], { env } = {}) {
-  const child = spawn(process.execPath, [VMM, ...args], { env: environment(database, env) });
+export async function startVmm(location, args = ['serve', '--port', '0'], { env } = {}) {
+  const child = spawn(process.execPath, [VMM, ...args], { env: environment(location, env) });
   const exit = once(child, 'close');
   const stop = (signal = 'SIGTERM') => {
     child.kill(signal);

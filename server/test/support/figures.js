@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { MINUTE, toIso } from '../../../rules/time.js';
+import { MINUTE, toIso } from '../../../rules/time/units.js';
 import { refreshTallies } from '../../compliance/refreshTallies.js';
 
 export const cleaning = (at, result = 'complete') => ({ at, durationMin: 10, result });
@@ -19,7 +19,7 @@ export async function beat(world, machineId, from, to = world.at()) {
 /** A reply, which must be the same from the events as from the stored tallies. */
 export async function figures(world, path, client = world.phone) {
   const fromEvents = await client.get(path);
-  await refreshTallies(world.store);
+  await refreshTallies(world.database);
   assert.deepEqual(await client.get(path), fromEvents);
   return fromEvents;
 }

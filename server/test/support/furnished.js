@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
+import { DAY, HOUR, MINUTE } from '../../../rules/time/units.js';
 import { startWorld } from './world.js';
 
 /** Words that only the owner of the machine BL-42 may ever be told. */

@@ -1,4 +1,4 @@
-import { readMailSettings } from '../../mail/settings.js';
+import { readMailSettings } from '../../channels/mail/settings.js';
 import { startSmtp } from './smtp.js';
 import { startWorld } from './world.js';
 

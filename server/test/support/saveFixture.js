@@ -3,10 +3,10 @@
 // Run it once for a release that changes the tables. A released fixture is never saved again.
 import { writeFile } from 'node:fs/promises';
 import Database from 'better-sqlite3';
-import { DAY, HOUR, MINUTE } from '../../../rules/time.js';
-import { issueCode } from '../../access/oneTimeCodes.js';
-import { importMachines, removeMachine } from '../../machines/administer.js';
-import { listMachines } from '../../machines/machineStore.js';
+import { DAY, HOUR, MINUTE } from '../../../rules/time/units.js';
+import { issueCode } from '../../users/oneTimeCodes.js';
+import { importMachines, removeMachine } from '../../fleet/administer.js';
+import { listMachines } from '../../fleet/machineTable.js';
 import { furnishedWorld } from './furnished.js';
 import { PASSWORD } from './world.js';
 
@@ -30,13 +30,13 @@ async function live(world) {
   await phone.call('PUT', '/preferences', { quietStart: '22:00', quietEnd: '07:00' });
   await phone.call('PATCH', '/machine-access/SILENT', { muted: true });
   await phone.call('PATCH', '/alerts', { ids: world.known.ids.slice(0, 1), read: true });
-  await removeMachine(world.store, 'OTHER');
+  await removeMachine(world.database, 'OTHER');
   await world.restart(HOUR);
   await world.report({ machineId: 'BL-42', cleanings: [{ at: world.at(), result: 'aborted' }] });
   await world.pass(11 * MINUTE);
   await phone.ring();
-  const [machine] = await listMachines(world.store);
-  await importMachines(world.store, [{ ...machine, cleaningIntervalHours: 12 }]);
+  const [machine] = await listMachines(world.database);
+  await importMachines(world.database, [{ ...machine, cleaningIntervalHours: 12 }]);
   await world.service.runJobs();
   await phone.send('POST', '/machine-access', { machineId: 'BL-42', code: 'wrong' });
 }
@@ -51,7 +51,7 @@ const days = `from=${world.at(-3 * DAY).slice(0, 10)}&to=${world.at().slice(0, 1
 const secrets = {
   email: world.phone.user.email,
   password: PASSWORD,
-  oneTimeCode: await issueCode(world.store, world.phone.user.id),
+  oneTimeCode: await issueCode(world.database, world.phone.user.id),
   sessionToken: world.phone.token,
   relayToken: world.relay.token,
   ...world.secrets['BL-42'],
@@ -69,6 +69,6 @@ const target = (extension) =>
   new URL(`../fixtures/database-format-${format}.${extension}`, import.meta.url);
 const withoutCursors = (key, value) => (key === 'cursor' ? undefined : value);
 const facts = JSON.stringify({ savedAt: world.at(), secrets, replies }, withoutCursors, 2);
-await writeFile(target('sql'), dump(world.database.location));
+await writeFile(target('sql'), dump(world.scratch.location));
 await writeFile(target('json'), `${facts}\n`);
 for (const end of endings) await end();

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { pino } from 'pino';
-import { DEFAULT_PREFERENCES } from '../../../rules/preferences.js';
-import { MINUTE, toIso } from '../../../rules/time.js';
+import { DEFAULT_PREFERENCES } from '../../../rules/alerts/preferences.js';
+import { MINUTE, toIso } from '../../../rules/time/units.js';
 import { grantAccess } from '../../access/machineAccess.js';
-import { addRelay } from '../../access/relays.js';
-import { hashPassword } from '../../access/secrets.js';
-import { openSession } from '../../access/sessions.js';
-import { importMachines } from '../../machines/administer.js';
+import { addRelay } from '../../fleet/relays.js';
+import { hashPassword } from '../../users/secrets.js';
+import { openSession } from '../../users/sessions.js';
+import { importMachines } from '../../fleet/administer.js';
 import { startService } from '../../service.js';
-import { openStore } from '../../storage/store.js';
+import { openDatabase } from '../../storage/database.js';
 import { Client } from './client.js';
 import { virtualClock } from './clock.js';
 import { scratchDatabase } from './database.js';
@@ -28,20 +28,27 @@ class World {
   /** The server's log lines. */
   logs = [];
 
-  constructor(database, clock, serviceOptions) {
-    Object.assign(this, { database, clock, serviceOptions });
+  constructor(scratch, clock, serviceOptions) {
+    Object.assign(this, { scratch, clock, serviceOptions });
   }
 
   async start() {
     const log = pino({}, { write: (line) => this.logs.push(JSON.parse(line)) });
-    this.store = await openStore(this.database.location, { clock: this.clock, lockWaitMs: 1000 });
-    this.service = await startService(this.store, { log, timers: false, ...this.serviceOptions });
+    this.database = await openDatabase(this.scratch.location, {
+      clock: this.clock,
+      lockWaitMs: 1000,
+    });
+    this.service = await startService(this.database, {
+      log,
+      timers: false,
+      ...this.serviceOptions,
+    });
   }
 
   async stop() {
     await this.service?.stop();
-    await this.store?.close();
-    this.service = this.store = undefined;
+    await this.database?.close();
+    this.service = this.database = undefined;
   }
 
   async restart(downtimeMs = 0) {
@@ -57,7 +64,7 @@ class World {
   /** Each is an ID, or a fleet row whose missing fields get defaults. */
   async addMachines(machines) {
     const rows = machines.map((each) => ({ ...MACHINE, ...(each.id ? each : { id: each }) }));
-    const { added } = await importMachines(this.store, rows);
+    const { added } = await importMachines(this.database, rows);
     for (const { id, ...secrets } of added) this.secrets[id] = secrets;
   }
 
@@ -66,14 +73,14 @@ class World {
     const user = { id: randomUUID(), email, role: 'technician', createdAt: this.clock.now() };
     const preferences = JSON.stringify(DEFAULT_PREFERENCES);
     const row = { ...user, passwordHash: await passwordHash, preferences };
-    await this.store.write(({ db }) => db.insertInto('users').values(row).execute());
-    await grantAccess(this.store, user.id, ids);
+    await this.database.write(({ db }) => db.insertInto('users').values(row).execute());
+    await grantAccess(this.database, user.id, ids);
     return this.addDevice(user);
   }
 
   /** One more device for `client.user`. */
   async addDevice(user) {
-    const { token } = await this.store.write((tx) => openSession(tx, user));
+    const { token } = await this.database.write((tx) => openSession(tx, user));
     return Object.assign(this.client(token), { user });
   }
 
@@ -114,11 +121,11 @@ export async function startWorld(
   const world = new World(await scratchDatabase(), clock ?? virtualClock(start), serviceOptions);
   t.after(async () => {
     await world.stop();
-    await world.database.drop();
+    await world.scratch.drop();
   });
   await world.start();
   await world.addMachines(machines);
-  world.relay = world.client(await addRelay(world.store, 'test'));
+  world.relay = world.client(await addRelay(world.database, 'test'));
   world.phone = await world.addUser('technician@example.com');
   return world;
 }

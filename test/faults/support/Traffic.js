@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR, toIso } from '../../../rules/time.js';
+import { HOUR, toIso } from '../../../rules/time/units.js';
 import { Client, eventually } from '../../../server/test/support/client.js';
 
 const SENDERS = 4;

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { sql } from 'kysely';
-import { toIso } from '../../../rules/time.js';
+import { toIso } from '../../../rules/time/units.js';
 import { grantAccess } from '../../../server/access/machineAccess.js';
-import { addRelay } from '../../../server/access/relays.js';
-import { newPassword } from '../../../server/access/secrets.js';
-import { openSession } from '../../../server/access/sessions.js';
-import { addUser } from '../../../server/access/users.js';
-import { importMachines } from '../../../server/machines/administer.js';
-import { openStore } from '../../../server/storage/store.js';
+import { addRelay } from '../../../server/fleet/relays.js';
+import { newPassword } from '../../../server/users/secrets.js';
+import { openSession } from '../../../server/users/sessions.js';
+import { addUser } from '../../../server/users/users.js';
+import { importMachines } from '../../../server/fleet/administer.js';
+import { openDatabase } from '../../../server/storage/database.js';
 import { startVmm } from '../../../server/test/support/commandLine.js';
 import { scratchDatabase } from '../../../server/test/support/database.js';
 import { startPostgres } from '../../../server/test/support/postgresCluster.js';
@@ -16,21 +16,21 @@ import { Traffic } from './Traffic.js';
 
 const PLACE = { storeNumber: '1234', accountName: 'Corner Mart', timezone: 'America/Chicago' };
 
-export async function withStore(location, work) {
-  const store = await openStore(location);
-  return work(store).finally(() => store.close());
+export async function withDatabase(location, work) {
+  const database = await openDatabase(location);
+  return work(database).finally(() => database.close());
 }
 
-async function furnish(store, machineIds) {
+async function furnish(database, machineIds) {
   await importMachines(
-    store,
+    database,
     machineIds.map((id) => ({ id, ...PLACE })),
   );
   const person = { email: 'technician@example.com', role: 'technician', password: newPassword() };
-  const { id } = await addUser(store, person);
-  await grantAccess(store, id, machineIds);
-  const { token } = await store.write((tx) => openSession(tx, { id, createdAt: tx.now }));
-  return { relayToken: await addRelay(store, 'test'), sessionToken: token };
+  const { id } = await addUser(database, person);
+  await grantAccess(database, id, machineIds);
+  const { token } = await database.write((tx) => openSession(tx, { id, createdAt: tx.now }));
+  return { relayToken: await addRelay(database, 'test'), sessionToken: token };
 }
 
 async function readBack({ db, dialect }) {
@@ -57,7 +57,7 @@ const sorted = (list) => list.toSorted();
 class Rig {
   servers = [];
 
-  async startServer(index = this.servers.length, location = this.database.location) {
+  async startServer(index = this.servers.length, location = this.scratch.location) {
     return (this.servers[index] = await startVmm(location));
   }
 
@@ -66,7 +66,7 @@ class Rig {
     const { traffic } = this;
     await traffic.flows();
     await traffic.finish();
-    const stored = await withStore(this.database.location, readBack);
+    const stored = await withDatabase(this.scratch.location, readBack);
     const machinesOf = (alerts) => sorted(alerts.map(({ machineId }) => machineId));
     const shown = [...traffic.shown.values()].filter(({ type }) => type === 'cleaning_overdue');
 
@@ -102,13 +102,15 @@ export async function startRig(t, { on, servers = 1, machines = 2000 } = {}) {
   t.after(async () => {
     rig.traffic?.abandon();
     await Promise.all(rig.servers.map((server) => server.stop('SIGKILL')));
-    await rig.database?.drop().catch(() => {});
+    await rig.scratch?.drop().catch(() => {});
     await rig.postgres?.stop();
   });
   if (on === 'own postgres') rig.postgres = await startPostgres();
-  rig.database = await scratchDatabase(on === 'sqlite' ? null : rig.postgres?.url);
+  rig.scratch = await scratchDatabase(on === 'sqlite' ? null : rig.postgres?.url);
   const machineIds = makeIds(machines);
-  const tokens = await withStore(rig.database.location, (store) => furnish(store, machineIds));
+  const tokens = await withDatabase(rig.scratch.location, (database) =>
+    furnish(database, machineIds),
+  );
   while (rig.servers.length < servers) await rig.startServer();
   const urls = () => rig.servers.map(({ url }) => url);
   rig.traffic = new Traffic({ urls, machineIds, ...tokens });

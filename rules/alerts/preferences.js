@@ -1,0 +1,43 @@
+import { tzOffset } from '@date-fns/tz';
+import { ALERT_TYPES } from '../alertTypes.js';
+import { MINUTE } from '../time/units.js';
+
+const MINUTES_A_DAY = 24 * 60;
+// Clocks change on the half hour, so a wait that stops at each one is never an hour late.
+const CLOCK_CHANGE_GRID = 30 * MINUTE;
+
+export const DEFAULT_PREFERENCES = {
+  typesEnabled: Object.fromEntries(ALERT_TYPES.map((type) => [type, true])),
+  quietStart: null,
+  quietEnd: null,
+  timezone: 'UTC',
+  emailCritical: false,
+};
+
+export const mergePreferences = (current, update) => ({
+  ...current,
+  ...update,
+  typesEnabled: { ...current.typesEnabled, ...update.typesEnabled },
+});
+
+const minuteOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+const minutesFrom = (from, to) => (((to - from) % MINUTES_A_DAY) + MINUTES_A_DAY) % MINUTES_A_DAY;
+const localMinute = (at, timezone) => Math.floor(at / MINUTE) + tzOffset(timezone, new Date(at));
+
+/** Start inclusive, end exclusive; may cross midnight; equal times mean off. */
+export function isQuiet({ quietStart, quietEnd, timezone }, at) {
+  if (!quietStart || !quietEnd) return false;
+  const start = minuteOfDay(quietStart);
+  return minutesFrom(start, localMinute(at, timezone)) < minutesFrom(start, minuteOfDay(quietEnd));
+}
+
+/** During quiet hours: when to look again, which is their end at the latest. */
+export function nextQuietCheck({ quietEnd, timezone }, now) {
+  const minutesLeft = minutesFrom(localMinute(now, timezone), minuteOfDay(quietEnd));
+  const end = now - (now % MINUTE) + minutesLeft * MINUTE;
+  return Math.min(end, now - (now % CLOCK_CHANGE_GRID) + CLOCK_CHANGE_GRID);
+}
+
+/** A grouped alert rings if any member's type is on. */
+export const isMuted = ({ conditions }, { watched, muted }, { typesEnabled }) =>
+  muted || !watched || !conditions.some(({ type }) => typesEnabled[type]);

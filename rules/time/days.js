@@ -1,0 +1,49 @@
+import { tzOffset } from '@date-fns/tz';
+import { DAY, MINUTE, toIso } from './units.js';
+
+// A `day` is a calendar date as a number, counted from 1970-01-01. A `date` is its YYYY-MM-DD.
+
+export const toDay = (date) => Date.parse(date) / DAY;
+export const toDate = (day) => toIso(day * DAY).slice(0, 10);
+export const addDays = (date, count) => toDate(toDay(date) + count);
+
+export const offsetAt = (time, zone) => Math.round(tzOffset(zone, new Date(time)) * MINUTE);
+
+// Asking for a zone's offset is slow, and a whole fleet asks about the same few days.
+const MOST_REMEMBERED = 4000;
+const startsByZone = new Map();
+
+// Some zones change their clocks at midnight, which then comes twice or not at all.
+function findStart(day, zone) {
+  const midnight = day * DAY;
+  const candidates = [-DAY, DAY].map((near) => midnight - offsetAt(midnight + near, zone));
+  return Math.min(...candidates.filter((time) => time + offsetAt(time, zone) >= midnight));
+}
+
+/** The first instant of a local day. */
+export function startOfDay(day, zone) {
+  if (!(startsByZone.get(zone)?.size < MOST_REMEMBERED)) startsByZone.set(zone, new Map());
+  const starts = startsByZone.get(zone);
+  if (!starts.has(day)) starts.set(day, findStart(day, zone));
+  return starts.get(day);
+}
+
+/** The local day that holds an instant. */
+export function dayAt(time, zone) {
+  const day = Math.floor(time / DAY);
+  if (time < startOfDay(day, zone)) return day - 1;
+  return time < startOfDay(day + 1, zone) ? day : day + 1;
+}
+
+/** The `{from, to}` days of the `count` periods of `length` days that end on `last`, oldest first. */
+export const periodsUntil = (last, { length, count }) =>
+  Array.from({ length: count }, (_, index) => {
+    const to = last - (count - 1 - index) * length;
+    return { from: to - length + 1, to };
+  });
+
+/** The `{from, to}` of the 7 local days that end today. */
+export function lastWeek(now, zone) {
+  const to = dayAt(now, zone);
+  return { from: to - 6, to };
+}

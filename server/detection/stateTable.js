@@ -1,0 +1,91 @@
+import { newMachineState } from '../../rules/detection/monitor.js';
+import { MINUTE } from '../../rules/time/units.js';
+import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
+import { fromAges, fromSlotColumn, toAges, toSlotColumn } from './slotColumn.js';
+
+// Most reports change only the first of these.
+const ROUTINE_COLUMNS = ['version', 'lastHeartbeat', 'updatedAt', 'slots', 'memory'];
+const RARE_COLUMNS = ['nextDeadline', 'score', 'firstHeartbeat', 'onlineSince', 'lastCleanedAt'];
+const STATE_COLUMNS = [...ROUTINE_COLUMNS, ...RARE_COLUMNS];
+
+// Each heartbeat moves the next deadline on. Checking a machine too early is harmless, so the
+// stored deadline, and with it an index, is left alone until it is this near.
+const DEADLINE_LEAD = 5 * MINUTE;
+
+function toState(row) {
+  if (row.memory === null) return newMachineState();
+  const [clockErrorMs, ages, open, openSpells] = JSON.parse(row.memory);
+  return {
+    firstHeartbeat: row.firstHeartbeat,
+    lastHeartbeat: row.lastHeartbeat,
+    onlineSince: row.onlineSince,
+    lastCleanedAt: row.lastCleanedAt,
+    updatedAt: row.updatedAt,
+    clockErrorMs,
+    slots: fromSlotColumn(row.slots),
+    takenAt: fromAges(ages, row.lastHeartbeat),
+    open,
+    openSpells,
+    score: row.score,
+    nextDeadline: row.nextDeadline,
+  };
+}
+
+function toRow({ machine, state, outcome }, { version, now }) {
+  const keepsDeadline =
+    machine.nextDeadline > now + DEADLINE_LEAD && machine.nextDeadline <= state.nextDeadline;
+  const ages = toAges(state.takenAt, state.lastHeartbeat);
+  return {
+    machineId: machine.id,
+    version: outcome.changed ? version : machine.version,
+    nextDeadline: keepsDeadline ? machine.nextDeadline : state.nextDeadline,
+    score: state.score,
+    firstHeartbeat: state.firstHeartbeat,
+    lastHeartbeat: state.lastHeartbeat,
+    onlineSince: state.onlineSince,
+    lastCleanedAt: state.lastCleanedAt,
+    updatedAt: state.updatedAt,
+    slots: outcome.changed ? toSlotColumn(state.slots) : machine.slots,
+    memory: JSON.stringify([state.clockErrorMs, ages, state.open, state.openSpells]),
+  };
+}
+
+const selectByIds = preparedForList((db, ids) =>
+  db
+    .selectFrom('machines')
+    .innerJoin('machineStates', 'machineId', 'id')
+    .select(['id', 'storeNumber', 'accountId', 'cleaningIntervalHours', 'reportTokenHash'])
+    .select(STATE_COLUMNS)
+    .where('id', 'in', ids)
+    .where('removedAt', 'is', null),
+);
+
+const selectDue = prepared((db, param) =>
+  db
+    .selectFrom('machineStates')
+    .select('machineId')
+    .where('nextDeadline', '<=', param('now'))
+    .orderBy('nextDeadline')
+    .limit(param('limit')),
+);
+
+const upsertOf = (changing) => preparedUpsert('machineStates', { key: ['machineId'], changing });
+const [upsertRoutine, upsertWhole] = [upsertOf(ROUTINE_COLUMNS), upsertOf(STATE_COLUMNS)];
+
+/** `{machine, state}` for each of the machines that is in service. */
+export const loadMachines = async (source, ids) =>
+  (await selectByIds(source, ids)).map((row) => ({ machine: row, state: toState(row) }));
+
+export const dueMachineIds = async (source, now, limit) =>
+  (await selectDue(source, { now, limit })).map(({ machineId }) => machineId);
+
+export async function saveStates(tx, monitored) {
+  const [routine, whole] = [[], []];
+  for (const each of monitored) {
+    const row = toRow(each, tx);
+    const isRoutine = RARE_COLUMNS.every((column) => row[column] === each.machine[column]);
+    (isRoutine ? routine : whole).push(row);
+  }
+  await upsertRoutine(tx, routine);
+  await upsertWhole(tx, whole);
+}
