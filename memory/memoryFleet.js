@@ -1,44 +1,25 @@
-import { applyChanges, markAlert } from '../rules/alerts/alerts.js';
-import { openConditionsAsChanges } from '../rules/detection/conditions.js';
-import { planDeliveries } from '../rules/delivery/delivery.js';
-import { answerOffer, countsUntil, isAnswered } from '../rules/delivery/ledger.js';
-import { monitorMachine, newMachineState } from '../rules/detection/monitor.js';
-import { DEFAULT_PREFERENCES } from '../rules/alerts/preferences.js';
-import { cleaningKey } from '../rules/reports/readings.js';
-
-const offerKey = ({ alertId, deviceId }) => `${alertId} ${deviceId}`;
-
-/** The IDs of the alerts that a device has shown or refused. */
-function answeredBy({ answered }, deviceId) {
-  if (!answered.has(deviceId)) answered.set(deviceId, new Set());
-  return answered.get(deviceId);
-}
+import { openProblemsAsChanges } from '../rules/detection/problems.js';
+import { Inboxes } from './inboxes.js';
+import { MonitoredMachine } from './monitoredMachine.js';
 
 /**
  * The rules wired to plain maps in place of a database, for `vmm replay` and the app's stand-in.
  * Every method takes the time; nothing happens between calls.
  */
 export class MemoryFleet {
-  /** By ID: `{machine, state, cleanings, access}`, where `access` is by user. */
+  /** By ID: a MonitoredMachine. */
   machines = new Map();
-  /** By ID: `{preferences, alerts}`, where `alerts` is by ID, oldest first. */
-  users = new Map();
-  lastAlertId = 0;
+  inboxes = new Inboxes(this.machines);
+  users = this.inboxes.users;
+  #lastProblemId = 0;
 
-  /** `machine` is a Machine with its `cleaningIntervalHours`. */
+  /** @param {import('../rules/records.js').Machine} machine */
   addMachine(machine) {
-    const entry = { machine, state: newMachineState(), cleanings: new Map(), access: new Map() };
-    this.machines.set(machine.id, entry);
+    this.machines.set(machine.id, new MonitoredMachine(machine, () => ++this.#lastProblemId));
   }
 
   addUser(userId) {
-    this.users.set(userId, {
-      preferences: DEFAULT_PREFERENCES,
-      alerts: new Map(),
-      mayRing: new Set(),
-      offers: new Map(),
-      answered: new Map(),
-    });
+    this.inboxes.addUser(userId);
   }
 
   /** Returns the MachineAccess, whose `watched` and `muted` the caller may set. */
@@ -47,88 +28,31 @@ export class MemoryFleet {
     if (!entry.access.has(userId)) {
       const access = { userId, machineId, watched: true, muted: false, addedAt: now, live: [] };
       entry.access.set(userId, access);
-      this.alertUser(entry.machine, access, openConditionsAsChanges(entry.state, now));
+      this.inboxes.alertUser(entry.machine, access, openProblemsAsChanges(entry.state, now));
     }
     return entry.access.get(userId);
   }
 
   revoke(userId, machineId) {
     this.machines.get(machineId).access.delete(userId);
-    const user = this.users.get(userId);
-    for (const alert of user.alerts.values()) {
-      if (alert.machineId !== machineId) continue;
-      user.alerts.delete(alert.id);
-      user.mayRing.delete(alert);
-    }
+    this.inboxes.forgetMachine(userId, machineId);
   }
 
   /** Passes the machine's deadlines and applies readings, if any. Returns the monitor's outcome. */
   monitor(machineId, readings, now) {
-    const { machine, state, cleanings, access } = this.machines.get(machineId);
-    const isNew = (cleaning) =>
-      !cleanings.has(cleaningKey(cleaning)) && cleanings.set(cleaningKey(cleaning), cleaning);
-    for (const reading of readings) reading.cleanings = reading.cleanings.filter(isNew);
-    const context = { now, intervalHours: machine.cleaningIntervalHours, resumedAt: -Infinity };
-    const outcome = monitorMachine(state, readings, context);
-    if (outcome.changes.length > 0) {
-      for (const each of access.values()) this.alertUser(machine, each, outcome.changes);
-    }
+    const entry = this.machines.get(machineId);
+    return this.#alertUsers(entry, entry.monitor(readings, now));
+  }
+
+  /** Applies one of rules/detection/interventions.js. */
+  intervene(machineId, intervention, now) {
+    const entry = this.machines.get(machineId);
+    return this.#alertUsers(entry, entry.intervene(intervention, now));
+  }
+
+  #alertUsers({ machine, access }, outcome) {
+    if (outcome.changes.length === 0) return outcome;
+    for (const each of access.values()) this.inboxes.alertUser(machine, each, outcome.changes);
     return outcome;
-  }
-
-  alertUser(machine, access, changes) {
-    if (changes.length === 0) return;
-    const { preferences, alerts, mayRing } = this.users.get(access.userId);
-    const recipient = { userId: access.userId, machine, access, preferences };
-    access.live = access.live.filter((a) => a.resolvedAt === null || a.ringAt > changes[0].at);
-    for (const alert of applyChanges(access.live, changes, recipient, () => ++this.lastAlertId)) {
-      alerts.set(alert.id, alert);
-      mayRing.add(alert);
-    }
-  }
-
-  /** As `POST /deliveries`: returns `{show, nextCheckAt}`. */
-  deliveries(userId, deviceId, permission, now) {
-    const user = this.users.get(userId);
-    const answered = answeredBy(user, deviceId);
-    const candidates = [];
-    for (const alert of user.mayRing) {
-      if (alert.stage === null) user.mayRing.delete(alert);
-      else if (!answered.has(alert.id)) {
-        const { state, access } = this.machines.get(alert.machineId);
-        candidates.push({ alert, access: access.get(userId), score: state.score });
-      }
-    }
-    for (const [key, offer] of user.offers) if (countsUntil(offer) <= now) user.offers.delete(key);
-
-    const { preferences } = user;
-    const offers = [...user.offers.values()];
-    const plan = planDeliveries(candidates, { offers, deviceId, permission, preferences, now });
-    for (const offer of plan.lapsedOffers) user.offers.delete(offerKey(offer));
-    this.storeOffers(user, plan.offers);
-    return plan;
-  }
-
-  /** As `PATCH /alerts`: returns the alerts that were found. IDs are numbers here. */
-  updateAlerts(userId, deviceId, { ids, delivered, ...marks }, now) {
-    const user = this.users.get(userId);
-    const alerts = ids.map((id) => user.alerts.get(id)).filter(Boolean);
-    for (const alert of alerts) {
-      const key = offerKey({ alertId: alert.id, deviceId });
-      const isForgottenAnswer = answeredBy(user, deviceId).has(alert.id) && !user.offers.has(key);
-      if (delivered !== undefined && !(isForgottenAnswer && alert.deliveredAt !== null)) {
-        const offers = [...user.offers.values()].filter(({ alertId }) => alertId === alert.id);
-        this.storeOffers(user, answerOffer(alert, offers, deviceId, delivered, now));
-      }
-      markAlert(alert, marks);
-    }
-    return alerts;
-  }
-
-  storeOffers(user, offers) {
-    for (const offer of offers) {
-      user.offers.set(offerKey(offer), offer);
-      if (isAnswered(offer)) answeredBy(user, offer.deviceId).add(offer.alertId);
-    }
   }
 }

@@ -1,13 +1,72 @@
-/** Worst first within each kind. */
-export const FLAVOR_TYPES = ['flavor_empty', 'flavor_expired', 'flavor_expiring', 'flavor_low'];
-export const ALERT_TYPES = ['offline', 'cleaning_overdue', 'cleaning_due', ...FLAVOR_TYPES];
-
-/** The top of each ladder, and the step below it. */
-export const STEP_BELOW = {
-  cleaning_overdue: 'cleaning_due',
-  flavor_empty: 'flavor_low',
-  flavor_expired: 'flavor_expiring',
+/**
+ * Every kind of problem, worst first within each subject. To add one, give it a row here and a
+ * condition in detection/conditions.js.
+ *
+ * - `subject`: the problems of one `flavor` subject are in a slot, and share an alert
+ * - `points`: what it adds to the priority score
+ * - `stepBelow`: the milder type that leads up to it, and that it hides
+ * - `label`: its name on a switch or in a list
+ * - `says`: completes "machine BL-42 …", or "1 flavor …" and "2 flavors …"
+ */
+export const TYPES = {
+  offline: {
+    subject: 'connectivity',
+    severity: 'critical',
+    points: 100,
+    label: 'Offline',
+    says: ['went offline'],
+  },
+  cleaning_overdue: {
+    subject: 'cleaning',
+    severity: 'critical',
+    points: 80,
+    stepBelow: 'cleaning_due',
+    bypassesThrottle: true,
+    label: 'Cleaning overdue',
+    says: ['is overdue for cleaning'],
+  },
+  cleaning_due: {
+    subject: 'cleaning',
+    severity: 'warning',
+    points: 40,
+    label: 'Cleaning due',
+    says: ['is due for cleaning'],
+  },
+  flavor_empty: {
+    subject: 'flavor',
+    severity: 'critical',
+    points: 60,
+    stepBelow: 'flavor_low',
+    label: 'Flavor empty',
+    says: ['just ran out', 'just ran out'],
+  },
+  flavor_expired: {
+    subject: 'flavor',
+    severity: 'critical',
+    points: 60,
+    stepBelow: 'flavor_expiring',
+    label: 'Flavor expired',
+    says: ['just expired', 'just expired'],
+  },
+  flavor_expiring: {
+    subject: 'flavor',
+    severity: 'warning',
+    points: 20,
+    label: 'Flavor expiring',
+    says: ['expires within 48 hours', 'expire within 48 hours'],
+  },
+  flavor_low: {
+    subject: 'flavor',
+    severity: 'warning',
+    points: 20,
+    label: 'Flavor low',
+    says: ['is running low', 'are running low'],
+  },
 };
+
+export const ALERT_TYPES = Object.keys(TYPES);
+export const isFlavorType = (type) => TYPES[type].subject === 'flavor';
+export const FLAVOR_TYPES = ALERT_TYPES.filter(isFlavorType);
 
 /** The alert types that each switch in Settings covers. */
 export const TYPE_TOGGLES = {
@@ -17,17 +76,25 @@ export const TYPE_TOGGLES = {
   flavor_low: ['flavor_low', 'flavor_empty'],
 };
 
-export const isFlavorType = (type) => FLAVOR_TYPES.includes(type);
-export const severityOf = (type) =>
-  type === 'offline' || type in STEP_BELOW ? 'critical' : 'warning';
+export const severityOf = (type) => TYPES[type].severity;
 export const soundFor = ({ severity }) => (severity === 'critical' ? 'critical' : 'routine');
-export const bypassesThrottle = ({ type }) => type === 'cleaning_overdue';
+export const bypassesThrottle = ({ type }) => TYPES[type].bypassesThrottle === true;
 
 /** Lower rings first. */
 export function urgencyOf(alert) {
   if (bypassesThrottle(alert)) return 0;
   return alert.severity === 'critical' ? 1 : 2;
 }
+
+/** Whether one problem leaves nothing to say of another. An empty slot has nothing left to spoil. */
+export const hides = (top, { type, slot }) =>
+  top.slot === slot &&
+  top.type !== type &&
+  (top.type === 'flavor_empty' || TYPES[top.type].stepBelow === type);
+
+/** Of one machine's open problems, those that no other hides. */
+export const worthTelling = (problems) =>
+  problems.filter((problem) => !problems.some((top) => hides(top, problem)));
 
 export const conditionKey = (machineId, { type, slot }) =>
   slot === null ? `${machineId}:${type}` : `${machineId}:${type}:${slot}`;

@@ -1,4 +1,4 @@
-import { conditionKey, isFlavorType, severityOf, STEP_BELOW } from '../alertTypes.js';
+import { conditionKey, isFlavorType, severityOf, TYPES } from '../alertTypes.js';
 import { alertMessage, worstFirst } from './messages.js';
 import { isMuted, isQuiet } from './preferences.js';
 import { MINUTE } from '../time/units.js';
@@ -67,7 +67,7 @@ function addCondition(alert, { type, slot, flavorName }, { machine, access, pref
 
 /** Clears or outranks the condition that `change` bears on, and returns whether there was one. */
 function settleCondition(alert, { raised, type, slot, at }) {
-  const settledType = raised ? STEP_BELOW[type] : type;
+  const settledType = raised ? TYPES[type].stepBelow : type;
   const condition = alert.conditions.find(
     (each) => each.open && each.type === settledType && each.slot === slot,
   );

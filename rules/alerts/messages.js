@@ -1,17 +1,4 @@
-import { FLAVOR_TYPES, isFlavorType } from '../alertTypes.js';
-
-const MACHINE_PHRASES = {
-  offline: 'went offline',
-  cleaning_due: 'is due for cleaning',
-  cleaning_overdue: 'is overdue for cleaning',
-};
-
-const FLAVOR_PHRASES = {
-  flavor_empty: ['flavor just ran out', 'flavors just ran out'],
-  flavor_expired: ['flavor just expired', 'flavors just expired'],
-  flavor_expiring: ['flavor expires within 48 hours', 'flavors expire within 48 hours'],
-  flavor_low: ['flavor is running low', 'flavors are running low'],
-};
+import { FLAVOR_TYPES, isFlavorType, TYPES } from '../alertTypes.js';
 
 export const worstFirst = (a, b) =>
   FLAVOR_TYPES.indexOf(a.type) - FLAVOR_TYPES.indexOf(b.type) || a.slot - b.slot;
@@ -26,7 +13,8 @@ function flavorPhrase(conditions) {
   const counted = worstPerSlot(conditions);
   return FLAVOR_TYPES.flatMap((type) => {
     const count = counted.filter((condition) => condition.type === type).length;
-    return count === 0 ? [] : `${count} ${FLAVOR_PHRASES[type][count === 1 ? 0 : 1]}`;
+    const [one, many] = TYPES[type].says;
+    return count === 0 ? [] : count === 1 ? `1 flavor ${one}` : `${count} flavors ${many}`;
   }).join(', ');
 }
 
@@ -34,7 +22,7 @@ export function alertMessage({ id, storeNumber }, conditions) {
   const [{ type }] = conditions;
   const problem = isFlavorType(type)
     ? flavorPhrase(conditions)
-    : `machine ${id} ${MACHINE_PHRASES[type]}`;
+    : `machine ${id} ${TYPES[type].says[0]}`;
   return `Store #${storeNumber}: ${problem}`;
 }
 

@@ -40,4 +40,4 @@ export function nextQuietCheck({ quietEnd, timezone }, now) {
 
 /** A grouped alert rings if any member's type is on. */
 export const isMuted = ({ conditions }, { watched, muted }, { typesEnabled }) =>
-  muted || !watched || !conditions.some(({ type }) => typesEnabled[type]);
+  muted || !watched || !conditions.some(({ type }) => typesEnabled[type] !== false);

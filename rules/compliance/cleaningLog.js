@@ -1,7 +1,7 @@
 import { cleaningDueAt, cleaningState } from '../machines/cleaning.js';
 import { dayAt, offsetAt } from '../time/days.js';
 import { dailyFigures, scheduleBefore } from './rates.js';
-import { OFFLINE_AFTER } from '../detection/spells.js';
+import { OFFLINE_AFTER } from '../detection/connectivity.js';
 import { tallyDays } from './tallies.js';
 import { DAY, HOUR, MINUTE, toIso } from '../time/units.js';
 

@@ -1,5 +1,4 @@
 import { dayAt, startOfDay } from '../time/days.js';
-import { OUTAGE } from '../detection/spells.js';
 
 // A tally is what happened to one machine on one local day. It depends neither on the time of
 // asking nor on the machine's interval, so it can be stored, and a day without events needs none.
@@ -30,7 +29,7 @@ export function addSpell(tallies, { slot, startedAt, endedAt }, span) {
   const last = Math.min(to, dayAt(endedAt === null ? now : endedAt - 1, zone));
   for (let day = first; day <= last; day++) {
     const tally = tallyOf(tallies, day);
-    if (slot === OUTAGE) {
+    if (!slot) {
       const start = Math.max(startedAt, startOfDay(day, zone));
       const end = Math.min(endedAt ?? now, startOfDay(day + 1, zone));
       tally.offlineMs += upBetween(start, end, downtimes);

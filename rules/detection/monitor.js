@@ -1,146 +1,157 @@
 import { cleaningDueAt, cleaningState, nextCleaningChange } from '../machines/cleaning.js';
-import { ConditionCheck } from './conditions.js';
 import { priorityScore } from '../machines/priority.js';
-import { applySlotReading, neverTaken, unusedSlots } from '../reports/slotReadings.js';
 import { expiryOf, nextFreshnessChange, slotSeverity } from '../machines/slots.js';
-import {
-  closeSpell,
-  holdsExpiredFlavor,
-  holdsFlavor,
-  OFFLINE_AFTER,
-  openSpell,
-  OUTAGE,
-} from './spells.js';
+import { applySlotReading, neverTaken, unusedSlots } from '../reports/slotReadings.js';
 import { DAY, soonest } from '../time/units.js';
+import { checkCleaning, checkSlot } from './conditions.js';
+import { offlineFrom, OFFLINE_AFTER, onlineUntil } from './connectivity.js';
+import { emptyOutcome, ProblemBook } from './problems.js';
 
 // A heartbeat further back than this is likelier a reset clock than the machine's true first day.
 const LONGEST_BACKLOG = 90 * DAY;
 
-/** All that is known of a machine that has never reported. Times are in milliseconds. */
+/**
+ * All that is known of a machine that has never reported.
+ * @returns {import('../records.js').MachineState}
+ */
 export const newMachineState = () => ({
   firstHeartbeat: null,
   lastHeartbeat: null,
   onlineSince: null,
+  inServiceSince: 0,
   lastCleanedAt: null,
   updatedAt: null,
   clockErrorMs: 0,
   slots: unusedSlots(),
   takenAt: neverTaken(),
-  open: [],
-  openSpells: {},
+  problems: [],
   score: 0,
   nextDeadline: null,
 });
 
-/** The last instant at which a silent machine is still online. Server downtime does not count. */
-function onlineUntil({ lastHeartbeat, onlineSince }, resumedAt) {
-  const outlivedDowntime = onlineSince !== null && onlineSince < resumedAt;
-  return (outlivedDowntime ? Math.max(lastHeartbeat, resumedAt) : lastHeartbeat) + OFFLINE_AFTER;
-}
+const dueAtOf = ({ lastCleanedAt, firstHeartbeat }, { accountSince = 0, cleaningIntervalHours }) =>
+  cleaningDueAt(lastCleanedAt, Math.max(firstHeartbeat, accountSince), cleaningIntervalHours);
 
-function applyHeartbeat(state, heartbeat, { now, resumedAt }, outcome) {
-  const { spells } = outcome;
+function applyHeartbeat(book, heartbeat, { machine, now, resumedAt }) {
+  const { state, outcome } = book;
   if (state.lastHeartbeat === null) {
-    state.firstHeartbeat = state.lastHeartbeat = heartbeat;
+    state.firstHeartbeat ??= heartbeat;
+    state.lastHeartbeat = heartbeat;
     outcome.changed = true;
   } else if (heartbeat > state.lastHeartbeat) {
     const until = onlineUntil(state, resumedAt);
-    if (heartbeat > until) openSpell(state.openSpells, OUTAGE, until, spells);
-    closeSpell(state.openSpells, OUTAGE, heartbeat, spells);
+    const from = heartbeat > until ? offlineFrom(machine, state, until) : until;
+    if (heartbeat > from) book.open('offline', null, from);
+    book.end('offline', null, heartbeat);
     state.lastHeartbeat = heartbeat;
-    if (state.onlineSince === null) outcome.changed = true;
   } else if (heartbeat >= state.firstHeartbeat) {
     if (heartbeat < state.lastHeartbeat) outcome.lateHeartbeats.push(heartbeat);
   } else if (heartbeat > now - LONGEST_BACKLOG) {
-    const gap = {
-      slot: OUTAGE,
-      startedAt: heartbeat + OFFLINE_AFTER,
-      endedAt: state.firstHeartbeat,
-    };
-    if (gap.endedAt > gap.startedAt) spells.push(gap);
+    book.addPast('offline', heartbeat + OFFLINE_AFTER, state.firstHeartbeat);
     state.firstHeartbeat = heartbeat;
     outcome.changed = true;
   }
 }
 
-function applySlot(state, reading, at, outcome) {
+function applySlot(book, reading, at) {
+  const { state, outcome } = book;
   const slot = state.slots[reading.slot - 1];
   const before = { ...slot };
   if (!applySlotReading(state, reading, at)) return;
   outcome.changed = true;
-  if (slot.expiresAt === before.expiresAt && holdsFlavor(slot) === holdsFlavor(before)) return;
-
+  if (at < state.inServiceSince) return;
   // In a backlog, what the slot held may have expired since the reading before.
-  const { openSpells } = state;
-  if (holdsExpiredFlavor(before, at))
-    openSpell(openSpells, slot.slot, expiryOf(before), outcome.spells);
-  if (holdsExpiredFlavor(slot, at)) openSpell(openSpells, slot.slot, at, outcome.spells);
-  else closeSpell(openSpells, slot.slot, at, outcome.spells);
+  if (slot.expiresAt !== before.expiresAt || slot.quantityPct === 0) checkSlot(book, before, at);
+  const isNewStock = before.expiresAt !== null && slot.expiresAt !== before.expiresAt;
+  checkSlot(book, slot, at, { loadedAt: isNewStock ? at : -Infinity });
 }
 
-function applyReading(state, reading, context, outcome) {
-  applyHeartbeat(state, reading.heartbeat, context, outcome);
-  state.clockErrorMs = reading.clockErrorMs ?? state.clockErrorMs;
-  for (const slot of reading.slots) applySlot(state, slot, reading.at, outcome);
-  for (const { at, result } of reading.cleanings) {
-    if (result === 'complete') state.lastCleanedAt = Math.max(at, state.lastCleanedAt ?? at);
-    outcome.changed = true;
-  }
+function applyCleaning(book, { at, result }, { machine, now }) {
+  const { state, outcome } = book;
+  outcome.changed = true;
+  const isNewest = at > (state.lastCleanedAt ?? -Infinity) && at >= (machine.accountSince ?? 0);
+  if (result !== 'complete' || !isNewest) return;
+  const doneAt = Math.min(at, now);
+  if (doneAt >= state.inServiceSince) checkCleaning(book, dueAtOf(state, machine), doneAt);
+  state.lastCleanedAt = at;
+  if (doneAt >= state.inServiceSince) checkCleaning(book, dueAtOf(state, machine), doneAt);
 }
 
-/** Brings the conditions up to the instant `at`, and finds when time alone next changes one. */
-function evaluate(state, at, { intervalHours, resumedAt }, outcome) {
-  const check = new ConditionCheck(state.open, at, outcome.changes);
+const byTime = (list) => (list.length > 1 ? [...list].sort((a, b) => a.at - b.at) : list);
 
-  const until = onlineUntil(state, resumedAt);
-  const offline = at > until;
-  check.connectivity(offline, until);
-  if (offline) openSpell(state.openSpells, OUTAGE, until, outcome.spells);
-  state.onlineSince = offline ? null : (state.onlineSince ?? at);
+function applyReading(book, reading, context) {
+  applyHeartbeat(book, reading.heartbeat, context);
+  book.state.clockErrorMs = reading.clockErrorMs ?? book.state.clockErrorMs;
+  for (const slot of reading.slots) applySlot(book, slot, reading.at);
+  for (const cleaning of byTime(reading.cleanings)) applyCleaning(book, cleaning, context);
+}
 
-  const dueAt = cleaningDueAt(state.lastCleanedAt, state.firstHeartbeat, intervalHours);
-  const cleaning = cleaningState(dueAt, at);
-  check.cleaning(cleaning);
+/** Checks every condition at `at`, and returns when time alone next changes one. */
+function checkAll(book, at, machine, until) {
+  const { state } = book;
+  const from = at > until ? offlineFrom(machine, state, until) : until;
+  if (at > from) book.open('offline', null, from);
+  const dueAt = dueAtOf(state, machine);
+  checkCleaning(book, dueAt, at);
 
-  let deadline = soonest(nextCleaningChange(dueAt, at), until + 1, at);
+  let deadline = soonest(nextCleaningChange(dueAt, at), from + 1, at);
   const severities = state.slots.map((slot) => {
     const expiry = expiryOf(slot);
-    check.slot(slot, expiry);
-    if (holdsExpiredFlavor(slot, at, expiry)) {
-      openSpell(state.openSpells, slot.slot, expiry, outcome.spells);
-    }
+    checkSlot(book, slot, at, { expiry });
     deadline = Math.min(deadline, nextFreshnessChange(expiry, at));
     return slotSeverity(slot, at, expiry);
   });
-  for (const { clearsAt } of state.open) deadline = soonest(deadline, clearsAt ?? Infinity, at);
+  for (const { clearsAt } of state.problems) deadline = soonest(deadline, clearsAt ?? Infinity, at);
+  const offline = book.find('offline', null) !== undefined;
+  state.score = priorityScore(offline, cleaningState(dueAt, at), severities);
+  return deadline;
+}
 
-  state.score = priorityScore(offline, cleaning, severities);
+/** Brings the state up to the instant `at`. Until it is in service, a machine has no problems. */
+export function evaluate(book, at, { machine, resumedAt }) {
+  const { state, outcome } = book;
+  let deadline = soonest(Infinity, state.inServiceSince, at);
+  state.score = 0;
+  if (state.lastHeartbeat !== null) {
+    const until = onlineUntil(state, resumedAt);
+    const wasOnline = state.onlineSince !== null;
+    state.onlineSince = at > until ? null : (state.onlineSince ?? at);
+    outcome.changed ||= wasOnline === at > until;
+    deadline =
+      at < state.inServiceSince
+        ? soonest(deadline, until + 1, at)
+        : checkAll(book, at, machine, until);
+  }
+  outcome.changed ||= at === state.inServiceSince;
   state.nextDeadline = deadline === Infinity ? null : deadline;
+  book.settle(at);
+}
+
+/** Passes the machine's deadlines up to `until`, each at its own time. */
+export function passDeadlines(book, until, context) {
+  const { state } = book;
+  while (state.nextDeadline !== null && state.nextDeadline <= until) {
+    evaluate(book, state.nextDeadline, context);
+  }
 }
 
 /**
- * The one step of change detection: passes the machine's deadlines up to `now`, each at its own
- * time, then applies the readings of one request. Updates `state` in place.
+ * The one step of change detection: passes the machine's deadlines up to `now`, then applies the
+ * readings of one request. Updates `state` in place.
  *
- * `context` is `{now, intervalHours, resumedAt}`, the last being the end of the latest server
- * downtime. Readings must hold only cleanings that are new. The outcome gathers the conditions
- * that were raised or cleared, the spells to store, and whether clients need the machine again.
+ * `context` is `{machine, now, resumedAt}`, the last being the end of the latest server downtime.
+ * Readings must hold only cleanings that are new. The outcome gathers the problems to store, the
+ * changes that raise or clear alerts, and whether clients need the machine again.
  */
 export function monitorMachine(state, readings, context, outcome = emptyOutcome()) {
   const { now } = context;
+  const book = new ProblemBook(state, outcome);
   // At one instant, reports come before deadlines.
-  const deadlinesUntil = readings.length > 0 ? now - 1 : now;
-  while (state.nextDeadline !== null && state.nextDeadline <= deadlinesUntil) {
-    evaluate(state, state.nextDeadline, context, outcome);
-  }
+  passDeadlines(book, readings.length > 0 ? now - 1 : now, context);
   if (readings.length > 0) {
-    const inOrder = readings.length > 1 ? [...readings].sort((a, b) => a.at - b.at) : readings;
-    for (const reading of inOrder) applyReading(state, reading, context, outcome);
-    evaluate(state, now, context, outcome);
+    for (const reading of byTime(readings)) applyReading(book, reading, context);
+    evaluate(book, now, context);
   }
-  if (outcome.changes.length > 0) outcome.changed = true;
   if (outcome.changed) state.updatedAt = now;
   return outcome;
 }
-
-export const emptyOutcome = () => ({ changes: [], spells: [], lateHeartbeats: [], changed: false });

@@ -1,47 +1,77 @@
+import { worthTelling } from '../alertTypes.js';
 import { toIso } from '../time/units.js';
 
 // The records that the API gives out, from the forms that the rules work on.
 
-export const toStatusRecord = (machineId, cleaningIntervalHours, state) =>
-  state.lastHeartbeat === null
-    ? null
-    : {
-        machineId,
-        online: state.onlineSince !== null,
-        lastHeartbeat: toIso(state.lastHeartbeat),
-        firstReportAt: toIso(state.firstHeartbeat),
-        lastCleanedAt: toIso(state.lastCleanedAt),
-        cleaningIntervalHours,
-        updatedAt: toIso(state.updatedAt),
-      };
+function toStatusRecord(machine, state, { problems, pause, silentRelay = null }) {
+  if (state.lastHeartbeat === null) return null;
+  const online = state.onlineSince !== null;
+  const isOffline = problems.some(({ type }) => type === 'offline');
+  return {
+    machineId: machine.id,
+    online,
+    storeClosed: !online && !isOffline && !pause,
+    silentRelay: isOffline ? silentRelay : null,
+    lastHeartbeat: toIso(state.lastHeartbeat),
+    firstReportAt: toIso(Math.max(state.firstHeartbeat, machine.accountSince ?? 0)),
+    lastCleanedAt: toIso(state.lastCleanedAt),
+    cleaningIntervalHours: machine.cleaningIntervalHours,
+    updatedAt: toIso(state.updatedAt),
+  };
+}
 
-/** A machine record, all but its `slots`. */
-export const toMachineRecord = (machine, access, state) => ({
+const toProblemRecord = ({ id, type, slot, startedAt }) => ({
+  id: String(id),
+  type,
+  slot,
+  since: toIso(startedAt),
+});
+
+const toClaimRecord = ({ userId, name, startedAt }) => ({ userId, name, at: toIso(startedAt) });
+const toPauseRecord = ({ endedAt, reason, name }) => ({ until: toIso(endedAt), reason, name });
+
+/** `current` is `{slots, problems, claim, pause, silentRelay}`, with the problems that are open. */
+export const toMachineRecord = (machine, access, state, current) => ({
   id: machine.id,
   storeNumber: machine.storeNumber,
   accountId: machine.accountId,
   accountName: machine.accountName,
   siteName: machine.siteName,
+  territory: machine.territory ?? null,
+  openHours: machine.openHours ?? null,
   timezone: machine.timezone,
   watched: Boolean(access.watched),
   muted: Boolean(access.muted),
-  status: toStatusRecord(machine.id, machine.cleaningIntervalHours, state),
+  mutedUntil: toIso(access.mutedUntil ?? null),
+  status: toStatusRecord(machine, state, current),
+  slots: state.lastHeartbeat === null ? [] : current.slots,
+  problems: worthTelling(current.problems).map(toProblemRecord),
+  claim: current.claim ? toClaimRecord(current.claim) : null,
+  pause: current.pause ? toPauseRecord(current.pause) : null,
 });
 
-export const toAccessRecord = ({ userId, machineId, watched, muted, addedAt }) => ({
+export const toAccessRecord = ({ userId, machineId, watched, muted, mutedUntil, addedAt }) => ({
   userId,
   machineId,
   watched: Boolean(watched),
   muted: Boolean(muted),
+  mutedUntil: toIso(mutedUntil ?? null),
   addedAt: toIso(addedAt),
 });
 
-export const toCleaningRecord = ({ machineId, at, statedAt, durationMin, result }) => ({
-  machineId,
-  at: toIso(at),
-  durationMin,
-  result,
-  timeCorrected: at !== statedAt,
+export const toCleaningRecord = (cleaning) => ({
+  id: cleaning.id,
+  machineId: cleaning.machineId,
+  at: toIso(cleaning.at),
+  durationMin: cleaning.durationMin,
+  result: cleaning.result,
+  timeCorrected: cleaning.timing !== 'stated',
+  timeEstimated: cleaning.timing === 'estimated',
+  recordedBy: cleaning.userId
+    ? { userId: cleaning.userId, name: cleaning.name, at: toIso(cleaning.receivedAt) }
+    : null,
+  note: cleaning.note ?? null,
+  withdrawnAt: toIso(cleaning.withdrawnAt ?? null),
 });
 
 export const toOutageRecord = ({ startedAt, endedAt }) => ({

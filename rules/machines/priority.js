@@ -1,15 +1,18 @@
-import { isCriticalSlot, isWarningSlot } from './slots.js';
+import { TYPES } from '../alertTypes.js';
 
 const MAX_SCORE = 300;
-const CLEANING_POINTS = { ok: 0, due: 40, overdue: 80 };
 
+/** Each slot with a warning counts, and the critical ones count once between them. */
 export function priorityScore(offline, cleaning, slotSeverities) {
-  const score =
-    (offline ? 100 : 0) +
-    CLEANING_POINTS[cleaning] +
-    (slotSeverities.some(isCriticalSlot) ? 60 : 0) +
-    20 * slotSeverities.filter(isWarningSlot).length;
-  return Math.min(score, MAX_SCORE);
+  let [score, criticalSlots] = [offline ? TYPES.offline.points : 0, 0];
+  if (cleaning !== 'ok') score += TYPES[`cleaning_${cleaning}`].points;
+  for (const problem of slotSeverities) {
+    if (problem === 'ok' || problem === 'unused') continue;
+    const { severity, points } = TYPES[`flavor_${problem}`];
+    if (severity === 'critical') criticalSlots = Math.max(criticalSlots, points);
+    else score += points;
+  }
+  return Math.min(score + criticalSlots, MAX_SCORE);
 }
 
 /** Plain code-unit order, so that the phone and the server agree whatever their locale. */

@@ -38,7 +38,9 @@ function toCleanings({ machineId, cleanings }, shift, arrivedAt, notice) {
       return [];
     }
     const durationMin = minutes === null ? null : Math.round(minutes);
-    return { machineId, statedAt, at: statedAt - shift, durationMin, result };
+    const timing = shift === 0 ? 'stated' : 'corrected';
+    const times = { statedAt, at: statedAt - shift, timing, receivedAt: arrivedAt };
+    return { machineId, id: String(statedAt), ...times, durationMin, result };
   });
 }
 
@@ -66,4 +68,4 @@ export function toReadings(reports, { arrivedAt, fromRelay, onNotice = () => {} 
 }
 
 /** What makes a cleaning the same one when it is sent again. */
-export const cleaningKey = ({ machineId, statedAt }) => `${statedAt} ${machineId}`;
+export const cleaningKey = ({ machineId, id }) => `${id} ${machineId}`;

@@ -48,11 +48,11 @@ test('a new flavor without a date has an unknown expiry, and no flavor has no co
   timeline.slot({ quantityPct: 10, expiresAt: timeline.at(HOUR) });
   timeline.slot({ flavorName: 'Chai' });
   assert.deepEqual(
-    timeline.state.open.map(({ type }) => type),
+    timeline.state.problems.map(({ type }) => type),
     ['flavor_low'],
   );
   timeline.slot({ flavorName: null });
-  assert.deepEqual(timeline.state.open, []);
+  assert.deepEqual(timeline.state.problems, []);
   assert.deepEqual(timeline.messages, [EXPIRING]);
 });
 
@@ -107,11 +107,8 @@ test('a backlog records when a slot held expired flavor, and alerts only on what
     slots: [{ slot: 1, flavorName: 'Mocha', quantityPct: 80, expiresAt: timeline.at(expiresIn) }],
   });
   timeline.report(reading(5 * HOUR, -3 * HOUR), reading(HOUR, 9 * DAY), { at: timeline.at() });
-  assert.deepEqual(timeline.spells.at(-1), {
-    slot: 1,
-    startedAt: START - 3 * HOUR,
-    endedAt: START - HOUR,
-  });
+  const { slot, startedAt, endedAt } = timeline.problems.find((p) => p.type === 'flavor_expired');
+  assert.deepEqual([slot, startedAt, endedAt], [1, START - 3 * HOUR, START - HOUR]);
   assert.deepEqual(timeline.messages, []);
 });
 

@@ -83,12 +83,9 @@ test('no condition is raised again before it has cleared, and each raise is in o
 
 test('whatever the screen shows as wrong is an open condition, and the scores agree', () => {
   const afterEach = ({ state, now }) => {
-    const shown = assessMachine(
-      { ...toMachineRecord(MACHINE, {}, state), slots: state.slots },
-      now,
-    );
+    const shown = assessMachine(toMachineRecord(MACHINE, {}, state, state), now);
     const isOpen = (type, slot = null) =>
-      state.open.some((c) => c.type === type && c.slot === slot);
+      state.problems.some((c) => c.type === type && c.slot === slot);
     assert.equal(state.score, shown.score);
     assert.equal(isOpen('offline'), shown.offline);
     assert.equal(isOpen('cleaning_overdue'), shown.cleaning === 'overdue');

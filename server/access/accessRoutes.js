@@ -5,6 +5,7 @@ import {
   listOf,
   machineId,
   noContent,
+  orNull,
   record,
   replies,
   string,
@@ -19,6 +20,7 @@ const access = record({
   machineId,
   watched: boolean,
   muted: boolean,
+  mutedUntil: orNull(time),
   addedAt: time,
 });
 

@@ -1,5 +1,5 @@
 import { applyChanges, GROUPING_WINDOW } from '../../rules/alerts/alerts.js';
-import { openConditionsAsChanges } from '../../rules/detection/conditions.js';
+import { openProblemsAsChanges } from '../../rules/detection/problems.js';
 import { loadPreferences } from '../users/preferences.js';
 import { groupBy } from '../groupBy.js';
 import { prepared, preparedForList } from '../storage/prepared.js';
@@ -75,7 +75,7 @@ export function alertNewcomer(tx, userId, gained) {
   const deliveries = gained.map(({ machine, state }) => ({
     machine,
     access,
-    changes: openConditionsAsChanges(state, tx.now),
+    changes: openProblemsAsChanges(state, tx.now),
     alerts: [],
   }));
   return raise(tx, deliveries);

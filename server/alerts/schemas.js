@@ -1,4 +1,4 @@
-import { ALERT_TYPES } from '../../rules/alerts/alertTypes.js';
+import { ALERT_TYPES } from '../../rules/alertTypes.js';
 import {
   boolean,
   integer,

@@ -1,14 +1,28 @@
-import { emptyOutcome, monitorMachine } from '../../rules/detection/monitor.js';
+import { intervene } from '../../rules/detection/interventions.js';
+import { monitorMachine } from '../../rules/detection/monitor.js';
+import { emptyOutcome } from '../../rules/detection/problems.js';
 import { alertUsers } from '../alerts/raising.js';
 import { groupBy } from '../groupBy.js';
-import { keepNewCleanings, saveSpells } from './eventTables.js';
+import { keepNewCleanings } from './cleaningTable.js';
+import { saveProblems } from './problemTable.js';
 import { loadMachines, saveStates } from './stateTable.js';
 
 /** Stores what the monitor found for each `{machine, state, outcome}`, alerts included. */
 export async function saveOutcomes(tx, monitored) {
   await saveStates(tx, monitored);
-  await saveSpells(tx, monitored);
+  await saveProblems(tx, monitored);
   await alertUsers(tx, monitored);
+}
+
+const contextOf = ({ now, service }, machine) => ({ machine, now, resumedAt: service.resumedAt });
+
+/** Applies one of rules/detection/interventions.js to those of the machines that are in service. */
+export async function interveneIn(tx, machineIds, intervention) {
+  const loaded = await loadMachines(tx, machineIds);
+  for (const each of loaded) {
+    each.outcome = intervene(each.state, intervention, contextOf(tx, each.machine));
+  }
+  await saveOutcomes(tx, loaded);
 }
 
 /**
@@ -29,9 +43,7 @@ export async function detect(tx, submissions, dueIds) {
   const monitor = (machineId, readings) => {
     const each = loaded.get(machineId);
     if (!each.outcome) monitored.push(Object.assign(each, { outcome: emptyOutcome() }));
-    const intervalHours = each.machine.cleaningIntervalHours;
-    const context = { now: tx.now, intervalHours, resumedAt: tx.service.resumedAt };
-    monitorMachine(each.state, readings, context, each.outcome);
+    monitorMachine(each.state, readings, contextOf(tx, each.machine), each.outcome);
   };
   for (const readings of requests) {
     for (const [id, own] of groupBy(readings, ({ machineId }) => machineId)) monitor(id, own);

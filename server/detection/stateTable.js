@@ -1,31 +1,39 @@
 import { newMachineState } from '../../rules/detection/monitor.js';
 import { MINUTE } from '../../rules/time/units.js';
 import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
+import { openProblemsOf } from './problemTable.js';
 import { fromAges, fromSlotColumn, toAges, toSlotColumn } from './slotColumn.js';
 
 // Most reports change only the first of these.
 const ROUTINE_COLUMNS = ['version', 'lastHeartbeat', 'updatedAt', 'slots', 'memory'];
-const RARE_COLUMNS = ['nextDeadline', 'score', 'firstHeartbeat', 'onlineSince', 'lastCleanedAt'];
+const RARE_COLUMNS = [
+  'nextDeadline',
+  'score',
+  'firstHeartbeat',
+  'onlineSince',
+  'inServiceSince',
+  'lastCleanedAt',
+];
 const STATE_COLUMNS = [...ROUTINE_COLUMNS, ...RARE_COLUMNS];
 
 // Each heartbeat moves the next deadline on. Checking a machine too early is harmless, so the
 // stored deadline, and with it an index, is left alone until it is this near.
 const DEADLINE_LEAD = 5 * MINUTE;
 
-function toState(row) {
+function toState(row, problems = []) {
   if (row.memory === null) return newMachineState();
-  const [clockErrorMs, ages, open, openSpells] = JSON.parse(row.memory);
+  const [clockErrorMs, ages] = JSON.parse(row.memory);
   return {
     firstHeartbeat: row.firstHeartbeat,
     lastHeartbeat: row.lastHeartbeat,
     onlineSince: row.onlineSince,
+    inServiceSince: row.inServiceSince,
     lastCleanedAt: row.lastCleanedAt,
     updatedAt: row.updatedAt,
     clockErrorMs,
     slots: fromSlotColumn(row.slots),
     takenAt: fromAges(ages, row.lastHeartbeat),
-    open,
-    openSpells,
+    problems,
     score: row.score,
     nextDeadline: row.nextDeadline,
   };
@@ -43,10 +51,11 @@ function toRow({ machine, state, outcome }, { version, now }) {
     firstHeartbeat: state.firstHeartbeat,
     lastHeartbeat: state.lastHeartbeat,
     onlineSince: state.onlineSince,
+    inServiceSince: state.inServiceSince,
     lastCleanedAt: state.lastCleanedAt,
     updatedAt: state.updatedAt,
     slots: outcome.changed ? toSlotColumn(state.slots) : machine.slots,
-    memory: JSON.stringify([state.clockErrorMs, ages, state.open, state.openSpells]),
+    memory: JSON.stringify([state.clockErrorMs, ages]),
   };
 }
 
@@ -55,6 +64,7 @@ const selectByIds = preparedForList((db, ids) =>
     .selectFrom('machines')
     .innerJoin('machineStates', 'machineId', 'id')
     .select(['id', 'storeNumber', 'accountId', 'cleaningIntervalHours', 'reportTokenHash'])
+    .select(['timezone', 'openHours', 'accountSince'])
     .select(STATE_COLUMNS)
     .where('id', 'in', ids)
     .where('removedAt', 'is', null),
@@ -73,8 +83,11 @@ const upsertOf = (changing) => preparedUpsert('machineStates', { key: ['machineI
 const [upsertRoutine, upsertWhole] = [upsertOf(ROUTINE_COLUMNS), upsertOf(STATE_COLUMNS)];
 
 /** `{machine, state}` for each of the machines that is in service. */
-export const loadMachines = async (source, ids) =>
-  (await selectByIds(source, ids)).map((row) => ({ machine: row, state: toState(row) }));
+export async function loadMachines(source, ids) {
+  const rows = await selectByIds(source, ids);
+  const problemsOf = await openProblemsOf(source, ids);
+  return rows.map((row) => ({ machine: row, state: toState(row, problemsOf.get(row.id)) }));
+}
 
 export const dueMachineIds = async (source, now, limit) =>
   (await selectDue(source, { now, limit })).map(({ machineId }) => machineId);

@@ -3,6 +3,8 @@ import { DEFAULT_INTERVAL_HOURS } from '../../rules/machines/cleaning.js';
 import { revoke } from '../access/machineAccess.js';
 import { hashAccessCode, hashToken, newAccessCode, newToken } from '../users/secrets.js';
 import { beforeRemoving, beforeUpdating } from '../detection/staleFigures.js';
+import { remove } from '../../rules/detection/interventions.js';
+import { interveneIn } from '../detection/detect.js';
 import { invalidInput } from '../errors.js';
 import { preparedForList, preparedUpsert } from '../storage/prepared.js';
 import { listMachines, MACHINE_FIELDS, requireMachine } from './machineTable.js';
@@ -152,14 +154,8 @@ export const rotateReportToken = (database, id) =>
 /** Takes a machine out of service. Its cleaning log stays. */
 export const removeMachine = (database, id) =>
   database.write(async (tx) => {
+    await beforeRemoving(tx, id);
+    await interveneIn(tx, [id], remove);
     await updateMachine(tx, id, { removedAt: tx.now, accessCodeHash: null, reportTokenHash: null });
     await revokeFromUsers(tx, id, { onlyByCode: false });
-    await beforeRemoving(tx, id);
-    await tx.db.deleteFrom('machineStates').where('machineId', '=', id).execute();
-    await tx.db
-      .updateTable('spells')
-      .set({ endedAt: tx.now })
-      .where('machineId', '=', id)
-      .where('endedAt', 'is', null)
-      .execute();
   });

@@ -1,28 +1,14 @@
 import { sql } from 'kysely';
-import { toMachineRecord } from '../../rules/machines/machineRecords.js';
 import { toIso } from '../../rules/time/units.js';
-import { fromSlotColumn } from '../detection/slotColumn.js';
 import { takingTurns } from '../takingTurns.js';
 import { pagesOf } from '../storage/batches.js';
 import { toCursor, versionSince } from '../storage/cursor.js';
 import { prepared, preparedForList } from '../storage/prepared.js';
-import { MACHINE_FIELDS } from '../fleet/machineTable.js';
+import { selectMachinesOf, toRecords } from './machineRecords.js';
 
 const PAGE_SIZE = 256;
 // Up to this many, checking each of the user's machines beats going through the fleet's changes.
 const FEW_MACHINES = 1000;
-
-// SQLite keeps the order of cross joins, so each query starts from the table that narrows most.
-export const selectMachinesOf = (db, userId) =>
-  db
-    .selectFrom('machineAccess as access')
-    .crossJoin('machines')
-    .crossJoin('machineStates as state')
-    .where('access.userId', '=', userId)
-    .whereRef('machines.id', '=', 'access.machineId')
-    .whereRef('state.machineId', '=', 'access.machineId')
-    .select([...MACHINE_FIELDS, 'watched', 'muted', 'slots'])
-    .select(['firstHeartbeat', 'lastHeartbeat', 'onlineSince', 'lastCleanedAt', 'updatedAt']);
 
 const selectPage = prepared((db, param) =>
   selectMachinesOf(db, param('userId'))
@@ -97,16 +83,10 @@ async function* pagesByIds(database, userId, ids) {
   }
 }
 
-function toRecord(row) {
-  const record = toMachineRecord(row, row, row);
-  record.slots = fromSlotColumn(row.slots);
-  return record;
-}
-
-async function* toJsonChunks(head, pages) {
+async function* toJsonChunks(database, head, pages, now) {
   let separator = `${JSON.stringify(head).slice(0, -1)},"machines":[`;
   for await (const rows of pages) {
-    yield separator + JSON.stringify(rows.map(toRecord)).slice(1, -1);
+    yield separator + JSON.stringify(await toRecords(database, rows, now)).slice(1, -1);
     separator = ',';
   }
   yield separator === ',' ? ']}' : `${separator}]}`;
@@ -122,9 +102,16 @@ export async function syncMachines(database, userId, cursor, now) {
   const head = { serverTime: toIso(now), cursor: toCursor(service), full: since === null };
   if (head.full) {
     const readPage = (last) => selectPage(database, { userId, afterId: last?.id ?? '' });
-    return { chunks: toJsonChunks({ ...head, removed: [] }, pagesOf(readPage, PAGE_SIZE)) };
+    return {
+      chunks: toJsonChunks(database, { ...head, removed: [] }, pagesOf(readPage, PAGE_SIZE), now),
+    };
   }
   const { changed, removed } = await findChanges(database, userId, since);
-  const chunks = toJsonChunks({ ...head, removed }, pagesByIds(database, userId, changed));
+  const chunks = toJsonChunks(
+    database,
+    { ...head, removed },
+    pagesByIds(database, userId, changed),
+    now,
+  );
   return { chunks, isShort: changed.length <= PAGE_SIZE };
 }

@@ -1,16 +1,10 @@
 import { lastWeek } from '../../rules/time/days.js';
-import {
-  toCleaningRecord,
-  toMachineRecord,
-  toOutageRecord,
-} from '../../rules/machines/machineRecords.js';
-import { OUTAGE } from '../../rules/detection/spells.js';
+import { toCleaningRecord, toOutageRecord } from '../../rules/machines/machineRecords.js';
 import { DAY, toIso } from '../../rules/time/units.js';
 import { listLogs, selectMachines } from '../compliance/logs.js';
-import { fromSlotColumn } from '../detection/slotColumn.js';
 import { loadMachines } from '../detection/stateTable.js';
 import { notFound } from '../errors.js';
-import { selectMachinesOf } from './fleetSync.js';
+import { selectMachinesOf, toRecords } from './machineRecords.js';
 
 // One more than the 7 local days shown, whatever the zone.
 const CLEANINGS_SINCE = 8 * DAY;
@@ -29,10 +23,11 @@ const recentCleanings = ({ db }, machineId, now) =>
 
 const recentOutages = ({ db }, machineId) =>
   db
-    .selectFrom('spells')
+    .selectFrom('problems')
     .select(['startedAt', 'endedAt'])
     .where('machineId', '=', machineId)
-    .where('slot', '=', OUTAGE)
+    .where('type', '=', 'offline')
+    .where((eb) => eb('endedAt', 'is', null).or('endedAt', '>', eb.ref('startedAt')))
     .orderBy('startedAt', 'desc')
     .limit(MOST_OUTAGES)
     .execute();
@@ -50,8 +45,7 @@ export async function machineDetail(database, userId, machineId, now) {
   const [loaded] = row ? await loadMachines(database, [machineId]) : [];
   if (!loaded) throw notFound('You have no machine with this ID');
   return {
-    ...toMachineRecord(row, row, row),
-    slots: fromSlotColumn(row.slots),
+    ...(await toRecords(database, [row], now))[0],
     serverTime: toIso(now),
     clockErrorMs: loaded.state.clockErrorMs,
     cleanings: (await recentCleanings(database, machineId, now)).map(toCleaningRecord),

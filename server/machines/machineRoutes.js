@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { ALERT_TYPES } from '../../rules/alertTypes.js';
 import { cleaningDay } from '../compliance/schemas.js';
 import {
   boolean,
@@ -20,6 +21,8 @@ import { machineDetail } from './machineDetail.js';
 const status = record({
   machineId,
   online: boolean,
+  storeClosed: boolean,
+  silentRelay: orNull(string),
   lastHeartbeat: time,
   firstReportAt: time,
   lastCleanedAt: orNull(time),
@@ -41,11 +44,19 @@ const machineFields = {
   accountId: string,
   accountName: string,
   siteName: string,
+  territory: orNull(string),
+  openHours: orNull(string),
   timezone: string,
   watched: boolean,
   muted: boolean,
+  mutedUntil: orNull(time),
   status: orNull(status),
   slots: listOf(slot),
+  problems: listOf(
+    record({ id: string, type: oneOf(ALERT_TYPES), slot: orNull(integer), since: time }),
+  ),
+  claim: orNull(record({ userId: string, name: string, at: time })),
+  pause: orNull(record({ until: time, reason: string, name: string })),
 };
 
 const fleet = record({
@@ -57,11 +68,16 @@ const fleet = record({
 });
 
 const cleaning = record({
+  id: string,
   machineId,
   at: time,
   durationMin: orNull(integer),
   result: oneOf(['complete', 'aborted']),
   timeCorrected: boolean,
+  timeEstimated: boolean,
+  recordedBy: orNull(record({ userId: string, name: string, at: time })),
+  note: orNull(string),
+  withdrawnAt: orNull(time),
 });
 
 const detail = record({

@@ -12,8 +12,8 @@ const alertWillNotRing = sql`not exists
   (select 1 from alerts where alerts.id = offers."alertId" and stage is not null)`;
 
 // An outage of 12 hours or more may be why a day reads "no data" and not "missed", so it is kept
-// with the cleanings. The index "spells_age" has the same condition.
-const notInCleaningLog = sql`("endedAt" - "startedAt" < 43200000 or slot > 0)`;
+// with the cleanings. The index "problems_age" has the same condition.
+const notInCleaningLog = sql`("endedAt" is not null and ("endedAt" - "startedAt" < 43200000 or type <> 'offline'))`;
 
 /**
  * A row goes `keep` after the time in the first column of `order`, which is unique as a whole.
@@ -29,8 +29,8 @@ const RULES = [
     onlyIf: alertWillNotRing,
   },
   {
-    table: 'spells',
-    order: ['endedAt', 'machineId', 'slot', 'startedAt'],
+    table: 'problems',
+    order: ['endedAt', 'id'],
     keep: 400 * DAY,
     among: notInCleaningLog,
   },

@@ -66,9 +66,9 @@ export class Replay {
   }
 
   #ring(now) {
-    const { show, nextCheckAt } = this.#fleet.deliveries(USER, PHONE, 'granted', now);
+    const { show, nextCheckAt } = this.#fleet.inboxes.deliveries(USER, PHONE, 'granted', now);
     const ids = show.map(({ id }) => id);
-    this.#fleet.updateAlerts(USER, PHONE, { ids, delivered: true }, now);
+    this.#fleet.inboxes.updateAlerts(USER, PHONE, { ids, delivered: true }, now);
     this.#phoneAsksAt = nextCheckAt ?? Infinity;
   }
 }

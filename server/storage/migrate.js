@@ -4,6 +4,14 @@ import * as machines from './migrations/002-machines.js';
 import * as alerts from './migrations/003-alerts.js';
 import * as figures from './migrations/004-figures.js';
 import * as operations from './migrations/005-operations.js';
+import * as stores from './migrations/006-stores.js';
+import * as problems from './migrations/007-problems.js';
+import * as reports from './migrations/008-reports.js';
+import * as teamwork from './migrations/009-teamwork.js';
+import * as delivery from './migrations/010-delivery.js';
+import * as inbox from './migrations/011-inbox.js';
+import * as rates from './migrations/012-rates.js';
+import * as channels from './migrations/013-channels.js';
 
 // A released migration never changes: add the next one.
 const MIGRATIONS = {
@@ -12,6 +20,15 @@ const MIGRATIONS = {
   '003-alerts': alerts,
   '004-figures': figures,
   '005-operations': operations,
+  // Format 2
+  '006-stores': stores,
+  '007-problems': problems,
+  '008-reports': reports,
+  '009-teamwork': teamwork,
+  '010-delivery': delivery,
+  '011-inbox': inbox,
+  '012-rates': rates,
+  '013-channels': channels,
 };
 
 const OPEN_WAIT_MS = 30_000;

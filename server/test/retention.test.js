@@ -62,9 +62,9 @@ test('a short outage goes after 400 days, and the cleaning log reads the same fo
   assert.match(log, /Complete[^]*No data/);
 
   await world.pass(396 * DAY);
-  assert.equal(await countRows(world.database, 'spells'), 3);
+  assert.equal(await countRows(world.database, 'problems'), 3);
   await world.pass(3000 * DAY);
-  assert.equal(await countRows(world.database, 'spells'), 2);
+  assert.equal(await countRows(world.database, 'problems'), 2);
   assert.equal(await readLog(), log);
 });
 

@@ -10,7 +10,6 @@ export class Timeline {
   fleet = new MemoryFleet();
   now = START;
   changes = [];
-  spells = [];
 
   constructor() {
     this.fleet.addMachine(MACHINE);
@@ -24,6 +23,11 @@ export class Timeline {
 
   get state() {
     return this.fleet.machines.get(MACHINE.id).state;
+  }
+
+  /** Past and open, oldest first. */
+  get problems() {
+    return [...this.fleet.machines.get(MACHINE.id).problems];
   }
 
   alertsOf(userId) {
@@ -43,7 +47,6 @@ export class Timeline {
     const readings = toReadings(full, { arrivedAt: this.now, fromRelay: false });
     const outcome = this.fleet.monitor(MACHINE.id, readings, this.now);
     this.changes.push(...outcome.changes);
-    this.spells.push(...outcome.spells);
   }
 
   /** Reports slot 1, then lets the grouping window close. */
@@ -66,6 +69,8 @@ export class Timeline {
   }
 
   ring() {
-    return this.fleet.deliveries('user', 'phone', 'granted', this.now).show.map(({ type }) => type);
+    return this.fleet.inboxes
+      .deliveries('user', 'phone', 'granted', this.now)
+      .show.map(({ type }) => type);
   }
 }

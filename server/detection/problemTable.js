@@ -1,0 +1,86 @@
+import { sql } from 'kysely';
+import { correctOutages, OFFLINE_AFTER } from '../../rules/detection/connectivity.js';
+import { groupBy } from '../groupBy.js';
+import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
+import { markStale } from './staleFigures.js';
+
+const upsertProblems = preparedUpsert('problems', {
+  key: ['id'],
+  fixed: ['machineId', 'type', 'slot'],
+  changing: ['flavorName', 'expiresAt', 'startedAt', 'endedAt', 'endedBy', 'clearsAt'],
+});
+
+// A partial index matches only a literal condition.
+const IS_OPEN = sql`"endedAt" is null`;
+
+const selectOpen = preparedForList((db, ids) =>
+  db.selectFrom('problems').selectAll().where('machineId', 'in', ids).where(IS_OPEN),
+);
+
+const selectPastOutages = prepared((db, param) =>
+  db
+    .selectFrom('problems')
+    .selectAll()
+    .where('machineId', '=', param('machineId'))
+    .where('type', '=', 'offline')
+    .where('startedAt', '<', param('to'))
+    .where('endedAt', '>', param('from')),
+);
+
+const saveLastProblemId = prepared((db, param) =>
+  db.updateTable('service').set({ lastProblemId: param('lastProblemId') }),
+);
+
+const endClaims = preparedForList((db, ids, param) =>
+  db
+    .updateTable('claims')
+    .set({ endedAt: param('now'), endedBy: param('endedBy') })
+    .where('machineId', 'in', ids)
+    .where(IS_OPEN),
+);
+
+/** A Map from machine ID to its open problems, oldest record first. */
+export async function openProblemsOf(source, machineIds) {
+  const problems = (await selectOpen(source, machineIds)).sort((a, b) => a.id - b.id);
+  return groupBy(problems, ({ machineId }) => machineId);
+}
+
+/** `touched` is a list of `[machineId, problems]`. New problems get their IDs here. */
+async function writeProblems(tx, touched) {
+  const rows = [];
+  const { lastProblemId } = tx.service;
+  for (const [machineId, problems] of touched) {
+    for (const problem of problems) {
+      problem.id ??= ++tx.service.lastProblemId;
+      rows.push({ ...problem, machineId });
+    }
+  }
+  if (rows.length === 0) return;
+  if (tx.service.lastProblemId > lastProblemId) await saveLastProblemId(tx, tx.service);
+  await upsertProblems(tx, rows);
+  await markStale(tx, rows);
+}
+
+async function applyLateHeartbeats(tx, machineId, heartbeats) {
+  const from = Math.min(...heartbeats);
+  const to = Math.max(...heartbeats) + OFFLINE_AFTER;
+  const outages = await selectPastOutages(tx, { machineId, from, to });
+  await writeProblems(tx, [[machineId, correctOutages(outages, heartbeats)]]);
+}
+
+export async function saveProblems(tx, monitored) {
+  const touched = monitored.filter(({ outcome }) => outcome.problems.size > 0);
+  await writeProblems(
+    tx,
+    touched.map(({ machine, outcome }) => [machine.id, outcome.problems]),
+  );
+  for (const { machine, outcome } of monitored) {
+    const { lateHeartbeats } = outcome;
+    if (lateHeartbeats.length > 0) await applyLateHeartbeats(tx, machine.id, lateHeartbeats);
+  }
+  const withEnding = touched.filter(({ outcome }) => outcome.allClearBy !== null);
+  for (const [endedBy, own] of groupBy(withEnding, ({ outcome }) => outcome.allClearBy)) {
+    const machineIds = own.map(({ machine }) => machine.id);
+    await endClaims(tx, machineIds, { now: tx.now, endedBy });
+  }
+}
