@@ -11,6 +11,17 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('expo-crypto', () => {
+  const { getRandomValues, randomBytes, randomUUID } = require('node:crypto');
+  return { getRandomValues, getRandomBytes: randomBytes, randomUUID };
+});
+jest.mock('expo-clipboard', () => {
+  let copied = '';
+  return {
+    setStringAsync: async (text) => ((copied = text), true),
+    getStringAsync: async () => copied,
+  };
+});
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 400, height });

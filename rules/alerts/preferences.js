@@ -10,15 +10,31 @@ export const DEFAULT_PREFERENCES = {
   typesEnabled: Object.fromEntries(ALERT_TYPES.map((type) => [type, true])),
   quietStart: null,
   quietEnd: null,
+  // What a switch in Settings brings back, once quiet hours are off.
+  lastQuietHours: { start: '22:00', end: '07:00' },
   timezone: 'UTC',
   emailCritical: false,
+  ntfy: false,
 };
 
-export const mergePreferences = (current, update) => ({
-  ...current,
-  ...update,
-  typesEnabled: { ...current.typesEnabled, ...update.typesEnabled },
-});
+export function mergePreferences(current, update) {
+  const merged = { ...current, ...update };
+  const { quietStart: start, quietEnd: end } = merged;
+  return {
+    ...merged,
+    typesEnabled: { ...current.typesEnabled, ...update.typesEnabled },
+    lastQuietHours: start && end ? { start, end } : merged.lastQuietHours,
+  };
+}
+
+/** Preferences as an earlier version stored them, with the settings and types added since. */
+export const withDefaults = (stored) => mergePreferences(DEFAULT_PREFERENCES, stored);
+
+/** Why these preferences cannot be saved, or null. */
+export const faultOfPreferences = ({ quietStart, quietEnd }) =>
+  (quietStart === null) === (quietEnd === null)
+    ? null
+    : 'quietStart and quietEnd must both be times, or both be null';
 
 const minuteOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 const minutesFrom = (from, to) => (((to - from) % MINUTES_A_DAY) + MINUTES_A_DAY) % MINUTES_A_DAY;

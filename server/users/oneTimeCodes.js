@@ -23,7 +23,7 @@ export const issueCode = (database, userId) =>
     return code;
   });
 
-async function tryCode(tx, email, code) {
+async function tryCode(tx, { email, code, installationId }) {
   const user = await findUser(tx, email);
   // An unknown address goes through the same steps, so that timing does not give it away.
   const userId = user?.id ?? '';
@@ -37,12 +37,12 @@ async function tryCode(tx, email, code) {
     .executeTakeFirst();
   if (tried?.codeHash !== hashCode(userId, code)) return null;
   await tx.db.deleteFrom('oneTimeCodes').where('userId', '=', userId).execute();
-  return openSession(tx, user, tx.now + MAY_RESET_FOR);
+  return openSession(tx, user, { installationId, mayResetUntil: tx.now + MAY_RESET_FOR });
 }
 
-export async function signInWithCode(database, email, code) {
+export async function signInWithCode(database, proof) {
   // The refusal comes after the commit: thrown inside, it would roll back the try that was used.
-  const session = await database.write((tx) => tryCode(tx, email, code));
+  const session = await database.write((tx) => tryCode(tx, proof));
   if (!session) throw invalidCredentials();
   return session;
 }

@@ -1,20 +1,31 @@
-import { mergePreferences } from '../../rules/alerts/preferences.js';
+import { randomBytes } from 'node:crypto';
+import {
+  faultOfPreferences,
+  mergePreferences,
+  withDefaults,
+} from '../../rules/alerts/preferences.js';
 import { invalidInput } from '../errors.js';
 import { preparedForList } from '../storage/prepared.js';
 import { canonicalTimezone } from '../timezones.js';
 
-const selectPreferences = preparedForList((db, ids) =>
-  db.selectFrom('users').select(['id', 'preferences']).where('id', 'in', ids),
+// Whoever knows a topic may be able to read it, so it is as hard to guess as a token.
+const newNtfyTopic = () => `vmm-${randomBytes(16).toString('hex')}`;
+
+const selectUsers = preparedForList((db, ids) =>
+  db.selectFrom('users').select(['id', 'preferences', 'ntfyTopic']).where('id', 'in', ids),
 );
+
+const preferencesOf = (user) => withDefaults(JSON.parse(user.preferences));
 
 /** A map from each user's ID to their preferences. */
 export async function loadPreferences(source, userIds) {
-  const rows = await selectPreferences(source, userIds);
-  return new Map(rows.map(({ id, preferences }) => [id, JSON.parse(preferences)]));
+  const users = await selectUsers(source, userIds);
+  return new Map(users.map((user) => [user.id, preferencesOf(user)]));
 }
 
 export async function readPreferences(source, userId) {
-  return { userId, ...(await loadPreferences(source, [userId])).get(userId) };
+  const [user] = await selectUsers(source, [userId]);
+  return { userId, ...preferencesOf(user), ntfyTopic: user.ntfyTopic };
 }
 
 export function updatePreferences(database, userId, update) {
@@ -22,14 +33,23 @@ export function updatePreferences(database, userId, update) {
     throw invalidInput(`timezone "${update.timezone}" is not an IANA name such as America/Chicago`);
   }
   return database.write(async (tx) => {
-    const merged = mergePreferences((await loadPreferences(tx, [userId])).get(userId), update);
-    if ((merged.quietStart === null) !== (merged.quietEnd === null)) {
-      throw invalidInput('quietStart and quietEnd must both be times, or both be null');
-    }
+    const [user] = await selectUsers(tx, [userId]);
+    const merged = mergePreferences(preferencesOf(user), update);
+    const fault = faultOfPreferences(merged);
+    if (fault) throw invalidInput(fault);
+    // The topic outlasts the switch, so that a phone stays subscribed.
+    const ntfyTopic = user.ntfyTopic ?? (merged.ntfy ? newNtfyTopic() : null);
     // An end to quiet hours can release held alerts, so devices are told to ask again.
-    const changes = { preferences: JSON.stringify(merged), alertsVersion: tx.version };
+    const changes = { preferences: JSON.stringify(merged), ntfyTopic, alertsVersion: tx.version };
     await tx.db.updateTable('users').set(changes).where('id', '=', userId).execute();
     tx.announce();
-    return { userId, ...merged };
+    return { userId, ...merged, ntfyTopic };
   });
 }
+
+export const replaceNtfyTopic = (database, userId) =>
+  database.write(async (tx) => {
+    const changes = { ntfyTopic: newNtfyTopic() };
+    await tx.db.updateTable('users').set(changes).where('id', '=', userId).execute();
+    return readPreferences(tx, userId);
+  });

@@ -24,21 +24,30 @@ import { LONGEST_EMAIL, toUserRecord } from './users.js';
 const user = record({ id: string, email: string, role: oneOf(ROLES), createdAt: time });
 const email = line(LONGEST_EMAIL);
 const password = { ...string, maxLength: PASSWORD_LENGTH.max };
+const installationId = { ...line(100), minLength: 1, description: 'Names the device' };
 
 export default function sessionRoutes(app, { database, mailer, limits }) {
   const signIn = {
     summary: 'Sign in with a password or a one-time code',
     security: [],
-    body: input({ email, password, code: line(40) }, ['email']),
+    body: input({ email, password, code: line(40), installationId }, ['email']),
     response: replies({ 200: record({ token: string, user }) }),
   };
   app.post('/sessions', { schema: signIn }, async (request) => {
     const { body } = request;
-    const secret = body.password ?? body.code;
-    if (secret === undefined) throw invalidInput('The body must have a password or a code');
+    if ((body.password ?? body.code) === undefined) {
+      throw invalidInput('The body must have a password or a code');
+    }
     const check = body.password === undefined ? signInWithCode : signInWithPassword;
-    return limits.signIn(request, () => check(database, body.email, secret));
+    return limits.signIn(request, () => check(database, body));
   });
+
+  const methods = {
+    summary: 'Whether this server can e-mail a one-time code',
+    security: [],
+    response: replies({ 200: record({ emailAvailable: boolean }) }),
+  };
+  app.get('/sign-in-methods', { schema: methods }, () => ({ emailAvailable: Boolean(mailer) }));
 
   const askForCode = {
     summary: 'E-mail a one-time code. The reply does not tell whether the address is known',

@@ -9,31 +9,36 @@ import { findUser, setPassword, toUserRecord } from './users.js';
 export const SESSION_LIFETIME = 30 * DAY;
 const SLIDE_EVERY = HOUR;
 
-/** Returns `{token, user}`. Until `mayResetUntil`, the session needs no old password to set one. */
-export async function openSession(tx, user, mayResetUntil = 0) {
-  const token = newToken('session');
+/**
+ * Returns `{token, user}`. The sessions of one `installationId` are one device. Until
+ * `mayResetUntil`, the session needs no old password to set one.
+ */
+export async function openSession(tx, user, { installationId, mayResetUntil = 0 } = {}) {
+  const [id, token] = [randomUUID(), newToken('session')];
+  // Hashed, so that no client can name another user's device, or the mailbox, as its own.
+  const deviceId = installationId ? hashToken(`${user.id} ${installationId}`) : id;
   const times = { createdAt: tx.now, lastUsedAt: tx.now, mayResetUntil };
   await tx.db
     .insertInto('sessions')
-    .values({ id: randomUUID(), tokenHash: hashToken(token), userId: user.id, ...times })
+    .values({ id, tokenHash: hashToken(token), userId: user.id, deviceId, ...times })
     .execute();
   return { token, user: toUserRecord(user) };
 }
 
-export async function signInWithPassword(database, email, password) {
+export async function signInWithPassword(database, { email, password, installationId }) {
   const user = await findUser(database, email);
   if (!(await verifyPassword(password, user?.passwordHash))) throw invalidCredentials();
   return database.write(async (tx) => {
     // The password may have been replaced while it was being checked.
     if ((await findUser(tx, email))?.passwordHash !== user.passwordHash) throw invalidCredentials();
-    return openSession(tx, user);
+    return openSession(tx, user, { installationId });
   });
 }
 
 const selectSession = prepared((db, param) =>
   db
     .selectFrom('sessions')
-    .select(['id', 'userId', 'lastUsedAt', 'mayResetUntil'])
+    .select(['id', 'userId', 'deviceId', 'lastUsedAt', 'mayResetUntil'])
     .where('tokenHash', '=', param('tokenHash'))
     .where('lastUsedAt', '>', param('usedSince')),
 );

@@ -44,7 +44,7 @@ contract('a new password needs the old one, and ends other sessions', async (giv
 });
 
 contract('preferences keep what a PUT leaves out', async ({ api }) => {
-  const { userId, ...defaults } = await api.get('/preferences');
+  const { userId, ntfyTopic, ...defaults } = await api.get('/preferences');
   assert.deepEqual(defaults, DEFAULT_PREFERENCES);
   const quiet = { quietStart: '22:00', quietEnd: '07:00', timezone: 'America/Chicago' };
 
@@ -52,6 +52,37 @@ contract('preferences keep what a PUT leaves out', async ({ api }) => {
   const saved = await api.put('/preferences', { typesEnabled: { offline: false } });
 
   const typesEnabled = { ...DEFAULT_PREFERENCES.typesEnabled, offline: false };
-  assert.deepEqual(saved, { userId, ...defaults, ...quiet, typesEnabled });
+  assert.deepEqual(saved, { userId, ntfyTopic, ...defaults, ...quiet, typesEnabled });
   assert.deepEqual(await api.get('/preferences'), saved);
+});
+
+contract('quiet hours that are switched off are remembered', async ({ api }) => {
+  await api.put('/preferences', { quietStart: '21:15', quietEnd: '05:30' });
+  const off = await api.put('/preferences', { quietStart: null, quietEnd: null });
+  assert.deepEqual([off.quietStart, off.lastQuietHours], [null, { start: '21:15', end: '05:30' }]);
+});
+
+contract('half-set quiet hours and unknown zones are refused', async ({ api }) => {
+  const before = await api.get('/preferences');
+  for (const update of [{ quietStart: '22:00' }, { timezone: 'Mars/Olympus' }]) {
+    await assertRefused(api.put('/preferences', update), 400, 'invalid_input');
+  }
+  assert.deepEqual(await api.get('/preferences'), before);
+});
+
+contract('the ntfy topic outlasts the switch, and only the server chooses it', async ({ api }) => {
+  assert.equal((await api.get('/preferences')).ntfyTopic, null);
+  const { ntfyTopic } = await api.put('/preferences', { ntfy: true, ntfyTopic: 'mine' });
+  assert.match(ntfyTopic, /^vmm-[0-9a-f]{32}$/);
+  await api.put('/preferences', { ntfy: false });
+  assert.equal((await api.put('/preferences', { ntfy: true })).ntfyTopic, ntfyTopic);
+
+  const replaced = await api.post('/preferences/ntfy-topic');
+  assert.notEqual(replaced.ntfyTopic, ntfyTopic);
+  assert.deepEqual(await api.get('/preferences'), replaced);
+});
+
+contract('anyone may ask whether codes are e-mailed', async ({ api, withToken }) => {
+  const { emailAvailable } = await api.get('/sessions/current');
+  assert.deepEqual(await withToken().get('/sign-in-methods'), { emailAvailable });
 });
