@@ -34,12 +34,15 @@ export default function openEventStream({ fetch, server, token, onOpen, onEvent,
     const decoder = new TextDecoder();
     const parser = createParser({ onEvent: ({ event }) => onEvent(event) });
     // A proxy that buffers sends the headers and nothing more, so the first bytes are the opening.
-    for (let chunks = 0; ; chunks++) {
+    for (let isOpen = false; ;) {
       const { done, value } = await reader.read();
       if (done || stopped) return;
+      // On a phone, the first chunk is whatever came with the headers, which may be nothing.
+      if (value.length === 0) continue;
       expectData();
-      if (chunks === 0) onOpen();
-      else failures = 0;
+      if (isOpen) failures = 0;
+      else onOpen();
+      isOpen = true;
       parser.feed(decoder.decode(value, { stream: true }));
     }
   }

@@ -1,8 +1,10 @@
-const KEY = 'vmm.session';
-
 // A browser has no keychain. The server's content security policy keeps other scripts off the page.
-export default {
-  read: async () => JSON.parse(localStorage.getItem(KEY)),
-  write: async (credentials) => localStorage.setItem(KEY, JSON.stringify(credentials)),
-  clear: async () => localStorage.removeItem(KEY),
-};
+const secret = (key) => ({
+  read: async () => JSON.parse(localStorage.getItem(key)),
+  write: async (value) => localStorage.setItem(key, JSON.stringify(value)),
+  clear: async () => localStorage.removeItem(key),
+});
+
+export const endedSessions = secret('vmm.ended');
+export const installation = secret('vmm.installation');
+export default secret('vmm.session');

@@ -56,3 +56,16 @@ test('it reads events split across chunks, and reconnects when the line goes sil
   await wait(1);
   assert.equal(heard.at(-1), 'close');
 });
+
+test('an empty first chunk, as from a proxy that buffers, is not a live stream', async (t) => {
+  const { heard, wait } = listen(t, async (url, { signal }) => {
+    const start = (stream) => {
+      stream.enqueue(new Uint8Array());
+      signal.addEventListener('abort', () => stream.error(signal.reason));
+    };
+    return new Response(new ReadableStream({ start }));
+  });
+
+  await wait(60);
+  assert.deepEqual(heard, ['close']);
+});
