@@ -7,11 +7,23 @@ test.each([
   [59_999, 'under 1 min'],
   [MINUTE, '1 min'],
   [HOUR - 1, '59 min'],
+  [115 * MINUTE, '1 h 55 min'],
   [28 * HOUR, '28 h'],
-  [3 * DAY - 1, '71 h'],
+  [3 * DAY - 1, '71 h 59 min'],
   [3 * DAY, '3 days'],
+  [4 * DAY - 1, '3 days 23 h'],
 ])('%i ms reads as %s', (ms, text) => {
   expect(formatDuration(ms)).toBe(text);
+});
+
+test('an age keeps its minutes while they matter', () => {
+  expect(formatAgo(0, 115 * MINUTE)).toBe('1 h 55 min ago');
+  expect(formatAgo(0, 31.5 * HOUR)).toBe('31 h ago');
+});
+
+test('a zone that the phone lacks reads as the phone’s own time', () => {
+  const at = Date.parse('2027-01-07T03:00:00Z');
+  expect(formatDateTime(at, 'America/Not_Yet_Known', at)).toBe(formatDateTime(at, undefined, at));
 });
 
 test('a time just ahead of the last sync is not negative', () => {

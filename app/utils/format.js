@@ -14,11 +14,18 @@ const STYLES = {
 // Making a formatter costs far more than using one.
 const formatters = new Map();
 
+function createFormatter(style, zone, locale) {
+  try {
+    return new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone: zone });
+  } catch {
+    // An older phone lacks the newest zones. The same instant on its own clock is still true.
+    return new Intl.DateTimeFormat(locale, STYLES[style]);
+  }
+}
+
 function format(style, time, zone, locale) {
   const key = `${style} ${zone} ${locale}`;
-  if (!formatters.has(key)) {
-    formatters.set(key, new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone: zone }));
-  }
+  if (!formatters.has(key)) formatters.set(key, createFormatter(style, zone, locale));
   return formatters.get(key).format(new Date(time));
 }
 
@@ -66,15 +73,25 @@ export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, 
 export const plural = (count, one, many = `${one}s`) =>
   `${formatCount(count)} ${count === 1 ? one : many}`;
 
-/** Rounded down: "42 min", "31 h", "4 days". Hours run to 72, as cleaning is counted in them. */
-export function formatDuration(ms) {
-  if (ms < MINUTE) return 'under 1 min';
-  if (ms < HOUR) return `${Math.floor(ms / MINUTE)} min`;
-  if (ms < 3 * DAY) return `${Math.floor(ms / HOUR)} h`;
-  return plural(Math.floor(ms / DAY), 'day');
+// Hours run to 72, as cleaning is counted in them.
+const DAYS_FROM = 3 * DAY;
+
+function durationParts(ms) {
+  const count = (unit, within = Infinity) => Math.floor((ms % within) / unit);
+  const rest = (amount, unit) => (amount > 0 ? [`${amount} ${unit}`] : []);
+  if (ms < MINUTE) return ['under 1 min'];
+  if (ms < HOUR) return [`${count(MINUTE)} min`];
+  if (ms < DAYS_FROM) return [`${count(HOUR)} h`, ...rest(count(MINUTE, HOUR), 'min')];
+  return [plural(count(DAY), 'day'), ...rest(count(HOUR, DAY), 'h')];
 }
+
+/** How long something took: "42 min", "1 h 55 min", "4 days 3 h". */
+export const formatDuration = (ms) => durationParts(ms).join(' ');
+
+/** For a time that keeps running. From 10 hours on, one unit says enough: "31 h", "4 days". */
+export const formatAge = (ms) => (ms < 10 * HOUR ? formatDuration(ms) : durationParts(ms)[0]);
 
 export function formatAgo(time, now) {
   const elapsed = now - new Date(time).getTime();
-  return elapsed < MINUTE ? 'just now' : `${formatDuration(elapsed)} ago`;
+  return elapsed < MINUTE ? 'just now' : `${formatAge(elapsed)} ago`;
 }

@@ -1,6 +1,6 @@
 import { MACHINE_FILTERS } from '../../rules/machines/assessment';
 import { compare, compareByLastCleaned } from '../../rules/machines/priority';
-import { foldForSearch, machineSearchText } from '../../rules/machines/search';
+import { searchFieldsOf, searchMachines } from '../../rules/machines/search';
 
 export const CHIP_LABELS = {
   offline: 'Offline',
@@ -30,7 +30,7 @@ function perMachine(derive) {
   };
 }
 
-const searchTextOf = perMachine(machineSearchText);
+const fieldsOf = perMachine(searchFieldsOf);
 
 /** Names a store, and sorts by account, then with store 9 before store 10. */
 export const storeKeyOf = perMachine(({ accountName, accountId, storeNumber }) =>
@@ -48,16 +48,17 @@ export const SORTS = {
 };
 
 /** The assessments that match the search and every filter, in their order. */
-export function selectMachines(assessments, { search = '', filters = [] }) {
-  const query = foldForSearch(search);
-  const tests = filters.map((name) => MACHINE_FILTERS[name]);
-  if (query !== '') tests.push(({ machine }) => searchTextOf(machine).includes(query));
-  return tests.reduce((left, test) => left.filter(test), assessments);
-}
+export const selectMachines = (assessments, { search = '', filters = [], userId }) =>
+  filters.reduce(
+    (left, name) => left.filter((each) => MACHINE_FILTERS[name](each, userId)),
+    searchMachines(assessments, search, ({ machine }) => fieldsOf(machine)),
+  );
 
 /** How many of the assessments each named filter lets through. */
-export const countByFilter = (assessments, names) =>
-  Object.fromEntries(names.map((name) => [name, assessments.filter(MACHINE_FILTERS[name]).length]));
+export const countByFilter = (assessments, names, userId) =>
+  Object.fromEntries(
+    names.map((name) => [name, selectMachines(assessments, { filters: [name], userId }).length]),
+  );
 
 /** Lists of items that have a `machine`, one for each store, in the order of their first items. */
 export function groupByStore(items) {

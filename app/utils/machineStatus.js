@@ -9,6 +9,7 @@ export const SLOT_LABELS = {
   expired: 'Expired',
   expiring: 'Expiring',
   low: 'Low',
+  unknown: 'Unknown',
   ok: 'OK',
   unused: 'Not in use',
 };
@@ -22,6 +23,7 @@ export const CLEANING_LOOKS = {
   ok: { label: 'OK', tone: 'ok' },
   due: { label: 'Due', tone: 'warning' },
   overdue: { label: 'Overdue', tone: 'critical' },
+  paused: { label: 'Paused', tone: 'neutral' },
 };
 
 export function slotTone(severity) {
@@ -30,7 +32,7 @@ export function slotTone(severity) {
   return severity === 'ok' ? 'ok' : 'neutral';
 }
 
-export const machineTone = ({ reported, severity }) => (reported ? severity : 'neutral');
+export const machineTone = ({ severity }) => (severity === 'none' ? 'neutral' : severity);
 
 export const storeName = ({ storeNumber, accountName }) => `Store #${storeNumber} · ${accountName}`;
 

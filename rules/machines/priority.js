@@ -1,4 +1,5 @@
 import { TYPES } from '../alertTypes.js';
+import { SLOT_PROBLEMS } from './slots.js';
 
 const MAX_SCORE = 300;
 
@@ -7,7 +8,7 @@ export function priorityScore(offline, cleaning, slotSeverities) {
   let [score, criticalSlots] = [offline ? TYPES.offline.points : 0, 0];
   if (cleaning !== 'ok') score += TYPES[`cleaning_${cleaning}`].points;
   for (const problem of slotSeverities) {
-    if (problem === 'ok' || problem === 'unused') continue;
+    if (!SLOT_PROBLEMS.includes(problem)) continue;
     const { severity, points } = TYPES[`flavor_${problem}`];
     if (severity === 'critical') criticalSlots = Math.max(criticalSlots, points);
     else score += points;
@@ -18,9 +19,9 @@ export function priorityScore(offline, cleaning, slotSeverities) {
 /** Plain code-unit order, so that the phone and the server agree whatever their locale. */
 export const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
 
-// "No data yet" is not "never cleaned", so it does not jump the queue.
-const cleanedOrder = ({ reported, lastCleanedAt }) =>
-  reported ? (lastCleanedAt ?? -Infinity) : Infinity;
+// Nobody has to clean a machine that is paused or has no data yet, so those come last.
+const cleanedOrder = ({ reported, paused, lastCleanedAt }) =>
+  reported && !paused ? (lastCleanedAt ?? -Infinity) : Infinity;
 
 /** For assessments: longest without a cleaning first. */
 export const compareByLastCleaned = (a, b) =>

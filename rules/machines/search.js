@@ -1,9 +1,49 @@
-// Phone keyboards type a curly apostrophe where a spreadsheet has a straight one.
-export const foldForSearch = (text) => text.trim().toLowerCase().replace(/[‘’]/g, "'");
+// Letters that Unicode does not split into a plain letter and an accent.
+const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i' };
+const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'‘’ʼ`]/g;
+const STORE_QUERY = /^(?:(?:store ?)?# ?(\S+)|store ?(\S*\d\S*))$/;
 
-// A search box cannot hold a line break, so no match runs from one field into the next.
-export const searchText = (fields) => foldForSearch(fields.join('\n'));
+/** Takes out what people type differently: case, accents, apostrophes and the kind of space. */
+export const foldForSearch = (text) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS_AND_APOSTROPHES, '')
+    .replace(/[ßæœøđłı]/g, (letter) => PLAIN_LETTERS[letter])
+    .replace(/\s+/g, ' ')
+    .trim();
 
-/** A machine matches when this text includes the folded query. */
-export const machineSearchText = ({ id, storeNumber, accountName }) =>
-  searchText([id, storeNumber, accountName]);
+// A folded query holds no line break, so no match runs from one field into the next.
+export const searchText = (fields) => fields.map((field) => foldForSearch(field ?? '')).join('\n');
+
+/** The store number in a folded "#1234", "store 1234" or "store #1234", or else undefined. */
+export const storeNumberIn = (query) => STORE_QUERY.exec(query)?.slice(1).find(Boolean);
+
+const withoutZeros = (storeNumber) => storeNumber.replace(/^0+(?=.)/, '');
+
+/** What `searchMachines` looks at. */
+export const searchFieldsOf = ({ id, storeNumber, accountName, siteName, territory }) => ({
+  store: withoutZeros(foldForSearch(storeNumber)),
+  names: searchText([id, storeNumber, accountName]),
+  place: searchText([siteName, territory]),
+});
+
+/**
+ * The items that a typed search finds, in their order. `fieldsOf(item)` is its `searchFieldsOf`.
+ * A bare number means an ID, a store or an account, and never a house number. "#12" means store 12,
+ * and while there is none, the stores that start so.
+ */
+export function searchMachines(items, search, fieldsOf = searchFieldsOf) {
+  const query = foldForSearch(search);
+  if (query === '') return items;
+  const where = (test) => items.filter((item) => test(fieldsOf(item)));
+  if (/^\d+$/.test(query)) return where(({ names }) => names.includes(query));
+
+  const hasText = ({ names, place }) => names.includes(query) || place.includes(query);
+  const typed = storeNumberIn(query);
+  if (typed === undefined) return /^(store )?#$/.test(query) ? items : where(hasText);
+  const number = withoutZeros(typed);
+  const exact = where(({ store, names }) => store === number || names.includes(query));
+  if (exact.some((item) => fieldsOf(item).store === number)) return exact;
+  return where((fields) => fields.store.startsWith(number) || hasText(fields));
+}

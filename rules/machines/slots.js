@@ -21,12 +21,16 @@ export const isNearExpiry = (expiry, now) => expiry - EXPIRING_WITHIN <= now;
 export const nextFreshnessChange = (expiry, now) =>
   soonest(soonest(Infinity, expiry, now), expiry - EXPIRING_WITHIN, now);
 
-/** One of SLOT_PROBLEMS, `ok` or `unused`. Callers that hold the parsed expiry pass it in. */
+/**
+ * One of SLOT_PROBLEMS, `ok`, `unused`, or `unknown` for a flavor without a level or a level without
+ * a flavor. Callers that hold the parsed expiry pass it in.
+ */
 export function slotSeverity(slot, now, expiry = expiryOf(slot)) {
-  if (!isInUse(slot)) return 'unused';
+  if (!isInUse(slot)) return slot.quantityPct === null ? 'unused' : 'unknown';
   if (isEmpty(slot)) return 'empty';
   if (isExpired(expiry, now)) return 'expired';
   if (isNearExpiry(expiry, now)) return 'expiring';
+  if (slot.quantityPct === null) return 'unknown';
   return isLow(slot) ? 'low' : 'ok';
 }
 
@@ -35,15 +39,15 @@ export const isWarningSlot = (severity) => severity === 'expiring' || severity =
 
 function slotRecommendations(slot, now) {
   const expiry = expiryOf(slot);
-  const found = [];
-  const add = (kind, problem) => found.push({ ...slot, kind, problem });
-  if (isLow(slot)) add('refill', isEmpty(slot) ? 'empty' : 'low');
-  if (isExpired(expiry, now)) {
-    if (!isEmpty(slot)) add('replace', 'expired');
-  } else if (isNearExpiry(expiry, now) && slot.quantityPct > WORTH_USING_ABOVE_PCT) {
-    add('use', 'expiring');
-  }
-  return found;
+  const advice = (kind, problem) => ({ ...slot, kind, problem });
+  if (isEmpty(slot)) return [advice('refill', 'empty')];
+  // Nobody should top up what has expired.
+  if (isExpired(expiry, now)) return [advice('replace', 'expired')];
+  const isWorthUsing = isNearExpiry(expiry, now) && slot.quantityPct > WORTH_USING_ABOVE_PCT;
+  return [
+    ...(isWorthUsing ? [advice('use', 'expiring')] : []),
+    ...(isLow(slot) ? [advice('refill', 'low')] : []),
+  ];
 }
 
 /** Worst first: the slot's fields with a `kind` (refill, replace, use) and its `problem`. */

@@ -6,7 +6,7 @@ import Section from '../Section';
 import SlotCard from './SlotCard';
 import StaleNotice from './StaleNotice';
 
-const WORST_FIRST = [...SLOT_PROBLEMS, 'ok', 'unused'];
+const WORST_FIRST = [...SLOT_PROBLEMS, 'unknown', 'ok', 'unused'];
 const CARD_WIDTH = 150;
 
 export default function FlavorsSection({ assessment, now }) {
