@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { clustered, index, partOf, primary, required } from './columns.js';
-import { addColumns, insertAll } from './format2.js';
+import { addColumns } from './format2.js';
 
 // Every word that a message of format 1 could hold, but for its store and machine.
-const FORMAT_1_WORDS = `Store #: machine went offline is due overdue for cleaning 1 2 3 4 5 6 7 8
+const FORMAT_1_WORDS = `Store: machine went offline is due overdue for cleaning 1 2 3 4 5 6 7 8
   flavors just ran out, expired, expires within 48 hours, are running low,`;
 
 // Search reads these first, so that a word which no alert holds costs no walk through them all.
@@ -13,15 +13,9 @@ async function createPhrases(db, dialect) {
     .addColumn('phrase', 'text', primary)
     .$call(clustered(dialect))
     .execute();
-  const rows = await db.selectFrom('alerts').select('conditions').distinct().execute();
-  if (rows.length === 0) return;
-  const flavors = rows.flatMap(({ conditions }) => JSON.parse(conditions).map((c) => c.flavorName));
-  const phrases = [...new Set([FORMAT_1_WORDS, ...flavors.filter(Boolean)])];
-  await insertAll(
-    db,
-    'alertPhrases',
-    phrases.map((phrase) => ({ phrase })),
-  );
+  await sql`insert into "alertPhrases"
+    select "flavorName" from problems where "flavorName" is not null
+    union select cast(${FORMAT_1_WORDS} as text) where exists (select 1 from alerts)`.execute(db);
 }
 
 // For each user and type, the event that a new alert may join.
@@ -55,9 +49,8 @@ export async function up(db, dialect) {
   await groupOpenAlerts(db);
 
   // Each filter of the list has an index that holds only its matches, newest first.
-  await db.schema.dropIndex('alerts_unread').execute();
-  const counted = ['read', 'cleared', 'suppressedReason'];
-  await index(db, 'alerts', 'open', ['userId', 'createdAt', 'id', ...counted])
+  await db.schema.dropIndex('alerts_unread').ifExists().execute();
+  await index(db, 'alerts', 'open', ['userId', 'createdAt', 'id', 'read', 'cleared'])
     .where(sql`"resolvedAt" is null`)
     .execute();
   await index(db, 'alerts', 'critical', ['userId', 'severity', 'createdAt', 'id'])
