@@ -17,7 +17,7 @@ export default function SignedInEffects({ navigation }) {
     if (justSignedIn && assessments.length === 0) navigation.navigate('AddMachine');
   }, [now, justSignedIn, assessments, navigation]);
 
-  useNotificationTaps((machineId) => navigation.navigate('MachineDetail', { machineId }));
+  useNotificationTaps(navigation);
   useTickCleanup();
   return null;
 }

@@ -1,17 +1,16 @@
-import { createAudioPlayer } from 'expo-audio';
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
-import { notificationBody } from '../utils/alertText';
-import tones from './tones';
+import { AppState, Linking } from 'react-native';
+import { SECOND } from '../../rules/time/units';
+import { crowdedOut, toNotification, toSoundTest } from '../sync/tray';
+import { ensureChannels, findObstacles, soundFile, triggerFor } from './notificationChannels';
 
-// Android ties a sound to its channel for good: a new tone needs a new channel ID.
-const CHANNELS = {
-  critical: { id: 'critical-v1', name: 'Critical alerts', vibration: [0, 400, 150, 400, 150, 400] },
-  routine: { id: 'routine-v1', name: 'Routine alerts', vibration: [0, 200] },
-};
-const soundFile = (sound) => `${sound}.wav`;
+// With the app open, the system drops a notification unless the handler answers within 3 seconds.
+const HANDLER_WAIT = 4 * SECOND;
+const TRIES = 2;
 
-// Without this, nothing shows while the app is open.
+/** By notification ID: what to call once the handler has shown it. */
+const onHandled = new Map();
+
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
@@ -19,27 +18,60 @@ Notifications.setNotificationHandler({
     shouldPlaySound: true,
     shouldSetBadge: false,
   }),
+  handleSuccess: (id) => onHandled.get(id)?.(),
 });
 
-/** Android only. Resolves to the channel as it stands, with the user's own changes to it. */
-function ensureChannel(sound) {
-  const { id, name, vibration } = CHANNELS[sound];
-  const { HIGH, DEFAULT } = Notifications.AndroidImportance;
-  return Notifications.setNotificationChannelAsync(id, {
-    name,
-    importance: sound === 'critical' ? HIGH : DEFAULT,
-    sound: soundFile(sound),
-    vibrationPattern: vibration,
+const fromSystem = ({ date, request }) => ({
+  ...request.content.data,
+  id: request.identifier,
+  at: date,
+});
+
+const showing = async () => (await Notifications.getPresentedNotificationsAsync()).map(fromSystem);
+const isShowing = async (id) => (await showing()).some((shown) => shown.id === id);
+const dismiss = (id) => Notifications.dismissNotificationAsync(id);
+
+/** Resolves to whether the system showed it. */
+async function post(request) {
+  const { identifier } = request;
+  // In the background the system shows it without asking the handler.
+  if (AppState.currentState === 'background') {
+    await Notifications.scheduleNotificationAsync(request);
+    return true;
+  }
+  let timer, leaving;
+  const handled = new Promise((resolve) => {
+    onHandled.set(identifier, () => resolve(true));
+    timer = setTimeout(resolve, HANDLER_WAIT);
+    // Android stops timers in the background, and this wait would hold up every later sync.
+    leaving = AppState.addEventListener('change', (state) => state === 'background' && resolve());
   });
+  try {
+    await Notifications.scheduleNotificationAsync(request);
+    return (await handled) ?? (await isShowing(identifier));
+  } finally {
+    onHandled.delete(identifier);
+    clearTimeout(timer);
+    leaving.remove();
+  }
 }
 
-async function triggerFor(sound) {
-  if (Platform.OS !== 'android') return null;
-  const channel = await ensureChannel(sound);
-  if (channel?.importance === Notifications.AndroidImportance.NONE) {
-    throw new Error(`${CHANNELS[sound].name} are switched off in the system's settings.`);
-  }
-  return { channelId: CHANNELS[sound].id };
+async function show({ id, title, body, ...data }, channel) {
+  const request = {
+    identifier: id,
+    content: {
+      title,
+      body,
+      data,
+      sound: soundFile(data.sound),
+      // On an iPhone, only this gets through a Focus and the scheduled summary.
+      interruptionLevel: data.sound === 'critical' ? 'timeSensitive' : 'active',
+    },
+    trigger: await triggerFor(channel),
+  };
+  await Promise.all(crowdedOut(await showing()).map(dismiss));
+  for (let tries = 0; tries < TRIES; tries++) if (await post(request)) return;
+  throw new Error('The system did not show the notification.');
 }
 
 // Android 13 says "denied" before it has ever asked, so `canAskAgain` decides.
@@ -48,36 +80,27 @@ function toPermission({ status, granted, canAskAgain }) {
   return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
-const players = {};
+const permission = async () => toPermission(await Notifications.getPermissionsAsync());
 
 /** The NotificationGateway on a phone. `sound` is `critical` or `routine`. */
 export default {
-  /** Rejects if the device refuses. */
-  async deliver(alert, sound) {
-    await Notifications.scheduleNotificationAsync({
-      identifier: alert.id,
-      content: {
-        title: alert.message,
-        body: notificationBody(alert),
-        sound: soundFile(sound),
-        data: { machineId: alert.machineId },
-      },
-      trigger: await triggerFor(sound),
-    });
+  /** Resolves once it is on screen, and rejects if the device refuses. */
+  deliver(alert, sound) {
+    // ntfy has rung for it, on this very phone as far as anyone can tell.
+    const channel = alert.toldBy === 'ntfy' ? 'repeat' : sound;
+    return show(toNotification(alert, sound), channel);
   },
-
-  async isShowing(alertId) {
-    const presented = await Notifications.getPresentedNotificationsAsync();
-    return presented.some(({ request }) => request.identifier === alertId);
-  },
-
-  setBadge: (count) => Notifications.setBadgeCountAsync(count),
+  showing,
+  isShowing,
+  dismiss,
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
-  permission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  setBadge: (count) => Notifications.setBadgeCountAsync(count),
+  permission,
+  obstacles: findObstacles,
 
   async requestPermission() {
     // Android asks only once a channel exists.
-    if (Platform.OS === 'android') await Promise.all(Object.keys(CHANNELS).map(ensureChannel));
+    await ensureChannels();
     return toPermission(await Notifications.requestPermissionsAsync());
   },
 
@@ -85,9 +108,9 @@ export default {
 
   /** Reports each tap once, the one that started the app included. Returns how to stop. */
   onTap(listener) {
-    function report({ notification: { request } }) {
+    function report({ notification }) {
       Notifications.clearLastNotificationResponse();
-      listener({ alertId: request.identifier, machineId: request.content.data.machineId });
+      listener(fromSystem(notification));
     }
     const launch = Notifications.getLastNotificationResponse();
     if (launch) report(launch);
@@ -95,9 +118,9 @@ export default {
     return () => subscription.remove();
   },
 
+  /** Takes the way of a real alert, so that hearing it proves that alerts ring. */
   async playTone(sound) {
-    players[sound] ??= createAudioPlayer(tones[sound]);
-    await players[sound].seekTo(0);
-    players[sound].play();
+    if ((await permission()) !== 'granted') throw new Error('Turn on notifications first.');
+    await show(toSoundTest(sound), sound);
   },
 };

@@ -1,9 +1,10 @@
 import { Asset } from 'expo-asset';
-import { notificationBody } from '../utils/alertText';
+import { crowdedOut, toNotification } from '../sync/tray';
 import tones from './tones';
 
 const PERMISSIONS = { granted: 'granted', denied: 'denied', default: 'undetermined' };
-const onScreen = new Set();
+/** By ID: `{shown, notification}`. A page cannot see the notifications of an earlier one. */
+const onScreen = new Map();
 const tapListeners = new Set();
 let badge = 0;
 
@@ -25,30 +26,39 @@ const players = {};
 const playTone = (sound) =>
   (players[sound] ??= new Audio(Asset.fromModule(tones[sound]).uri)).play();
 
+const showing = async () => [...onScreen.values()].map(({ shown }) => shown);
+
+async function dismiss(id) {
+  onScreen.get(id)?.notification.close();
+  onScreen.delete(id);
+}
+
 /** The NotificationGateway in a browser: its notifications, and the tab's title as the badge. */
 export default {
   async deliver(alert, sound) {
-    const notification = new Notification(alert.message, {
-      body: notificationBody(alert),
-      tag: alert.id,
+    const { title, body, ...shown } = { ...toNotification(alert, sound), at: Date.now() };
+    crowdedOut(await showing()).forEach(dismiss);
+    const notification = new Notification(title, {
+      body,
+      // It keeps a repeat after a reload from stacking up.
+      tag: shown.id,
       requireInteraction: sound === 'critical',
       // A page may play a tone only once it has been used. Until then the system's sound stands in.
       silent: navigator.userActivation?.hasBeenActive ?? false,
     });
-    onScreen.add(notification);
-    notification.onclose = () => onScreen.delete(notification);
+    onScreen.set(shown.id, { shown, notification });
+    notification.onclose = () => onScreen.delete(shown.id);
     notification.onclick = () => {
       window.focus();
-      notification.close();
-      for (const listener of tapListeners) {
-        listener({ alertId: alert.id, machineId: alert.machineId });
-      }
+      dismiss(shown.id);
+      for (const listener of tapListeners) listener(shown);
     };
     Promise.allSettled([playTone(sound)]);
   },
 
-  // A page cannot see an earlier page's notifications. Their tag keeps a repeat from stacking up.
-  isShowing: async () => false,
+  showing,
+  isShowing: async (id) => onScreen.has(id),
+  dismiss,
 
   async setBadge(count) {
     badge = count;
@@ -56,10 +66,11 @@ export default {
   },
 
   async dismissAll() {
-    for (const notification of onScreen) notification.close();
+    await Promise.all([...onScreen.keys()].map(dismiss));
   },
 
   permission,
+  obstacles: async () => [],
 
   async requestPermission() {
     await Notification.requestPermission();
