@@ -23,8 +23,8 @@ const FONT_FILES = {
 };
 
 function CurrentToast() {
-  const { message, dismiss } = useToast();
-  return <Toast message={message} onDismiss={dismiss} />;
+  const { message, action, dismiss } = useToast();
+  return <Toast message={message} action={action} onDismiss={dismiss} />;
 }
 
 /** `services` replaces the network and the notification gateway, for tests. */

@@ -1,26 +1,43 @@
 import { StyleSheet, View } from 'react-native';
+import useClientState from '../hooks/useClientState';
 import useConnection from '../hooks/useConnection';
+import useServerNow from '../hooks/useServerNow';
 import { radius, space, themedStyles } from '../theme';
-import { dayOf, formatDateTime, formatTime } from '../utils/format';
+import { dayOf, formatDateTime, formatTime, plural } from '../utils/format';
 import Icon from './Icon';
 import Text from './Text';
 
-function bannerText(syncedAt) {
-  if (!syncedAt) return 'No connection';
-  const isToday = dayOf(syncedAt) === dayOf(Date.now());
+function dataText({ isOffline, syncedAt }, now) {
+  if (!syncedAt) return isOffline ? 'No connection' : 'Waiting for the server';
+  const isToday = dayOf(syncedAt) === dayOf(now);
   return `Showing data from ${isToday ? formatTime(syncedAt) : formatDateTime(syncedAt)}`;
 }
 
+/** Up for as long as what is shown may be old, or the user's changes cannot be sent. */
 export default function OfflineBanner() {
   const styles = useStyles();
-  const { isOffline, syncedAt } = useConnection();
-  if (!isOffline) return null;
+  const connection = useConnection();
+  const serverNow = useServerNow();
+  const { waiting, hasFailed } = useClientState(({ edits, error }) => ({
+    waiting: edits.filter(({ status }) => status === 'waiting').length,
+    hasFailed: error !== null,
+  }));
+  if (!connection.isStale && !(hasFailed && waiting > 0)) return null;
   return (
     <View role="status" style={styles.banner}>
       <Icon name="cloud-off" size={16} color="onInverse" />
-      <Text variant="label" color="onInverse" style={styles.text}>
-        {bannerText(syncedAt)}
-      </Text>
+      <View style={styles.lines}>
+        {connection.isStale && (
+          <Text variant="label" color="onInverse">
+            {dataText(connection, serverNow())}
+          </Text>
+        )}
+        {waiting > 0 && (
+          <Text variant="detail" color="onInverse">
+            {`${plural(waiting, 'change')} waiting to be sent`}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
@@ -38,6 +55,6 @@ const useStyles = themedStyles(({ colors }) =>
       borderRadius: radius.control,
       backgroundColor: colors.inverse,
     },
-    text: { flexShrink: 1 },
+    lines: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   }),
 );

@@ -9,6 +9,7 @@ import { READING_WIDTH, themedStyles } from '../theme';
 import ErrorBoundary from './ErrorBoundary';
 import Header from './Header';
 import OfflineBanner from './OfflineBanner';
+import RefusalBanner from './RefusalBanner';
 import SyncSpinner from './SyncSpinner';
 
 function useLeadingAction() {
@@ -72,6 +73,7 @@ export default function Screen({
       </Header>
       <View style={[styles.body, frame]}>
         <OfflineBanner />
+        <RefusalBanner />
         <RefreshContext value={refreshState}>
           <ErrorBoundary>{children}</ErrorBoundary>
         </RefreshContext>

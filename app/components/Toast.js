@@ -2,11 +2,12 @@ import PropTypes from 'prop-types';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space, themedStyles } from '../theme';
+import { radius, space, themedStyles, TOUCH_TARGET } from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
+import Touchable from './Touchable';
 
-export default function Toast({ message, onDismiss }) {
+export default function Toast({ message, action, onDismiss }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
@@ -19,13 +20,30 @@ export default function Toast({ message, onDismiss }) {
         <Text role="alert" variant="label" color="onInverse" style={styles.message}>
           {message}
         </Text>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          >
+            <Text variant="strong" color="onInverse" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
         <IconButton icon="x" label="Dismiss" color="onInverse" onPress={() => onDismiss()} />
       </View>
     </View>
   );
 }
 
-Toast.propTypes = { message: PropTypes.string, onDismiss: PropTypes.func.isRequired };
+Toast.propTypes = {
+  message: PropTypes.string,
+  action: PropTypes.object,
+  onDismiss: PropTypes.func.isRequired,
+};
 
 const useStyles = themedStyles(({ colors, shadows }) =>
   StyleSheet.create({
@@ -47,6 +65,8 @@ const useStyles = themedStyles(({ colors, shadows }) =>
       backgroundColor: colors.inverse,
       boxShadow: shadows.raised,
     },
+    action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.md },
+    actionLabel: { textDecorationLine: 'underline' },
     message: { flex: 1, paddingVertical: space.sm },
   }),
 );

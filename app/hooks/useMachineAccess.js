@@ -1,12 +1,15 @@
-import useClientState from './useClientState';
+import { useMemo } from 'react';
+import useEdit from './useEdit';
 
-/**
- * `setAccess(machineId, {watched?, muted?})`, and `setWatched(machineIds, watched)` for many (for
- * all, without IDs). Both show at once, and roll back with a toast if the server does not agree.
- */
+/** `setAccess(machineId, {watched} | {muted})`, and `setWatched(machineIds, watched)` for many. */
 export default function useMachineAccess() {
-  return useClientState(({ session }) => ({
-    setAccess: session?.setAccess,
-    setWatched: session?.setWatched,
-  }));
+  const edit = useEdit();
+  return useMemo(() => {
+    const setWatched = (machineIds, watched) => edit('watch', { machineIds, watched });
+    const setAccess = (machineId, { watched, ...mute }) =>
+      watched === undefined
+        ? edit('mute', { machineId, ...mute })
+        : setWatched([machineId], watched);
+    return { setAccess, setWatched };
+  }, [edit]);
 }

@@ -3,10 +3,13 @@ import useClient from './useClient';
 import useClientState from './useClientState';
 
 export default function useToast() {
-  const { store } = useClient();
+  const { state } = useClient();
+  const toast = useClientState((fields) => fields.toast);
   return {
-    message: useClientState(({ toast }) => toast?.text ?? null),
-    show: useCallback((text) => store.setState({ toast: { text } }), [store]),
-    dismiss: useCallback(() => store.setState({ toast: null }), [store]),
+    message: toast?.text ?? null,
+    action: toast?.action,
+    /** `action` is an optional `{label, onPress}`, such as Undo. */
+    show: useCallback((text, action) => state.setState({ toast: { text, action } }), [state]),
+    dismiss: useCallback(() => state.setState({ toast: null }), [state]),
   };
 }

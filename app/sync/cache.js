@@ -1,6 +1,7 @@
+import { unpackFormat1, upgradeHeader } from './format1.js';
 import { packMachines, unpackMachines } from './packMachines.js';
 
-const FORMAT = 1;
+const FORMAT = 2;
 // Android holds 2 MB a row. With this many parts, 10,000 machines make rows of about 55 KB.
 const PARTS = Array.from({ length: 64 }, (_, index) => `machines/${index}`);
 
@@ -18,37 +19,43 @@ function split(machines) {
 
 const isSame = (a, b) => a.length === b?.length && a.every((item, index) => item === b[index]);
 
+// Each part names its own format, because a browser can die between two of them.
+const pack = (machines) => ({ format: FORMAT, ...packMachines(machines) });
+const unpack = (part) => (part.format === FORMAT ? unpackMachines(part) : unpackFormat1(part));
+
 /**
- * Keeps `{fleet: {machines, ...}, history: {alerts, ...}}` between runs. Records are never changed
- * in place, so comparing identities finds the rows to write.
+ * Keeps `{fleet: {machines, ...}, inbox: {alerts, ...}, preferences}` between runs. Records are
+ * never changed in place, so comparing identities finds the rows to write.
  */
 export default function createCache(storage) {
   let saved = null;
 
   async function load() {
-    const [header, alerts, ...packed] = await storage.readMany(['header', 'alerts', ...PARTS]);
-    if (header?.format !== FORMAT || !alerts || packed.includes(null)) return null;
-    const parts = packed.map(unpackMachines);
-    saved = { revision: header.revision, parts, alerts };
+    const [stored, alerts, ...packed] = await storage.readMany(['header', 'alerts', ...PARTS]);
+    if (!(stored?.format <= FORMAT) || !alerts || packed.includes(null)) return null;
+    const header = stored.format === FORMAT ? stored : upgradeHeader(stored);
+    const parts = packed.map(unpack);
+    if (header === stored) saved = { revision: header.revision, parts, alerts };
     return {
       fleet: { ...header.fleet, machines: parts.flat() },
-      history: { ...header.history, alerts },
+      inbox: { ...header.inbox, alerts },
+      preferences: header.preferences,
     };
   }
 
-  async function save({ fleet: { machines, ...fleet }, history: { alerts, ...history } }) {
+  async function save({ fleet: { machines, ...fleet }, inbox: { alerts, ...inbox }, preferences }) {
     // Another browser tab may have written its own rows since.
     const stored = await storage.read('header');
     const known = stored && stored.revision === saved?.revision ? saved : null;
     const parts = split(machines);
     const rows = parts.flatMap((part, index) =>
-      isSame(part, known?.parts[index]) ? [] : [[PARTS[index], packMachines(part)]],
+      isSame(part, known?.parts[index]) ? [] : [[PARTS[index], pack(part)]],
     );
     if (!isSame(alerts, known?.alerts)) rows.push(['alerts', alerts]);
-    const revision = Math.random();
+    const header = { format: FORMAT, revision: Math.random(), fleet, inbox, preferences };
     // The cursors go last: after a crash, rows that are ahead of them are only fetched again.
-    await storage.writeMany([...rows, ['header', { format: FORMAT, revision, fleet, history }]]);
-    saved = { revision, parts, alerts };
+    await storage.writeMany([...rows, ['header', header]]);
+    saved = { revision: header.revision, parts, alerts };
   }
 
   return { load, save };

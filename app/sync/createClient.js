@@ -1,7 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import createApi from '../api/createApi.js';
 import openSession from './openSession.js';
-import { wipeUserStorage } from './userStorage.js';
+import randomId from './randomId.js';
+import createSignOuts from './signOuts.js';
+import takeTurns from './takeTurns.js';
+import { openOutboxStorage, wipeUserStorage } from './userStorage.js';
 
 const SIGNED_OUT = {
   status: 'signedOut',
@@ -11,13 +14,17 @@ const SIGNED_OUT = {
   assessments: [],
   byId: new Map(),
   now: null,
-  fleetVersion: 0,
+  changedIds: new Set(),
   alerts: [],
   alertsEdition: 0,
   hasAlerts: false,
   unread: 0,
   heldBack: 0,
+  preferences: null,
+  edits: [],
   isSyncing: false,
+  isConfirmed: false,
+  isFailing: false,
   isUnreachable: false,
   error: null,
   nextCheck: null,
@@ -25,74 +32,88 @@ const SIGNED_OUT = {
 };
 
 /**
- * The app without its screens: who is signed in, and all that they see, in one store. It knows the
+ * The app without its screens: who is signed in, and all that they see, in one `state`. It knows the
  * device only through `services`, so plain Node can run it.
  *
  * - `storage`: AsyncStorage's multiGet, multiSet, multiRemove and getAllKeys
  * - `tokenStore`: read(), write(credentials) and clear(), for `{server, token, user}`
+ * - `endedSessions` and `installation`: two more secrets, with the same three functions
  * - `gateway`: deliver(alert, sound), setBadge(n), permission(), isShowing(id) and dismissAll()
  * - optional: an axios `adapter`, a `clock`, and `exclusive(task)` where processes share storage
  */
 export default function createClient(given) {
   const services = { clock: Date.now, exclusive: (task) => task(), ...given };
-  const { adapter, gateway, storage, tokenStore } = services;
-  const store = createStore(() => ({
+  const { adapter, gateway, installation, storage, tokenStore } = services;
+  const state = createStore(() => ({
     ...SIGNED_OUT,
     status: 'loading',
     hasNetwork: true,
+    networkChanges: 0,
     permission: null,
   }));
 
   // Signing in and out take turns, so that one user's wipe cannot land on the next user's data.
-  let turn = Promise.resolve();
-  function inTurn(task) {
-    const result = turn.then(task);
-    turn = Promise.allSettled([result]);
-    return result;
-  }
+  const inTurn = takeTurns();
+  const signOuts = createSignOuts(services);
 
   const wipeDevice = () =>
     Promise.allSettled([wipeUserStorage(storage), gateway.dismissAll(), gateway.setBadge(0)]);
 
   async function open(credentials, justSignedIn) {
     const onExpired = () => end(session, true);
-    const session = await openSession({ credentials, services, store, onExpired });
-    const state = { ...session.initialState(), status: 'signedIn', session, justSignedIn };
-    store.setState({ ...SIGNED_OUT, ...state });
+    const session = await openSession({ credentials, services, state, onExpired });
+    const view = session.initialState();
+    state.setState({ ...SIGNED_OUT, ...view, status: 'signedIn', session, justSignedIn });
   }
 
   function end(session, hasExpired) {
     const closed = session.close();
-    store.setState({ ...SIGNED_OUT, hasExpired });
+    state.setState({ ...SIGNED_OUT, hasExpired });
     return inTurn(async () => {
       // Another browser tab may have signed in since, and what is stored is then its own.
       const stored = await tokenStore.read().catch(() => null);
       if (stored && stored.token !== session.credentials.token) return open(stored, false);
       await Promise.allSettled([tokenStore.clear(), closed]);
       await wipeDevice();
+      // After an expiry, unsent work waits for its author's next sign-in.
+      const outbox = openOutboxStorage(storage, session.credentials.user.id);
+      if (!hasExpired) await Promise.allSettled([outbox.wipe()]);
     });
   }
 
   /** Picks up the stored session, if there is one and none is open. Safe to call at any time. */
   const restore = () =>
     inTurn(async () => {
-      if (store.getState().session) return;
+      if (state.getState().session) return;
       // A locked phone may refuse. That is no sign-out: nothing is wiped, and a later call works.
       const [{ status, value: credentials }] = await Promise.allSettled([tokenStore.read()]);
       if (credentials) return open(credentials, false);
-      store.setState({ status: 'signedOut' });
+      state.setState({ status: 'signedOut' });
       // The app may have died in the middle of a sign-out.
       if (status === 'fulfilled') await wipeDevice();
     });
 
+  /** It outlives sign-outs, so that signing in again does not make a new device to the server. */
+  async function installationId() {
+    const id = (await installation.read()) ?? randomId() + randomId();
+    await installation.write(id);
+    return id;
+  }
+
   return {
-    store,
+    state,
     services,
     restore,
+    sendSignOuts: signOuts.sendAll,
+
+    /** For every change of network, such as from Wi-Fi to mobile data. */
+    noteNetwork: (hasNetwork) =>
+      state.setState(({ networkChanges }) => ({ hasNetwork, networkChanges: networkChanges + 1 })),
 
     /** Trades `{email, password}` or `{email, code}` for credentials, to be given to `signIn`. */
     async authenticate(server, proof) {
-      const { data } = await createApi({ server, adapter }).post('/sessions', proof);
+      const body = { ...proof, installationId: await installationId() };
+      const { data } = await createApi({ server, adapter }).post('/sessions', body);
       return { server, token: data.token, user: data.user };
     },
 
@@ -104,11 +125,10 @@ export default function createClient(given) {
       }),
 
     async signOut() {
-      const { session } = store.getState();
+      const { session } = state.getState();
       if (!session) return;
       // The device forgets the user whether or not the server can be told.
-      const told = createApi({ ...session.credentials, adapter }).delete('/sessions/current');
-      await Promise.allSettled([end(session, false), told]);
+      await Promise.allSettled([signOuts.add(session.credentials), end(session, false)]);
     },
   };
 }

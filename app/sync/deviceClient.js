@@ -4,13 +4,15 @@ import { defineBackgroundSync, scheduleBackgroundSync } from '../platform/backgr
 import exclusive from '../platform/exclusive';
 import { streamingFetch, watchNetwork } from '../platform/network';
 import gateway from '../platform/notificationGateway';
-import tokenStore from '../platform/tokenStore';
+import tokenStore, { endedSessions, installation } from '../platform/tokenStore';
 import createClient from './createClient';
 import syncInBackground from './syncInBackground';
 
 export const deviceServices = {
   storage: AsyncStorage,
   tokenStore,
+  endedSessions,
+  installation,
   gateway,
   exclusive,
   watchNetwork,

@@ -1,127 +1,159 @@
 import { badgeCount } from '../../rules/machines/assessment.js';
 import { SECOND } from '../../rules/time/units.js';
 import createApi from '../api/createApi.js';
-import { errorText, statusOf } from '../api/errors.js';
-import createCache from './cache.js';
-import createFleetCopy from './fleetCopy.js';
-import openHistoryCopy from './inboxCopy.js';
+import { statusOf } from '../api/errors.js';
+import KINDS, { copyOf } from './edits/kinds.js';
+import { adoptUnsentReads } from './format1.js';
 import createNotifier from './notifier.js';
+import openCopies from './openCopies.js';
+import createOutbox from './outbox.js';
 import createSyncRoutine from './syncRoutine.js';
-import { openUserStorage } from './userStorage.js';
+import { openOutboxStorage, openUserStorage } from './userStorage.js';
 
 // A live fleet changes every second. The app also saves whenever it leaves the screen.
 const SAVE_EVERY = 10 * SECOND;
-const CANNOT_SAVE = 'This device is out of space, so the latest data will not be there offline.';
+const CACHE_NOT_SAVED =
+  'This device is out of space, so the latest data will not be there offline.';
+const EDIT_NOT_SAVED = 'This device is out of space. Keep the app open until your change is sent.';
 
 /** Everything that belongs to one sign-in. Once closed, it publishes and writes nothing more. */
-export default async function openSession({ credentials, services, store, onExpired }) {
+export default async function openSession({ credentials, services, state, onExpired }) {
   const { adapter, gateway, clock, exclusive } = services;
+  const { user } = credentials;
+  const author = { id: user.id, name: user.name ?? user.email };
   const closing = new AbortController();
   const { signal } = closing;
-  const publish = (state) => signal.aborted || store.setState(state);
+  let isOpen = false;
+  const publish = (fields) => isOpen && !signal.aborted && state.setState(fields);
 
-  const api = createApi({ ...credentials, adapter, signal });
-  api.interceptors.response.use(undefined, (error) => {
-    if (statusOf(error) === 401 && !signal.aborted) onExpired();
-    throw error;
+  function connect() {
+    const api = createApi({ ...credentials, adapter, signal });
+    api.interceptors.response.use(undefined, (error) => {
+      if (statusOf(error) === 401 && !signal.aborted) onExpired();
+      throw error;
+    });
+    return api;
+  }
+
+  // The sync has an instance of its own, so that starting afresh spares a form or an export.
+  const api = connect();
+  const storage = openUserStorage(services.storage, user.id, signal);
+  const copies = await openCopies({ api, storage, clock });
+  const { serverNow } = copies.fleet;
+  const outbox = createOutbox({
+    storage: openOutboxStorage(services.storage, user.id, signal),
+    api,
+    clock,
+    serverNow,
+    onChange: () => isOpen && showAll(),
+    onDiskFull: () => publish({ toast: { text: EDIT_NOT_SAVED } }),
   });
+  await Promise.allSettled([
+    outbox.load().then(() => adoptUnsentReads(storage, (...edit) => outbox.add(...edit, author))),
+  ]);
 
-  const storage = openUserStorage(services.storage, credentials.user.id, signal);
-  const cache = createCache(storage);
-  const saved = await cache.load();
-  const fleet = createFleetCopy(api, saved?.fleet);
-  const history = await openHistoryCopy(api, storage, saved?.history);
+  const viewOf = (name) => copies.view(name, outbox.edits());
+  const wholeView = () => ({
+    ...viewOf('fleet'),
+    ...viewOf('inbox'),
+    ...viewOf('preferences'),
+    edits: outbox.edits(),
+  });
+  const setBadge = () => gateway.setBadge(badgeCount(state.getState().assessments));
+
+  function showAll() {
+    if (signal.aborted) return;
+    publish(wholeView());
+    // The next sync sets it again, and reports a failure.
+    Promise.allSettled([setBadge()]);
+  }
 
   let savedAt = -Infinity;
   let saving = Promise.resolve();
   let hasWarned = false;
+  let settledSinceSave = [];
 
   function warnOfStorage() {
-    if (!hasWarned) publish({ toast: { text: CANNOT_SAVE } });
+    if (!hasWarned) publish({ toast: { text: CACHE_NOT_SAVED } });
     hasWarned = true;
   }
 
   function save() {
-    if (store.getState().now === null) return saving;
+    if (state.getState().now === null) return saving;
     savedAt = clock();
-    const write = () => cache.save({ fleet: fleet.snapshot(), history: history.snapshot() });
-    saving = saving.then(() => exclusive(write)).catch(warnOfStorage);
+    const settled = settledSinceSave;
+    settledSinceSave = [];
+    saving = saving
+      .then(() => exclusive(copies.save))
+      .catch(warnOfStorage)
+      .then(() => signal.aborted || outbox.removeRows(settled))
+      .catch(warnOfStorage);
     return saving;
   }
 
-  const { sync, idle } = createSyncRoutine({
-    fleet,
-    history,
-    notify: createNotifier({ api, storage, gateway, clock, signal }),
-    saveIfDue: () => Math.abs(clock() - savedAt) >= SAVE_EVERY && save(),
-    gateway,
-    exclusive,
-    signal,
-    publish,
-    store,
-  });
-
-  function showFleet() {
-    if (signal.aborted) return;
-    const view = fleet.assess();
-    publish(view);
-    // The next sync sets it again, and reports a failure.
-    Promise.allSettled([gateway.setBadge(badgeCount(view.assessments))]);
+  /** What the server accepted before a pull began is in its reply. */
+  async function pull(name) {
+    const held = outbox.edits().filter((e) => e.status === 'accepted' && copyOf(e) === name);
+    const changedIds = await copies[name].pull();
+    settledSinceSave.push(...held);
+    if (held.length > 0) outbox.settle(held);
+    else publish(viewOf(name));
+    if (name === 'fleet' && changedIds.size > 0) publish({ changedIds });
   }
 
-  let lastEdit = Promise.resolve();
+  const notify = createNotifier({ api, storage, gateway, clock, signal });
+  const steps = {
+    edits: () => exclusive(outbox.flush),
+    async fleet() {
+      await pull('fleet');
+      // Before notifying: on Android, a badge of 0 also removes the app's notifications.
+      await setBadge();
+    },
+    async notifications() {
+      const permission = await gateway.permission();
+      publish({ permission });
+      publish({ nextCheck: { inMs: await exclusive(() => notify(permission)) } });
+    },
+    inbox: () => pull('inbox'),
+    preferences: () => pull('preferences'),
+  };
+  const afterRun = () =>
+    (settledSinceSave.length > 0 || Math.abs(clock() - savedAt) >= SAVE_EVERY) && save();
+  const routine = createSyncRoutine({ steps, afterRun, api, signal, publish, state });
 
-  /** Shows the change at once, and takes it back if the server does not accept it. */
-  async function editAccess(ids, access, send) {
-    const settle = fleet.beginEdit(ids, access);
-    showFleet();
-    // In order, so that two quick taps end as the second one says.
-    lastEdit = lastEdit.then(send).then(
-      () => true,
-      (error) => {
-        publish({ toast: { text: `Not saved. ${errorText(error)}` } });
-        return false;
-      },
-    );
-    const wasAccepted = await lastEdit;
-    // A sync that is under way may still bring the old value.
-    if (wasAccepted) await idle();
-    settle(wasAccepted);
-    showFleet();
-    await sync();
+  /** Shows at once. Resolves when it is stored and has had its first chance to be sent. */
+  async function edit(kind, given) {
+    const fields = KINDS[kind].prepare ? KINDS[kind].prepare(given, state.getState()) : given;
+    if (fields) await Promise.all([outbox.add(kind, fields, author), routine.sync()]);
   }
+
+  const showInbox = () => publish(viewOf('inbox'));
+  isOpen = true;
 
   return {
     credentials,
-    api,
+    api: connect(),
     storage,
-    sync,
+    serverNow,
+    sync: routine.sync,
+    syncAfresh: routine.syncAfresh,
     save,
-    initialState: () => ({ ...fleet.assess(), ...history.view() }),
+    initialState: wholeView,
+    edit,
+    discard: outbox.discard,
 
-    setAccess: (id, access) =>
-      editAccess([id], access, () =>
-        api.patch(`/machine-access/${encodeURIComponent(id)}`, access),
-      ),
-    setWatched: (machineIds, watched) =>
-      editAccess(machineIds, { watched }, () =>
-        api.patch('/machine-access', { watched, machineIds }),
-      ),
-
+    inbox: copies.inbox,
+    showInbox,
+    markRead: (id) => edit('markAlerts', { ids: [id], marks: { read: true } }),
     async loadAlerts(params) {
-      const page = await history.loadPage(params);
-      publish(history.view());
+      const page = await copies.inbox.loadPage(params);
+      showInbox();
       return page;
-    },
-    async markRead(id) {
-      const remembered = history.markRead(id).catch(warnOfStorage);
-      publish(history.view());
-      await Promise.all([remembered, sync()]);
     },
 
     async close() {
       closing.abort();
-      await Promise.all([idle(), saving]);
+      await Promise.all([routine.idle(), saving]);
     },
   };
 }

@@ -1,10 +1,12 @@
-const ALL_USERS = 'vmm/user/';
+const COPIES = 'vmm/user/';
+// Apart from the copies, because unsent work outlives a session that merely expired.
+const OUTBOXES = 'vmm/outbox/';
 
-/** One user's JSON values in AsyncStorage. Nothing is written once `signal` has aborted. */
-export function openUserStorage(storage, userId, signal) {
-  const keyOf = (name) => `${ALL_USERS}${userId}/${name}`;
+/** The JSON values under one prefix of AsyncStorage. Nothing is written once `signal` aborts. */
+function openFolder(storage, prefix, signal) {
+  const keyOf = (name) => prefix + name;
 
-  /** All or nothing. What is kept here can be fetched again, so a damaged row counts as absent. */
+  /** All or nothing: a damaged row makes every one of them count as absent. */
   async function readMany(names) {
     try {
       const rows = await storage.multiGet(names.map(keyOf));
@@ -15,19 +17,34 @@ export function openUserStorage(storage, userId, signal) {
   }
 
   async function writeMany(entries) {
-    if (signal.aborted) return;
+    if (signal?.aborted) return;
     await storage.multiSet(entries.map(([name, value]) => [keyOf(name), JSON.stringify(value)]));
   }
 
+  async function list() {
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    return keys.map((key) => key.slice(prefix.length));
+  }
+
+  async function remove(names) {
+    if (names.length > 0) await storage.multiRemove(names.map(keyOf));
+  }
+
   return {
+    list,
     readMany,
     writeMany,
+    remove,
     read: async (name) => (await readMany([name]))[0],
     write: (name, value) => writeMany([[name, value]]),
+    wipe: async () => remove(await list()),
   };
 }
 
-export async function wipeUserStorage(storage) {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(ALL_USERS));
-  if (keys.length > 0) await storage.multiRemove(keys);
-}
+export const openUserStorage = (storage, userId, signal) =>
+  openFolder(storage, `${COPIES}${userId}/`, signal);
+
+export const openOutboxStorage = (storage, userId, signal) =>
+  openFolder(storage, `${OUTBOXES}${userId}/`, signal);
+
+export const wipeUserStorage = (storage) => openFolder(storage, COPIES).wipe();

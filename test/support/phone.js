@@ -4,7 +4,7 @@ import createClient from '../../app/sync/createClient.js';
 export async function launch(device, services) {
   const client = createClient({ ...device, ...services });
   await client.restore();
-  const state = () => client.database.getState();
+  const state = () => client.state.getState();
   return { client, state, sync: () => state().session.sync(), save: () => state().session.save() };
 }
 
