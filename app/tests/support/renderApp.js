@@ -5,7 +5,6 @@ import createStandIn from '../../standIn/createStandIn';
 import createClient from '../../sync/createClient';
 
 // Jest's presets have no native side for these.
-jest.mock('expo-audio', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler() {} }));
 jest.mock('expo-background-task', () => ({ BackgroundTaskResult: {} }));
 jest.mock('expo-task-manager', () => ({ defineTask() {} }));
