@@ -1,11 +1,12 @@
 import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { APP, capture, environmentWithout, node, npm, ROOT, succeeds } from './run.js';
+import { missingProgram } from '../server/test/support/programs.js';
+import { APP, environmentWithout, node, npm, ROOT, succeeds } from './run.js';
 
 // An operator's own settings, such as a database or an SMTP server, must never reach a test.
 const env = environmentWithout(
-  /^VMM_(DATABASE|HOST|PORT|WEB_|LOG_|SMTP_|MAIL_|PUBLIC_|TRUST_|METRICS_)/,
+  /^VMM_(DATABASE|HOST|PORT|WEB_|LOG_|SMTP_|MAIL_|NTFY_|PUBLIC_|TRUST_|METRICS_)/,
 );
 const WORKERS = Math.min(4, Math.max(2, availableParallelism()));
 const PACKAGE_TESTS = join('test', 'package');
@@ -42,20 +43,20 @@ const chromium = () =>
   loadChromium().then(({ findChromium, HOW_TO_GET_CHROMIUM }) =>
     findChromium() ? false : HOW_TO_GET_CHROMIUM,
   );
-const poppler = () =>
-  capture(['pdftotext', '-v']).then(
-    () => false,
-    () => 'pdftotext was not found (on Debian: apt-get install poppler-utils)',
-  );
+const hermes = async () => (await import('../test/phone/support/hermes.js')).HERMES_MISSING;
+const program = (name) => () => missingProgram(name);
 
-/** A suite is skipped without what it `needs`; some of its tests are without what it `wants`. */
+/** A suite is skipped without what it `needs`, and some of its tests without each thing it `wants`. */
 export const SUITES = {
   rules: { run: () => nodeTests(testFilesIn('rules/test')) },
-  server: { run: () => nodeTests(testFilesIn('server/test')) },
+  server: {
+    wants: [program('ntfy'), program('openssl')],
+    run: () => nodeTests(testFilesIn('server/test')),
+  },
   postgres: { needs: anyPostgres, run: () => onPostgres(testFilesIn('server/test')) },
   system: {
     usesApp: true,
-    wants: postgres,
+    wants: [postgres, hermes, ...['ntfy', 'nginx', 'pgbouncer', 'openssl'].map(program)],
     run: () => nodeTests(testFilesIn('test').filter((file) => !file.startsWith(PACKAGE_TESTS))),
   },
   app: {
@@ -65,7 +66,7 @@ export const SUITES = {
   browser: {
     usesApp: true,
     needs: chromium,
-    wants: poppler,
+    wants: [program('pdftotext'), program('ntfy')],
     run: () => nodeTests(testFilesIn('e2e'), { workers: Math.floor(WORKERS / 2) }),
   },
   // It downloads and compiles the server's packages again, which takes minutes.

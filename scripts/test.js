@@ -3,19 +3,23 @@ import { main, stopwatch, tell } from './run.js';
 import { installServer, setUpEverything } from './setUp.js';
 import { SUITES } from './suites.js';
 
-/** Resolves with `{ok, verdict}`. CI must never pass by skipping. */
-async function runSuite({ needs, wants, run }) {
-  const skipped = (what, why) =>
-    process.env.CI
-      ? { ok: false, verdict: `FAILED, since CI may skip nothing. ${why}` }
-      : { ok: true, verdict: `${what}. ${why}` };
+// Each reason begins with the name of the program that is missing.
+const maySkip = (reason) =>
+  !process.env.CI || process.env.VMM_MAY_SKIP?.split(' ').includes(reason.split(' ')[0]);
 
+const skipped = (what, reasons) =>
+  reasons.every(maySkip)
+    ? { ok: true, verdict: `${what}. ${reasons.join('. ')}` }
+    : { ok: false, verdict: `FAILED, since CI may not skip this. ${reasons.join('. ')}` };
+
+/** Resolves with `{ok, verdict}`. */
+async function runSuite({ needs, wants = [], run }) {
   const needed = await needs?.();
-  if (needed) return skipped('SKIPPED', needed);
+  if (needed) return skipped('SKIPPED', [needed]);
   const elapsed = stopwatch();
   if (!(await run())) return { ok: false, verdict: `FAILED in ${elapsed()}` };
-  const wanted = await wants?.();
-  if (wanted) return skipped('passed, with some tests SKIPPED', wanted);
+  const wanted = (await Promise.all(wants.map((check) => check()))).filter(Boolean);
+  if (wanted.length > 0) return skipped('passed, with some tests SKIPPED', wanted);
   return { ok: true, verdict: `passed in ${elapsed()}` };
 }
 

@@ -4,12 +4,19 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const APP = path.resolve(__dirname, '..');
+// Hermes ships no bytecode compiler for Linux on Arm.
+const HAS_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
 const TARGETS = {
   web: { folder: '../web', flags: ['--platform', 'web'] },
-  // Hermes ships no bytecode compiler for Linux on Arm.
   phones: {
     folder: 'dist',
-    flags: ['--platform', 'android', '--platform', 'ios', '--no-bytecode'],
+    flags: [
+      '--platform',
+      'android',
+      '--platform',
+      'ios',
+      ...(HAS_COMPILER ? [] : ['--no-bytecode']),
+    ],
   },
 };
 
@@ -43,6 +50,7 @@ try {
   fs.rmSync(folder, { recursive: true, force: true });
   fs.cpSync(staging, folder, { recursive: true });
   console.log(`Built ${folder}`);
+  if (name === 'phones' && !HAS_COMPILER) console.log('SKIPPED bytecode: no compiler runs here.');
 } catch (error) {
   console.error(`The ${name} build failed: ${error.message}`);
   process.exitCode = 1;

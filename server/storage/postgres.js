@@ -5,9 +5,11 @@ import pg from 'pg';
 const CHANNEL = 'vmm_changes';
 // Each running server holds this advisory lock in shared mode. The number spells "vmm".
 const PRESENCE_LOCK = 0x766d6d;
+const CONNECT_MS = 5000;
 const RECONNECT_MS = 1000;
 // A connection that says nothing for this long in mid-query has lost its server.
 const SILENCE_MS = 15_000;
+const LOCK_TIMEOUT_MS = 1000;
 const LOCK_NOT_AVAILABLE = '55P03';
 
 // Times and sums arrive as bigint or numeric, and all of them fit a JavaScript number.
@@ -20,23 +22,33 @@ const connectionSettings = (connectionString) => ({
   types,
   keepAlive: true,
   keepAliveInitialDelayMillis: SILENCE_MS,
-  connectionTimeoutMillis: 5000,
-  lock_timeout: 1000,
-  // A server that froze or lost its network must not keep the write lock from the others.
-  idle_in_transaction_session_timeout: 10_000,
-  // Queries here are short, and compiling one to machine code takes longer than running it.
-  options: '-c synchronous_commit=on -c jit=off',
+  connectionTimeoutMillis: CONNECT_MS,
 });
 
-function outageReason({ code = '', message }) {
+/** By statement, since a pooler such as PgBouncer refuses these as parameters of the connection. */
+function configureSession(client, lockTimeoutMs) {
+  const statements = [
+    `set lock_timeout = ${lockTimeoutMs}`,
+    // A server that froze or lost its network must not keep the write lock from the others.
+    'set idle_in_transaction_session_timeout = 10000',
+    'set synchronous_commit = on',
+    // Queries here are short, and compiling one to machine code takes longer than running it.
+    'set jit = off',
+  ];
+  return client.query({ text: statements.join('; '), query_timeout: CONNECT_MS });
+}
+
+function outageReason({ code = '', message, routine }) {
   if (code === LOCK_NOT_AVAILABLE) return 'The database is locked by another program';
   if (code === '53100') return 'The disk that holds the database is full';
   if (code === '25006') return 'The database cannot be written';
   // SQLSTATE classes for connections, resources, shutdown and I/O; then the socket's own errors.
   const isDown = /^(08(?!P01)|25P03|53|57|58|E[A-Z]+$|EAI_)/.test(code);
   // The driver gives its own connection errors no code.
-  const isCut = code === '' && /connection|timeout exceeded/i.test(message);
-  return isDown || isCut ? 'The database cannot be reached' : undefined;
+  const isCut = code === '' && /connection|timeout/i.test(message);
+  // PgBouncer calls each of its faults a protocol violation. PostgreSQL's own name a routine.
+  const isPoolerFault = code === '08P01' && !routine;
+  return isDown || isCut || isPoolerFault ? 'The database cannot be reached' : undefined;
 }
 
 // A broken connection also fails the query that is using it, which is where it gets reported.
@@ -47,9 +59,10 @@ async function joinServers(settings, onAnnouncement) {
   let hasLeft = false;
 
   async function connect() {
-    client = new pg.Client({ ...settings, lock_timeout: SILENCE_MS });
+    client = new pg.Client(settings);
     client.on('error', ignore).on('notification', onAnnouncement);
     await client.connect();
+    await configureSession(client, SILENCE_MS);
     const { rows } = await client.query('select pg_try_advisory_lock($1) as alone', [
       PRESENCE_LOCK,
     ]);
@@ -107,8 +120,8 @@ function cutSilentConnections(pool) {
 
 export function postgresBackend(url) {
   const settings = connectionSettings(url);
-  const pool = new pg.Pool(settings).on('error', ignore);
-  pool.on('connect', (client) => client.on('error', ignore));
+  const onConnect = (client) => configureSession(client.on('error', ignore), LOCK_TIMEOUT_MS);
+  const pool = new pg.Pool({ ...settings, onConnect }).on('error', ignore);
   return {
     name: 'postgres',
     dialect: new PostgresDialect({ pool }),
