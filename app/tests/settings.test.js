@@ -1,13 +1,21 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { MINUTE } from '../../rules/time/units';
-import { TECHNICIAN } from '../standIn/fixtures';
+import { TYPES } from '../../rules/alertTypes';
+import { HOUR, MINUTE } from '../../rules/time/units';
+import createApi from '../api/createApi';
+import createStandIn from '../standIn/createStandIn';
+import { SMALL_FLEET, TECHNICIAN } from '../standIn/fixtures';
 import syncInBackground from '../sync/syncInBackground';
-import { flip, goOffline, openSettings, rung } from './support/phone';
-import renderApp, { openSection, press, pressButton, settle, type } from './support/renderApp';
+import { flip, openSettings, rung } from './support/phone';
+import renderApp, { press, pressButton, settle, type } from './support/renderApp';
 
 const preferencesOn = ({ standIn }) => standIn.world.fleet.users.get('user-1').preferences;
 const watchBox = (id) => screen.getByRole('checkbox', { name: new RegExp(`^Watch ${id}`) });
+
+function isOn(label) {
+  const { value, on } = screen.getByLabelText(label).props;
+  return value ?? on;
+}
 
 /** iOS draws its picker in the page, and Android opens a dialog. */
 async function pickTime(label, date) {
@@ -19,33 +27,67 @@ async function pickTime(label, date) {
   await settle();
 }
 
-test('a type that is switched off is stored as muted and does not ring', async () => {
-  const app = await renderApp();
+const savedSettings = ({ standIn }) =>
+  standIn.requests.filter(({ line }) => line === 'PUT /preferences').map(({ body }) => body);
+
+function changeOnAnotherDevice({ standIn }, fields) {
+  const api = createApi({ ...standIn.credentialsFor(), adapter: standIn.adapter });
+  return api.put('/preferences', fields);
+}
+
+test('each of the seven types has a switch of its own, so overdue can ring without due', async () => {
+  const app = await renderApp({ standIn: createStandIn({ machines: SMALL_FLEET.slice(0, 1) }) });
   await openSettings('Notifications');
-  await flip('Offline', false);
-  await flip('Flavor low', false);
+  for (const { label } of Object.values(TYPES)) expect(isOn(label)).toBe(true);
 
-  await goOffline(app, 'BL-42');
-
-  expect(preferencesOn(app).typesEnabled).toMatchObject({
-    flavor_empty: false,
-    cleaning_due: true,
-  });
+  await flip('Cleaning due', false);
+  expect(savedSettings(app)).toEqual([{ typesEnabled: { cleaning_due: false } }]);
+  await app.advance(24 * HOUR);
   expect(rung(app)).toEqual([]);
-  await openSection('Alerts');
-  expect(screen.getByText(/^Muted/)).toBeOnTheScreen();
+  await app.advance(4 * HOUR);
+
+  expect(rung(app)).toEqual([['Store #1234: machine BL-42 is overdue for cleaning', 'critical']]);
 });
 
-test('a setting that is not saved goes back, and says so', async () => {
+test('a setting changed offline shows at once, and is saved when the line returns', async () => {
   const app = await renderApp();
   await openSettings('Notifications');
-  app.standIn.simulate('timeout', 'PUT /preferences');
+  await app.setAirplaneMode(true);
 
-  await flip('Cleaning', false);
+  await flip('Flavor low', false);
+  expect(isOn('Flavor low')).toBe(false);
+  expect(preferencesOn(app).typesEnabled.flavor_low).toBe(true);
+  await app.setAirplaneMode(false);
 
-  const { value, on } = screen.getByLabelText('Cleaning').props;
-  expect(value ?? on).toBe(true);
-  expect(screen.getByText('Not saved. No connection')).toBeOnTheScreen();
+  expect(preferencesOn(app).typesEnabled).toMatchObject({ flavor_low: false, flavor_empty: true });
+});
+
+test("changing the end of quiet hours keeps another device's change to the start", async () => {
+  const app = await renderApp();
+  await openSettings('Notifications');
+  await flip('Quiet hours', true);
+
+  await changeOnAnotherDevice(app, { quietStart: '20:30' });
+  await pickTime(/^End of quiet hours/, new Date(2001, 0, 15, 5, 45));
+
+  expect(savedSettings(app).at(-1)).toEqual({ quietEnd: '05:45' });
+  expect(preferencesOn(app)).toMatchObject({ quietStart: '20:30', quietEnd: '05:45' });
+  expect(app.client.state.getState().preferences.quietStart).toBe('20:30');
+});
+
+test('quiet hours that are switched off and on keep their times, offline too', async () => {
+  const app = await renderApp();
+  await changeOnAnotherDevice(app, { quietStart: '20:30', quietEnd: '05:45' });
+  await app.sync();
+  await openSettings('Notifications');
+  await app.setAirplaneMode(true);
+
+  await pickTime(/^End of quiet hours/, new Date(2001, 0, 15, 6, 15));
+  await flip('Quiet hours', false);
+  await flip('Quiet hours', true);
+  await app.setAirplaneMode(false);
+
+  expect(preferencesOn(app)).toMatchObject({ quietStart: '20:30', quietEnd: '06:15' });
 });
 
 test("quiet hours are saved in the phone's time zone, and so is the e-mail opt-in", async () => {
@@ -103,15 +145,17 @@ test('All and None act on the machines that the search lists', async () => {
   expect(screen.getByText('Watching 3 of 3')).toBeOnTheScreen();
 });
 
-test('an unwatch that the server does not take is rolled back', async () => {
+test('an unwatch outlasts a failing server', async () => {
   const app = await renderApp();
   await openSettings('Watched');
-  app.standIn.simulate(500, 'PATCH /machine-access/BL-42');
+  const recover = app.standIn.simulate(500, 'PATCH /machine-access');
 
   await press(watchBox('BL-42'));
+  expect(watchBox('BL-42')).not.toBeChecked();
+  recover();
+  await app.sync();
 
-  expect(watchBox('BL-42')).toBeChecked();
-  expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+  expect(app.standIn.world.fleet.machines.get('BL-42').access.get('user-1').watched).toBe(false);
 });
 
 test('changing the password needs the current one', async () => {

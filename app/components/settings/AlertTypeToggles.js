@@ -1,23 +1,26 @@
 import PropTypes from 'prop-types';
-import { TYPE_TOGGLES } from '../../../rules/alertTypes';
+import { TYPES } from '../../../rules/alertTypes';
 import ToggleRow from '../ToggleRow';
 
-const WORDS = {
-  offline: { label: 'Offline', description: 'Silent for more than 10 minutes' },
-  cleaning: { label: 'Cleaning', description: 'Due or overdue' },
-  flavor_expired: { label: 'Flavor expired', description: 'Expired, or will within 48 hours' },
-  flavor_low: { label: 'Flavor low', description: 'Running low or empty' },
+const MEANINGS = {
+  offline: 'silent for more than 10 minutes',
+  cleaning_overdue: '4 hours past due',
+  cleaning_due: 'its interval has passed',
+  flavor_empty: 'a slot has run out',
+  flavor_expired: 'past its expiry',
+  flavor_expiring: 'within 48 hours',
+  flavor_low: 'at or below its par level',
 };
+const SEVERITIES = { critical: 'Critical', warning: 'Warning' };
 
 export default function AlertTypeToggles({ typesEnabled, onChange }) {
-  return Object.entries(TYPE_TOGGLES).map(([name, types]) => (
+  return Object.entries(TYPES).map(([type, { label, severity }]) => (
     <ToggleRow
-      key={name}
-      {...WORDS[name]}
-      value={types.some((type) => typesEnabled[type])}
-      onChange={(isOn) =>
-        onChange({ typesEnabled: Object.fromEntries(types.map((type) => [type, isOn])) })
-      }
+      key={type}
+      label={label}
+      description={[SEVERITIES[severity], MEANINGS[type]].filter(Boolean).join(': ')}
+      value={typesEnabled[type] !== false}
+      onChange={(isOn) => onChange({ typesEnabled: { [type]: isOn } })}
     />
   ));
 }

@@ -5,27 +5,22 @@ import { space } from '../../theme';
 import Text from '../Text';
 import ToggleRow from '../ToggleRow';
 
-const OVERNIGHT = { quietStart: '22:00', quietEnd: '07:00' };
 const OFF = { quietStart: null, quietEnd: null };
 const ENDS = { quietStart: 'Start', quietEnd: 'End' };
 
 export default function QuietHours({ preferences, onChange }) {
-  const { quietStart, quietEnd, timezone } = preferences;
+  const { quietStart, quietEnd, timezone, lastQuietHours } = preferences;
+  const lastTimes = { quietStart: lastQuietHours.start, quietEnd: lastQuietHours.end };
   // The times are meant as this device's clock shows them.
   const save = (times) =>
-    onChange({
-      quietStart,
-      quietEnd,
-      ...times,
-      timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    });
+    onChange({ ...times, timezone: Intl.DateTimeFormat().resolvedOptions().timeZone });
   return (
     <View style={styles.quiet}>
       <ToggleRow
         label="Quiet hours"
-        description="Nothing rings. Critical alerts that are still open ring afterwards."
+        description="Nothing rings. Critical alerts that are still open ring afterwards, as one."
         value={quietStart !== null}
-        onChange={(isOn) => save(isOn ? OVERNIGHT : OFF)}
+        onChange={(isOn) => (isOn ? save(lastTimes) : onChange(OFF))}
       />
       {quietStart !== null && (
         <>

@@ -1,17 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { compare } from '../../../rules/machines/priority';
-import { foldForSearch, machineSearchText } from '../../../rules/machines/search';
-import useFleet from '../../hooks/useFleet';
-import useMachineAccess from '../../hooks/useMachineAccess';
+import { searchFieldsOf, searchMachines } from '../../../rules/machines/search';
+import useClientState from '../../hooks/useClientState';
+import useEdit from '../../hooks/useEdit';
 import { space } from '../../theme';
 import { formatCount } from '../../utils/format';
 import Button from '../Button';
 import CheckRow from '../CheckRow';
 import EmptyState from '../EmptyState';
 import List from '../List';
-import LoadingState from '../LoadingState';
+import FleetGate from '../machines/FleetGate';
 import SearchBox from '../SearchBox';
 import Text from '../Text';
 
@@ -24,32 +23,29 @@ const byPlace = (a, b) =>
 
 const placeOf = ({ storeNumber, accountName }) => `Store #${storeNumber} · ${accountName}`;
 
-export default function WatchedMachines() {
-  const navigation = useNavigation();
-  const { assessments, isLoading } = useFleet();
-  const { setAccess, setWatched } = useMachineAccess();
-  const [search, setSearch] = useState('');
-  const query = foldForSearch(search);
-  const all = useMemo(() => assessments.map(({ machine }) => machine).sort(byPlace), [assessments]);
-  const listed = useMemo(
-    () => (query ? all.filter((machine) => machineSearchText(machine).includes(query)) : all),
-    [all, query],
-  );
-  const watchedCount = listed.filter(({ watched }) => watched).length;
-  const watchListed = (watched) =>
-    setWatched(listed.length === all.length ? undefined : listed.map(({ id }) => id), watched);
+// Folding a machine's names for search costs far more than looking through them.
+const fields = new WeakMap();
+const fieldsOf = (machine) =>
+  fields.get(machine) ?? fields.set(machine, searchFieldsOf(machine)).get(machine);
 
-  if (isLoading) return <LoadingState label="Loading machines" />;
-  if (all.length === 0) {
-    const action = { label: 'Add machine', onPress: () => navigation.navigate('AddMachine') };
-    return <EmptyState icon="plus-circle" title="No machines yet" action={action} />;
-  }
+export default function WatchedMachines() {
+  const assessments = useClientState((state) => state.assessments);
+  const edit = useEdit();
+  const [search, setSearch] = useState('');
+  const all = useMemo(() => assessments.map(({ machine }) => machine).sort(byPlace), [assessments]);
+  const listed = useMemo(() => searchMachines(all, search, fieldsOf), [all, search]);
+  const watchedCount = listed.filter(({ watched }) => watched).length;
+  const watchListed = (watched) => {
+    const machineIds = listed.length === all.length ? undefined : listed.map(({ id }) => id);
+    edit('watch', { machineIds, watched });
+  };
+
   return (
-    <>
+    <FleetGate>
       <View style={styles.tools}>
         <SearchBox
           label="Search watched machines"
-          placeholder="ID, store or account"
+          placeholder="ID, store, account or town"
           value={search}
           onChange={setSearch}
         />
@@ -85,7 +81,7 @@ export default function WatchedMachines() {
           <CheckRow
             label={`Watch ${machine.id}, ${placeOf(machine)}`}
             checked={machine.watched}
-            onChange={(watched) => setAccess(machine.id, { watched })}
+            onChange={(watched) => edit('watch', { machineIds: [machine.id], watched })}
           >
             <Text variant="strong">{machine.id}</Text>
             <Text variant="detail" color="muted">
@@ -95,7 +91,7 @@ export default function WatchedMachines() {
           </CheckRow>
         )}
       />
-    </>
+    </FleetGate>
   );
 }
 
