@@ -1,19 +1,69 @@
-import { applyChanges, markAlert } from '../rules/alerts/alerts.js';
+import { pastPlaceOf, toAlertRecord } from '../rules/alerts/alertRecord.js';
+import { markAlert, markRefused, markTold } from '../rules/alerts/alerts.js';
+import { joinEvents } from '../rules/alerts/events.js';
 import { DEFAULT_PREFERENCES } from '../rules/alerts/preferences.js';
-import { planDeliveries } from '../rules/delivery/delivery.js';
-import { answerOffer, countsUntil, isAnswered } from '../rules/delivery/ledger.js';
+import {
+  answerOffer,
+  LEDGER_MEMORY,
+  parseSummaryId,
+  summaryIdOf,
+} from '../rules/delivery/ledger.js';
+import { toEntry } from '../rules/delivery/notification.js';
+import { planDeliveries } from '../rules/delivery/plan.js';
+import { applyChanges, RAISING_MEMORY } from '../rules/delivery/raising.js';
 
-const offerKey = ({ alertId, deviceId }) => `${alertId} ${deviceId}`;
+/** One user's alerts and offers, with what the server finds by index kept as sets of IDs. */
+class Inbox {
+  preferences = DEFAULT_PREFERENCES;
+  /** By ID, oldest first. */
+  alerts = new Map();
+  /** Every offer, and those that may still count, by `summaryIdOf`. */
+  offers = new Map();
+  ledger = new Map();
+  latestEvents = new Map();
+  /** By machine, the alerts that bear on its next one. */
+  recentIds = new Map();
+  throttledIds = new Set();
+  #unansweredIds = new Map();
 
-/** The IDs of the alerts that a device has shown or refused. */
-function answeredBy({ answered }, deviceId) {
-  if (!answered.has(deviceId)) answered.set(deviceId, new Set());
-  return answered.get(deviceId);
+  unansweredBy(deviceId) {
+    if (!this.#unansweredIds.has(deviceId)) {
+      this.#unansweredIds.set(deviceId, new Set(this.alerts.keys()));
+    }
+    return this.#unansweredIds.get(deviceId);
+  }
+
+  save(alert) {
+    if (alert.stage !== null && !this.alerts.get(alert.id)?.stage) {
+      for (const ids of this.#unansweredIds.values()) ids.add(alert.id);
+    }
+    if (alert.reason === 'throttled') this.throttledIds.add(alert.id);
+    this.alerts.set(alert.id, alert);
+  }
+
+  saveOffer(offer) {
+    for (const offers of [this.offers, this.ledger]) offers.set(summaryIdOf(offer), offer);
+  }
+
+  dropOffer(offer) {
+    for (const offers of [this.offers, this.ledger]) offers.delete(summaryIdOf(offer));
+  }
+
+  /** The alerts with these IDs that pass the test. The set loses the others. */
+  sift(ids, test) {
+    const kept = [];
+    for (const id of ids) {
+      const alert = this.alerts.get(id);
+      if (alert && test(alert)) kept.push(alert);
+      else ids.delete(id);
+    }
+    return kept;
+  }
 }
 
 /** Each user's alerts and their way to a device. `machines` is the fleet's map of them. */
 export class Inboxes {
-  /** By ID: `{preferences, alerts}`, where `alerts` is by ID, oldest first. */
+  /** By ID: an Inbox. */
   users = new Map();
   lastAlertId = 0;
 
@@ -22,77 +72,114 @@ export class Inboxes {
   }
 
   addUser(userId) {
-    this.users.set(userId, {
-      preferences: DEFAULT_PREFERENCES,
-      alerts: new Map(),
-      mayRing: new Set(),
-      offers: new Map(),
-      answered: new Map(),
-    });
+    this.users.set(userId, new Inbox());
   }
 
-  forgetMachine(userId, machineId) {
-    const user = this.users.get(userId);
-    for (const alert of user.alerts.values()) {
-      if (alert.machineId !== machineId) continue;
-      user.alerts.delete(alert.id);
-      user.mayRing.delete(alert);
+  /** Removes the user's alerts for the machine, or those of them that pass the test. */
+  forgetMachine(userId, machineId, test = () => true) {
+    const { alerts } = this.users.get(userId);
+    for (const alert of alerts.values()) {
+      if (alert.machineId === machineId && test(alert)) alerts.delete(alert.id);
     }
   }
 
   alertUser(machine, access, changes) {
     if (changes.length === 0) return;
-    const { preferences, alerts, mayRing } = this.users.get(access.userId);
-    const recipient = { userId: access.userId, machine, access, preferences };
-    access.live = access.live.filter((a) => a.resolvedAt === null || a.ringAt > changes[0].at);
-    for (const alert of applyChanges(access.live, changes, recipient, () => ++this.lastAlertId)) {
-      alerts.set(alert.id, alert);
-      mayRing.add(alert);
+    const inbox = this.users.get(access.userId);
+    const recentIds = inbox.recentIds.get(machine.id) ?? new Set();
+    inbox.recentIds.set(machine.id, recentIds);
+    const since = changes[0].at - RAISING_MEMORY;
+    const recent = inbox.sift(recentIds, ({ resolvedAt }) => (resolvedAt ?? Infinity) > since);
+    const recipient = { userId: access.userId, machine, access, preferences: inbox.preferences };
+    const touched = applyChanges(recent, changes, recipient, () => ++this.lastAlertId);
+    joinEvents(touched, inbox.latestEvents);
+    for (const alert of touched) {
+      inbox.save(alert);
+      recentIds.add(alert.id);
     }
   }
 
-  /** As `POST /deliveries`: returns `{show, nextCheckAt}`. */
-  deliveries(userId, deviceId, permission, now) {
-    const user = this.users.get(userId);
-    const answered = answeredBy(user, deviceId);
-    const candidates = [];
-    for (const alert of user.mayRing) {
-      if (alert.stage === null) user.mayRing.delete(alert);
-      else if (!answered.has(alert.id)) {
-        const { state, access } = this.machines.get(alert.machineId);
-        candidates.push({ alert, access: access.get(userId), score: state.score });
-      }
-    }
-    for (const [key, offer] of user.offers) if (countsUntil(offer) <= now) user.offers.delete(key);
+  /** The user's Alert records, oldest first. */
+  records(userId) {
+    return [...this.users.get(userId).alerts.values()]
+      .sort((a, b) => a.createdAt - b.createdAt || a.id - b.id)
+      .map((alert) => {
+        const { machine, placements = [] } = this.machines.get(alert.machineId);
+        return toAlertRecord(alert, pastPlaceOf(alert, placements) ?? machine);
+      });
+  }
 
-    const { preferences } = user;
-    const offers = [...user.offers.values()];
-    const plan = planDeliveries(candidates, { offers, deviceId, permission, preferences, now });
-    for (const offer of plan.lapsedOffers) user.offers.delete(offerKey(offer));
-    this.storeOffers(user, plan.offers);
-    return plan;
+  summaryAlertIds(userId, summaryId) {
+    const key = summaryIdOf(parseSummaryId(summaryId));
+    return this.users.get(userId).offers.get(key)?.alertIds ?? [];
+  }
+
+  /** As `POST /deliveries`: returns `{alerts, nextCheckAt}`. `device` is as for `planDeliveries`. */
+  deliveries(userId, device, now) {
+    const inbox = this.users.get(userId);
+    const since = now - LEDGER_MEMORY;
+    for (const [key, { offeredAt }] of inbox.ledger) if (offeredAt <= since) inbox.ledger.delete(key);
+    const unanswered = inbox.unansweredBy(device.deviceId);
+    const pending = inbox
+      .sift(unanswered, ({ stage }) => stage !== null)
+      .map((alert) => ({ alert, situation: this.#situationOf(alert) }));
+    const isThrottled = ({ reason, createdAt }) => reason === 'throttled' && createdAt > since;
+    const plan = planDeliveries(pending, {
+      device,
+      now,
+      preferences: inbox.preferences,
+      offers: [...inbox.ledger.values()],
+      throttledLately: inbox.sift(inbox.throttledIds, isThrottled).length,
+    });
+
+    for (const offer of plan.lapsed) inbox.dropOffer(offer);
+    for (const { offer } of plan.notifications) inbox.saveOffer(offer);
+    for (const alert of plan.changed) inbox.save(alert);
+    for (const alert of plan.denied) {
+      inbox.save(markRefused(alert, device.deviceId));
+      unanswered.delete(alert.id);
+    }
+    const alerts = plan.notifications.map((notification) => toEntry(notification, now));
+    return { alerts, nextCheckAt: plan.nextCheckAt };
   }
 
   /** As `PATCH /alerts`: returns the alerts that were found. IDs are numbers here. */
   updateAlerts(userId, deviceId, { ids, delivered, ...marks }, now) {
-    const user = this.users.get(userId);
-    const alerts = ids.map((id) => user.alerts.get(id)).filter(Boolean);
-    for (const alert of alerts) {
-      const key = offerKey({ alertId: alert.id, deviceId });
-      const isForgottenAnswer = answeredBy(user, deviceId).has(alert.id) && !user.offers.has(key);
-      if (delivered !== undefined && !(isForgottenAnswer && alert.deliveredAt !== null)) {
-        const offers = [...user.offers.values()].filter(({ alertId }) => alertId === alert.id);
-        this.storeOffers(user, answerOffer(alert, offers, deviceId, delivered, now));
-      }
-      markAlert(alert, marks);
-    }
+    const inbox = this.users.get(userId);
+    if (delivered !== undefined) this.#answer(inbox, ids, { deviceId, shown: delivered, now });
+    const alerts = [...new Set(ids)].flatMap((id) => inbox.alerts.get(id) ?? []);
+    for (const alert of alerts) inbox.save(markAlert(alert, marks));
     return alerts;
   }
 
-  storeOffers(user, offers) {
-    for (const offer of offers) {
-      user.offers.set(offerKey(offer), offer);
-      if (isAnswered(offer)) answeredBy(user, offer.deviceId).add(offer.alertId);
+  /** Frees the place of a notification that the device could not show now. */
+  withdrawOffer(userId, deviceId, alertId) {
+    this.users.get(userId).dropOffer({ alertId, deviceId });
+  }
+
+  #answer(inbox, ids, answer) {
+    const { deviceId, shown } = answer;
+    const unanswered = inbox.unansweredBy(deviceId);
+    const offerOf = (alertId) => inbox.offers.get(summaryIdOf({ alertId, deviceId }));
+    const carried = new Set(ids.flatMap((id) => offerOf(id)?.alertIds.slice(1) ?? []));
+    for (const id of ids) {
+      const alert = inbox.alerts.get(id);
+      if (!offerOf(id) && (carried.has(id) || alert?.toldAt !== null)) unanswered.delete(id);
+      else {
+        const offer = answerOffer(offerOf(id), alert, answer);
+        if (!offer) continue;
+        inbox.saveOffer(offer);
+        for (const member of offer.alertIds.flatMap((each) => inbox.alerts.get(each) ?? [])) {
+          inbox.save(shown ? markTold(member, offer) : markRefused(member, deviceId));
+          unanswered.delete(member.id);
+        }
+      }
     }
+  }
+
+  #situationOf({ machineId, userId }) {
+    const { machine, state, access, work } = this.machines.get(machineId);
+    const { score } = state;
+    return { machine, access: access.get(userId), claim: work?.claim, score, silentRelay: null };
   }
 }

@@ -7,6 +7,9 @@
  * - `stepBelow`: the milder type that leads up to it, and that it hides
  * - `label`: its name on a switch or in a list
  * - `says`: completes "machine BL-42 …", or "1 flavor …" and "2 flavors …"
+ * - `saysLater`: takes the place of words that say "just", once that is no longer true
+ * - `keeps`: completes "keeps …", for a type that can come and go on an unsteady machine
+ * - `inSummary`: completes "60 machines …", for a critical type
  */
 export const TYPES = {
   offline: {
@@ -15,6 +18,8 @@ export const TYPES = {
     points: 100,
     label: 'Offline',
     says: ['went offline'],
+    keeps: 'going offline',
+    inSummary: 'offline',
   },
   cleaning_overdue: {
     subject: 'cleaning',
@@ -24,6 +29,7 @@ export const TYPES = {
     bypassesThrottle: true,
     label: 'Cleaning overdue',
     says: ['is overdue for cleaning'],
+    inSummary: 'overdue for cleaning',
   },
   cleaning_due: {
     subject: 'cleaning',
@@ -39,6 +45,9 @@ export const TYPES = {
     stepBelow: 'flavor_low',
     label: 'Flavor empty',
     says: ['just ran out', 'just ran out'],
+    saysLater: 'ran out',
+    keeps: 'running out',
+    inSummary: 'out of a flavor',
   },
   flavor_expired: {
     subject: 'flavor',
@@ -47,6 +56,9 @@ export const TYPES = {
     stepBelow: 'flavor_expiring',
     label: 'Flavor expired',
     says: ['just expired', 'just expired'],
+    saysLater: 'expired',
+    keeps: 'showing as expired',
+    inSummary: 'with an expired flavor',
   },
   flavor_expiring: {
     subject: 'flavor',
@@ -54,6 +66,7 @@ export const TYPES = {
     points: 20,
     label: 'Flavor expiring',
     says: ['expires within 48 hours', 'expire within 48 hours'],
+    keeps: 'showing as near expiry',
   },
   flavor_low: {
     subject: 'flavor',
@@ -61,6 +74,7 @@ export const TYPES = {
     points: 20,
     label: 'Flavor low',
     says: ['is running low', 'are running low'],
+    keeps: 'running low',
   },
 };
 
@@ -77,14 +91,9 @@ export const TYPE_TOGGLES = {
 };
 
 export const severityOf = (type) => TYPES[type].severity;
-export const soundFor = ({ severity }) => (severity === 'critical' ? 'critical' : 'routine');
+export const isCritical = ({ severity }) => severity === 'critical';
+export const soundFor = (alert) => (isCritical(alert) ? 'critical' : 'routine');
 export const bypassesThrottle = ({ type }) => TYPES[type].bypassesThrottle === true;
-
-/** Lower rings first. */
-export function urgencyOf(alert) {
-  if (bypassesThrottle(alert)) return 0;
-  return alert.severity === 'critical' ? 1 : 2;
-}
 
 /** Whether one problem leaves nothing to say of another. An empty slot has nothing left to spoil. */
 export const hides = (top, { type, slot }) =>

@@ -1,110 +1,98 @@
-import { conditionKey, isFlavorType, severityOf, TYPES } from '../alertTypes.js';
-import { alertMessage, worstFirst } from './messages.js';
-import { isMuted, isQuiet } from './preferences.js';
-import { MINUTE } from '../time/units.js';
-
-// An alert's `stage` is its way to a notification:
-//   waiting   no device has asked yet
-//   held      critical, and kept back by the throttle or quiet hours until it can catch up
-//   released  offered to the user's devices
-//   null      it will not ring (again)
-
-export const GROUPING_WINDOW = MINUTE;
-
-const isCurrent = ({ conditions }) => conditions.some(({ open, outranked }) => open && !outranked);
-
-/** True when only the throttle or quiet hours keep the alert from ringing. */
-export const isOnlyHeld = (alert) =>
-  ['throttled', 'quiet_hours'].includes(alert.suppressedReason) &&
-  isCurrent(alert) &&
-  !alert.read &&
-  !alert.cleared;
-
-export function suppress(alert, reason) {
-  alert.stage = reason !== 'muted' && alert.severity === 'critical' ? 'held' : null;
-  if (alert.deliveredAt === null) alert.suppressedReason = reason;
-}
-
-const newAlert = (id, userId, machineId, { type, at }) => ({
-  id,
-  userId,
-  machineId,
-  conditions: [],
-  createdAt: at,
-  ringAt: isFlavorType(type) ? at + GROUPING_WINDOW : at,
-  deliveredAt: null,
-  inAppOnly: false,
-});
-
-const isGathering = (alert, { type, at }) =>
-  isFlavorType(type) &&
-  isFlavorType(alert.type) &&
-  at < alert.ringAt &&
-  alert.stage !== 'released' &&
-  alert.deliveredAt === null;
-
-function addCondition(alert, { type, slot, flavorName }, { machine, access, preferences }) {
-  alert.conditions = [
-    ...alert.conditions.filter((other) => other.type !== type || other.slot !== slot),
-    { type, slot, flavorName, open: true, outranked: false },
-  ].sort(worstFirst);
-  const [worst] = alert.conditions;
-  Object.assign(alert, {
-    type: worst.type,
-    severity: severityOf(worst.type),
-    message: alertMessage(machine, alert.conditions),
-    conditionKey: conditionKey(machine.id, worst),
-    resolvedAt: null,
-    read: false,
-    cleared: false,
-    stage: 'waiting',
-    suppressedReason: 'none',
-  });
-  // Decided now as well as at delivery, so that unmuting later replays nothing.
-  if (isMuted(alert, access, preferences)) suppress(alert, 'muted');
-  else if (isQuiet(preferences, alert.createdAt)) suppress(alert, 'quiet_hours');
-}
-
-/** Clears or outranks the condition that `change` bears on, and returns whether there was one. */
-function settleCondition(alert, { raised, type, slot, at }) {
-  const settledType = raised ? TYPES[type].stepBelow : type;
-  const condition = alert.conditions.find(
-    (each) => each.open && each.type === settledType && each.slot === slot,
-  );
-  if (!condition) return false;
-  if (raised) condition.outranked = true;
-  else condition.open = false;
-  if (!alert.conditions.some(({ open }) => open)) alert.resolvedAt = Math.max(at, alert.createdAt);
-  if (!isCurrent(alert)) alert.stage = null;
-  return true;
-}
+/**
+ * One user's notice of one problem, or of a machine's flavor problems of one minute. No function
+ * here changes an alert: each returns a new one, or the same one if there is nothing to change.
+ * @typedef {object} Alert
+ * @property {number} id
+ * @property {string} userId
+ * @property {string} machineId
+ * @property {Member[]} members Worst first.
+ * @property {string} type As raised, like `severity`, `message` and `conditionKey`.
+ * @property {number} createdAt
+ * @property {number} ringAt When it has gathered its members.
+ * @property {?number} resolvedAt When its last problem ended, and `endedBy` how.
+ * @property {?number} eventId See events.js.
+ * @property {?('waiting'|'told')} stage Null once it can ring on no device.
+ * @property {?string} reason One of REASONS: why it has not rung. It is final once `stage` is null.
+ * @property {?number} toldAt When a device first showed it, and `toldBy` which kind of device.
+ * @property {?number} leadId The alert that led that notification.
+ * @property {?('email'|'ntfy')} failedChannel A channel that refused it for good.
+ * @property {boolean} read
+ * @property {boolean} cleared
+ */
 
 /**
- * Applies one machine's condition changes to one user's alerts for it, in place, and returns the
- * alerts that were made or changed. `alerts` must hold those that are open or still gathering.
- * `recipient` is `{userId, machine, access, preferences}`.
+ * @typedef {object} Member
+ * @property {import('../records.js').Problem} problem
+ * @property {boolean} outranked Whether the step above it has had an alert of its own.
+ * @property {number} onset 1, or more when the problem has come back. See unsteady.js.
  */
-export function applyChanges(alerts, changes, recipient, nextId) {
-  const touched = new Set();
-  for (const change of changes) {
-    for (const alert of alerts) if (settleCondition(alert, change)) touched.add(alert);
-    if (!change.raised) continue;
-    let alert = alerts.find((each) => isGathering(each, change));
-    if (!alert) {
-      alert = newAlert(nextId(), recipient.userId, recipient.machine.id, change);
-      alerts.push(alert);
-    }
-    addCondition(alert, change, recipient);
-    touched.add(alert);
-  }
-  return [...touched];
+
+/** Each reason, with the `suppressedReason` of the specification that it falls under. */
+export const REASONS = {
+  muted: 'muted',
+  unwatched: 'muted',
+  type_off: 'muted',
+  quiet_hours: 'quiet_hours',
+  throttled: 'throttled',
+  store_closed: 'none',
+  claimed: 'none',
+  unsteady: 'none',
+  not_allowed: 'none',
+  read: 'none',
+  outranked: 'none',
+  fixed: 'none',
+  paused: 'none',
+  moved: 'none',
+  removed: 'none',
+  retracted: 'none',
+};
+
+/** The device IDs of the ways to a user that need no app. */
+export const CHANNELS = ['email', 'ntfy'];
+
+export const isCurrent = ({ problem, outranked }) => problem.endedAt === null && !outranked;
+
+const stillMatters = ({ members, read, cleared }) => !read && !cleared && members.some(isCurrent);
+
+export const isHeldBack = (alert) => alert.reason === 'throttled' && stillMatters(alert);
+
+/** Ends an alert's chance to ring. Whatever was keeping it quiet stays its reason. */
+export function retire(alert, reason) {
+  if (alert.stage === null) return alert;
+  return { ...alert, stage: null, reason: alert.toldAt === null ? (alert.reason ?? reason) : null };
 }
 
-/** Reading or clearing an alert ends its need to ring. */
+/** Applies a stage's decision. Without `until`, the alert will never ring. */
+export function hold(alert, { reason, until }) {
+  const isSame = alert.toldAt !== null || alert.reason === reason;
+  const held = isSame ? alert : { ...alert, reason };
+  return until === undefined ? retire(held) : held;
+}
+
+/** Reading or clearing an alert ends its need to ring. Taking that back does not renew it. */
 export function markAlert(alert, { read = alert.read, cleared = alert.cleared }) {
-  Object.assign(alert, { read, cleared });
-  if (read || cleared) alert.stage = null;
+  if (read === alert.read && cleared === alert.cleared) return alert;
+  const marked = { ...alert, read, cleared };
+  return read || cleared ? retire(marked, 'read') : marked;
 }
 
-export const isHeldBack = ({ suppressedReason, resolvedAt, read, cleared }) =>
-  suppressedReason === 'throttled' && resolvedAt === null && !read && !cleared;
+/** A device has shown the alert, in the notification that `offer` describes. */
+export function markTold(alert, { alertId, deviceId, shownAt }) {
+  if (alert.toldAt !== null) return alert;
+  // While this answer was on its way, another device's round may have given up on a warning.
+  const isDueElsewhere = stillMatters(alert) && REASONS[alert.reason] !== 'muted';
+  return {
+    ...alert,
+    stage: isDueElsewhere ? 'told' : null,
+    reason: null,
+    toldAt: shownAt,
+    toldBy: CHANNELS.includes(deviceId) ? deviceId : 'app',
+    leadId: alertId,
+  };
+}
+
+/** A device could not show the alert. The others still may. */
+export function markRefused(alert, deviceId) {
+  if (CHANNELS.includes(deviceId)) return { ...alert, failedChannel: deviceId };
+  return alert.stage === 'waiting' ? hold(alert, { reason: 'not_allowed', until: Infinity }) : alert;
+}

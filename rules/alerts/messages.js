@@ -1,29 +1,51 @@
-import { FLAVOR_TYPES, isFlavorType, TYPES } from '../alertTypes.js';
+import { FLAVOR_TYPES, isFlavorType, severityOf, TYPES } from '../alertTypes.js';
+import { DAY, HOUR, MINUTE } from '../time/units.js';
+import { isUnsteady } from './unsteady.js';
 
-export const worstFirst = (a, b) =>
-  FLAVOR_TYPES.indexOf(a.type) - FLAVOR_TYPES.indexOf(b.type) || a.slot - b.slot;
+/** How long after a problem's true start it is still news. */
+export const NEWS_FOR = 30 * MINUTE;
 
-/** Each slot once, under its worst change, worst first. */
-export const worstPerSlot = (conditions) =>
-  [...conditions]
-    .sort(worstFirst)
-    .filter(({ slot }, index, sorted) => sorted.findIndex((c) => c.slot === slot) === index);
+export const countOf = (count, noun) =>
+  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 
-function flavorPhrase(conditions) {
-  const counted = worstPerSlot(conditions);
-  return FLAVOR_TYPES.flatMap((type) => {
-    const count = counted.filter((condition) => condition.type === type).length;
-    const [one, many] = TYPES[type].says;
-    return count === 0 ? [] : count === 1 ? `1 flavor ${one}` : `${count} flavors ${many}`;
-  }).join(', ');
+export function ageInWords(ms) {
+  if (ms >= 2 * DAY) return countOf(Math.floor(ms / DAY), 'day');
+  if (ms >= 2 * HOUR) return countOf(Math.floor(ms / HOUR), 'hour');
+  return countOf(Math.max(1, Math.floor(ms / MINUTE)), 'minute');
 }
 
-export function alertMessage({ id, storeNumber }, conditions) {
-  const [{ type }] = conditions;
-  const problem = isFlavorType(type)
-    ? flavorPhrase(conditions)
-    : `machine ${id} ${TYPES[type].says[0]}`;
-  return `Store #${storeNumber}: ${problem}`;
+export const worstFirst = ({ problem: a }, { problem: b }) =>
+  FLAVOR_TYPES.indexOf(a.type) - FLAVOR_TYPES.indexOf(b.type) || a.slot - b.slot;
+
+/** What members of one type do, such as "just ran out" or "expired 5 days ago". */
+function verbOf(members, now, newsFor) {
+  const { says, saysLater, keeps } = TYPES[members[0].problem.type];
+  const isOne = members.length === 1;
+  const ages = members.map(({ problem }) => now - problem.startedAt);
+  const isNews = ages.every((age) => age < newsFor);
+  if (isNews && members.every(isUnsteady)) return `${isOne ? 'keeps' : 'keep'} ${keeps}`;
+  if (isNews || !saysLater) return says[isOne ? 0 : 1];
+  const [age, otherAge] = new Set(ages.map(ageInWords));
+  return otherAge ? saysLater : `${saysLater} ${age} ago`;
+}
+
+function flavorPhrase(members, now, newsFor) {
+  const isWorstInSlot = ({ problem }, index) =>
+    members.findIndex((other) => other.problem.slot === problem.slot) === index;
+  const counted = members.filter(isWorstInSlot);
+  return FLAVOR_TYPES.map((type) => counted.filter(({ problem }) => problem.type === type))
+    .filter((same) => same.length > 0)
+    .map((same) => `${countOf(same.length, 'flavor')} ${verbOf(same, now, newsFor)}`)
+    .join(', ');
+}
+
+/** The `type`, `severity` and `message` that these members, worst first, have at `now`. */
+export function describe({ id, storeNumber }, members, now, newsFor = NEWS_FOR) {
+  const { type } = members[0].problem;
+  const phrase = isFlavorType(type)
+    ? flavorPhrase(members, now, newsFor)
+    : `machine ${id} ${verbOf(members, now, newsFor)}`;
+  return { type, severity: severityOf(type), message: `Store #${storeNumber}: ${phrase}` };
 }
 
 /** For an Alert record: "Corner Mart · 12 Main St · BL-42". */

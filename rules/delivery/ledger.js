@@ -1,62 +1,82 @@
-import { isOnlyHeld } from '../alerts/alerts.js';
 import { bypassesThrottle } from '../alertTypes.js';
 import { HOUR, MINUTE } from '../time/units.js';
 
-// The throttle ledger is a list of offers, one for each alert and device:
-//   {alertId, deviceId, offeredAt, shownAt, refused, throttled, holdsPlace}
-// `throttled` offers count against the device; one that `holdsPlace` counts against the user too.
+/**
+ * One notification, offered to one device. A user's recent offers are the throttle's ledger.
+ * @typedef {object} Offer
+ * @property {number} alertId The lead, which names the notification.
+ * @property {string} deviceId
+ * @property {number[]} alertIds All that it tells of, the lead first.
+ * @property {'overdue'|'critical'|'warning'} kind An overdue cleaning's takes no place.
+ * @property {boolean} isNews False when it only repeats what another device has shown.
+ * @property {number} offeredAt
+ * @property {?number} shownAt
+ * @property {boolean} refused
+ */
 
 export const HOURLY_LIMIT = 5;
 export const THROTTLE_WINDOW = HOUR;
 /** How long a device has to show what it was offered. */
 export const OFFER_LIFETIME = 2 * MINUTE;
-/** No offer counts for longer than this after it was made or shown. */
+/** No offer counts for longer than this after it was made. */
 export const LEDGER_MEMORY = THROTTLE_WINDOW + OFFER_LIFETIME;
 
+export const kindOf = (alert) => (bypassesThrottle(alert) ? 'overdue' : alert.severity);
 export const isAnswered = ({ shownAt, refused }) => shownAt !== null || refused;
+export const lapsesAt = ({ offeredAt }) => offeredAt + OFFER_LIFETIME;
 
 /**
- * When an offer stops counting, as `askingDeviceId` sees it. A device sends its answers before it
- * asks, so its own silence means "not shown". Another's silence may be a lost confirmation.
+ * A device sends its answers before it asks, so its own silence comes to mean "not shown".
+ * Another's silence may be a lost confirmation.
  */
-export function countsUntil(offer, askingDeviceId) {
-  if (offer.shownAt !== null) return offer.shownAt + THROTTLE_WINDOW;
-  if (offer.refused) return -Infinity;
-  return offer.offeredAt + (offer.deviceId === askingDeviceId ? OFFER_LIFETIME : LEDGER_MEMORY);
-}
+export const hasLapsed = (offer, askingDeviceId, now) =>
+  offer.deviceId === askingDeviceId && !isAnswered(offer) && lapsesAt(offer) <= now;
 
-export const newOffer = (alert, deviceId, now) => ({
-  alertId: alert.id,
+export const newOffer = (lead, alertIds, { deviceId, isNews, now }) => ({
+  alertId: alertIds[0],
   deviceId,
+  alertIds,
+  kind: kindOf(lead),
+  isNews,
   offeredAt: now,
   shownAt: null,
   refused: false,
-  throttled: !bypassesThrottle(alert),
-  holdsPlace: !bypassesThrottle(alert) && alert.deliveredAt === null,
 });
 
 /**
- * Records a device's answer on the alert, in place, and returns the offers to store.
- * `offers` are this alert's. Answering again changes nothing, and a confirmation is final.
+ * The offer with a device's answer, or null if the answer changes nothing. A confirmation is final.
+ * A device may also answer for an `alert` that it was never offered.
  */
-export function answerOffer(alert, offers, deviceId, shown, now) {
-  const own = offers.find((offer) => offer.deviceId === deviceId);
-  if (own && (own.shownAt !== null || (own.refused && !shown))) return [];
-  const answer = {
-    ...newOffer(alert, deviceId, now),
-    shownAt: shown ? now : null,
-    refused: !shown,
-  };
-  if (alert.deliveredAt !== null) return [answer];
-  if (!shown) {
-    alert.inAppOnly = true;
-    return [answer];
+export function answerOffer(offer, alert, { deviceId, shown, now }) {
+  if (offer && (offer.shownAt !== null || (offer.refused && !shown))) return null;
+  const open = offer ?? newOffer(alert, [alert.id], { deviceId, isNews: alert.toldAt === null, now });
+  return { ...open, shownAt: shown ? Math.min(now, lapsesAt(open)) : null, refused: !shown };
+}
+
+/**
+ * The notifications of the last hour, as `{kind, at}`, newest first. One that was offered to several
+ * devices counts once. Until one confirms it, it counts from the last moment it could have rung.
+ */
+export function ringsOf(offers, now) {
+  const rings = new Map();
+  for (const offer of offers) {
+    const isSure = offer.shownAt !== null;
+    const ring = { kind: offer.kind, at: offer.shownAt ?? lapsesAt(offer), isSure };
+    const other = rings.get(offer.alertId);
+    if (!other || (isSure === other.isSure ? ring.at > other.at : isSure)) {
+      rings.set(offer.alertId, ring);
+    }
   }
-  // While this confirmation was on its way, another device's round may have held the alert back.
-  if (alert.stage !== null || isOnlyHeld(alert)) alert.stage = 'released';
-  Object.assign(alert, { deliveredAt: now, suppressedReason: 'none' });
-  const others = offers.filter((offer) => offer !== own);
-  return [answer, ...others.map((offer) => ({ ...offer, holdsPlace: false }))];
+  const recent = [...rings.values()].filter(({ at }) => at > now - THROTTLE_WINDOW);
+  return recent.sort((a, b) => b.at - a.at);
+}
+
+/** Names a summary for as long as its offer is kept. Another device's may have other members. */
+export const summaryIdOf = ({ alertId, deviceId }) => `${alertId}-${deviceId}`;
+
+export function parseSummaryId(summaryId) {
+  const [, alertId = 0, deviceId = ''] = /^(\d{1,16})-(.+)$/.exec(summaryId) ?? [];
+  return { alertId: Number(alertId), deviceId };
 }
 
 /** For a device's own ledger: `shownTimes` are those of the throttled alerts that it has shown. */

@@ -1,25 +1,15 @@
-import { urgencyOf } from '../../rules/alertTypes.js';
-import { toAlertRecord } from '../../rules/alerts/alertRecord.js';
+import { pastPlaceOf, toAlertRecord } from '../../rules/alerts/alertRecord.js';
+import { isHeldBack, markAlert } from '../../rules/alerts/alerts.js';
+import { groupBy } from '../groupBy.js';
 import { preparedForList, preparedUpsert } from '../storage/prepared.js';
 
 const upsertAlerts = preparedUpsert('alerts', {
   key: ['id'],
   fixed: ['userId', 'machineId', 'createdAt', 'ringAt'],
   changing: [
-    'version',
-    'resolvedAt',
-    'deliveredAt',
-    'stage',
-    'urgency',
-    'suppressedReason',
-    'inAppOnly',
-    'read',
-    'cleared',
-    'type',
-    'severity',
-    'message',
-    'conditionKey',
-    'conditions',
+    ...['version', 'type', 'severity', 'message', 'conditionKey', 'members', 'eventId'],
+    ...['resolvedAt', 'endedBy', 'read', 'cleared'],
+    ...['stage', 'reason', 'heldBack', 'toldAt', 'toldBy', 'leadId', 'failedChannel'],
   ],
 });
 
@@ -30,13 +20,70 @@ const stampUsers = preparedForList((db, ids, param) =>
     .where('id', 'in', ids),
 );
 
-/** Turns a row, in place, into the alert that the rules work on. */
-export function toAlert(row) {
-  row.conditions = JSON.parse(row.conditions);
-  row.inAppOnly = row.inAppOnly === 1;
-  row.read = row.read === 1;
-  row.cleared = row.cleared === 1;
-  return row;
+const selectByIds = preparedForList((db, ids) =>
+  db.selectFrom('alerts').selectAll().where('id', 'in', ids),
+);
+
+const selectProblems = preparedForList((db, ids) =>
+  db
+    .selectFrom('problems')
+    .select(['id', 'type', 'slot', 'flavorName', 'startedAt', 'endedAt', 'endedBy'])
+    .where('id', 'in', ids),
+);
+
+const selectPastPlacements = preparedForList((db, machineIds) =>
+  db
+    .selectFrom('placements')
+    .crossJoin('stores')
+    .whereRef('stores.id', '=', 'storeId')
+    .select(['machineId', 'endedAt', 'storeNumber', 'accountName', 'siteName', 'timezone'])
+    .where('machineId', 'in', machineIds)
+    .where('endedAt', 'is not', null)
+    .orderBy('placements.id'),
+);
+
+const selectSilentRelays = preparedForList((db, machineIds) =>
+  db
+    .selectFrom('machineStates')
+    .crossJoin('relays')
+    .whereRef('relays.name', '=', 'relay')
+    .select(['machineId', 'relay'])
+    .where('machineId', 'in', machineIds)
+    .where('silentSince', 'is not', null),
+);
+
+const distinct = (list) => [...new Set(list)];
+const machineIdsOf = (alerts) => distinct(alerts.map(({ machineId }) => machineId));
+
+// The `members` column is a JSON list of `[problemId, outranked, onset]`.
+const toMembersColumn = (members) =>
+  JSON.stringify(
+    members.map(({ problem, outranked, onset }) => [problem.id, Number(outranked), onset]),
+  );
+
+/** Turns rows, in place, into the alerts that the rules work on, with their problems. */
+export async function toAlerts(source, rows) {
+  for (const row of rows) row.members = JSON.parse(row.members);
+  const problemIds = distinct(rows.flatMap(({ members }) => members.map(([id]) => id)));
+  const problems = new Map((await selectProblems(source, problemIds)).map((p) => [p.id, p]));
+  const toMember = ([id, outranked, onset]) => ({
+    problem: problems.get(id),
+    outranked: outranked === 1,
+    onset,
+  });
+  for (const row of rows) {
+    // An alert that stays open for over a year outlives the members that ended early.
+    row.members = row.members.map(toMember).filter(({ problem }) => problem);
+    row.read = row.read === 1;
+    row.cleared = row.cleared === 1;
+  }
+  return rows;
+}
+
+/** Those of the alerts that exist and are the user's. */
+export async function loadAlerts(source, userId, ids) {
+  const rows = (await selectByIds(source, ids)).filter((row) => row.userId === userId);
+  return toAlerts(source, rows);
 }
 
 /** Alerts with the columns that say where their machine is. */
@@ -49,7 +96,25 @@ export const selectPlacedAlerts = (db) =>
     .selectAll('alerts')
     .select(['storeNumber', 'accountName', 'siteName', 'timezone']);
 
-export const placedAlertRecord = (alert) => toAlertRecord(alert, alert);
+/** A Map from machine ID to the name of its silent relay, for the open offline alerts. */
+export async function silentRelaysOf(source, alerts) {
+  const offline = alerts.filter(({ type, resolvedAt }) => type === 'offline' && resolvedAt === null);
+  const rows = await selectSilentRelays(source, machineIdsOf(offline));
+  return new Map(rows.map(({ machineId, relay }) => [machineId, relay]));
+}
+
+/** The API's records for rows of `selectPlacedAlerts`, which it uses up. */
+export async function toAlertRecords(source, rows) {
+  const alerts = await toAlerts(source, rows);
+  const relays = await silentRelaysOf(source, alerts);
+  const ended = alerts.filter(({ resolvedAt }) => resolvedAt !== null);
+  const past = await selectPastPlacements(source, machineIdsOf(ended));
+  const pastOf = groupBy(past, ({ machineId }) => machineId);
+  return alerts.map((alert) => {
+    const place = pastPlaceOf(alert, pastOf.get(alert.machineId) ?? []) ?? alert;
+    return toAlertRecord(alert, place, relays.get(alert.machineId));
+  });
+}
 
 /** Tells these users' devices, on any server, that their alerts changed in this transaction. */
 export async function announceAlerts(tx, userIds) {
@@ -62,21 +127,22 @@ export async function saveAlerts(tx, alerts) {
   const rows = alerts.map((alert) => ({
     ...alert,
     version: tx.version,
-    urgency: urgencyOf(alert),
-    conditions: JSON.stringify(alert.conditions),
-    inAppOnly: Number(alert.inAppOnly),
+    members: toMembersColumn(alert.members),
+    heldBack: Number(isHeldBack(alert)),
     read: Number(alert.read),
     cleared: Number(alert.cleared),
   }));
   await upsertAlerts(tx, rows);
-  await announceAlerts(tx, [...new Set(alerts.map(({ userId }) => userId))]);
+  await announceAlerts(tx, distinct(alerts.map(({ userId }) => userId)));
 }
 
-const MUTABLE = ['stage', 'suppressedReason', 'deliveredAt', 'inAppOnly', 'read', 'cleared'];
-const fingerprint = (alert) => MUTABLE.map((field) => alert[field]).join();
-
-/** Call before delivery rules touch the alerts; the result lists those that they changed. */
-export function watchForChanges(alerts) {
-  const before = alerts.map(fingerprint);
-  return () => alerts.filter((alert, index) => fingerprint(alert) !== before[index]);
+/** Saves the alerts for which `change` returns a new one, and returns how many those were. */
+export async function changeAlerts(tx, alerts, change) {
+  const changed = alerts.map(change).filter((alert, index) => alert !== alerts[index]);
+  await saveAlerts(tx, changed);
+  return changed.length;
 }
+
+/** Sets `{read, cleared}` on whole rows of the table, and returns how many that changed. */
+export const markAlerts = async (tx, rows, marks) =>
+  changeAlerts(tx, await toAlerts(tx, rows), (alert) => markAlert(alert, marks));

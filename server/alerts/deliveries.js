@@ -1,180 +1,122 @@
-import { sql } from 'kysely';
-import { markAlert } from '../../rules/alerts/alerts.js';
-import { planDeliveries } from '../../rules/delivery/delivery.js';
+import { isDeepStrictEqual } from 'node:util';
+import { markAlert, markRefused, markTold } from '../../rules/alerts/alerts.js';
 import { answerOffer } from '../../rules/delivery/ledger.js';
+import { toEntry, toRingingRecord } from '../../rules/delivery/notification.js';
+import { planDeliveries } from '../../rules/delivery/plan.js';
+import { writeInBatches } from '../storage/batches.js';
 import { loadPreferences } from '../users/preferences.js';
-import { takingTurns } from '../takingTurns.js';
-import { groupBy } from '../groupBy.js';
-import { prepared } from '../storage/prepared.js';
-import {
-  placedAlertRecord,
-  saveAlerts,
-  selectPlacedAlerts,
-  toAlert,
-  watchForChanges,
-} from './alertTable.js';
-import { busyUntil, dropOffers, loadLedger, loadOffersFor, saveOffers } from './offerTable.js';
+import { changeAlerts, loadAlerts } from './alertTable.js';
+import { dropOffers, loadLedger, loadOffers, saveAnswers, saveOffers } from './offerTable.js';
+import { countThrottledLately, loadPending } from './pendingAlerts.js';
 
-// One round looks at the worst alerts of each stage, so a mass outage cannot hold the write lock.
-const ROUND_SIZES = { waiting: 500, held: 100, released: 500 };
+const MOST_MEMBERS_LISTED = 50;
 
-const unansweredBy = (deviceId) => (eb) =>
-  eb.not(
-    eb.exists(
-      eb
-        .selectFrom('offers')
-        .select('alertId')
-        .whereRef('alertId', '=', 'alerts.id')
-        .where('deviceId', '=', deviceId)
-        .where(sql`("shownAt" is not null or refused = 1)`),
-    ),
-  );
+const idsOf = (alerts) => alerts.map(({ id }) => id);
 
-// Takes the values of `wishesOf`.
-const wanted = (param) => (eb) =>
-  eb.and([
-    eb('urgency', '<=', param('leastUrgency')),
-    eb.or([eb('deliveredAt', 'is', null), eb(eb.val(param('repeats')), '=', eb.lit(1))]),
-    unansweredBy(param('deviceId'))(eb),
-  ]);
-
-const wishesOf = ({ userId, deviceId, leastUrgency = 2, onlyUndelivered = false }) => ({
-  userId,
-  deviceId,
-  leastUrgency,
-  repeats: Number(!onlyUndelivered),
-});
-
-const atStage = (param) => (eb) =>
-  eb.and([eb('alerts.userId', '=', param('userId')), eb('stage', '=', param('stage'))]);
-
-// The order only picks the round's members; the rules put them in ringing order.
-const worstReadyIds = (db, param) =>
-  db
-    .selectFrom('alerts')
-    .crossJoin('machineStates')
-    .select('id')
-    .whereRef('machineStates.machineId', '=', 'alerts.machineId')
-    .where(atStage(param))
-    .where('ringAt', '<=', param('readyBy'))
-    .where(wanted(param))
-    .orderBy('urgency')
-    .orderBy('score', 'desc')
-    .orderBy('createdAt')
-    .orderBy('id')
-    .limit(param('limit'));
-
-const selectReady = prepared((db, param) =>
-  selectPlacedAlerts(db)
-    .crossJoin('machineStates')
-    .crossJoin('machineAccess')
-    .whereRef('machineStates.machineId', '=', 'alerts.machineId')
-    .whereRef('machineAccess.machineId', '=', 'alerts.machineId')
-    .whereRef('machineAccess.userId', '=', 'alerts.userId')
-    .select(['score', 'watched', 'muted'])
-    .where('alerts.id', 'in', worstReadyIds(db, param)),
-);
-
-const selectAnyCandidate = prepared((db, param) =>
-  db
-    .selectFrom('alerts')
-    .select('id')
-    .where('userId', '=', param('userId'))
-    .where('stage', 'is not', null)
-    .where(wanted(param))
-    .limit(1),
-);
-
-const selectNextRing = prepared((db, param) =>
-  db
-    .selectFrom('alerts')
-    .select((eb) => eb.fn.min('ringAt').as('ringAt'))
-    .where(atStage(param))
-    .where('ringAt', '>', param('readyBy')),
-);
-
-async function loadRound(tx, { delay = 0, ...device }) {
-  const candidates = [];
-  const ringTimes = [];
-  for (const [stage, limit] of Object.entries(ROUND_SIZES)) {
-    const values = { ...wishesOf(device), stage, limit, readyBy: tx.now - delay };
-    for (const row of await selectReady(tx, values)) {
-      candidates.push({ alert: toAlert(row), access: row, score: row.score });
-    }
-    const [{ ringAt }] = await selectNextRing(tx, values);
-    if (ringAt !== null) ringTimes.push(ringAt + delay);
-  }
-  return { candidates, ringTimes };
+/** Takes the plan's places, unless another round has changed the `ledger` that it was made from. */
+async function takePlaces(database, userId, { notifications, lapsed }, { offers: ledger, now }) {
+  if (notifications.length + lapsed.length === 0) return true;
+  return database.write(async (tx) => {
+    if (!isDeepStrictEqual(await loadLedger(tx, userId, now), ledger)) return false;
+    const offers = notifications.map(({ offer }) => offer);
+    await dropOffers(tx, lapsed);
+    await saveOffers(tx, userId, offers);
+    return true;
+  });
 }
 
-async function playRound(tx, device) {
-  const { userId, deviceId, permission, oneAtATime = false } = device;
-  const freeAt = oneAtATime ? await busyUntil(tx, device) : null;
-  if (freeAt !== null) return { alerts: [], nextCheckAt: freeAt };
+/** An alert that has changed since it was read is left for the round that its change sets off. */
+const saveDecisions = (database, userId, changed) =>
+  writeInBatches(database, changed, async (tx, batch) => {
+    const decided = new Map(batch.map((alert) => [alert.id, alert]));
+    await changeAlerts(tx, await loadAlerts(tx, userId, idsOf(batch)), (stored) =>
+      decided.get(stored.id).version === stored.version ? decided.get(stored.id) : stored,
+    );
+  });
 
-  const { candidates, ringTimes } = await loadRound(tx, device);
-  const changedAlerts = watchForChanges(candidates.map(({ alert }) => alert));
-  const preferences = (await loadPreferences(tx, [userId])).get(userId);
-  const offers = await loadLedger(tx, userId);
-  const request = { offers, deviceId, permission, preferences, now: tx.now };
-  const plan = planDeliveries(candidates, request);
-  let changed = changedAlerts();
-  if (oneAtATime && plan.show.length > 0) {
-    // The first may never be shown, so the others neither take a place nor lose theirs to it yet.
-    plan.show.length = plan.offers.length = 1;
-    changed = changed.filter((alert) => alert === plan.show[0]);
-  }
-  await saveAlerts(tx, changed);
-  await saveOffers(tx, userId, plan.offers);
-  await dropOffers(tx, plan.lapsedOffers);
-  const nextCheckAt = Math.min(plan.nextCheckAt ?? Infinity, ...ringTimes);
-  return {
-    alerts: plan.show.map(placedAlertRecord),
-    nextCheckAt: nextCheckAt === Infinity ? null : nextCheckAt,
-    mayHaveMore: candidates.length >= ROUND_SIZES.held && changed.length > 0,
-  };
+/** Records that the device showed these alerts in `offer`, or without one, that it refused them. */
+async function settleAlerts(tx, { userId, deviceId }, ids, offer) {
+  const alerts = await loadAlerts(tx, userId, ids);
+  await saveAnswers(tx, deviceId, alerts);
+  await changeAlerts(tx, alerts, (alert) =>
+    offer?.refused === false ? markTold(alert, offer) : markRefused(alert, deviceId),
+  );
 }
 
 /**
- * What one device should show now: `{alerts, nextCheckAt}`. `device` is `{userId, deviceId,
- * permission}`. It may also wait `delay` ms after an alert is ready, take only those up to
- * `leastUrgency`, and take `onlyUndelivered` ones. A device that takes `oneAtATime` gets nothing
- * while an offer to it is open, so several servers can act for it.
+ * What one device should show now: `{alerts, nextCheckAt}`, with one entry for each notification.
+ * `device` is as for `planDeliveries`, with its `userId`. An entry's `members` are the records of
+ * its first alerts. Nothing is written unless something was decided.
  */
 export async function claimDeliveries(database, device) {
-  if ((await selectAnyCandidate(database, wishesOf(device))).length === 0) {
-    return { alerts: [], nextCheckAt: null };
-  }
-  const giveWay = takingTurns();
+  const { userId } = device;
   for (;;) {
-    const round = await database.write((tx) => playRound(tx, device));
-    // What is to be shown goes out at once. Its release is a change, so the device asks again.
-    if (round.alerts.length > 0 || !round.mayHaveMore) return round;
-    await giveWay();
+    // The ledger is read first, so that any answer which the alerts miss shows as a change in it.
+    const now = database.clock.now();
+    const offers = await loadLedger(database, userId, now);
+    const pending = await loadPending(database, device);
+    if (pending.length === 0) return { alerts: [], nextCheckAt: null };
+    const preferences = (await loadPreferences(database, [userId])).get(userId);
+    const throttledLately = await countThrottledLately(database, userId, now);
+    const request = { offers, device, preferences, throttledLately, now };
+    const plan = planDeliveries(pending, request);
+    if (!(await takePlaces(database, userId, plan, request))) continue;
+
+    await saveDecisions(database, userId, plan.changed);
+    await writeInBatches(database, idsOf(plan.denied), (tx, ids) => settleAlerts(tx, device, ids));
+    const alerts = plan.notifications.map((notification) => ({
+      ...toEntry(notification, now),
+      members: notification.candidates
+        .slice(0, MOST_MEMBERS_LISTED)
+        .map((candidate) => toRingingRecord(candidate, now)),
+    }));
+    return { alerts, nextCheckAt: plan.nextCheckAt };
   }
 }
 
-/** Frees the place of an alert that the device could not show now, and will ask for again. */
+/** Frees the place of a notification that the device could not show now, and will ask for again. */
 export const withdrawOffer = (database, { deviceId }, id) =>
   database.write((tx) => dropOffers(tx, [{ alertId: Number(id), deviceId }]));
 
+/** The device's answer for each notification that one of these alerts leads, or is alone in. */
+async function answersFor(source, device, ids, { shown, now }) {
+  const offers = await loadOffers(source, device, ids);
+  const answer = { deviceId: device.deviceId, shown, now };
+  const offered = new Set(offers.flatMap(({ alertIds }) => alertIds));
+  const others = await loadAlerts(
+    source,
+    device.userId,
+    ids.filter((id) => !offered.has(id)),
+  );
+  return [
+    ...offers.map((offer) => answerOffer(offer, null, answer)),
+    ...others.filter(({ toldAt }) => toldAt === null).map((a) => answerOffer(null, a, answer)),
+  ].filter(Boolean);
+}
+
+/**
+ * A long summary takes several transactions. Its lead and its offer are in the last, so after a
+ * failure the device's next try finishes the rest.
+ */
+async function recordAnswers(database, device, ids, shown) {
+  const answers = await answersFor(database, device, ids, { shown, now: database.clock.now() });
+  for (const offer of answers) {
+    await writeInBatches(database, offer.alertIds.toReversed(), async (tx, batch) => {
+      await settleAlerts(tx, device, batch, offer);
+      if (batch.includes(offer.alertId)) await saveOffers(tx, device.userId, [offer]);
+    });
+  }
+}
+
 /** `PATCH /alerts`: a device's answers and the user's marks. Returns how many alerts it found. */
-export function updateAlerts(database, { userId, deviceId }, { ids, delivered, ...marks }) {
-  const alertIds = ids.filter((id) => /^\d{1,16}$/.test(id)).map(Number);
-  if (alertIds.length === 0) return 0;
+export async function updateAlerts(database, device, { ids, delivered, ...marks }) {
+  const alertIds = [...new Set(ids.filter((id) => /^\d{1,16}$/.test(id)).map(Number))];
+  if (delivered !== undefined) await recordAnswers(database, device, alertIds, delivered);
+  const load = (source) => loadAlerts(source, device.userId, alertIds);
+  if (Object.keys(marks).length === 0) return (await load(database)).length;
   return database.write(async (tx) => {
-    const rows = await tx.db.selectFrom('alerts').selectAll().where('id', 'in', alertIds).execute();
-    const alerts = rows.filter((row) => row.userId === userId).map(toAlert);
-    const changedAlerts = watchForChanges(alerts);
-    if (delivered !== undefined) {
-      const offersOf = groupBy(await loadOffersFor(tx, alertIds), ({ alertId }) => alertId);
-      const answers = alerts.flatMap((alert) =>
-        answerOffer(alert, offersOf.get(alert.id) ?? [], deviceId, delivered, tx.now),
-      );
-      await saveOffers(tx, userId, answers);
-    }
-    for (const alert of alerts) markAlert(alert, marks);
-    await saveAlerts(tx, changedAlerts());
+    const alerts = await load(tx);
+    await changeAlerts(tx, alerts, (alert) => markAlert(alert, marks));
     return alerts.length;
   });
 }

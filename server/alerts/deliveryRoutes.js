@@ -11,9 +11,9 @@ import {
   time,
 } from '../http/schemas.js';
 import { claimDeliveries, updateAlerts } from './deliveries.js';
-import { alerts, MOST_ALERTS, updatedCount } from './schemas.js';
+import { MOST_ALERTS, notifications, updatedCount } from './schemas.js';
 
-const deviceOf = ({ id, userId }) => ({ userId, deviceId: id });
+const deviceOf = ({ userId, deviceId }) => ({ userId, deviceId });
 
 export default function deliveryRoutes(app, { database, engine }) {
   const marks = { read: boolean, cleared: boolean, delivered: boolean };
@@ -27,13 +27,13 @@ export default function deliveryRoutes(app, { database, engine }) {
   }));
 
   const claim = {
-    summary: 'The alerts that this device should show now',
+    summary: 'The notifications that this device should show now',
     body: input({ permission: oneOf(['granted', 'denied']) }, ['permission']),
-    response: replies({ 200: record({ serverTime: time, alerts, nextCheckAt: orNull(time) }) }),
+    response: replies({ 200: record({ serverTime: time, alerts: notifications, nextCheckAt: orNull(time) }) }),
   };
   app.post('/deliveries', { schema: claim }, async ({ session, body }) => {
     const now = await engine.catchUp();
-    const round = await claimDeliveries(database, { ...deviceOf(session), ...body });
+    const round = await claimDeliveries(database, { ...body, ...deviceOf(session) });
     return { serverTime: toIso(now), alerts: round.alerts, nextCheckAt: toIso(round.nextCheckAt) };
   });
 }

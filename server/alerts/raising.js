@@ -1,24 +1,26 @@
-import { applyChanges, GROUPING_WINDOW } from '../../rules/alerts/alerts.js';
+import { toCondition } from '../../rules/alerts/alertRecord.js';
+import { applyChanges, RAISING_MEMORY } from '../../rules/delivery/raising.js';
 import { openProblemsAsChanges } from '../../rules/detection/problems.js';
 import { loadPreferences } from '../users/preferences.js';
 import { groupBy } from '../groupBy.js';
 import { prepared, preparedForList } from '../storage/prepared.js';
-import { saveAlerts, toAlert } from './alertTable.js';
+import { saveAlerts, toAlerts } from './alertTable.js';
+import { fileAlerts } from './inboxFiling.js';
 
 const selectAccess = preparedForList((db, machineIds) =>
   db
     .selectFrom('machineAccess')
-    .select(['userId', 'machineId', 'watched', 'muted'])
+    .select(['userId', 'machineId', 'watched', 'muted', 'mutedUntil'])
     .where('machineId', 'in', machineIds),
 );
 
-// One that has just resolved may still be gathering flavor changes.
-const selectLiveAlerts = preparedForList((db, machineIds, param) =>
+const selectRecentAlerts = preparedForList((db, machineIds, param) =>
   db
     .selectFrom('alerts')
     .selectAll()
     .where('machineId', 'in', machineIds)
-    .where((eb) => eb.or([eb('resolvedAt', 'is', null), eb('resolvedAt', '>', param('since'))])),
+    .where((eb) => eb.or([eb('resolvedAt', 'is', null), eb('resolvedAt', '>', param('since'))]))
+    .orderBy('id'),
 );
 
 const saveLastAlertId = prepared((db, param) =>
@@ -39,7 +41,9 @@ async function raise(tx, deliveries) {
     return applyChanges(alerts, changes, recipient, nextId);
   });
   await saveLastAlertId(tx, tx.service);
-  await saveAlerts(tx, touched);
+  const filed = touched.map((alert) => ({ ...alert, conditions: alert.members.map(toCondition) }));
+  await fileAlerts(tx, filed);
+  await saveAlerts(tx, filed);
 }
 
 const pairKey = ({ userId, machineId }) => `${userId} ${machineId}`;
@@ -56,14 +60,14 @@ export async function alertUsers(tx, monitored) {
   if (news.size === 0) return;
 
   const machineIds = [...news.keys()];
-  const live = await selectLiveAlerts(tx, machineIds, { since: earliest - GROUPING_WINDOW });
-  const liveByPair = groupBy(live.map(toAlert), pairKey);
+  const recent = await selectRecentAlerts(tx, machineIds, { since: earliest - RAISING_MEMORY });
+  const recentByPair = groupBy(await toAlerts(tx, recent), pairKey);
   const accessTo = groupBy(await selectAccess(tx, machineIds), ({ machineId }) => machineId);
   const deliveries = machineIds.flatMap((machineId) =>
     (accessTo.get(machineId) ?? []).map((access) => ({
       ...news.get(machineId),
       access,
-      alerts: liveByPair.get(pairKey(access)) ?? [],
+      alerts: recentByPair.get(pairKey(access)) ?? [],
     })),
   );
   await raise(tx, deliveries);

@@ -1,10 +1,11 @@
 import TinyQueue from 'tinyqueue';
 import { MemoryFleet } from '../../memory/memoryFleet.js';
 import { toReadings } from '../../rules/reports/readings.js';
-import { toAlertRecord } from '../../rules/alerts/alertRecord.js';
+import { soundFor } from '../../rules/alertTypes.js';
+import { toIso } from '../../rules/time/units.js';
 
 const USER = 'replay';
-const PHONE = 'phone';
+const PHONE = { deviceId: 'phone', permission: 'granted' };
 
 /** The rules on a virtual clock, for one user whose phone is always connected. */
 export class Replay {
@@ -13,6 +14,8 @@ export class Replay {
   /** By machine, its one entry in the queue that counts. A heartbeat only makes it early. */
   #queuedAt = new Map();
   #phoneAsksAt = Infinity;
+  /** What the phone showed, oldest first. */
+  notifications = [];
 
   constructor(machines) {
     this.#fleet.addUser(USER);
@@ -44,9 +47,7 @@ export class Replay {
 
   /** Oldest first. */
   get alerts() {
-    return [...this.#fleet.users.get(USER).alerts.values()]
-      .sort((a, b) => a.createdAt - b.createdAt || a.id - b.id)
-      .map((alert) => toAlertRecord(alert, this.#fleet.machines.get(alert.machineId).machine));
+    return this.#fleet.inboxes.records(USER);
   }
 
   #passDeadline({ machineId, at }) {
@@ -66,9 +67,13 @@ export class Replay {
   }
 
   #ring(now) {
-    const { show, nextCheckAt } = this.#fleet.inboxes.deliveries(USER, PHONE, 'granted', now);
-    const ids = show.map(({ id }) => id);
-    this.#fleet.inboxes.updateAlerts(USER, PHONE, { ids, delivered: true }, now);
+    const { inboxes } = this.#fleet;
+    const { alerts, nextCheckAt } = inboxes.deliveries(USER, PHONE, now);
+    for (const entry of alerts) {
+      const { id, message: title, body, alertIds } = entry;
+      this.notifications.push({ at: toIso(now), title, body, sound: soundFor(entry), alertIds });
+      inboxes.updateAlerts(USER, PHONE.deviceId, { ids: [Number(id)], delivered: true }, now);
+    }
     this.#phoneAsksAt = nextCheckAt ?? Infinity;
   }
 }

@@ -1,0 +1,97 @@
+import { hold, isCurrent, retire } from '../alerts/alerts.js';
+import { describe, worstFirst } from '../alerts/messages.js';
+import { countOnset, isUnsteady, STEADY_AFTER } from '../alerts/unsteady.js';
+import { conditionKey, isFlavorType, TYPES } from '../alertTypes.js';
+import { MINUTE } from '../time/units.js';
+import { firstHold, toCandidate } from './holds.js';
+
+const GROUPING_WINDOW = MINUTE;
+/** An alert that ended longer ago than this has no bearing on a new one. */
+export const RAISING_MEMORY = STEADY_AFTER;
+
+const REASON_BY_ENDING = { pause: 'paused', move: 'moved', removal: 'removed' };
+
+const newAlert = (id, { userId, machine }, { type, at }) => ({
+  id,
+  userId,
+  machineId: machine.id,
+  members: [],
+  createdAt: at,
+  ringAt: isFlavorType(type) ? at + GROUPING_WINDOW : at,
+  eventId: null,
+  toldAt: null,
+  toldBy: null,
+  leadId: null,
+  failedChannel: null,
+});
+
+const gathers = (alert, { type, at }) =>
+  isFlavorType(type) && isFlavorType(alert.type) && at < alert.ringAt && alert.toldAt === null;
+
+function addMember(alert, { problem, at }, { onset, follows }, recipient) {
+  const { machine, preferences } = recipient;
+  const isOther = (other) => other.type !== problem.type || other.slot !== problem.slot;
+  const member = { problem, outranked: false, onset };
+  const members = [...alert.members.filter((each) => isOther(each.problem)), member];
+  members.sort(worstFirst);
+  const raised = {
+    ...alert,
+    ...describe(machine, members, at),
+    members,
+    conditionKey: conditionKey(machine.id, members[0].problem),
+    eventId: alert.eventId ?? (isUnsteady(member) ? (follows?.eventId ?? alert.id) : null),
+    resolvedAt: null,
+    endedBy: null,
+    read: false,
+    cleared: false,
+    stage: 'waiting',
+    reason: null,
+  };
+  if (!members.some(isCurrent)) return raised;
+  // Decided now as well as at delivery, so that the reason is true and unmuting replays nothing.
+  const decision = firstHold(toCandidate(raised, recipient, preferences), { preferences, now: at });
+  return decision ? hold(raised, decision) : raised;
+}
+
+function outrank(alert, { type, slot }) {
+  const isBelow = ({ problem, outranked }) =>
+    !outranked && problem.type === TYPES[type].stepBelow && problem.slot === slot;
+  if (alert.resolvedAt !== null || !alert.members.some(isBelow)) return alert;
+  const members = alert.members.map((each) =>
+    isBelow(each) ? { ...each, outranked: true } : each,
+  );
+  return members.some(isCurrent)
+    ? { ...alert, members }
+    : retire({ ...alert, members }, 'outranked');
+}
+
+function endMember(alert, { problem: { id, endedBy }, at }) {
+  if (!alert.members.some(({ problem }) => problem.id === id)) return alert;
+  // A new object in any case, since its record has changed with the problem.
+  const ended = alert.members.some(({ problem }) => problem.endedAt === null)
+    ? { ...alert }
+    : { ...alert, resolvedAt: Math.max(at, alert.createdAt), endedBy };
+  return alert.members.some(isCurrent)
+    ? ended
+    : retire(ended, REASON_BY_ENDING[endedBy] ?? endedBy);
+}
+
+/**
+ * Applies one machine's changes to one user's alerts for it, and returns those that were made or
+ * changed. `recent` holds, oldest first, those that are open or ended within `RAISING_MEMORY`.
+ * `recipient` is `{userId, machine, access, preferences}`.
+ */
+export function applyChanges(recent, changes, recipient, nextId) {
+  let alerts = recent;
+  for (const change of changes) {
+    alerts = alerts.map((alert) => (change.raised ? outrank : endMember)(alert, change));
+    if (!change.raised) continue;
+    const open = alerts.find((alert) => gathers(alert, change));
+    const others = alerts.filter((alert) => alert !== open);
+    const count = countOnset(change, change.at, others);
+    const alert = open ?? newAlert(nextId(), recipient, change);
+    alerts = [...others, addMember(alert, change, count, recipient)];
+  }
+  const before = new Set(recent);
+  return alerts.filter((alert) => !before.has(alert));
+}

@@ -1,0 +1,84 @@
+import { sql } from 'kysely';
+import { HOURLY_LIMIT, LEDGER_MEMORY } from '../../rules/delivery/ledger.js';
+import { pagesOf } from '../storage/batches.js';
+import { prepared, preparedForList } from '../storage/prepared.js';
+import { selectPlacedAlerts, silentRelaysOf, toAlerts } from './alertTable.js';
+
+const PAGE_SIZE = 1024;
+
+// Partial indexes match only literal conditions, hence the plain SQL.
+const selectUnanswered = prepared((db, param) =>
+  selectPlacedAlerts(db)
+    .crossJoin('machineStates')
+    .crossJoin('machineAccess')
+    .whereRef('machineStates.machineId', '=', 'alerts.machineId')
+    .whereRef('machineAccess.machineId', '=', 'alerts.machineId')
+    .whereRef('machineAccess.userId', '=', 'alerts.userId')
+    .select(['territory', 'openHours', 'score', 'watched', 'muted', 'mutedUntil', 'addedAt'])
+    .where('alerts.userId', '=', param('userId'))
+    .where(sql`stage is not null`)
+    .where('alerts.id', '>', param('afterId'))
+    .where(
+      sql`not exists (select 1 from answers
+        where answers."alertId" = alerts.id and "deviceId" = ${param('deviceId')})`,
+    )
+    // These two only spare a channel the reading of what the rules would leave out.
+    .where('stage', 'in', ['waiting', param('otherStage')])
+    .where('severity', 'in', ['critical', param('otherSeverity')])
+    .orderBy('alerts.id')
+    .limit(sql.lit(PAGE_SIZE)),
+);
+
+const selectClaims = preparedForList((db, machineIds) =>
+  db
+    .selectFrom('claims')
+    .select(['machineId', 'userId', 'startedAt'])
+    .where('machineId', 'in', machineIds)
+    .where(sql`"endedAt" is null`),
+);
+
+const selectThrottled = prepared((db, param) =>
+  db
+    .selectFrom('alerts')
+    .select('createdAt')
+    .where('userId', '=', param('userId'))
+    .where(sql`reason = 'throttled'`)
+    .where('createdAt', '>', param('since'))
+    .limit(sql.lit(HOURLY_LIMIT + 1)),
+);
+
+async function withSituations(source, rows) {
+  const alerts = await toAlerts(source, rows);
+  const relays = await silentRelaysOf(source, alerts);
+  const claims = await selectClaims(source, [...new Set(rows.map((row) => row.machineId))]);
+  const claimOf = new Map(claims.map((claim) => [claim.machineId, claim]));
+  return alerts.map((alert) => {
+    const { machineId: id, storeNumber, accountName, siteName, timezone } = alert;
+    const { territory, openHours, score, watched, muted, mutedUntil, addedAt } = alert;
+    const situation = {
+      machine: { id, storeNumber, accountName, siteName, timezone, territory, openHours },
+      access: { watched, muted, mutedUntil, addedAt },
+      claim: claimOf.get(id),
+      score,
+      silentRelay: relays.get(id) ?? null,
+    };
+    return { alert, situation };
+  });
+}
+
+/** What `planDeliveries` decides on. It is read in pages, and outside any transaction. */
+export async function loadPending(database, { userId, deviceId, onlyUntold, onlyCritical }) {
+  const otherStage = onlyUntold ? 'waiting' : 'told';
+  const otherSeverity = onlyCritical ? 'critical' : 'warning';
+  const wanted = { userId, deviceId, otherStage, otherSeverity };
+  const readPage = (last) => selectUnanswered(database, { ...wanted, afterId: last?.id ?? 0 });
+  const pending = [];
+  for await (const rows of pagesOf(readPage, PAGE_SIZE)) {
+    pending.push(...(await withSituations(database, rows)));
+  }
+  return pending;
+}
+
+/** It stops counting once the number is past the limit. */
+export const countThrottledLately = async (source, userId, now) =>
+  (await selectThrottled(source, { userId, since: now - LEDGER_MEMORY })).length;
