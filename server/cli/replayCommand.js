@@ -2,12 +2,14 @@ import { withDefaults } from '../fleet/administer.js';
 import { readFleetFile } from '../fleet/fleetFile.js';
 import { count, print, progress, tell } from './output.js';
 
-async function replay(recording, { fleet, until }) {
+async function replay(recording, { fleet, until, notifications }) {
   const { replayRecording } = await import('../replay/recording.js');
   const machines = (await readFleetFile(fleet)).map((row) => withDefaults(row));
   const onProgress = progress('Reports');
   const result = await replayRecording(machines, recording, { until, onProgress, onNotice: tell });
-  for (const alert of result.alerts) print(JSON.stringify(alert));
+  for (const line of notifications ? result.notifications : result.alerts) {
+    print(JSON.stringify(line));
+  }
   tell(`${count(result.reports, 'report')} raised ${count(result.alerts.length, 'alert')}.`);
 }
 
@@ -18,5 +20,6 @@ export default function replayCommand(program) {
     .argument('<reports>', 'JSON Lines of reports in time order, or - for standard input')
     .requiredOption('--fleet <file>', 'the machines, as for "machines import"')
     .option('--until <time>', 'run the clock to this ISO 8601 time instead of the last report')
+    .option('--notifications', 'print what a connected phone showed, in place of the alerts')
     .action(replay);
 }
