@@ -118,7 +118,8 @@ export class Inboxes {
   deliveries(userId, device, now) {
     const inbox = this.users.get(userId);
     const since = now - LEDGER_MEMORY;
-    for (const [key, { offeredAt }] of inbox.ledger) if (offeredAt <= since) inbox.ledger.delete(key);
+    for (const [key, { offeredAt }] of inbox.ledger)
+      if (offeredAt <= since) inbox.ledger.delete(key);
     const unanswered = inbox.unansweredBy(device.deviceId);
     const pending = inbox
       .sift(unanswered, ({ stage }) => stage !== null)

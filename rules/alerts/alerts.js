@@ -94,5 +94,7 @@ export function markTold(alert, { alertId, deviceId, shownAt }) {
 /** A device could not show the alert. The others still may. */
 export function markRefused(alert, deviceId) {
   if (CHANNELS.includes(deviceId)) return { ...alert, failedChannel: deviceId };
-  return alert.stage === 'waiting' ? hold(alert, { reason: 'not_allowed', until: Infinity }) : alert;
+  return alert.stage === 'waiting'
+    ? hold(alert, { reason: 'not_allowed', until: Infinity })
+    : alert;
 }

@@ -49,7 +49,8 @@ export const newOffer = (lead, alertIds, { deviceId, isNews, now }) => ({
  */
 export function answerOffer(offer, alert, { deviceId, shown, now }) {
   if (offer && (offer.shownAt !== null || (offer.refused && !shown))) return null;
-  const open = offer ?? newOffer(alert, [alert.id], { deviceId, isNews: alert.toldAt === null, now });
+  const open =
+    offer ?? newOffer(alert, [alert.id], { deviceId, isNews: alert.toldAt === null, now });
   return { ...open, shownAt: shown ? Math.min(now, lapsesAt(open)) : null, refused: !shown };
 }
 

@@ -90,7 +90,12 @@ function applyHolds(round) {
 
 function keepInApp(round) {
   if (round.device.permission === 'granted') return round;
-  return { ...round, ready: [], held: round.held.filter(({ until }) => !until), denied: round.ready };
+  return {
+    ...round,
+    ready: [],
+    held: round.held.filter(({ until }) => !until),
+    denied: round.ready,
+  };
 }
 
 /** An unanswered notification is offered again as it was, in the place that it already holds. */
@@ -163,7 +168,8 @@ function ringWarnings(round) {
   const demand = { throttledLately: round.throttledLately, criticalIsComing: coming.length > 0 };
   // A critical alert that is waiting for its turn goes first.
   const ahead = coming.find(({ candidates }) => candidates[0].alert.ringAt <= round.now);
-  const waitFor = (next, isNews) => pace(next, isNews, (rings) => paceWarning(rings, round, demand));
+  const waitFor = (next, isNews) =>
+    pace(next, isNews, (rings) => paceWarning(rings, round, demand));
 
   let next = { ...round, ready: [] };
   const held = [];

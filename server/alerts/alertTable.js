@@ -98,7 +98,9 @@ export const selectPlacedAlerts = (db) =>
 
 /** A Map from machine ID to the name of its silent relay, for the open offline alerts. */
 export async function silentRelaysOf(source, alerts) {
-  const offline = alerts.filter(({ type, resolvedAt }) => type === 'offline' && resolvedAt === null);
+  const offline = alerts.filter(
+    ({ type, resolvedAt }) => type === 'offline' && resolvedAt === null,
+  );
   const rows = await selectSilentRelays(source, machineIdsOf(offline));
   return new Map(rows.map(({ machineId, relay }) => [machineId, relay]));
 }

@@ -29,7 +29,9 @@ export default function deliveryRoutes(app, { database, engine }) {
   const claim = {
     summary: 'The notifications that this device should show now',
     body: input({ permission: oneOf(['granted', 'denied']) }, ['permission']),
-    response: replies({ 200: record({ serverTime: time, alerts: notifications, nextCheckAt: orNull(time) }) }),
+    response: replies({
+      200: record({ serverTime: time, alerts: notifications, nextCheckAt: orNull(time) }),
+    }),
   };
   app.post('/deliveries', { schema: claim }, async ({ session, body }) => {
     const now = await engine.catchUp();

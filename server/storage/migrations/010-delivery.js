@@ -24,7 +24,8 @@ class Matcher {
       if (open || problem.startedAt > endedAt || problem.endedAt < createdAt) return false;
       return !this.#usersOf.get(problem)?.has(userId);
     };
-    const problem = this.problems.find(isIt) ?? this.#make(type, slot, flavorName, createdAt, endedAt);
+    const problem =
+      this.problems.find(isIt) ?? this.#make(type, slot, flavorName, createdAt, endedAt);
     if (problem.endedAt !== null) {
       this.#usersOf.set(problem, (this.#usersOf.get(problem) ?? new Set()).add(userId));
     }
@@ -145,7 +146,9 @@ const copyAlerts = (db) =>
       case when "deliveredAt" is null then null
         when exists (${mailOffer} and "shownAt" = "deliveredAt") then 'email' else 'app' end,
       case when "inAppOnly" = 1 and exists (${mailOffer} and refused = 1) then 'email' end
-    from "oldAlerts" as old join "convertedAlerts" as converted on converted.id = old.id`.execute(db);
+    from "oldAlerts" as old join "convertedAlerts" as converted on converted.id = old.id`.execute(
+    db,
+  );
 
 async function rebuildAlerts(db, dialect) {
   await db.schema
@@ -181,7 +184,9 @@ async function convertOffers(db) {
   await sql`update offers set "alertIds" = '[' || "alertId" || ']',
     "isNews" = case when throttled = 0 then 1 else "holdsPlace" end,
     kind = case when throttled = 0 then 'overdue'
-      else coalesce((select severity from alerts where id = "alertId"), 'critical') end`.execute(db);
+      else coalesce((select severity from alerts where id = "alertId"), 'critical') end`.execute(
+    db,
+  );
   for (const column of ['throttled', 'holdsPlace']) {
     await db.schema.alterTable('offers').dropColumn(column).execute();
   }
