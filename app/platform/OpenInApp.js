@@ -1,0 +1,4 @@
+// This is the phone app already.
+export default function OpenInApp() {
+  return null;
+}
