@@ -40,9 +40,9 @@ export default function accessRoutes(app, { database, engine, limits }) {
   });
 
   const update = {
-    summary: 'Watch or mute a machine',
+    summary: 'Watch a machine, or mute it with or without an end',
     params: input({ machineId }, ['machineId']),
-    body: input({ watched: boolean, muted: boolean }),
+    body: input({ watched: boolean, muted: boolean, mutedUntil: orNull(time) }),
     response: replies({ 200: access }),
   };
   app.patch('/machine-access/:machineId', { schema: update }, async ({ session, params, body }) => {

@@ -1,116 +1,86 @@
+import { sql } from 'kysely';
+import { codeScope, machineScope } from '../../rules/access/grants.js';
+import { muteChange, muteFault } from '../../rules/access/mute.js';
 import { toAccessRecord } from '../../rules/machines/machineRecords.js';
-import { alertNewcomer } from '../alerts/raising.js';
-import { loadMachines } from '../detection/stateTable.js';
-import { machineNotRecognised, notFound } from '../errors.js';
+import { invalidInput, machineNotRecognised, notFound } from '../errors.js';
+import { groupBy } from '../groupBy.js';
 import { pagesOf, writeInBatches } from '../storage/batches.js';
-import { preparedForRows } from '../storage/prepared.js';
+import { prepared } from '../storage/prepared.js';
 import { hashAccessCode } from '../users/secrets.js';
+import { grant, saveGrants } from './grants.js';
+import { PIECE_SIZE, workOff } from './workOff.js';
 
 const ACCESS_PAGE = 5000;
-const ACCESS_COLUMNS = ['userId', 'machineId', 'watched', 'muted', 'addedAt', 'byCode', 'version'];
 
-const insertAccess = preparedForRows(ACCESS_COLUMNS, (db, rows) =>
-  db
-    .insertInto('machineAccess')
-    .values(rows)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('machineId'),
-);
+/** Gives a user each of these machines by a grant of its own. */
+export const grantAccess = (database, userId, machineIds, onProgress) =>
+  grant(database, userId, machineIds.map(machineScope), onProgress);
 
-const ofUser = (query, userId, machineIds) =>
-  query.where('userId', '=', userId).where('machineId', 'in', machineIds);
-
-const stampUser = ({ db }, userId, stamps) =>
-  db.updateTable('users').set(stamps).where('id', '=', userId).execute();
-
-/** Returns how many of the machines the user did not have before. */
-async function grant(tx, userId, machineIds, { byCode }) {
-  const machines = await loadMachines(tx, machineIds);
-  const fields = { watched: 1, muted: 0, addedAt: tx.now, byCode: Number(byCode) };
-  const rows = machines.map(({ machine }) => ({
-    userId,
-    machineId: machine.id,
-    version: tx.version,
-    ...fields,
-  }));
-  const added = new Set((await insertAccess(tx, rows)).map(({ machineId }) => machineId));
-  if (!byCode && added.size < machineIds.length) {
-    // Access that the operator has granted no longer depends on a code.
-    await ofUser(
-      tx.db.updateTable('machineAccess').set({ byCode: 0 }),
-      userId,
-      machineIds,
-    ).execute();
-  }
-  if (added.size === 0) return 0;
-
-  await ofUser(tx.db.deleteFrom('revocations'), userId, [...added]).execute();
-  await stampUser(tx, userId, { accessVersion: tx.version });
-  const gained = machines.filter(({ machine }) => added.has(machine.id));
-  await alertNewcomer(tx, userId, gained);
-  return added.size;
-}
-
-export async function grantAccess(database, userId, machineIds, onProgress) {
-  let added = 0;
-  const grantBatch = async (tx, ids) => (added += await grant(tx, userId, ids, { byCode: false }));
-  await writeInBatches(database, machineIds, grantBatch, onProgress);
-  return added;
+async function setFlags({ db, version }, userId, machineIds, { watched, muted, mutedUntil }) {
+  const flag = (value) => (value === undefined ? undefined : Number(value));
+  await db.updateTable('users').set({ accessVersion: version }).where('id', '=', userId).execute();
+  return db
+    .updateTable('machineAccess')
+    .set({ watched: flag(watched), muted: flag(muted), mutedUntil, version })
+    .where('userId', '=', userId)
+    .where('machineId', 'in', machineIds)
+    .returningAll()
+    .execute();
 }
 
 export const addMachineByCode = (database, userId, { machineId: typed, code }) =>
   database.write(async (tx) => {
+    // SQLite's lower() knows only English letters.
     const spellings = [typed, typed.toUpperCase(), typed.toLowerCase()].map((id) => id.trim());
     const machines = await tx.db
       .selectFrom('machines')
       .select(['id', 'accessCodeHash'])
-      .where('id', 'in', spellings)
+      .where(
+        sql`lower(id)`,
+        'in',
+        spellings.map((id) => sql`lower(${id})`),
+      )
       .execute();
     const match = machines.find(
       ({ id, accessCodeHash }) => accessCodeHash === hashAccessCode(id, code),
     );
     if (!match) throw machineNotRecognised();
-    await grant(tx, userId, [match.id], { byCode: true });
-    const query = ofUser(tx.db.selectFrom('machineAccess').selectAll(), userId, [match.id]);
-    return toAccessRecord(await query.executeTakeFirst());
+    await saveGrants(tx, userId, [codeScope(match.id)]);
+    const [access] = await setFlags(tx, userId, [match.id], { watched: true });
+    return toAccessRecord(access);
   });
 
-/** Takes the machines, with their alerts, from the user. Returns how many the user had. */
-export async function revoke(tx, userId, machineIds) {
-  const query = ofUser(tx.db.deleteFrom('machineAccess'), userId, machineIds);
-  const lost = await query.returning('machineId').execute();
-  if (lost.length === 0) return 0;
-  await ofUser(tx.db.deleteFrom('alerts'), userId, machineIds).execute();
-  const { version } = tx;
-  const revocations = lost.map(({ machineId }) => ({ userId, machineId, version }));
-  await tx.db.insertInto('revocations').values(revocations).execute();
-  const stamps = { accessVersion: version, revokedVersion: version, alertsVersion: version };
-  await stampUser(tx, userId, stamps);
-  tx.announce();
-  return lost.length;
-}
-
-export async function revokeAccess(database, userId, machineIds, onProgress) {
-  let lost = 0;
-  const revokeBatch = async (tx, ids) => (lost += await revoke(tx, userId, ids));
-  await writeInBatches(database, machineIds, revokeBatch, onProgress);
-  return lost;
-}
-
-async function setFlags(tx, userId, machineIds, { watched, muted }) {
-  const flag = (value) => (value === undefined ? undefined : Number(value));
-  const update = { watched: flag(watched), muted: flag(muted), version: tx.version };
-  const query = ofUser(tx.db.updateTable('machineAccess').set(update), userId, machineIds);
-  await stampUser(tx, userId, { accessVersion: tx.version });
-  return query.returningAll().execute();
-}
-
-export const updateAccess = (database, userId, machineId, flags) =>
+export const updateAccess = (database, userId, machineId, { watched, ...mute }) =>
   database.write(async (tx) => {
+    const fault = muteFault(mute, tx.now);
+    if (fault) throw invalidInput(fault);
+    const flags = { watched, ...muteChange(mute, tx.now) };
     const [access] = await setFlags(tx, userId, [machineId], flags);
     if (!access) throw notFound('You have no machine with this ID');
     return toAccessRecord(access);
   });
+
+const selectEndedMutes = prepared((db, param) =>
+  db
+    .selectFrom('machineAccess')
+    .select(['userId', 'machineId'])
+    .where(sql`"mutedUntil" is not null`)
+    .where('mutedUntil', '<=', param('now'))
+    .limit(sql.lit(PIECE_SIZE)),
+);
+
+/** Clears the mutes that have run out, so that a sync brings their machines again. */
+export async function endMutes(database) {
+  if ((await selectEndedMutes(database, { now: database.clock.now() })).length === 0) return;
+  await workOff(database, async (tx) => {
+    const ended = await selectEndedMutes(tx, tx);
+    for (const [userId, rows] of groupBy(ended, (row) => row.userId)) {
+      const machineIds = rows.map(({ machineId }) => machineId);
+      await setFlags(tx, userId, machineIds, { muted: false, mutedUntil: null });
+    }
+    return ended.length === PIECE_SIZE;
+  });
+}
 
 /** Without `machineIds`, sets every machine of the user. */
 export async function setWatched(database, userId, { watched, machineIds }) {
@@ -131,21 +101,4 @@ export async function setWatched(database, userId, { watched, machineIds }) {
     }
   }
   await writeInBatches(database, ids, (tx, batch) => setFlags(tx, userId, batch, { watched }));
-}
-
-export async function listAccess({ db }, userId) {
-  const rows = await db
-    .selectFrom('machineAccess')
-    .innerJoin('users', 'users.id', 'userId')
-    .selectAll('machineAccess')
-    .select('email')
-    .$if(userId !== undefined, (query) => query.where('userId', '=', userId))
-    .orderBy('email')
-    .orderBy('machineId')
-    .execute();
-  return rows.map((row) => ({
-    email: row.email,
-    ...toAccessRecord(row),
-    grantedBy: row.byCode ? 'code' : 'operator',
-  }));
 }

@@ -1,3 +1,4 @@
+import { unwatchedMachineIds } from '../access/accessLists.js';
 import {
   importMachines,
   removeMachine,
@@ -5,21 +6,65 @@ import {
   rotateReportToken,
 } from '../fleet/administer.js';
 import { readFleetFile } from '../fleet/fleetFile.js';
-import { listMachines, MACHINE_FIELDS } from '../fleet/machineTable.js';
+import { planImport } from '../fleet/importPlan.js';
+import { listMachines, MACHINE_FIELDS, readFleet } from '../fleet/machineTable.js';
+import { storeName } from '../fleet/names.js';
+import { dryRunOption, explainOutcome, tellIgnored, tellList, tellUnwatched } from './importing.js';
 import { jsonOption, withDatabase } from './options.js';
-import { count, print, printRecords, tell } from './output.js';
+import { count, print, printRecords, printSecrets, progress, tell } from './output.js';
+
+const SECRET_COLUMNS = ['id', 'accessCode', 'reportToken'];
+
+function describeMove({ machine, before, move, isAdded, isCorrection }) {
+  const hasNewCode = move === 'account' && !isAdded && !isCorrection;
+  const note = hasNewCode ? ' (another account, so its access code is replaced)' : '';
+  return `${machine.id}: from ${storeName(before)} to ${storeName(machine)}${note}`;
+}
+
+function tellPlan({ changes, renamings, regrouped, unchanged }, { dryRun }) {
+  const verb = (done, would) => (dryRun ? `Would ${would}` : done);
+  const moves = changes.filter(({ move }) => move);
+  const linesOf = (areCorrections) =>
+    moves.filter(({ isCorrection }) => isCorrection === areCorrections).map(describeMove);
+  const toRenaming = ({ accountId, accountName, formerName }) =>
+    `${formerName} to ${accountName}, which keeps the ID ${accountId} with its relays and grants`;
+  const toRegrouping = (store) =>
+    `${storeName(store)}: from ${store.formerTerritory ?? 'none'} to ${store.territory ?? 'none'}`;
+  tellList(verb('Renamed', 'rename'), 'account', renamings.map(toRenaming));
+  tellList(verb('Moved', 'move'), 'machine', linesOf(false));
+  tellList(`${verb('Corrected', 'correct')} the store of`, 'machine', linesOf(true));
+  tellList(`${verb('Changed', 'change')} the territory of`, 'store', regrouped.map(toRegrouping));
+  const added = changes.filter(({ isAdded }) => isAdded).length;
+  const counts = `${added} added, ${changes.length - added} updated, ${unchanged} unchanged.`;
+  tell(dryRun ? `Dry run, so nothing was changed. It would be: ${counts}` : counts);
+}
+
+async function rehearse(database, rows, options) {
+  const plan = planImport(rows, await readFleet(database), { corrects: options.correct });
+  const planned = plan.changes.map(({ machine, move, isCorrection }) => ({
+    machine,
+    keepsOwnGrants: move !== 'account' || isCorrection,
+  }));
+  tellPlan(plan, options);
+  tellUnwatched(await unwatchedMachineIds(database, planned));
+}
+
+async function save(database, rows, options) {
+  tell(`Importing ${count(rows.length, 'machine')}…`);
+  const plan = await importMachines(database, rows, {
+    corrects: options.correct,
+    handOver: (secrets) => printSecrets(secrets, SECRET_COLUMNS, options),
+    onProgress: progress('Machines'),
+  }).catch((error) => explainOutcome(database.explain(error)));
+  tellPlan(plan, options);
+  tellUnwatched(await unwatchedMachineIds(database));
+  if (plan.added.length > 0) tell('Keep the codes and tokens: they cannot be shown again.');
+}
 
 async function importFile(file, options, command) {
-  const rows = await readFleetFile(file);
-  tell(`Importing ${count(rows.length, 'machine')}…`);
-  const save = async (database) => {
-    const { added, updated } = await importMachines(database, rows);
-    printRecords(added, ['id', 'accessCode', 'reportToken'], options);
-    const unchanged = rows.length - added.length - updated;
-    tell(`${added.length} added, ${updated} updated, ${unchanged} unchanged.`);
-    if (added.length > 0) tell('Keep the codes and tokens: they cannot be shown again.');
-  };
-  await withDatabase(save, { creates: true })(command);
+  const rows = await readFleetFile(file, tellIgnored);
+  const [run, how] = options.dryRun ? [rehearse, { rehearses: true }] : [save, { creates: true }];
+  await withDatabase((database) => run(database, rows, options), how)(command);
 }
 
 async function remove(database, id) {
@@ -27,19 +72,25 @@ async function remove(database, id) {
   tell(`Removed ${id}. Its cleaning log is kept.`);
 }
 
-const list = async (database, options) =>
-  printRecords(await listMachines(database), MACHINE_FIELDS, options);
+async function list(database, options) {
+  const only = options.unwatched && new Set(await unwatchedMachineIds(database));
+  const machines = (await listMachines(database)).filter(({ id }) => !only || only.has(id));
+  printRecords(machines, MACHINE_FIELDS, options);
+}
 
 export default function machineCommands(program) {
   const machines = program.command('machines').description('import, list and remove machines');
   machines
     .command('import <file>')
-    .description("add or update machines from a CSV file, and print the new ones' secrets")
+    .description("add, update or move machines from a CSV file, and print the new ones' secrets")
+    .addOption(dryRunOption())
+    .option('--correct', 'mend typing errors, back to when each machine came to its store')
     .addOption(jsonOption())
     .action(importFile);
   machines
     .command('list')
     .description('print the machines, without secrets')
+    .option('--unwatched', 'only those that nobody watches')
     .addOption(jsonOption())
     .action(withDatabase(list));
   machines

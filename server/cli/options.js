@@ -34,18 +34,20 @@ export function requireOneOf(command, options) {
   });
 }
 
-/** Opens the command's database. Only a command that `creates` may start a new SQLite file. */
-export async function openChosenDatabase(
-  command,
-  { creates = false, lockWaitMs = LOCK_WAIT_MS } = {},
-) {
-  const { isPostgresUrl, openDatabase } = await import('../storage/database.js');
+/**
+ * Opens the command's database. Only a command that `creates` may start a new SQLite file. One that
+ * `rehearses` gets an empty database in memory in its place.
+ */
+export async function openChosenDatabase(command, how = {}) {
+  const { creates = false, rehearses = false, lockWaitMs = LOCK_WAIT_MS } = how;
+  const { openDatabase } = await import('../storage/database.js');
   const { database } = command.optsWithGlobals();
   if (database === '') throw invalidInput('--database (or VMM_DATABASE) is empty');
-  if (!creates && !isPostgresUrl(database) && !database.includes('://') && !existsSync(database)) {
+  const isMissing = !database.includes('://') && !existsSync(database);
+  if (isMissing && !creates && !rehearses) {
     throw invalidInput(`There is no database at ${database}. Set --database or VMM_DATABASE.`);
   }
-  return openDatabase(database, { lockWaitMs });
+  return openDatabase(isMissing && rehearses ? ':memory:' : database, { lockWaitMs });
 }
 
 /** An action that gets the open database before its arguments and options. */

@@ -1,19 +1,46 @@
+import { fstatSync, fsyncSync, writeFileSync } from 'node:fs';
 import { stringify } from 'csv-stringify/sync';
 
 const PROGRESS_EVERY_MS = 1000;
+const NAMES_SHOWN = 20;
 
 /** Results go to standard output, and everything else to standard error. */
 export const print = (text) => process.stdout.write(`${text}\n`);
 export const tell = (text) => process.stderr.write(`${text}\n`);
 
-export function printRecords(records, columns, { json }) {
-  if (json) print(JSON.stringify(records));
-  else {
-    const cast = { boolean: String };
-    process.stdout.write(
-      stringify(records, { header: true, columns, cast, escape_formulas: true }),
-    );
+const formatRecords = (records, columns, { json }) =>
+  json
+    ? `${JSON.stringify(records)}\n`
+    : stringify(records, {
+        header: true,
+        columns,
+        cast: { boolean: String },
+        escape_formulas: true,
+      });
+
+export const printRecords = (...table) => process.stdout.write(formatRecords(...table));
+
+/** As `printRecords`, for what exists nowhere else: fails unless all of it was written. */
+export async function printSecrets(...table) {
+  const { stdout } = process;
+  const text = formatRecords(...table);
+  if (fstatSync(stdout.fd).isFile()) {
+    // The stream would take a write that a full disk cut short for a whole one.
+    writeFileSync(stdout.fd, text);
+    return fsyncSync(stdout.fd);
   }
+  // The program's own listener would end it before the caller could report the failure.
+  stdout.removeAllListeners('error').on('error', () => {});
+  await new Promise((resolve, reject) => {
+    stdout.write(text, (error) => (error ? reject(error) : resolve()));
+  });
+}
+
+/** The first of many names, and how many more there are. */
+export function few(names) {
+  const more = names.length - NAMES_SHOWN;
+  const shown = names.slice(0, NAMES_SHOWN).join(', ');
+  return more > 0 ? `${shown} and ${more.toLocaleString('en')} more` : shown;
 }
 
 export const count = (number, noun) =>

@@ -1,4 +1,5 @@
 import { notFound } from '../errors.js';
+import { listStores } from './storeTable.js';
 
 /** The fields of a Machine, as a fleet file gives them. */
 export const MACHINE_FIELDS = [
@@ -9,6 +10,8 @@ export const MACHINE_FIELDS = [
   'siteName',
   'timezone',
   'cleaningIntervalHours',
+  'territory',
+  'openHours',
 ];
 
 const inService = ({ db }) => db.selectFrom('machines').where('removedAt', 'is', null);
@@ -16,34 +19,17 @@ const inService = ({ db }) => db.selectFrom('machines').where('removedAt', 'is',
 export const listMachines = (source) =>
   inService(source).select(MACHINE_FIELDS).orderBy('id').execute();
 
-export async function requireMachine(source, id) {
-  const machine = await inService(source).select('id').where('id', '=', id).executeTakeFirst();
+export async function requireMachine(source, id, { orRemoved = false } = {}) {
+  const machines = orRemoved ? source.db.selectFrom('machines') : inService(source);
+  const machine = await machines.select('id').where('id', '=', id).executeTakeFirst();
   if (!machine) throw notFound(`There is no machine ${id}. "vmm machines list" shows them all.`);
 }
 
-export async function requireAccount(source, accountId) {
-  const rows = await inService(source)
-    .select('accountId')
-    .distinct()
-    .orderBy('accountId')
-    .execute();
-  const known = rows.map((row) => row.accountId);
-  if (known.includes(accountId)) return;
-  const hint = known.length > 0 ? ` The IDs include: ${known.slice(0, 20).join(', ')}` : '';
-  throw notFound(`No machine has the account ID ${accountId}.${hint}`);
-}
-
-/** The IDs that `{account}` or `{machine}` picks, or else all. */
-export async function machineIdsIn(source, { account, machine }) {
-  if (machine !== undefined) {
-    await requireMachine(source, machine);
-    return [machine];
-  }
-  if (account !== undefined) await requireAccount(source, account);
-  const rows = await inService(source)
-    .select('id')
-    .$if(account !== undefined, (query) => query.where('accountId', '=', account))
-    .orderBy('id')
-    .execute();
-  return rows.map(({ id }) => id);
-}
+/** What an import is compared with: every machine, removed ones included, and every store. */
+export const readFleet = async ({ db }) => ({
+  machines: await db
+    .selectFrom('machines')
+    .select([...MACHINE_FIELDS, 'removedAt'])
+    .execute(),
+  stores: await listStores({ db }),
+});

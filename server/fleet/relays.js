@@ -1,15 +1,15 @@
 import { toIso } from '../../rules/time/units.js';
 import { invalidInput, notFound } from '../errors.js';
-import { requireAccount } from './machineTable.js';
 import { hashToken, newToken } from '../users/secrets.js';
+import { readDirectory } from './directory.js';
 
 const noSuchRelay = (name) => notFound(`There is no relay ${name}. "vmm relays list" shows them.`);
 
-/** Returns the token of a relay for one account's machines, or without `accountId` for all. */
-export function addRelay(database, name, accountId = null) {
+/** Returns the token of a relay for one account's machines, or without `account` for all. */
+export async function addRelay(database, name, account) {
   if (!/^[^\p{C}]{1,100}$/u.test(name)) throw invalidInput('A relay name has 1 to 100 characters');
+  const accountId = account === undefined ? null : (await readDirectory(database)).account(account);
   return database.write(async (tx) => {
-    if (accountId !== null) await requireAccount(tx, accountId);
     const token = newToken('relay');
     const added = await tx.db
       .insertInto('relays')

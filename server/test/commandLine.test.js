@@ -121,6 +121,8 @@ test('an import updates known machines, keeps absent columns, and is all or noth
     siteName: '',
     timezone: 'America/Chicago',
     cleaningIntervalHours: 4,
+    territory: null,
+    openHours: null,
   });
   assert.match(await vmm('machines list'), /,'=Fuel Stop,/, 'a name is never a formula');
 });

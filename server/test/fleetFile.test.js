@@ -56,7 +56,7 @@ const SAME_FLEET = {
 };
 
 for (const [how, text] of Object.entries(SAME_FLEET)) {
-  test(`a fleet file reads the same ${how}`, () => assert.deepEqual(parseFleet(text), ROWS));
+  test(`a fleet file reads the same ${how}`, () => assert.deepEqual(parseFleet(text).rows, ROWS));
 }
 
 const FAULTS = [

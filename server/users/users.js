@@ -10,9 +10,10 @@ export const LONGEST_EMAIL = 254;
 
 export const isEmailAddress = (text) => text.length <= LONGEST_EMAIL && EMAIL.test(text);
 
-export const toUserRecord = ({ id, email, role, createdAt }) => ({
+export const toUserRecord = ({ id, email, name = null, role, createdAt }) => ({
   id,
   email,
+  name,
   role,
   createdAt: toIso(createdAt),
 });
@@ -34,19 +35,23 @@ function hashNewPassword(password) {
   return hashPassword(password);
 }
 
-export async function addUser(database, { email: typed, role, password }) {
+export async function insertUser({ db, now }, { email, role, name = null, passwordHash }) {
+  const user = { id: randomUUID(), email, name, role, createdAt: now };
+  const preferences = JSON.stringify(DEFAULT_PREFERENCES);
+  await db
+    .insertInto('users')
+    .values({ ...user, passwordHash, preferences })
+    .execute();
+  return user;
+}
+
+export async function addUser(database, { email: typed, role, name, password }) {
   const email = normalizeEmail(typed);
   if (!isEmailAddress(email)) throw invalidInput(`"${typed}" is not an e-mail address`);
   const passwordHash = await hashNewPassword(password);
   return database.write(async (tx) => {
     if (await findUser(tx, email)) throw invalidInput(`There is already a user ${email}`);
-    const user = { id: randomUUID(), email, role, createdAt: tx.now };
-    const preferences = JSON.stringify(DEFAULT_PREFERENCES);
-    await tx.db
-      .insertInto('users')
-      .values({ ...user, passwordHash, preferences })
-      .execute();
-    return toUserRecord(user);
+    return toUserRecord(await insertUser(tx, { email, role, name, passwordHash }));
   });
 }
 

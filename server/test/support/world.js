@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { pino } from 'pino';
-import { DEFAULT_PREFERENCES } from '../../../rules/alerts/preferences.js';
 import { MINUTE, toIso } from '../../../rules/time/units.js';
-import { grantAccess } from '../../access/machineAccess.js';
+import { grant, revoke } from '../../access/grants.js';
 import { addRelay } from '../../fleet/relays.js';
 import { hashPassword } from '../../users/secrets.js';
 import { openSession } from '../../users/sessions.js';
-import { importMachines } from '../../fleet/administer.js';
+import { insertUser } from '../../users/users.js';
+import { importMachines, removeMachine } from '../../fleet/administer.js';
+import { listMachines } from '../../fleet/machineTable.js';
+import { scopesNamed } from '../../fleet/scopes.js';
 import { startService } from '../../service.js';
 import { openDatabase } from '../../storage/database.js';
 import { Client } from './client.js';
@@ -61,21 +63,51 @@ class World {
     return new Client(() => this.service.url, token);
   }
 
-  /** Each is an ID, or a fleet row whose missing fields get defaults. */
-  async addMachines(machines) {
+  /** Each is an ID, or a fleet row whose missing fields get defaults. Returns the import's plan. */
+  async addMachines(machines, options) {
     const rows = machines.map((each) => ({ ...MACHINE, ...(each.id ? each : { id: each }) }));
-    const { added } = await importMachines(this.database, rows);
-    for (const { id, ...secrets } of added) this.secrets[id] = secrets;
+    const plan = await importMachines(this.database, rows, options);
+    for (const { id, accessCode, reportToken } of plan.added) {
+      this.secrets[id] = { accessCode, reportToken: reportToken ?? this.secrets[id].reportToken };
+    }
+    return plan;
   }
 
-  /** Returns a signed-in device of the new user, by default with access to every machine. */
-  async addUser(email, ids = Object.keys(this.secrets)) {
-    const user = { id: randomUUID(), email, role: 'technician', createdAt: this.clock.now() };
-    const preferences = JSON.stringify(DEFAULT_PREFERENCES);
-    const row = { ...user, passwordHash: await passwordHash, preferences };
-    await this.database.write(({ db }) => db.insertInto('users').values(row).execute());
-    await grantAccess(this.database, user.id, ids);
+  /** Imports a machine again with some fields changed. `options` may be `{corrects: true}`. */
+  async changeMachine(id, fields, options) {
+    const known = (await listMachines(this.database)).find((machine) => machine.id === id);
+    // What belongs to its store or follows from the account's name is left to the import.
+    const { accountId, territory, openHours, ...own } = known;
+    const account = fields.accountName ? {} : { accountId };
+    return this.addMachines([{ ...own, ...account, ...fields }], options);
+  }
+
+  removeMachine(id) {
+    return removeMachine(this.database, id);
+  }
+
+  /**
+   * Returns a signed-in device of the new user. `access` is a list of machine IDs, by default all
+   * there are now, or a scope as for `grant`.
+   */
+  async addUser(email, access, { name, role = 'technician' } = {}) {
+    const fields = { email, role, name, passwordHash: await passwordHash };
+    const user = await this.database.write((tx) => insertUser(tx, fields));
+    access ??= (await listMachines(this.database)).map(({ id }) => id);
+    await this.grant(
+      user,
+      ...(Array.isArray(access) ? access.map((machine) => ({ machine })) : [access]),
+    );
     return this.addDevice(user);
+  }
+
+  /** Each scope is `{all: true}`, `{account}`, `{account, store}`, `{territory}` or `{machine}`. */
+  async grant(user, ...scopes) {
+    return grant(this.database, user.id, await scopesNamed(this.database, scopes));
+  }
+
+  async revoke(user, ...scopes) {
+    return revoke(this.database, user.id, await scopesNamed(this.database, scopes));
   }
 
   /** One more device for `client.user`. */

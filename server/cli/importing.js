@@ -1,0 +1,36 @@
+import { Option } from 'commander';
+import { count, few, tell } from './output.js';
+
+// What the two import commands share.
+
+export const dryRunOption = () =>
+  new Option('--dry-run', 'say what would change, and change nothing');
+
+export const tellIgnored = (headers) =>
+  tell(`Ignored ${count(headers.length, 'column')}: ${headers.join(', ')}.`);
+
+/** Says a heading such as "Moved 2 machines:" and its lines, if there are any. */
+export function tellList(verb, noun, lines) {
+  if (lines.length === 0) return;
+  tell([`${verb} ${count(lines.length, noun)}:`, ...lines].join('\n  '));
+}
+
+export function tellUnwatched(machineIds) {
+  if (machineIds.length === 0) return;
+  tell(
+    `Nobody watches ${count(machineIds.length, 'machine')}: ${few(machineIds)}. ` +
+      '"vmm machines list --unwatched" lists such machines, and "vmm access grant" gives access.',
+  );
+}
+
+/** Adds to a failure whether the import stands, which says whether its secrets must be kept. */
+export function explainOutcome(error) {
+  const cause =
+    error.syscall === 'write' || error.syscall === 'fsync'
+      ? `Cannot write the output (${error.code})`
+      : error.message;
+  const outcome = error.isImportAccepted
+    ? 'The import is saved, so keep what it printed. "vmm serve" or the next import finishes it.'
+    : 'Nothing was imported.';
+  throw new Error(`${outcome}\n${cause}`, { cause: error });
+}

@@ -1,0 +1,146 @@
+import { storeScope, territoryKey } from '../../rules/access/grants.js';
+import { moveBetween } from '../../rules/fleet/placements.js';
+import { DEFAULT_INTERVAL_HOURS } from '../../rules/machines/cleaning.js';
+import { groupBy } from '../groupBy.js';
+import { refuseFaults } from './faults.js';
+import { withAccounts } from './importAccounts.js';
+import { MACHINE_FIELDS } from './machineTable.js';
+import { storeName, withoutZeros } from './names.js';
+
+const STORE_DETAILS = ['territory', 'openHours'];
+const AS_TEXT = 'Format the column as text';
+
+/** A spreadsheet drops leading zeros on saving, which would make a twin of a known machine. */
+function findTwinMachines(rows, { inService, machineById, listed }, faults) {
+  const keyOf = ({ id, storeNumber, accountId }) =>
+    [withoutZeros(id), withoutZeros(storeNumber), accountId].join('\n');
+  const unlisted = inService.filter(({ id }) => id.startsWith('0') && !listed.has(id));
+  const padded = new Map(unlisted.map((machine) => [keyOf(machine), machine.id]));
+  for (const row of padded.size > 0 ? rows : []) {
+    if (row.id.startsWith('0') || machineById.has(row.id) || !padded.has(keyOf(row))) continue;
+    faults.add(
+      `${row.id} looks like machine ${padded.get(keyOf(row))} of the same store without its ` +
+        `leading zeros. ${AS_TEXT}, or list both if they are two machines.`,
+    );
+  }
+}
+
+function findTwinStores(rowsAt, { machineById, storeAt }, faults) {
+  const keyOf = ({ accountId, storeNumber }) => `${accountId}\n${withoutZeros(storeNumber)}`;
+  const alike = new Map([...storeAt.values()].map((store) => [keyOf(store), store]));
+  for (const [scope, own] of rowsAt) {
+    const twin = !storeAt.has(scope) && alike.get(keyOf(own[0]));
+    if (!twin) continue;
+    const comesFromTwin = ({ id }) =>
+      machineById.has(id) && storeScope(machineById.get(id)) === storeScope(twin);
+    if (rowsAt.has(storeScope(twin)) && !own.some(comesFromTwin)) continue;
+    faults.add(
+      `Store ${own[0].storeNumber} looks like ${storeName(twin)} but for its leading zeros. ` +
+        `${AS_TEXT}, or add --correct if the new number is right.`,
+    );
+  }
+}
+
+/** Returns `spell(territory)`, which keeps the letter case that the territory first had. */
+function territorySpeller(stores) {
+  const spellings = new Map(stores.map(({ territory }) => [territoryKey(territory), territory]));
+  return (territory) => {
+    const key = territoryKey(territory);
+    return spellings.get(key) ?? spellings.set(key, territory).get(key);
+  };
+}
+
+/** One row may speak for its store. Empty cells clear a detail only if no machine is left out. */
+function storeDetail(field, rows, { known, isWhole }, faults) {
+  const stated = rows.filter((row) => row[field]);
+  const other = stated.find((row) => row[field] !== stated[0][field]);
+  if (other) {
+    const [first, second] = [stated[0], other].map(
+      (row) => `"${row[field]}" for machine ${row.id}`,
+    );
+    faults.add(`${storeName(other)} can have one ${field}, but has ${first} and ${second}`);
+  }
+  const isCleared = isWhole && rows[0][field] === null;
+  return stated[0]?.[field] ?? (isCleared ? null : (known?.[field] ?? null));
+}
+
+function toMachine(row, before, details, { corrects }) {
+  const keepsSite = before && (corrects || !moveBetween(before, row));
+  return {
+    id: row.id,
+    storeNumber: row.storeNumber,
+    accountId: row.accountId,
+    accountName: row.accountName,
+    siteName: row.siteName ?? (keepsSite ? before.siteName : ''),
+    timezone: row.timezone,
+    cleaningIntervalHours:
+      row.cleaningIntervalHours ?? before?.cleaningIntervalHours ?? DEFAULT_INTERVAL_HOURS,
+    ...details,
+  };
+}
+
+function toChange(machine, before, { corrects }) {
+  const isAdded = before?.removedAt !== null;
+  if (!isAdded && MACHINE_FIELDS.every((field) => machine[field] === before[field])) return [];
+  const move = before ? moveBetween(before, machine) : null;
+  return [{ machine, before, isAdded, move, isCorrection: corrects && !isAdded }];
+}
+
+/**
+ * What importing a fleet file's rows would do to `fleet`, as `readFleet` gives it. A column that
+ * the rows lack keeps its known values. Throws if the rows contradict themselves or the fleet.
+ *
+ * `changes` are `{machine, before, isAdded, move, isCorrection}`, store by store, with machines
+ * that the file lacks but whose store changes. `regrouped` are stores with a `formerTerritory`.
+ */
+export function planImport(
+  fileRows,
+  fleet = { machines: [], stores: [] },
+  { corrects = false } = {},
+) {
+  const faults = new Set();
+  const { rows, renamings } = withAccounts(fileRows, fleet, faults);
+  const known = {
+    listed: new Set(rows.map(({ id }) => id)),
+    inService: fleet.machines.filter(({ removedAt }) => removedAt === null),
+    machineById: new Map(fleet.machines.map((machine) => [machine.id, machine])),
+    storeAt: new Map(fleet.stores.map((store) => [storeScope(store), store])),
+  };
+  const rowsAt = groupBy(rows, storeScope);
+  const unlisted = known.inService.filter(({ id }) => !known.listed.has(id));
+  const unlistedAt = groupBy(unlisted, storeScope);
+  findTwinMachines(rows, known, faults);
+  if (!corrects) findTwinStores(rowsAt, known, faults);
+  const spell = territorySpeller(fleet.stores);
+  for (const row of rows) row.territory &&= spell(row.territory);
+
+  const [changes, regrouped] = [[], []];
+  for (const [scope, own] of rowsAt) {
+    const store = known.storeAt.get(scope);
+    // A store whose number is mended keeps its details.
+    const source = store ?? (corrects ? known.machineById.get(own[0].id) : undefined);
+    const state = { known: source, isWhole: !unlistedAt.has(scope) };
+    const details = Object.fromEntries(
+      STORE_DETAILS.map((field) => [field, storeDetail(field, own, state, faults)]),
+    );
+    if (store && store.territory !== details.territory) {
+      regrouped.push({ ...own[0], ...details, formerTerritory: store.territory });
+    }
+    for (const row of [...own, ...(unlistedAt.get(scope) ?? [])]) {
+      const before = known.machineById.get(row.id);
+      changes.push(
+        ...toChange(toMachine(row, before, details, { corrects }), before, { corrects }),
+      );
+    }
+  }
+  refuseFaults([...faults]);
+  const unchanged =
+    rows.length - changes.filter(({ machine }) => known.listed.has(machine.id)).length;
+  return { changes, renamings, regrouped, unchanged };
+}
+
+/** The whole machines that a fleet file's rows give, in their order, as a first import would. */
+export function machinesOf(rows) {
+  const byId = new Map(planImport(rows).changes.map(({ machine }) => [machine.id, machine]));
+  return rows.map(({ id }) => byId.get(id));
+}
