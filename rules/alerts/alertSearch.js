@@ -42,6 +42,6 @@ export function alertFilter(filters, textOf = alertSearchText) {
     (!open || isOpen(alert)) &&
     (!critical || alert.severity === 'critical') &&
     (!machineId || alert.machineId === machineId) &&
-    (!eventId || alert.eventId === eventId) &&
+    (!eventId || alert.eventId === String(eventId)) &&
     (terms.length === 0 || isFound(textOf(alert)));
 }

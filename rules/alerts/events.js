@@ -1,4 +1,4 @@
-import { MINUTE } from '../time/units.js';
+import { MINUTE, toIso } from '../time/units.js';
 
 // An event is alerts of one type that came together, as in a power cut. It is named by the ID of
 // its first alert. An unsteady machine's repeats are an event too, named when they are raised.
@@ -39,3 +39,12 @@ export function joinEvents(alerts, latest) {
     alert.eventId = event.eventId;
   }
 }
+
+/** `open` and `notFixed` count machines. Those that were paused or moved are not called fixed. */
+export const toEventRecord = ({ id, startedAt, lastAt, notFixed, ...counts }) => ({
+  id: String(id),
+  ...counts,
+  fixed: counts.machines - notFixed,
+  startedAt: toIso(startedAt),
+  lastAt: toIso(lastAt),
+});
