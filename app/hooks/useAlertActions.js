@@ -1,32 +1,57 @@
-import { useMutation } from '@tanstack/react-query';
-import { errorText } from '../api/errors';
+import { useMemo, useState } from 'react';
+import { isUnread } from '../../rules/alerts/alertSearch';
+import { isDueToClear } from '../../rules/alerts/bulkMarks';
+import randomId from '../sync/randomId';
 import { plural } from '../utils/format';
-import useClientState from './useClientState';
+import useClient from './useClient';
+import useEdit from './useEdit';
 import useToast from './useToast';
 
-function useAction(path, describe) {
-  const session = useClientState((state) => state.session);
-  const { show } = useToast();
-  const { mutate, isPending } = useMutation({
-    async mutationFn() {
-      // What was read offline must reach the server first.
-      await session.sync();
-      const { data } = await session.api.post(path, {});
-      await session.sync();
-      return data.updated;
-    },
-    onSuccess: (count) => show(describe(count)),
-    onError: (error) => show(errorText(error)),
-  });
-  return { onPress: () => mutate(), busy: isPending };
-}
+export const isClearable = isDueToClear({ fixed: true });
 
-/** The two actions on the whole history, each as a Button's `{onPress, busy}`. */
+const idsOf = (alerts) => alerts.map(({ id }) => id);
+
+/**
+ * What the user can do to their alerts, offline too. Each action looks at the state of that moment,
+ * so the second half of a double tap finds nothing left to do.
+ */
 export default function useAlertActions() {
-  return {
-    markAllRead: useAction('/alerts/read-all', (count) => `${plural(count, 'alert')} marked read`),
-    clearRead: useAction('/alerts/clear-read', (count) =>
-      count === 0 ? 'No read alerts to clear' : `${plural(count, 'read alert')} cleared`,
-    ),
-  };
+  const { state } = useClient();
+  const edit = useEdit();
+  const { show } = useToast();
+  const [lastClearing, setLastClearing] = useState(null);
+
+  const actions = useMemo(
+    () => ({
+      markRead(alert) {
+        if (isUnread(alert)) edit('markAlerts', { ids: [alert.id], marks: { read: true } });
+      },
+
+      /** All alerts, or those of `{eventId}` or of `{summaryId, ids}`. */
+      markAllRead(scope) {
+        const { unread, alertsUpTo: upTo } = state.getState();
+        if (unread === 0) return;
+        edit('readAlerts', { upTo, ...scope });
+        const count = unread - state.getState().unread;
+        if (count > 0 && !scope?.summaryId) show(`${plural(count, 'alert')} marked read`);
+      },
+
+      clearRead() {
+        const { alerts, alertsUpTo: upTo } = state.getState();
+        const ids = idsOf(alerts.filter(isClearable));
+        if (ids.length === 0) return;
+        const clearing = randomId();
+        edit('clearAlerts', { upTo, clearing });
+        setLastClearing({ clearing, ids });
+      },
+    }),
+    [state, edit, show],
+  );
+
+  function undoClearing() {
+    edit('undoClearing', lastClearing);
+    setLastClearing(null);
+  }
+
+  return { ...actions, undoClearing: lastClearing ? undoClearing : undefined };
 }

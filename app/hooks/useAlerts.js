@@ -1,7 +1,6 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { alertFilter } from '../../rules/alerts/alertSearch';
-import { compareNewestFirst } from '../sync/inboxCopy';
+import { alertFilter, alertSearchText } from '../../rules/alerts/alertSearch';
+import { compareNewestFirst, listKey } from '../sync/inboxCopy';
 import useClientState from './useClientState';
 import useConnection from './useConnection';
 
@@ -17,64 +16,65 @@ function useSettled(value) {
   return settled;
 }
 
+// Folding an alert's words for search costs far more than looking through them.
+const texts = new WeakMap();
+const textOf = (alert) => texts.get(alert) ?? texts.set(alert, alertSearchText(alert)).get(alert);
+
+/** The parameters that are set, as one object for as long as they stay the same. */
+function useParams(filters) {
+  const key = listKey(Object.fromEntries(Object.entries(filters).filter(([, value]) => value)));
+  return [key, useMemo(() => Object.fromEntries(JSON.parse(key)), [key])];
+}
+
 /**
- * The alerts that match the filters of `GET /alerts`, newest first. They come from the device's
+ * The alerts that match the parameters of `GET /alerts`, newest first. They come from the device's
  * copy, which the sync keeps current. The server's pages only reach further back.
  */
-export default function useAlerts({ unread, open, critical, machineId, search = '' } = {}) {
-  const { isOffline } = useConnection();
-  const { session, copy, edition, hasCopy, syncError } = useClientState((state) => ({
+export default function useAlerts(filters) {
+  const [key, params] = useParams(filters);
+  const { isOffline, isLive } = useConnection();
+  const { session, copy, list, hasCopy, syncError } = useClientState((state) => ({
     session: state.session,
     copy: state.alerts,
-    edition: state.alertsEdition,
+    list: state.alertLists?.[key],
     hasCopy: state.hasAlerts,
     syncError: state.error,
   }));
-  const isTyping = useSettled(search) !== search;
-  const params = Object.fromEntries(
-    Object.entries({ unread, open, critical, machineId, search: search.trim() }).filter(
-      ([, value]) => value,
-    ),
-  );
+  const error = hasCopy ? list?.error : syncError;
+  const isComplete = list?.nextCursor === null;
 
-  const pages = useInfiniteQuery({
-    queryKey: ['alerts', session?.credentials.user.id, edition, params],
-    queryFn: ({ pageParam }) => session.loadAlerts({ ...params, cursor: pageParam }),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    staleTime: Infinity,
-    enabled: hasCopy && !isOffline && !isTyping,
-  });
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = pages;
-
-  // Beyond the pages read, the copy holds only stray alerts, which would show with gaps.
-  const oldest = hasNextPage && !isOffline && data.pages.findLast((page) => page.oldest)?.oldest;
   const alerts = useMemo(() => {
-    const matches = copy.filter(alertFilter({ unread, open, critical, machineId, search }));
-    return oldest ? matches.filter((alert) => compareNewestFirst(alert, oldest) <= 0) : matches;
-  }, [copy, unread, open, critical, machineId, search, oldest]);
+    const matches = copy.filter(alertFilter(params, textOf));
+    // Only the server knows which alerts a summary told of.
+    if (params.summaryId) return matches.filter(({ id }) => list?.ids?.has(id));
+    // Beyond the pages read, the copy holds only stray alerts, which would show with gaps.
+    const end = list?.nextCursor && !list.error && !isOffline && list.oldest;
+    return end ? matches.filter((alert) => compareNewestFirst(alert, end) <= 0) : matches;
+  }, [copy, params, list, isOffline]);
 
+  const isTyping = useSettled(params.search) !== params.search;
+  const mayLoad = hasCopy && !isOffline && !isComplete && !isTyping;
   // An empty page, or one whose alerts have all been cleared, gives the list no end to scroll to.
-  const canLoad = hasNextPage && !isFetching && !isOffline;
-  const isStalled = canLoad && !isError && (alerts.length === 0 || !data.pages.at(-1).oldest);
+  const isWaiting = !error && (!list || list.isStalled || alerts.length === 0);
   useEffect(() => {
-    if (isStalled) fetchNextPage();
-  }, [isStalled, data, fetchNextPage]);
+    if (mayLoad && isWaiting) session?.loadAlerts(params);
+  }, [mayLoad, isWaiting, session, params, list]);
 
-  const error = hasCopy ? pages.error : syncError;
-  const isExpectingMore = !isOffline && !error && (!data || hasNextPage);
+  const hasFailed = Boolean(list?.error);
+  useEffect(() => {
+    if (hasFailed && isLive) session?.loadAlerts(params);
+  }, [hasFailed, isLive, session, params]);
+
   return {
     alerts,
     error,
     isOffline,
-    isLoading: alerts.length === 0 && isExpectingMore,
-    hasMore: isExpectingMore,
+    isComplete,
+    hasMore: !isComplete && !isOffline && !error,
     /** Also tries again after an error. */
     loadMore() {
-      if (!hasCopy) session.sync({ reason: 'user' });
-      else if (canLoad) fetchNextPage();
-      else if (isError && !isFetching) pages.refetch();
+      if (!hasCopy) session.syncAfresh({ reason: 'user' });
+      else if (mayLoad) session.loadAlerts(params);
     },
-    markRead: session?.markRead,
   };
 }

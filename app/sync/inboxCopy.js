@@ -1,101 +1,150 @@
+import { isOpen } from '../../rules/alerts/alertSearch.js';
 import { compare } from '../../rules/machines/priority.js';
 
 const PAGE_SIZE = 100;
 const KEPT_OFFLINE = 300;
 // A tab left open for weeks starts afresh, or its copy would grow without end.
 const MOST_CHANGES = 5000;
-const MOST_IDS = 500;
-const UNSENT_READS = 'unsentReads';
+
+/** A folded list holds this many of an event's alerts. The event's own record counts the rest. */
+export const PER_EVENT = 10;
 
 export const compareNewestFirst = (a, b) =>
-  compare(b.createdAt, a.createdAt) || compare(b.id, a.id);
+  compare(b.createdAt, a.createdAt) || Number(b.id) - Number(a.id);
 
-/** This device's copy of the alert history: the newest alerts, and the pages read since. */
-export default async function openHistoryCopy(api, storage, saved) {
-  let alerts = new Map(saved?.alerts.map((alert) => [alert.id, alert]));
-  let cursor = saved?.cursor;
-  let counts = saved?.counts ?? { unread: 0, heldBack: 0 };
+/** Names the list that these parameters of `GET /alerts` give. */
+export const listKey = (params) => JSON.stringify(Object.entries(params).sort());
+
+const byId = (records = []) => new Map(records.map((record) => [record.id, record]));
+
+/** The newest alerts, with no event crowding out the others, and the newest that are still open. */
+function worthKeeping(sorted) {
+  const taken = new Map();
+  const hasRoom = ({ eventId }) =>
+    !eventId || taken.set(eventId, (taken.get(eventId) ?? 0) + 1).get(eventId) <= PER_EVENT;
+  const newest = sorted.filter((alert) => !alert.cleared && hasRoom(alert));
+  const open = sorted.filter(isOpen);
+  return [...new Set([newest, open].flatMap((list) => list.slice(0, KEPT_OFFLINE)))];
+}
+
+/**
+ * How far one list has been read from the server.
+ * @typedef {object} AlertList
+ * @property {?string} [nextCursor] Null after the last page, and missing before the first.
+ * @property {object} [oldest] The last alert that it reached.
+ * @property {Set<string>} [ids] Those of its pages.
+ * @property {boolean} [isStalled] The last page had no alerts, yet was not the last.
+ * @property {Error} [error]
+ */
+
+/** This device's copy of the inbox: the newest alerts, the pages read since, and their events. */
+export default function createInboxCopy(api, ...rest) {
+  const saved = rest.at(-1);
+  let alerts = byId(saved?.alerts);
+  let events = byId(saved?.events);
+  // Format 1 had no events, so what it kept is shown only until the next sync replaces it.
+  let cursor = saved?.events && saved.cursor;
+  let counts = saved?.counts && {
+    open: saved.alerts.filter(isOpen).length,
+    upTo: String(Math.max(0, ...alerts.keys())),
+    ...saved.counts,
+  };
+  /** By `listKey`. */
+  let lists = {};
+  let loading = new Set();
   let changeCount = 0;
-  // Rises whenever the copy is dropped, which makes earlier pages worthless.
-  let edition = 0;
-  let sorted = null;
-  const unsentReads = new Set(await storage.read(UNSENT_READS));
+  let held = null;
 
-  function keep(list) {
-    for (const alert of list) alerts.set(alert.id, alert);
-    if (list.length > 0) sorted = null;
+  function keep(news) {
+    for (const alert of news.alerts) alerts.set(alert.id, alert);
+    for (const event of news.events) events.set(event.id, event);
+    if (news.alerts.length + news.events.length > 0) held = null;
   }
 
   const fetchPage = async (params) =>
     (await api.get('/alerts', { params: { limit: PAGE_SIZE, ...params } })).data;
 
+  function addPage(key, page) {
+    // What the copy holds already is kept current by `pull`, and may be newer than this page.
+    keep({
+      alerts: page.alerts.filter(({ id }) => !alerts.has(id)),
+      events: page.events.filter(({ id }) => !events.has(id)),
+    });
+    const { oldest, ids = [] } = lists[key] ?? {};
+    const list = {
+      nextCursor: page.nextCursor,
+      oldest: page.alerts.at(-1) ?? oldest,
+      ids: new Set([...ids, ...page.alerts.map(({ id }) => id)]),
+      isStalled: page.alerts.length === 0,
+    };
+    lists = { ...lists, [key]: list };
+  }
+
+  async function startAfresh(openCount) {
+    const read = async (params) => [params, await fetchPage({ ...params, limit: KEPT_OFFLINE })];
+    const pages = [await read({ perEvent: PER_EVENT })];
+    // An open alert may be old or cleared, and is the one most wanted without a connection.
+    if (pages[0][1].alerts.filter(isOpen).length < openCount) {
+      pages.push(await read({ perEvent: PER_EVENT, open: true }));
+    }
+    [alerts, events, lists, loading] = [new Map(), new Map(), {}, new Set()];
+    [held, changeCount] = [null, 0];
+    for (const [params, page] of pages) addPage(listKey(params), page);
+  }
+
   async function pull() {
     const since = changeCount > MOST_CHANGES ? undefined : cursor;
     const { data } = await api.get('/alerts/changes', { params: { since } });
-    if (data.reset) {
-      const newest = await fetchPage({ limit: KEPT_OFFLINE });
-      [alerts, sorted, changeCount] = [new Map(), null, 0];
-      keep(newest.alerts);
-      edition++;
-    }
-    keep(data.alerts);
+    const { upTo, open, unread, heldBack } = data;
+    if (data.reset) await startAfresh(open);
+    keep(data);
     changeCount += data.alerts.length;
     cursor = data.cursor;
-    counts = { unread: data.unread, heldBack: data.heldBack };
+    counts = { upTo, open, unread, heldBack };
   }
 
-  /** Adds a page of `GET /alerts` to the copy, and tells how far back it reached. */
+  /** Reads a list's next page. It never rejects: a failure is the list's `error`. */
   async function loadPage(params) {
-    const editionAsked = edition;
-    const page = await fetchPage(params);
-    // What the copy holds already is kept current by `pull`, and may be newer than this page.
-    if (edition === editionAsked) keep(page.alerts.filter(({ id }) => !alerts.has(id)));
-    return { nextCursor: page.nextCursor, oldest: page.alerts.at(-1) };
-  }
-
-  const saveUnsentReads = () => storage.write(UNSENT_READS, [...unsentReads]);
-
-  /** Works offline: the server is told at the next sync. */
-  function markRead(id) {
-    unsentReads.add(id);
-    sorted = null;
-    return saveUnsentReads();
-  }
-
-  const unreadAmong = (ids) => ids.map((id) => alerts.get(id)).filter((a) => a && !a.read);
-  const asRead = (alert) => ({ ...alert, read: true });
-
-  async function sendReads() {
-    const ids = [...unsentReads].slice(0, MOST_IDS);
-    if (ids.length === 0) return;
-    await api.patch('/alerts', { ids, read: true });
-    const newlyRead = unreadAmong(ids);
-    keep(newlyRead.map(asRead));
-    counts = { ...counts, unread: counts.unread - newlyRead.length };
-    for (const id of ids) unsentReads.delete(id);
-    await saveUnsentReads();
+    const key = listKey(params);
+    const { nextCursor } = lists[key] ?? {};
+    if (nextCursor === null || loading.has(key)) return;
+    const asked = loading.add(key);
+    const [{ value: page, reason: error }] = await Promise.allSettled([
+      fetchPage({ ...params, cursor: nextCursor }),
+    ]);
+    // The copy may have started afresh meanwhile, which makes this page worthless.
+    if (asked !== loading) return;
+    loading.delete(key);
+    if (page) addPage(key, page);
+    else lists = { ...lists, [key]: { ...lists[key], error } };
   }
 
   function view() {
-    sorted ??= [...alerts.values()]
-      .filter((alert) => !alert.cleared)
-      .map((alert) => (unsentReads.has(alert.id) ? asRead(alert) : alert))
-      .sort(compareNewestFirst);
+    held ??= {
+      alerts: [...alerts.values()].sort(compareNewestFirst),
+      alertEvents: new Map(events),
+    };
     return {
-      alerts: sorted,
-      alertsEdition: edition,
-      hasAlerts: cursor !== undefined,
-      unread: Math.max(0, counts.unread - unreadAmong([...unsentReads]).length),
-      heldBack: counts.heldBack,
+      ...held,
+      alertLists: lists,
+      hasAlerts: Boolean(counts),
+      alertsUpTo: counts?.upTo,
+      openAlerts: counts?.open ?? 0,
+      unread: counts?.unread ?? 0,
+      heldBack: counts?.heldBack ?? 0,
     };
   }
 
-  return {
-    pull,
-    loadPage,
-    markRead,
-    sendReads,
-    view,
-    snapshot: () => ({ alerts: view().alerts.slice(0, KEPT_OFFLINE), cursor, counts }),
-  };
+  function snapshot() {
+    const kept = worthKeeping(view().alerts);
+    const eventIds = new Set(kept.map(({ eventId }) => eventId));
+    return {
+      alerts: kept,
+      events: [...eventIds].flatMap((id) => events.get(id) ?? []),
+      cursor,
+      counts,
+    };
+  }
+
+  return { pull, loadPage, view, snapshot };
 }

@@ -6,27 +6,23 @@ import LoadingState from '../LoadingState';
 import Text from '../Text';
 
 /** Says why the list ends where it does. */
-export default function AlertListFooter({ hasMore, hasFailed, isOffline, onRetry }) {
-  if (hasMore) return <LoadingState label="Loading older alerts" />;
-  let text = 'No older alerts';
+export default function AlertListFooter({ list }) {
+  if (list.hasMore) return <LoadingState label="Loading older alerts" />;
+  const hasFailed = !list.isComplete && !list.isOffline;
+  let text = 'These are the alerts saved on this device. Connect to see any others.';
   if (hasFailed) text = 'Older alerts could not be loaded.';
-  if (isOffline) text = 'These are the alerts saved on this device. Connect to see any others.';
+  if (list.isComplete) text = 'No older alerts';
   return (
     <View style={styles.footer}>
       <Text variant="detail" color="muted" style={styles.text}>
         {text}
       </Text>
-      {hasFailed && !isOffline && <Button label="Try again" variant="plain" onPress={onRetry} />}
+      {hasFailed && <Button label="Try again" variant="plain" onPress={list.loadMore} />}
     </View>
   );
 }
 
-AlertListFooter.propTypes = {
-  hasMore: PropTypes.bool.isRequired,
-  hasFailed: PropTypes.bool.isRequired,
-  isOffline: PropTypes.bool.isRequired,
-  onRetry: PropTypes.func.isRequired,
-};
+AlertListFooter.propTypes = { list: PropTypes.object.isRequired };
 
 const styles = StyleSheet.create({
   footer: { alignItems: 'center', paddingTop: space.xl, paddingHorizontal: space.lg },

@@ -1,37 +1,28 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { HOURLY_LIMIT } from '../../../rules/delivery/ledger';
-import { space } from '../../theme';
-import { plural } from '../../utils/format';
+import { space, TOUCH_TARGET } from '../../theme';
 import Button from '../Button';
-import Notice from '../Notice';
-import PermissionBanner from './PermissionBanner';
 
-/** `markAllRead` and `clearRead` hold a Button's props. Without them there is nothing to act on. */
-export default function AlertListHeader({ heldBack, markAllRead, clearRead }) {
+/** `markAllRead` and `clearRead` hold a Button's props. `children` are the notices under them. */
+export default function AlertListHeader({ markAllRead, clearRead, children }) {
+  const button = { variant: 'plain', style: styles.button };
   return (
     <View style={styles.header}>
-      <PermissionBanner />
-      {heldBack > 0 && (
-        <Notice
-          icon="pause-circle"
-          text={`The limit of ${HOURLY_LIMIT} an hour is holding back ${plural(heldBack, 'open alert')}. Critical ones ring later.`}
-        />
-      )}
       {markAllRead && (
         <View style={styles.actions}>
-          <Button label="Mark all read" icon="check-circle" variant="plain" {...markAllRead} />
-          <Button label="Clear read" icon="archive" variant="plain" {...clearRead} />
+          <Button label="Mark all read" icon="check-circle" {...button} {...markAllRead} />
+          {clearRead && <Button label="Clear read" icon="archive" {...button} {...clearRead} />}
         </View>
       )}
+      {children}
     </View>
   );
 }
 
 AlertListHeader.propTypes = {
-  heldBack: PropTypes.number.isRequired,
   markAllRead: PropTypes.object,
   clearRead: PropTypes.object,
+  children: PropTypes.node,
 };
 
 const styles = StyleSheet.create({
@@ -41,6 +32,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     marginHorizontal: -space.sm,
-    marginTop: -space.xs,
+    marginBottom: -space.xs,
   },
+  button: { minHeight: TOUCH_TARGET },
 });

@@ -1,0 +1,56 @@
+import PropTypes from 'prop-types';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { HOURLY_LIMIT } from '../../../rules/delivery/ledger';
+import useClientState from '../../hooks/useClientState';
+import { plural } from '../../utils/format';
+import Button from '../Button';
+import Notice from '../Notice';
+import PermissionBanner from './PermissionBanner';
+
+/** By relay: how many of the user's machines are offline because it is silent. */
+function silentRelaysOf(assessments) {
+  const counts = new Map();
+  for (const { machine } of assessments) {
+    const relay = machine.status?.silentRelay;
+    if (relay) counts.set(relay, (counts.get(relay) ?? 0) + 1);
+  }
+  return counts;
+}
+
+/** What holds for the whole inbox. `onUndo` is there after "Clear read". */
+export default function AlertNotices({ onUndo }) {
+  const { assessments, heldBack } = useClientState((state) => ({
+    assessments: state.assessments,
+    heldBack: state.heldBack,
+  }));
+  const silentRelays = useMemo(() => [...silentRelaysOf(assessments)], [assessments]);
+  return (
+    <>
+      {onUndo && (
+        <Notice icon="archive" text="Read and fixed alerts cleared." role="status">
+          <Button label="Undo" variant="secondary" onPress={onUndo} style={styles.undo} />
+        </Notice>
+      )}
+      <PermissionBanner />
+      {silentRelays.map(([relay, count]) => (
+        <Notice
+          key={relay}
+          icon="radio"
+          tone="warning"
+          text={`Relay ${relay} is silent, so ${plural(count, 'machine')} cannot be heard. Check the relay before you drive out.`}
+        />
+      ))}
+      {heldBack > 0 && (
+        <Notice
+          icon="pause-circle"
+          text={`The limit of ${HOURLY_LIMIT} an hour is holding back ${plural(heldBack, 'open alert')}.`}
+        />
+      )}
+    </>
+  );
+}
+
+AlertNotices.propTypes = { onUndo: PropTypes.func };
+
+const styles = StyleSheet.create({ undo: { alignSelf: 'flex-start' } });

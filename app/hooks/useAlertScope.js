@@ -1,0 +1,42 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { isRepeats } from '../utils/alertRows';
+import { eventName } from '../utils/eventText';
+import useClientState from './useClientState';
+
+const NO_SCOPE = { summary: undefined, event: undefined, machine: undefined };
+const UNFILTERED = { chips: {}, search: '' };
+
+function nameOf({ summary, event, machine }, record) {
+  if (summary) return 'From a notification';
+  if (!event) return machine;
+  if (!record) return 'One event';
+  return isRepeats(record) ? 'Repeats' : eventName(record);
+}
+
+/**
+ * What the Alerts screen is asked to show. The URL may name a `summary`, an `event` or a `machine`.
+ * Chips and search belong to the scope in which they were set, so a link shows all of its alerts.
+ */
+export default function useAlertScope() {
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const { summary, event, machine } = params ?? {};
+  const record = useClientState(({ alertEvents }) => alertEvents?.get(event));
+  const [chosen, setChosen] = useState({ ...UNFILTERED, params });
+  const filters = chosen.params === params ? chosen : { ...UNFILTERED, params };
+  const setScope = (scope) => navigation.setParams({ ...NO_SCOPE, ...scope });
+  return {
+    scope: { summaryId: summary, eventId: event, machineId: machine },
+    scopeName: nameOf({ summary, event, machine }, record),
+    chips: filters.chips,
+    search: filters.search,
+    setScope,
+    setChips: (chips) => setChosen({ ...filters, chips }),
+    setSearch: (search) => setChosen({ ...filters, search }),
+    showAll() {
+      setChosen({ ...UNFILTERED, params });
+      setScope({});
+    },
+  };
+}
