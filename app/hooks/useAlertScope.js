@@ -1,6 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { isRepeats } from '../utils/alertRows';
 import { eventName } from '../utils/eventText';
 import useClientState from './useClientState';
 
@@ -11,7 +10,7 @@ function nameOf({ summary, event, machine }, record) {
   if (summary) return 'From a notification';
   if (!event) return machine;
   if (!record) return 'One event';
-  return isRepeats(record) ? 'Repeats' : eventName(record);
+  return record.repeats ? 'Repeats' : eventName(record);
 }
 
 /**

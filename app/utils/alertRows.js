@@ -1,13 +1,9 @@
 import { PER_EVENT } from '../sync/inboxCopy';
 import { dayOf } from './format';
 
-export const isRepeats = (event) => event.machines === 1;
-
 // A few alerts read better as rows of their own, and a few warnings are each worth a look.
-function isWorthFolding(event) {
-  if (isRepeats(event)) return true;
-  return event.alerts >= (event.severity === 'critical' ? 3 : PER_EVENT);
-}
+const isWorthFolding = ({ repeats, alerts, machines, severity }) =>
+  repeats || alerts >= PER_EVENT || (severity === 'critical' && machines >= 3);
 
 // Working out a day is dear, and a live list is rebuilt on every change.
 const days = new WeakMap();

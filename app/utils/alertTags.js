@@ -3,7 +3,6 @@ import { TYPES } from '../../rules/alertTypes';
 import { HOURLY_LIMIT } from '../../rules/delivery/ledger';
 import { MINUTE, toMs } from '../../rules/time/units';
 import { formatAge, formatCount, formatDuration } from './format';
-import { isRepeats } from './alertRows';
 
 // A tag is `{label, icon?, tone?}`.
 
@@ -73,7 +72,7 @@ export function eventDeliveryTags(event, members) {
         : `${formatCount(event.told)} of ${formatCount(event.alerts)} delivered`,
   };
   const untold = members.find((alert) => !alert.toldAt);
-  const why = untold && (!told || !isRepeats(event)) && deliveryTag(untold);
+  const why = untold && (!told || !event.repeats) && deliveryTag(untold);
   return [told, why, failure].filter(Boolean);
 }
 

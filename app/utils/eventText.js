@@ -1,5 +1,4 @@
 import { TYPES } from '../../rules/alertTypes';
-import { isRepeats } from './alertRows';
 import { formatCount, plural } from './format';
 
 const MOST_STORES = 3;
@@ -24,7 +23,7 @@ function progressOf({ type, machines, open, fixed }) {
 }
 
 export const eventTitle = (event, [newest]) =>
-  isRepeats(event)
+  event.repeats
     ? `${newest.message} · ${plural(event.alerts, 'repeat')}`
     : `${eventName(event)} · ${progressOf(event)}`;
 

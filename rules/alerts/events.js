@@ -1,48 +1,53 @@
 import { MINUTE, toIso } from '../time/units.js';
 
-// An event is alerts of one type that came together, as in a power cut. It is named by the ID of
-// its first alert. An unsteady machine's repeats are an event too, named when they are raised.
+// An event is a burst: alerts of one type that came together, as in a power cut. Or it is one
+// unsteady machine's repeats. Its ID is that of its first alert, made negative for repeats.
 
 // Machines that lose power together last reported at different moments.
 const LONGEST_GAP = 3 * MINUTE;
 // In a large fleet the gap may never come, and one row must not swallow the day.
-const LONGEST_EVENT = 15 * MINUTE;
+const LONGEST_BURST = 15 * MINUTE;
+// When this many repeat together, it is their relay or their power that is unsteady.
+const SHARED_REPEATS = 10;
 
 export const eventKey = ({ userId, type }) => `${userId} ${type}`;
 
-const belongsTo = (event, { createdAt, machineId }) =>
-  createdAt >= event.startedAt - LONGEST_GAP &&
-  createdAt <= Math.min(event.lastAt + LONGEST_GAP, event.startedAt + LONGEST_EVENT) &&
-  machineId !== event.onlyMachineId;
+/** The event of an unsteady machine's `alert`, which `follows` an earlier repeat or none. */
+export const repeatsIdOf = (alert, follows) => (follows?.eventId < 0 ? follows.eventId : -alert.id);
+
+const belongsTo = (burst, { createdAt }) =>
+  createdAt >= burst.startedAt - LONGEST_GAP &&
+  createdAt <= Math.min(burst.lastAt + LONGEST_GAP, burst.startedAt + LONGEST_BURST);
+
+function joinBurst(alert, latest) {
+  const { id: eventId, userId, type, createdAt: at, repeatsId } = alert;
+  const key = eventKey(alert);
+  if (!latest.has(key) || !belongsTo(latest.get(key), alert)) {
+    latest.set(key, { userId, type, eventId, startedAt: at, lastAt: at, repeats: 0 });
+  }
+  const burst = latest.get(key);
+  burst.lastAt = Math.max(burst.lastAt, at);
+  if (repeatsId) burst.repeats++;
+  return burst;
+}
 
 /**
- * Gives an `eventId` to each alert that has none. `latest` holds the newest event of each user and
- * type, by `eventKey`, and is kept current.
+ * Gives an `eventId` to each alert that has none. An unsteady machine's comes with a `repeatsId`.
+ * `latest` holds the newest burst of each user and type, by `eventKey`, and is kept current.
  */
 export function joinEvents(alerts, latest) {
-  const loose = alerts.filter(({ eventId }) => !eventId);
-  for (const alert of loose.sort((a, b) => a.createdAt - b.createdAt)) {
-    const { id, userId, type, machineId, createdAt } = alert;
-    const last = latest.get(eventKey(alert));
-    const event =
-      last && belongsTo(last, alert)
-        ? { ...last, lastAt: Math.max(last.lastAt, createdAt), onlyMachineId: null }
-        : {
-            userId,
-            type,
-            eventId: id,
-            startedAt: createdAt,
-            lastAt: createdAt,
-            onlyMachineId: machineId,
-          };
-    latest.set(eventKey(alert), event);
-    alert.eventId = event.eventId;
+  const loose = alerts.filter(({ eventId }) => !eventId).sort((a, b) => a.createdAt - b.createdAt);
+  const bursts = loose.map((alert) => joinBurst(alert, latest));
+  for (const [index, alert] of loose.entries()) {
+    const { eventId, repeats } = bursts[index];
+    alert.eventId = (repeats < SHARED_REPEATS && alert.repeatsId) || eventId;
   }
 }
 
 /** `open` and `notFixed` count machines. Those that were paused or moved are not called fixed. */
 export const toEventRecord = ({ id, startedAt, lastAt, notFixed, ...counts }) => ({
   id: String(id),
+  repeats: id < 0,
   ...counts,
   fixed: counts.machines - notFixed,
   startedAt: toIso(startedAt),

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { joinEvents } from '../alerts/events.js';
+import { joinEvents, repeatsIdOf } from '../alerts/events.js';
 import { MINUTE } from '../time/units.js';
 
 /** Raises an alert for each `[minute, fields]` in turn, with IDs from 1, and gives their events. */
@@ -8,7 +8,7 @@ function eventsOf(...onsets) {
   const latest = new Map();
   return onsets.map(([minute, fields], index) => {
     const id = index + 1;
-    const alert = { id, userId: 'u', type: 'offline', machineId: `M${id}`, ...fields };
+    const alert = { id, userId: 'u', type: 'offline', ...fields };
     joinEvents([Object.assign(alert, { createdAt: minute * MINUTE })], latest);
     return alert.eventId;
   });
@@ -28,8 +28,17 @@ test('each user and type has events of its own', () => {
   assert.deepEqual(eventsOf([0], [0, due], [0, other], [1], [1, due]), [1, 2, 3, 1, 2]);
 });
 
-test("one machine's alerts are no event, unless they were raised as its repeats", () => {
-  const same = { machineId: 'M', type: 'flavor_low' };
-  assert.deepEqual(eventsOf([0, same], [2, same]), [1, 2]);
-  assert.deepEqual(eventsOf([0], [1, { eventId: 99 }], [2]), [1, 99, 1]);
+test("an unsteady machine's repeats stay out of a burst", () => {
+  assert.deepEqual(eventsOf([0, { repeatsId: -1 }], [1], [2, { repeatsId: -1 }]), [-1, 1, -1]);
+});
+
+test('machines that repeat together, as behind an unsteady relay, are one burst', () => {
+  const alerts = Array.from({ length: 10 }, (_, index) => {
+    const id = index + 1;
+    return { id, userId: 'u', type: 'offline', createdAt: 0, repeatsId: repeatsIdOf({ id }) };
+  });
+  joinEvents(alerts, new Map());
+
+  assert.deepEqual([...new Set(alerts.map(({ eventId }) => eventId))], [1]);
+  assert.equal(repeatsIdOf({ id: 11 }, alerts[0]), -11);
 });

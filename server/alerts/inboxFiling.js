@@ -8,7 +8,7 @@ const selectLatestEvents = preparedForList((db, userIds) =>
 
 const upsertLatestEvents = preparedUpsert('latestEvents', {
   key: ['userId', 'type'],
-  changing: ['eventId', 'startedAt', 'lastAt', 'onlyMachineId'],
+  changing: ['eventId', 'startedAt', 'lastAt', 'repeats'],
 });
 
 const insertPhrases = preparedForRows(['phrase'], (db, rows) =>
@@ -22,8 +22,7 @@ const distinct = (list) => [...new Set(list)];
 
 /** Before raised or changed alerts are saved: puts new ones in events, and notes their words. */
 export async function fileAlerts(tx, alerts) {
-  const open = alerts.filter(({ resolvedAt, eventId }) => resolvedAt === null || !eventId);
-  const phrases = distinct(open.flatMap(alertPhrases)).map((phrase) => ({ phrase }));
+  const phrases = distinct(alerts.flatMap(alertPhrases)).map((phrase) => ({ phrase }));
   await insertPhrases(tx, phrases);
 
   const loose = alerts.filter(({ eventId }) => !eventId);

@@ -19,14 +19,15 @@ import { alertChanges } from './inboxChanges.js';
 import { clearRead, markAllRead, undoClearing } from './inboxMarks.js';
 import { alerts, MOST_ALERTS, updatedCount } from './schemas.js';
 
-const alertId = { ...integer, minimum: 0, maximum: Number.MAX_SAFE_INTEGER };
+const id = { ...integer, minimum: Number.MIN_SAFE_INTEGER, maximum: Number.MAX_SAFE_INTEGER };
 const howMany = { ...integer, minimum: 1, maximum: MOST_ALERTS };
-const scopes = { eventId: { ...alertId, minimum: 1 }, summaryId: line(200) };
+const scopes = { eventId: id, summaryId: line(200) };
 const clearing = { ...line(64), minLength: 1 };
 
 const events = listOf(
   record({
     id: string,
+    repeats: boolean,
     type: orNull({ ...string, enum: [...ALERT_TYPES, null] }),
     severity: oneOf(['critical', 'warning']),
     startedAt: time,
@@ -43,12 +44,12 @@ const events = listOf(
 const MARKS = {
   '/alerts/read-all': {
     summary: 'Mark every alert read',
-    querystring: input({ upTo: alertId, unread: boolean, ...scopes }),
+    querystring: input({ upTo: id, unread: boolean, ...scopes }),
     mark: markAllRead,
   },
   '/alerts/clear-read': {
     summary: 'Hide every read alert',
-    querystring: input({ upTo: alertId, fixed: boolean, clearing }),
+    querystring: input({ upTo: id, fixed: boolean, clearing }),
     mark: clearRead,
   },
   '/alerts/undo-clear': {

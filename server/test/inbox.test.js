@@ -66,12 +66,10 @@ test('marking all read and clearing hide the rows, and raise nothing again', asy
 test('events stay whole in a folded page, and a long clearing is undone whole', async (t) => {
   const { phone } = await startLongInbox(t);
   const folded = await phone.get('/alerts?perEvent=10&limit=500');
-  const bursts = folded.events.filter(({ machines }) => machines > 1);
-  assert.ok(bursts.length >= 3);
-  for (const { id, machines } of bursts) {
-    assert.equal(machines, 500);
-    assert.ok(folded.alerts.filter(({ eventId }) => eventId === id).length <= 10);
-  }
+  assert.deepEqual(
+    [folded.alerts.length, folded.events.map(({ machines }) => machines), folded.nextCursor],
+    [50, [500, 500, 500, 500, 500], null],
+  );
 
   const counts = await Promise.all([1, 2].map(() => phone.call('POST', '/alerts/read-all')));
   assert.equal(counts[0].updated + counts[1].updated, 2500);

@@ -38,6 +38,7 @@ inboxContract('an event is counted whole, however few of it a page holds', async
   assert.deepEqual(page.events, [
     {
       id: eventId,
+      repeats: false,
       type: 'offline',
       severity: 'critical',
       startedAt: createdAt,

@@ -2,7 +2,6 @@ import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
 import { isOpen } from '../../../rules/alerts/alertSearch';
 import useAlertMachine from '../../hooks/useAlertMachine';
-import { isRepeats } from '../../utils/alertRows';
 import { eventDeliveryTags, problemTag } from '../../utils/alertTags';
 import { eventStores, eventTitle } from '../../utils/eventText';
 import { formatDateTime, formatTime } from '../../utils/format';
@@ -15,7 +14,7 @@ export default function EventRow({ event, members, now, onPress, children }) {
   const [newest] = members;
   const { relayTag, claimTag } = useAlertMachine(members.find(isOpen), now);
   const delivery = eventDeliveryTags(event, members);
-  const look = isRepeats(event)
+  const look = event.repeats
     ? {
         details: [`first ${formatDateTime(event.startedAt, undefined, now)}`, newest.siteName],
         tags: [problemTag(newest, now), ...delivery, relayTag, claimTag],

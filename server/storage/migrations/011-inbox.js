@@ -18,7 +18,7 @@ async function createPhrases(db, dialect) {
     union select cast(${FORMAT_1_WORDS} as text) where exists (select 1 from alerts)`.execute(db);
 }
 
-// For each user and type, the event that a new alert may join.
+// For each user and type, the burst that a new alert may join.
 const createLatestEvents = (db, dialect) =>
   db.schema
     .createTable('latestEvents')
@@ -27,7 +27,7 @@ const createLatestEvents = (db, dialect) =>
     .addColumn('eventId', 'bigint', required)
     .addColumn('startedAt', 'bigint', required)
     .addColumn('lastAt', 'bigint', required)
-    .addColumn('onlyMachineId', 'text')
+    .addColumn('repeats', 'integer', required)
     .addPrimaryKeyConstraint('latestEvents_key', ['userId', 'type'])
     .$call(clustered(dialect))
     .execute();
@@ -35,11 +35,9 @@ const createLatestEvents = (db, dialect) =>
 // Format 1 knew no events. Its open alerts get one for each type and quarter of an hour.
 const groupOpenAlerts = (db) =>
   sql`update alerts set "eventId" = grouped.first from (
-      select id, min(id) over quarter as first, min("machineId") over quarter as one,
-        max("machineId") over quarter as other
+      select id, min(id) over (partition by "userId", type, "createdAt" / 900000) as first
       from alerts where "resolvedAt" is null
-      window quarter as (partition by "userId", type, "createdAt" / 900000)
-    ) as grouped where grouped.id = alerts.id and one <> other`.execute(db);
+    ) as grouped where grouped.id = alerts.id`.execute(db);
 
 export async function up(db, dialect) {
   // `clearing` names the "Clear read" that hid the alert, so that it can be undone.
