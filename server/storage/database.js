@@ -51,24 +51,46 @@ class Database extends EventEmitter {
    * `now`, the `version` to stamp on changed rows, `service` and `announce()`.
    * `work` must use `tx.db`, never the database's own `db`, and wait for nothing but the database.
    */
-  write(work) {
+  async write(work) {
     const giveUpAt = performance.now() + this.lockWaitMs;
-    const result = this.#lastWrite.then(() => this.#commitOnceUnlocked(work, giveUpAt));
-    this.#lastWrite = result.then(
-      () => (this.#outage = undefined),
-      (error) => (this.#outage = error?.code === 'unavailable' ? error : undefined),
-    );
+    const attempt = { began: false, announced: false };
+    try {
+      const result = await this.#inTurn(() => this.#commitOnceUnlocked(work, attempt, giveUpAt));
+      this.#outage = undefined;
+      await attempt.flushed;
+      if (attempt.announced) this.emit('announced');
+      return result;
+    } catch (error) {
+      this.#outage = error?.code === 'unavailable' ? error : undefined;
+      throw error;
+    }
+  }
+
+  /** Resolves once every commit that a read could have seen is durable. */
+  async flushed() {
+    await this.backend.flusher?.settled();
+  }
+
+  /** The job that keeps SQLite's log short. */
+  async checkpoint() {
+    await this.backend.checkpoint?.((task) => this.#inTurn(task));
+  }
+
+  #inTurn(task) {
+    const result = this.#lastWrite.then(task);
+    this.#lastWrite = result.catch(() => {});
     return result;
   }
 
-  async #commitOnceUnlocked(work, giveUpAt) {
+  async #commitOnceUnlocked(work, attempt, giveUpAt) {
+    const { flusher } = this.backend;
+    if (flusher?.fault) throw flusher.fault;
     // Each try at a dead database takes seconds, so a queue of them would only grow.
     if (this.#outage && performance.now() >= giveUpAt) throw this.#outage;
     for (;;) {
-      const attempt = { began: false, announced: false };
       try {
         const result = await this.db.transaction().execute((db) => this.#run(db, work, attempt));
-        if (attempt.announced) this.emit('announced');
+        attempt.flushed = flusher?.flush();
         return result;
       } catch (error) {
         if (attempt.began || !this.backend.isLocked(error)) throw this.explain(error);
@@ -97,6 +119,7 @@ class Database extends EventEmitter {
 
   async close() {
     await this.#lastWrite;
+    await this.backend.close?.();
     await this.db.destroy();
   }
 }

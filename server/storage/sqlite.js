@@ -2,8 +2,12 @@ import { closeSync, openSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { Checkpointer } from './checkpointer.js';
+import { LogFlusher } from './logFlusher.js';
 
 const OPEN_WAIT_MS = 5000;
+// With a long log, a page that changed many times is copied to the main file only once.
+const LONG_LOG_PAGES = 8000;
 
 const OUTAGES = {
   SQLITE_BUSY: 'The database is locked by another program',
@@ -16,13 +20,13 @@ const mainCode = (error) => /^SQLITE_[A-Z]+/.exec(error.code)?.[0];
 
 function openFile(path) {
   // SQLite would create the file readable by everyone, and gives its side files the same mode.
-  if (path !== ':memory:') closeSync(openSync(path, 'a', 0o600));
+  closeSync(openSync(path, 'a', 0o600));
   const file = new Database(path, { timeout: OPEN_WAIT_MS });
   file.pragma('journal_mode = WAL');
-  // With a longer log, a page that changed many times is copied to the main file only once.
-  // But requests wait for that copy, so it must stay short.
-  file.pragma('wal_autocheckpoint = 8000');
-  file.pragma('synchronous = FULL');
+  // A server checkpoints well before this, on another thread.
+  file.pragma(`wal_autocheckpoint = ${4 * LONG_LOG_PAGES}`);
+  // The LogFlusher makes each commit durable. SQLite still flushes around its checkpoints.
+  file.pragma('synchronous = NORMAL');
   file.pragma('fullfsync = ON');
   file.pragma('foreign_keys = ON');
   // A statement that writes many rows keeps an undo log, which would otherwise spill to a file.
@@ -55,6 +59,11 @@ export function sqliteBackend(path) {
     max: 300,
     memoMethod: (sql) => withPlainRows(file.prepare(sql)),
   });
+  // Reading opens the log, which lies beside the file that any link points to.
+  file.pragma('schema_version');
+  const [{ file: realPath }] = file.pragma('database_list');
+  const flusher = new LogFlusher(`${realPath}-wal`);
+  const checkpointer = new Checkpointer(realPath);
   const database = {
     prepare: (sql) => statements.memo(sql),
     close: () => file.close(),
@@ -67,6 +76,15 @@ export function sqliteBackend(path) {
     dialect: new SqliteDialect({ database }),
     isLocked: (error) => mainCode(error) === 'SQLITE_BUSY',
     outageReason: (error) => OUTAGES[mainCode(error)],
+    flusher,
+    /** The second pass copies only what came during the first, and lets the log start afresh. */
+    async checkpoint(whileNoneWrites) {
+      const [{ log, checkpointed }] = file.pragma('wal_checkpoint(NOOP)');
+      if (log - checkpointed < LONG_LOG_PAGES) return;
+      await checkpointer.run();
+      await whileNoneWrites(() => checkpointer.run());
+    },
+    close: () => Promise.all([flusher.close(), checkpointer.close()]),
     // One file has one server, and it polls for what commands change.
     announce: async () => {},
     joinServers: async () => ({ alone: true, leave: async () => {} }),
