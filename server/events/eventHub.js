@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { SECOND } from '../../rules/time/units.js';
 import { liveSessionIds } from '../users/sessions.js';
 import { prepared } from '../storage/prepared.js';
+import { Pacer } from './pacer.js';
 
 const selectStampedUsers = (column) =>
   prepared((db, param) =>
@@ -46,6 +47,9 @@ export class EventHub {
   /** The users who are owed a `machines` event, and when those of the last second got theirs. */
   #owed = new Set();
   #toldAt = new Map();
+  #pacer = new Pacer((userId, event) => {
+    for (const stream of this.#streams.get(userId) ?? []) stream.send(event);
+  });
 
   constructor(database, { version }) {
     this.database = database;
@@ -66,7 +70,7 @@ export class EventHub {
   }
 
   #tell(userId, event) {
-    for (const stream of this.#streams.get(userId) ?? []) stream.send(event);
+    if (this.#streams.has(userId)) this.#pacer.add(userId, event);
   }
 
   #sendAlerts(rows) {
@@ -127,6 +131,7 @@ export class EventHub {
   }
 
   closeAll() {
+    this.#pacer.stop();
     for (const stream of this.streams) stream.close();
   }
 }
