@@ -4,7 +4,18 @@ import hermesRules from './rules/eslint-hermes.cjs';
 
 // In each list, a folder may import only those before it.
 const LAYERS = {
-  rules: ['time', 'access', 'machines', 'reports', 'detection', 'alerts', 'delivery', 'compliance'],
+  rules: [
+    'time',
+    'access',
+    'machines',
+    'teamwork',
+    'reports',
+    'detection',
+    'fleet',
+    'alerts',
+    'delivery',
+    'compliance',
+  ],
   server: [
     ...['storage', 'http', 'users', 'limits', 'alerts', 'detection', 'access', 'fleet'],
     ...['compliance', 'teamwork', 'machines', 'reports', 'channels', 'events', 'operations'],
@@ -31,7 +42,7 @@ const oneWay = (root, ...patterns) =>
 
 export default [
   // The app has its own configuration, which needs Expo's packages.
-  { ignores: ['app/', 'web/'] },
+  { ignores: ['app/', 'web/', '.tools/'] },
   js.configs.recommended,
   {
     rules: {

@@ -20,6 +20,9 @@ export const unauthorized = (tokenKind) =>
     },
   );
 
+export const sessionEnded = () =>
+  new Refusal('unauthorized', 'Your session has ended. Sign in again.', { status: 401 });
+
 export const invalidCredentials = () =>
   new Refusal('invalid_credentials', 'Invalid credentials', { status: 401 });
 

@@ -1,3 +1,6 @@
+import { endMutes } from './access/machineAccess.js';
+import { finishChanges } from './fleet/importSteps.js';
+import { openChannels } from './channels/channels.js';
 import { refreshTallies } from './compliance/refreshTallies.js';
 import { Engine } from './detection/engine.js';
 import { invalidInput } from './errors.js';
@@ -7,6 +10,7 @@ import { DEFAULT_WEB_DIR } from './api/webApp.js';
 import { Job } from './job.js';
 import { RateLimits } from './limits/rateLimits.js';
 import { applyRetention } from './operations/retention.js';
+import { expireClaims } from './teamwork/claims.js';
 
 const LISTEN_FAULTS = {
   EADDRINUSE: 'the port is in use. Stop what uses it, or choose another with --port.',
@@ -16,15 +20,19 @@ const LISTEN_FAULTS = {
 };
 
 /** By name: how often each job runs in milliseconds, and its work. */
-const schedule = ({ database, log, engine, hub, mailer }) => ({
+const schedule = ({ database, log, engine, hub, channels }) => ({
   deadlines: [250, () => engine.tick()],
   alertEvents: [250, () => hub.sendAlertChanges()],
   windowEvents: [500, () => hub.sendClosedWindows()],
   machineEvents: [200, () => hub.sendMachineChanges()],
   tallies: [5000, (signal) => refreshTallies(database, signal)],
+  changes: [1000, (signal) => finishChanges(database, { signal })],
+  mutes: [1000, () => endMutes(database)],
+  claims: [5000, () => expireClaims(database)],
   endedSessions: [1000, () => hub.closeEndedSessions()],
   retention: [300_000, (signal) => applyRetention({ database, log }, signal)],
-  ...(mailer && { alertMail: [2000, () => mailer.sendAlerts()] }),
+  outbox: [100, () => channels.sendAlerts()],
+  checkpoints: [250, () => database.checkpoint()],
 });
 
 const loadMetrics = () => import('./operations/metrics.js');
@@ -45,12 +53,21 @@ async function listen(app, host, port, flagPrefix = '--') {
  */
 export async function startService(database, options) {
   const { log, host = '127.0.0.1', port = 0, webDir = DEFAULT_WEB_DIR, timers = true } = options;
+  // An import or a revocation that was cut short must not leave anyone seeing too much.
+  await finishChanges(database);
   const engine = new Engine(database);
   const hub = new EventHub(database, await database.service());
-  const { mail } = options;
-  const mailer =
-    mail && new (await import('./channels/mail/mailer.js')).Mailer(database, log, mail);
-  const services = { limits: new RateLimits(database), database, log, engine, hub, mailer };
+  const channels = await openChannels({ database, log, hub }, options);
+  const { mailer } = channels;
+  const services = {
+    limits: new RateLimits(database),
+    database,
+    log,
+    engine,
+    hub,
+    channels,
+    mailer,
+  };
   const jobs = Object.entries(schedule(services)).map(([name, [everyMs, work]]) => ({
     everyMs,
     job: new Job(name, work, log),
@@ -63,13 +80,13 @@ export async function startService(database, options) {
   const metricsApp = options.metrics && (await loadMetrics()).buildMetricsApp(app, services, jobs);
   // Listening comes first, so that a second start on a busy port is not taken for a restart.
   const url = await listen(app, host, port);
-  if (mailer) mailer.publicUrl ??= url;
+  channels.listensAt(url);
   let presence, metricsUrl;
 
   async function stop() {
     await Promise.all([app.close(), metricsApp?.close()]);
     database.off('announced', onAnnouncement);
-    await Promise.all([mailer?.stop(), ...jobs.map(({ job }) => job.stop())]);
+    await Promise.all([channels.stop(), ...jobs.map(({ job }) => job.stop())]);
     await engine.stop().catch((err) => log.warn({ err }, 'could not record the time of stopping'));
     await presence?.leave();
   }
@@ -90,6 +107,7 @@ export async function startService(database, options) {
 
   async function runJobs() {
     for (const { job } of jobs) await job.run();
+    await channels.idle();
   }
   return { ...services, url, metricsUrl, app, runJobs, stop };
 }

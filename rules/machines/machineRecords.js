@@ -27,8 +27,16 @@ const toProblemRecord = ({ id, type, slot, startedAt }) => ({
   since: toIso(startedAt),
 });
 
-const toClaimRecord = ({ userId, name, startedAt }) => ({ userId, name, at: toIso(startedAt) });
-const toPauseRecord = ({ endedAt, reason, name }) => ({ until: toIso(endedAt), reason, name });
+export const toClaimRecord = ({ userId, name, startedAt }) => ({
+  userId,
+  name,
+  at: toIso(startedAt),
+});
+export const toPauseRecord = ({ endedAt, reason, name }) => ({
+  until: toIso(endedAt),
+  reason,
+  name,
+});
 
 /** `current` is `{slots, problems, claim, pause, silentRelay}`, with the problems that are open. */
 export const toMachineRecord = (machine, access, state, current) => ({
@@ -59,8 +67,11 @@ export const toAccessRecord = ({ userId, machineId, watched, muted, mutedUntil, 
   addedAt: toIso(addedAt),
 });
 
+/** A cleaning's ID as its sender gave it. One recorded by hand is stored after its author's. */
+export const ownId = ({ id, userId }) => (userId ? id.slice(userId.length + 1) : id);
+
 export const toCleaningRecord = (cleaning) => ({
-  id: cleaning.id,
+  id: ownId(cleaning),
   machineId: cleaning.machineId,
   at: toIso(cleaning.at),
   durationMin: cleaning.durationMin,

@@ -2,14 +2,17 @@ import sse from '@fastify/sse';
 import accessRoutes from '../access/accessRoutes.js';
 import preferenceRoutes from '../users/preferenceRoutes.js';
 import sessionRoutes from '../users/sessionRoutes.js';
+import { isTokenOf } from '../users/secrets.js';
 import { findSession } from '../users/sessions.js';
 import deliveryRoutes from '../alerts/deliveryRoutes.js';
 import inboxRoutes from '../alerts/inboxRoutes.js';
+import channelRoutes from '../channels/channelRoutes.js';
 import figureRoutes from '../compliance/figureRoutes.js';
 import logRoutes from '../compliance/logRoutes.js';
-import { unauthorized } from '../errors.js';
+import { sessionEnded, unauthorized } from '../errors.js';
 import eventRoutes from '../events/eventRoutes.js';
 import machineRoutes from '../machines/machineRoutes.js';
+import teamworkRoutes from '../teamwork/teamworkRoutes.js';
 import { bearerToken } from '../http/bearer.js';
 import healthRoutes from './healthRoutes.js';
 
@@ -21,10 +24,12 @@ const ROUTES = [
   accessRoutes,
   preferenceRoutes,
   machineRoutes,
+  teamworkRoutes,
   inboxRoutes,
   deliveryRoutes,
   figureRoutes,
   logRoutes,
+  channelRoutes,
   eventRoutes,
   healthRoutes,
 ];
@@ -37,8 +42,11 @@ export default async function appApi(app, { services }) {
     if (request.routeOptions.schema.security?.length === 0) return;
     const onSlideFailure = (err) => request.log.warn({ err }, 'could not extend a session');
     request.session = await findSession(services.database, bearerToken(request), onSlideFailure);
-    if (!request.session) throw unauthorized('session');
+    if (request.session) return;
+    throw isTokenOf('session', bearerToken(request)) ? sessionEnded() : unauthorized('session');
   });
+  // Nobody is told of a change, or given a cursor past one, that a power cut could still undo.
+  app.addHook('onSend', () => services.database.flushed());
   await app.register(sse, { heartbeatInterval: STREAM_HEARTBEAT_MS });
   for (const routes of ROUTES) routes(app, services);
 }

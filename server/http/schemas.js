@@ -7,6 +7,8 @@ export const boolean = { type: 'boolean' };
 export const integer = { type: 'integer' };
 export const time = { type: 'string', format: 'date-time' };
 export const line = (maxLength) => ({ type: 'string', format: 'line', maxLength });
+/** Text that may run over several lines. */
+export const prose = (maxLength) => ({ type: 'string', format: 'prose', maxLength });
 export const machineId = { ...line(LONGEST_ID), minLength: 1 };
 export const oneOf = (values) => ({ type: 'string', enum: values });
 export const orNull = (schema) => ({ ...schema, nullable: true });

@@ -30,6 +30,10 @@ const FORMATS = {
   'clock-time': { validate: new RegExp(`^${CLOCK}$`), wanted: 'a time of day such as 22:00' },
   // PostgreSQL cannot store a NUL, and no name has a use for control characters.
   line: { validate: /^\P{Cc}*$/u, wanted: 'text without control characters' },
+  prose: {
+    validate: /^[\P{Cc}\t\r\n]*$/u,
+    wanted: 'text without control characters, other than tabs and line breaks',
+  },
 };
 
 const newAjv = (options) =>

@@ -4,33 +4,14 @@ import { DAY, toIso } from '../../rules/time/units.js';
 import { listLogs, selectMachines } from '../compliance/logs.js';
 import { loadMachines } from '../detection/stateTable.js';
 import { notFound } from '../errors.js';
+import { REALLY_HAPPENED } from '../teamwork/timeline.js';
+import { visiblePast } from '../teamwork/visiblePast.js';
 import { selectMachinesOf, toRecords } from './machineRecords.js';
 
 // One more than the 7 local days shown, whatever the zone.
 const CLEANINGS_SINCE = 8 * DAY;
 const MOST_CLEANINGS = 500;
 const MOST_OUTAGES = 10;
-
-const recentCleanings = ({ db }, machineId, now) =>
-  db
-    .selectFrom('cleanings')
-    .selectAll()
-    .where('machineId', '=', machineId)
-    .where('at', '>', now - CLEANINGS_SINCE)
-    .orderBy('at', 'desc')
-    .limit(MOST_CLEANINGS)
-    .execute();
-
-const recentOutages = ({ db }, machineId) =>
-  db
-    .selectFrom('problems')
-    .select(['startedAt', 'endedAt'])
-    .where('machineId', '=', machineId)
-    .where('type', '=', 'offline')
-    .where((eb) => eb('endedAt', 'is', null).or('endedAt', '>', eb.ref('startedAt')))
-    .orderBy('startedAt', 'desc')
-    .limit(MOST_OUTAGES)
-    .execute();
 
 async function recentDays(database, { id, timezone }, now) {
   const machines = await selectMachines(database, { machineIds: [id] })(1);
@@ -44,12 +25,17 @@ export async function machineDetail(database, userId, machineId, now) {
     .executeTakeFirst();
   const [loaded] = row ? await loadMachines(database, [machineId]) : [];
   if (!loaded) throw notFound('You have no machine with this ID');
+  const select = await visiblePast(database, { userId, machineId });
+  const cleanings = select('cleanings', 'at').where('at', '>', now - CLEANINGS_SINCE);
+  const outages = select('problems', 'startedAt')
+    .where('type', '=', 'offline')
+    .where(REALLY_HAPPENED);
   return {
     ...(await toRecords(database, [row], now))[0],
     serverTime: toIso(now),
     clockErrorMs: loaded.state.clockErrorMs,
-    cleanings: (await recentCleanings(database, machineId, now)).map(toCleaningRecord),
-    outages: (await recentOutages(database, machineId)).map(toOutageRecord),
+    cleanings: (await cleanings.limit(MOST_CLEANINGS).execute()).map(toCleaningRecord),
+    outages: (await outages.limit(MOST_OUTAGES).execute()).map(toOutageRecord),
     cleaningDays: await recentDays(database, row, now),
   };
 }

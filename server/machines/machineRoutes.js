@@ -15,6 +15,7 @@ import {
   string,
   time,
 } from '../http/schemas.js';
+import { claim, cleaning, pause } from '../teamwork/schemas.js';
 import { syncMachines } from './fleetSync.js';
 import { machineDetail } from './machineDetail.js';
 
@@ -55,8 +56,8 @@ const machineFields = {
   problems: listOf(
     record({ id: string, type: oneOf(ALERT_TYPES), slot: orNull(integer), since: time }),
   ),
-  claim: orNull(record({ userId: string, name: string, at: time })),
-  pause: orNull(record({ until: time, reason: string, name: string })),
+  claim,
+  pause,
 };
 
 const fleet = record({
@@ -65,19 +66,6 @@ const fleet = record({
   full: boolean,
   removed: listOf(machineId),
   machines: listOf(record(machineFields)),
-});
-
-const cleaning = record({
-  id: string,
-  machineId,
-  at: time,
-  durationMin: orNull(integer),
-  result: oneOf(['complete', 'aborted']),
-  timeCorrected: boolean,
-  timeEstimated: boolean,
-  recordedBy: orNull(record({ userId: string, name: string, at: time })),
-  note: orNull(string),
-  withdrawnAt: orNull(time),
 });
 
 const detail = record({

@@ -6,7 +6,13 @@ import { documentedRoutes, replyFault, sendRequest } from './support/openApi.js'
 
 // Every route comes from the OpenAPI document, so a new one is walked without a change here.
 
-const PUBLIC = ['GET /health', 'GET /openapi.json', 'POST /one-time-codes', 'POST /sessions'];
+const PUBLIC = [
+  'GET /health',
+  'GET /openapi.json',
+  'GET /sign-in-methods',
+  'POST /one-time-codes',
+  'POST /sessions',
+];
 // These take a secret, which no schema can supply.
 const NEED_A_SECRET = ['POST /sessions', 'PUT /password', 'POST /machine-access'];
 
@@ -28,7 +34,7 @@ async function* walk(world) {
 // A new one each time, since one of the routes signs out.
 const sessionOf = async (world, { user }) => (await world.addDevice(user)).token;
 
-test('only four routes are public', async (t) => {
+test('only five routes are public', async (t) => {
   const routes = await documentedRoutes(await furnishedWorld(t));
   const open = routes.filter(({ tokenKind }) => !tokenKind).map(({ name }) => name);
   assert.deepEqual(open.sort(), PUBLIC);

@@ -14,6 +14,11 @@ async function standIn(t, machines) {
     server: 'https://monitor.example.com',
     password: TECHNICIAN.password,
     newToken: () => fake.credentialsFor().token,
+    addColleague(email, machineIds) {
+      fake.addUser({ ...TECHNICIAN, email });
+      for (const id of machineIds) fake.grant(id, email);
+      return fake.credentialsFor(email).token;
+    },
   };
 }
 
@@ -29,6 +34,7 @@ async function realServer(t, machines) {
     server: world.service.url,
     password: PASSWORD,
     newToken: async () => (await world.addDevice(world.phone.user)).token,
+    addColleague: async (email, machineIds) => (await world.addUser(email, machineIds)).token,
     issueCode: () => issueCode(world.database, world.phone.user.id),
     now: world.clock.now,
     report,

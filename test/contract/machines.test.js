@@ -19,12 +19,20 @@ contract("a machine has these fields, and the phone's cache keeps them all", asy
       accountId: 'corner-mart',
       accountName: 'Corner Mart',
       siteName: '12 Main St',
+      territory: null,
+      openHours: null,
       timezone: 'America/Chicago',
       watched: true,
       muted: false,
+      mutedUntil: null,
+      problems: [],
+      claim: null,
+      pause: null,
       status: {
         machineId: 'BL-42',
         online: true,
+        storeClosed: false,
+        silentRelay: null,
         lastHeartbeat: toIso(START),
         firstReportAt: toIso(START),
         lastCleanedAt: toIso(START - HOUR),
@@ -75,6 +83,7 @@ contract('a code adds a machine, and rotating it takes it away', async ({ backen
     machineId: 'NEW-1',
     watched: true,
     muted: false,
+    mutedUntil: null,
     addedAt: toIso(START),
   });
   assert.deepEqual(await api.post('/machine-access', sloppy), { userId, ...access });
@@ -117,11 +126,16 @@ contract("a machine's page has its heartbeat, cleanings and outages", async ({ b
   assert.deepEqual(machine.outages, [{ startedAt: toIso(START + 10 * MINUTE), endedAt: now }]);
   assert.deepEqual(machine.cleanings, [
     {
+      id: detail.cleanings[0].id,
       machineId: 'BL-42',
       at: toIso(START - HOUR),
       durationMin: 12,
       result: 'complete',
       timeCorrected: false,
+      timeEstimated: false,
+      recordedBy: null,
+      note: null,
+      withdrawnAt: null,
     },
   ]);
 });

@@ -9,7 +9,7 @@ const signedTable = (db, dialect, name) =>
     .addColumn('id', 'text', required)
     .addColumn('userId', 'text', required)
     .addColumn('name', 'text', required)
-    .addPrimaryKeyConstraint(`${name}_key`, ['machineId', 'id'])
+    .addPrimaryKeyConstraint(`${name}_key`, ['machineId', 'userId', 'id'])
     .$call(clustered(dialect));
 
 export async function up(db, dialect) {

@@ -6,6 +6,7 @@ export const PRIVATE = {
   accountName: 'Private Mart',
   siteName: 'Private Street',
   flavorName: 'Private Mocha',
+  note: 'Private note',
 };
 
 /**
@@ -13,7 +14,7 @@ export const PRIVATE = {
  * `stranger` sees only OTHER. `known` has a valid value, the owner's, for each field that needs one.
  */
 export async function furnishedWorld(t, options) {
-  const { flavorName, ...place } = PRIVATE;
+  const { flavorName, note, ...place } = PRIVATE;
   const machines = [{ id: 'BL-42', accountId: 'first', ...place }, 'SILENT'];
   const world = await startWorld(t, { machines, ...options });
   await world.addMachines([{ id: 'OTHER', storeNumber: '77', accountName: 'Other Mart' }]);
@@ -29,6 +30,11 @@ export async function furnishedWorld(t, options) {
   await world.phone.ring();
   await world.report({ machineId: 'BL-42' });
   await world.pass(11 * MINUTE);
+
+  const byHand = { id: 'by-hand', at: world.at(-HOUR), note };
+  await world.phone.call('POST', '/machines/BL-42/cleanings', byHand);
+  await world.phone.call('POST', '/machines/BL-42/notes', { id: 'note', text: note });
+  await world.phone.call('PUT', '/machines/BL-42/claim');
 
   const dateOf = (offset) => world.at(offset).slice(0, 10);
   world.known = {
@@ -50,6 +56,10 @@ export async function furnishedWorld(t, options) {
     date: dateOf(-DAY),
     at: world.at(),
     expiresAt: world.at(DAY),
+    muted: true,
+    mutedUntil: world.at(DAY),
+    until: world.at(DAY),
+    cleaningId: byHand.id,
   };
   return world;
 }
