@@ -15,6 +15,11 @@ export function tellList(verb, noun, lines) {
   tell([`${verb} ${count(lines.length, noun)}:`, ...lines].join('\n  '));
 }
 
+export function tellCounts({ added, updated, unchanged }, { dryRun }) {
+  const counts = `${added} added, ${updated} updated, ${unchanged} unchanged.`;
+  tell(dryRun ? `Dry run, so nothing was changed. It would be: ${counts}` : counts);
+}
+
 export function tellUnwatched(machineIds) {
   if (machineIds.length === 0) return;
   tell(

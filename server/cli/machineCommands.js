@@ -9,7 +9,14 @@ import { readFleetFile } from '../fleet/fleetFile.js';
 import { planImport } from '../fleet/importPlan.js';
 import { listMachines, MACHINE_FIELDS, readFleet } from '../fleet/machineTable.js';
 import { storeName } from '../fleet/names.js';
-import { dryRunOption, explainOutcome, tellIgnored, tellList, tellUnwatched } from './importing.js';
+import {
+  dryRunOption,
+  explainOutcome,
+  tellCounts,
+  tellIgnored,
+  tellList,
+  tellUnwatched,
+} from './importing.js';
 import { jsonOption, withDatabase } from './options.js';
 import { count, print, printRecords, printSecrets, progress, tell } from './output.js';
 
@@ -35,8 +42,7 @@ function tellPlan({ changes, renamings, regrouped, unchanged }, { dryRun }) {
   tellList(`${verb('Corrected', 'correct')} the store of`, 'machine', linesOf(true));
   tellList(`${verb('Changed', 'change')} the territory of`, 'store', regrouped.map(toRegrouping));
   const added = changes.filter(({ isAdded }) => isAdded).length;
-  const counts = `${added} added, ${changes.length - added} updated, ${unchanged} unchanged.`;
-  tell(dryRun ? `Dry run, so nothing was changed. It would be: ${counts}` : counts);
+  tellCounts({ added, updated: changes.length - added, unchanged }, { dryRun });
 }
 
 async function rehearse(database, rows, options) {

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { InvalidArgumentError, Option } from 'commander';
 import { invalidInput } from '../errors.js';
+import { tell } from './output.js';
 
 // A command can afford to wait out a busy server or another command.
 const LOCK_WAIT_MS = 30_000;
@@ -47,7 +48,10 @@ export async function openChosenDatabase(command, how = {}) {
   if (isMissing && !creates && !rehearses) {
     throw invalidInput(`There is no database at ${database}. Set --database or VMM_DATABASE.`);
   }
-  return openDatabase(isMissing && rehearses ? ':memory:' : database, { lockWaitMs });
+  return openDatabase(isMissing && rehearses ? ':memory:' : database, {
+    lockWaitMs,
+    onUpgrade: tell,
+  });
 }
 
 /** An action that gets the open database before its arguments and options. */

@@ -123,14 +123,16 @@ function decode(bytes) {
   }
 }
 
-/** Returns what `parseText(text)` makes of the file. */
-export async function readTableFile(path, parseText) {
+/** Returns what `parseText(text)` makes of the file, after telling of the headers it `ignored`. */
+export async function readTableFile(path, parseText, onIgnored) {
   if ((await stat(path)).size > LARGEST_FILE_MB * 2 ** 20) {
     throw invalidInput(`${path} is larger than ${LARGEST_FILE_MB} MB`);
   }
   const bytes = await readFile(path);
   try {
-    return parseText(decode(bytes));
+    const result = parseText(decode(bytes));
+    if (result.ignored.length > 0) onIgnored?.(result.ignored);
+    return result;
   } catch (error) {
     error.message = `${path} cannot be used, and nothing was imported.\n${error.message}`;
     throw error;

@@ -77,9 +77,5 @@ export function parseFleet(text) {
   return { rows: records.map(({ row }) => row), ignored };
 }
 
-/** Returns the rows, after calling `onIgnored(headers)` if it ignored any columns. */
-export async function readFleetFile(path, onIgnored) {
-  const { rows, ignored } = await readTableFile(path, parseFleet);
-  if (ignored.length > 0) onIgnored?.(ignored);
-  return rows;
-}
+export const readFleetFile = async (path, onIgnored) =>
+  (await readTableFile(path, parseFleet, onIgnored)).rows;

@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
+import { endGrants, saveGrants } from '../access/grants.js';
 import { finishSweeps } from '../access/sweeps.js';
 import { PIECE_SIZE, workOff } from '../access/workOff.js';
 import { invalidInput } from '../errors.js';
 import { prepared } from '../storage/prepared.js';
-import { savePeople } from './peopleTable.js';
+import { changeGrants, saveUsers } from './peopleTable.js';
 import { placeMachines } from './placing.js';
 import { renameAccount } from './storeTable.js';
 
@@ -16,7 +17,9 @@ const CARRY_OUT = {
   },
   machines: (tx, machines) => placeMachines(tx, machines, { corrects: false }),
   corrections: (tx, machines) => placeMachines(tx, machines, { corrects: true }),
-  people: savePeople,
+  users: saveUsers,
+  gains: (tx, grants) => changeGrants(tx, grants, saveGrants),
+  losses: (tx, grants) => changeGrants(tx, grants, endGrants),
 };
 
 const insertStep = prepared((db, param) =>

@@ -1,15 +1,22 @@
-import { endGrants, saveGrants } from '../access/grants.js';
+import { groupBy } from '../groupBy.js';
 import { findUser, insertUser } from '../users/users.js';
 
-/** Each person is `{email, role, name, gains, losses}`, with a `passwordHash` if they are new. */
-export async function savePeople(tx, people) {
-  for (const { email, role, name, passwordHash, gains, losses } of people) {
-    const known = await findUser(tx, email);
-    // Someone who was removed while the import ran stays removed.
-    if (!known && !passwordHash) continue;
-    const { id } = known ?? (await insertUser(tx, { email, role, name, passwordHash }));
-    if (known) await tx.db.updateTable('users').set({ role, name }).where('id', '=', id).execute();
-    await saveGrants(tx, id, gains);
-    await endGrants(tx, id, losses);
+// Someone who is removed while an import runs stays removed.
+
+/** Each is `{email, role, name}`, with a `passwordHash` if they are new. */
+export async function saveUsers(tx, users) {
+  for (const { email, role, name, passwordHash } of users) {
+    const query = tx.db.updateTable('users').set({ role, name }).where('email', '=', email);
+    const isKnown = (await query.executeTakeFirst()).numUpdatedRows > 0n;
+    if (!isKnown && passwordHash) await insertUser(tx, { email, role, name, passwordHash });
+  }
+}
+
+/** Calls `change(tx, userId, scopes)` for each user among `grants`, which are `{email, scope}`. */
+export async function changeGrants(tx, grants, change) {
+  for (const [email, own] of groupBy(grants, (grant) => grant.email)) {
+    const user = await findUser(tx, email);
+    const scopes = own.map(({ scope }) => scope);
+    if (user) await change(tx, user.id, scopes);
   }
 }

@@ -33,30 +33,36 @@ const MIGRATIONS = {
 
 const OPEN_WAIT_MS = 30_000;
 
-async function runMigrations(db, dialect) {
-  const migrations = Object.fromEntries(
-    Object.entries(MIGRATIONS).map(([name, { up }]) => [name, { up: (tx) => up(tx, dialect) }]),
-  );
+const NAMES = Object.keys(MIGRATIONS);
+
+async function runMigrations(db, dialect, onStep) {
+  const toMigration = (name) => ({
+    up(tx) {
+      onStep(name);
+      return MIGRATIONS[name].up(tx, dialect, (part) => onStep(name, part));
+    },
+  });
+  const migrations = Object.fromEntries(NAMES.map((name) => [name, toMigration(name)]));
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;
 }
 
 // Kysely runs PostgreSQL's migrations in a transaction under a lock, but not SQLite's.
-async function runMigrationsAtomically({ db }) {
+async function runMigrationsAtomically({ db }, onStep) {
   await sql`pragma busy_timeout = ${sql.lit(OPEN_WAIT_MS)}`.execute(db);
   await sql`begin immediate`.execute(db);
   // After a failure the database is closed, which rolls back.
-  await runMigrations(db, 'sqlite');
+  await runMigrations(db, 'sqlite', onStep);
   await sql`commit`.execute(db);
   await sql`pragma busy_timeout = 0`.execute(db);
 }
 
 // Servers that start together wait for the one that is migrating.
-async function runMigrationsInTurn({ db, dialect, backend }) {
+async function runMigrationsInTurn({ db, dialect, backend }, onStep) {
   for (const giveUpAt = performance.now() + OPEN_WAIT_MS; ;) {
     try {
-      return await backend.withoutTimeLimit(() => runMigrations(db, dialect));
+      return await backend.withoutTimeLimit(() => runMigrations(db, dialect, onStep));
     } catch (error) {
       if (!backend.isLocked(error) || performance.now() > giveUpAt) throw error;
     }
@@ -69,12 +75,22 @@ async function appliedMigrations({ db }) {
   return (await db.selectFrom('kysely_migration').select('name').execute()).map(({ name }) => name);
 }
 
-export async function migrate(database) {
+/** Upgrades in one transaction. `tell(text)` hears how far that is, unless the database is new. */
+export async function migrate(database, tell = () => {}) {
   const applied = await appliedMigrations(database);
   if (applied.some((name) => !(name in MIGRATIONS))) {
     throw new Error('a newer version of vmm wrote it. Upgrade vmm, or restore an older backup.');
   }
-  if (applied.length === Object.keys(MIGRATIONS).length) return;
-  if (database.dialect === 'sqlite') await runMigrationsAtomically(database);
-  else await runMigrationsInTurn(database);
+  const left = NAMES.filter((name) => !applied.includes(name));
+  if (left.length === 0) return;
+  const say = applied.length > 0 ? tell : () => {};
+  const onStep = (name, part = name.replace(/^\d+-/, '')) =>
+    say(`  Step ${left.indexOf(name) + 1} of ${left.length}: ${part}`);
+  const beganAt = performance.now();
+  say('Upgrading the database. If this is interrupted, it stays as it was.');
+  await (database.dialect === 'sqlite' ? runMigrationsAtomically : runMigrationsInTurn)(
+    database,
+    onStep,
+  );
+  say(`Upgraded the database in ${((performance.now() - beganAt) / 1000).toFixed(1)} s.`);
 }

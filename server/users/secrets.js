@@ -27,16 +27,22 @@ const COST = { N: 2 ** 14, r: 8, p: 5 };
 const derive = (password, salt, cost) =>
   promisify(scrypt)(password.normalize('NFKC'), salt, 32, cost);
 
-export async function hashPassword(password) {
+async function hashAtCost(password, cost) {
   const salt = randomBytes(16).toString('base64url');
-  const key = await derive(password, salt, COST);
-  return ['scrypt', COST.N, COST.r, COST.p, salt, key.toString('base64url')].join('$');
+  const key = await derive(password, salt, cost);
+  return ['scrypt', cost.N, cost.r, cost.p, salt, key.toString('base64url')].join('$');
 }
 
-/** Without a stored hash it takes as long to say no, so timing does not reveal who has an account. */
+export const hashPassword = (password) => hashAtCost(password, COST);
+
+/** Only for one from `newPassword`. Its 79 random bits need no slow hash, so thousands are quick. */
+export const hashMadePassword = (password) => hashAtCost(password, { N: 16, r: 8, p: 1 });
+
+/** Without a stored hash, or with a quick one, it takes as long: timing reveals nobody's account. */
 export async function verifyPassword(password, stored) {
-  if (!stored) return hashPassword(password).then(() => false);
-  const [, N, r, p, salt, key] = stored.split('$');
+  const [, N, r, p, salt, key] = stored?.split('$') ?? [];
+  if (!stored || Number(N) < COST.N) await hashPassword(password);
+  if (!stored) return false;
   const derived = await derive(password, salt, { N: Number(N), r: Number(r), p: Number(p) });
   return timingSafeEqual(derived, Buffer.from(key, 'base64url'));
 }

@@ -195,10 +195,12 @@ async function createQueues(db, dialect) {
   await addColumns(db, 'service', { acceptedImportId: ['bigint', zero] });
 }
 
-export async function up(db, dialect) {
+export async function up(db, dialect, beginPart) {
   await createStores(db, dialect);
+  beginPart('placements');
   await createPlacements(db, dialect);
   await restoreRemovedStates(db);
+  beginPart('grants');
   await createGrants(db, dialect);
   await createQueues(db, dialect);
   await addColumns(db, 'users', { name: 'text' });
