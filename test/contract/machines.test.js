@@ -126,7 +126,7 @@ contract("a machine's page has its heartbeat, cleanings and outages", async ({ b
   assert.deepEqual(machine.outages, [{ startedAt: toIso(START + 10 * MINUTE), endedAt: now }]);
   assert.deepEqual(machine.cleanings, [
     {
-      id: detail.cleanings[0].id,
+      id: machine.cleanings[0].id,
       machineId: 'BL-42',
       at: toIso(START - HOUR),
       durationMin: 12,
