@@ -1,11 +1,13 @@
-import { correctOutages } from '../rules/detection/connectivity.js';
+import { correctPast } from '../rules/detection/corrections.js';
 import { intervene } from '../rules/detection/interventions.js';
 import { monitorMachine, newMachineState } from '../rules/detection/monitor.js';
-import { cleaningKey } from '../rules/reports/readings.js';
+import { admitCleanings, cleaningKey, redateCleanings } from '../rules/reports/cleanings.js';
+import { toReadings } from '../rules/reports/readings.js';
 
-/** One machine's state and past. Both methods return the monitor's outcome. */
+/** One machine's state and past. `monitor` and `intervene` return the monitor's outcome. */
 export class MonitoredMachine {
   state = newMachineState();
+  /** By `cleaningKey`. */
   cleanings = new Map();
   /** Past and open. */
   problems = new Set();
@@ -16,28 +18,39 @@ export class MonitoredMachine {
     Object.assign(this, { machine, nextProblemId });
   }
 
+  /** The readings, for `monitor`, of one request's valid reports. */
+  read(reports, now, { fromRelay = false } = {}) {
+    const { timezone } = this.machine;
+    const request = { arrivedAt: now, fromRelay, timezone, sentAt: reports.at(-1)?.sentAt };
+    return toReadings(reports, request, this.state);
+  }
+
   monitor(readings, now) {
-    const { cleanings } = this;
-    const isNew = (cleaning) =>
-      !cleanings.has(cleaningKey(cleaning)) && cleanings.set(cleaningKey(cleaning), cleaning);
-    for (const reading of readings) reading.cleanings = reading.cleanings.filter(isNew);
-    return this.#keep(monitorMachine(this.state, readings, this.#contextAt(now)));
+    for (const reading of readings) {
+      if (reading.cleanings.length > 0) admitCleanings(reading, this.cleanings, this.state);
+      if (reading.revision) this.#revise(reading.revision);
+    }
+    return this.#keep(monitorMachine(this.state, readings, { machine: this.machine, now }));
   }
 
   intervene(intervention, now) {
-    return this.#keep(intervene(this.state, intervention, this.#contextAt(now)));
+    return this.#keep(intervene(this.state, intervention, { machine: this.machine, now }));
   }
 
-  #contextAt(now) {
-    return { machine: this.machine, now, resumedAt: -Infinity };
+  #revise(revision) {
+    const { moved, doubles } = redateCleanings([...this.cleanings.values()], revision);
+    for (const double of doubles) this.cleanings.delete(cleaningKey(double));
+    const counts = ({ at, result, withdrawnAt }) =>
+      result === 'complete' && !withdrawnAt && at >= (this.machine.accountSince ?? 0);
+    const times = [...this.cleanings.values()].filter(counts).map(({ at }) => at);
+    Object.assign(revision, { moved, lastCleanedAt: times.length ? Math.max(...times) : null });
   }
 
   #keep(outcome) {
     this.#keepProblems(outcome.problems);
-    if (outcome.lateHeartbeats.length > 0) {
-      const isPastOutage = ({ type, endedAt }) => type === 'offline' && endedAt !== null;
-      const outages = [...this.problems].filter(isPastOutage);
-      this.#keepProblems(correctOutages(outages, outcome.lateHeartbeats));
+    if (outcome.corrections.length > 0) {
+      const past = [...this.problems].filter(({ endedAt }) => endedAt !== null);
+      this.#keepProblems(correctPast(past, outcome.corrections));
     }
     return outcome;
   }

@@ -16,7 +16,9 @@ export function intervene(state, intervention, context, outcome = emptyOutcome()
 }
 
 /** For a change of interval or opening hours, or of anything else that clients must fetch again. */
-export const lookAgain = () => {};
+export const lookAgain = (book, now) => {
+  book.notBefore = now;
+};
 
 /** What is still wrong at `until` starts afresh then, and so alerts once. */
 export const pauseUntil = (until) => (book, now) => {
@@ -49,6 +51,13 @@ export const remove = (book, now) => {
 
 export const returnToService = (book, now) => {
   book.state.inServiceSince = now;
+};
+
+/** After the server's clock was put back: a deadline that only seemed to have passed never did. */
+export const retractTheFuture = (book, now) => {
+  for (const problem of book.state.problems.filter(({ startedAt }) => startedAt > now)) {
+    book.end(problem.type, problem.slot, now);
+  }
 };
 
 /** For a cleaning that was recorded by hand or withdrawn: `at` is the last one that now counts. */

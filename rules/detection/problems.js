@@ -7,12 +7,13 @@ export const isRetracted = ({ endedBy }) => endedBy === 'retracted';
 
 /**
  * What one run of the monitor leaves to do. `problems` are those to store. `allClearBy` is how the
- * machine's last problem ended, if it did, since that ends a claim.
+ * machine's last problem ended, if it did, since that ends a claim. `corrections` are for
+ * `correctPast`.
  */
 export const emptyOutcome = () => ({
   problems: new Set(),
   changes: [],
-  lateHeartbeats: [],
+  corrections: [],
   allClearBy: null,
   changed: false,
 });
@@ -33,6 +34,8 @@ export const newProblem = (
   endedAt: null,
   endedBy: null,
   clearsAt: null,
+  accountedFrom: null,
+  accountedUntil: null,
 });
 
 export function endProblem(problem, at, endedBy = 'fixed') {
@@ -56,6 +59,8 @@ const toChange = (raised, problem, at) => {
 export class ProblemBook {
   #opened = [];
   #ended = [];
+  /** No problem that is opened from here on starts earlier. */
+  notBefore = 0;
 
   constructor(state, outcome) {
     this.state = state;
@@ -71,7 +76,8 @@ export class ProblemBook {
   /** Does nothing while such a problem is open. `flavor` is `{flavorName, expiresAt}`. */
   open(type, slot, since, flavor) {
     if (this.find(type, slot)) return;
-    const problem = newProblem(type, slot, Math.max(since, this.state.inServiceSince), flavor);
+    const startedAt = Math.max(since, this.state.inServiceSince, this.notBefore);
+    const problem = newProblem(type, slot, startedAt, flavor);
     this.state.problems.push(problem);
     this.#opened.push(problem);
   }

@@ -1,71 +1,134 @@
-import { DAY, MINUTE, toIso } from '../time/units.js';
+import { DAY, toIso } from '../time/units.js';
+import { fromWallClock } from '../time/wallClock.js';
+import { cleaningId } from './cleanings.js';
+import {
+  bestTime,
+  FURTHEST_BACK,
+  isSimplyRight,
+  noticeableError,
+  observeClock,
+  rightClock,
+} from './senderClock.js';
+import { addWarning } from './warnings.js';
 
-const TRUSTED_AHEAD = 5 * MINUTE;
-const TRUSTED_BEHIND = DAY;
+/** A clock that shows an earlier time was never set. */
+export const NEVER_SET_BEFORE = Date.UTC(2015, 0);
 
-/** How far a machine's own clock is ahead: 0 when it is trusted, null when no report tells. */
-function clockErrorOf(statedTimes, arrivedAt) {
-  if (statedTimes.every((at) => at === null)) return null;
-  const error = Math.max(...statedTimes.map((at) => at ?? arrivedAt)) - arrivedAt;
-  return error > TRUSTED_AHEAD || error < -TRUSTED_BEHIND ? error : 0;
+const NONE = Object.freeze([]);
+
+/** A report's time is ISO 8601 with an offset, or `{wallClock}` for one in the store's zone. */
+export function toInstant(time, zone, notAfter) {
+  if (time === undefined || time === null) return null;
+  if (typeof time === 'string') return Date.parse(time);
+  return fromWallClock(time.wallClock, zone, notAfter);
 }
 
 // Most machines already send this form, and formatting a date is the dearest step of a report.
 const isCanonical = (iso) => iso.length === 24 && iso[19] === '.' && iso[23] === 'Z';
 
-function toPercent(value, describe) {
-  if (value === undefined || value === null) return value;
-  if (value < 0 || value > 100) describe(value);
-  return Math.round(Math.min(100, Math.max(0, value)));
-}
+const toPercent = (value) =>
+  typeof value === 'number' ? Math.round(Math.min(100, Math.max(0, value))) : value;
 
-function toSlotReading({ slot, flavorName, quantityPct, expiresAt, parLevelPct }, notice) {
-  const clamped = (value) => notice(`slot ${slot}: ${value}% is outside 0-100 and was clamped`);
-  return {
-    slot,
-    flavorName: flavorName === undefined ? undefined : flavorName?.trim() || null,
-    quantityPct: toPercent(quantityPct, clamped),
-    expiresAt: expiresAt && !isCanonical(expiresAt) ? toIso(Date.parse(expiresAt)) : expiresAt,
-    parLevelPct: toPercent(parLevelPct, clamped),
-  };
-}
+const toSlotReading = ({ slot, flavorName, quantityPct, expiresAt, parLevelPct }, zone) => ({
+  slot,
+  flavorName: flavorName === undefined ? undefined : flavorName?.trim() || null,
+  quantityPct: toPercent(quantityPct),
+  expiresAt: expiresAt && !isCanonical(expiresAt) ? toIso(toInstant(expiresAt, zone)) : expiresAt,
+  parLevelPct: toPercent(parLevelPct),
+});
 
-function toCleanings({ machineId, cleanings }, shift, arrivedAt, notice) {
-  return (cleanings ?? []).flatMap(({ at, durationMin: minutes = null, result }) => {
-    const statedAt = Date.parse(at);
-    if (statedAt - shift > arrivedAt + TRUSTED_AHEAD) {
-      notice(`a cleaning dated ${at} is in the future and was left out`);
-      return [];
+/** A time that no clock explains takes its place from its neighbours, and never moves them. */
+function dateStrays(readings, now) {
+  const lastDated = readings.filter(({ at }) => at !== null).at(-1);
+  let next = { at: lastDated?.at ?? now, isStray: false };
+  for (const reading of [...readings].reverse()) {
+    const isStray = reading.at === null;
+    if (isStray) {
+      const gap = next.isStray ? next.statedAt - reading.statedAt : 0;
+      reading.at = next.at - (gap > 0 && gap < DAY ? gap : 0);
+      addWarning(reading, 'at', `at cannot be ${toIso(reading.statedAt)}, so it was estimated`);
     }
-    const durationMin = minutes === null ? null : Math.round(minutes);
-    const timing = shift === 0 ? 'stated' : 'corrected';
-    const times = { statedAt, at: statedAt - shift, timing, receivedAt: arrivedAt };
-    return { machineId, id: String(statedAt), ...times, durationMin, result };
-  });
+    next = { ...reading, isStray };
+  }
 }
 
-/**
- * Turns the valid reports of one request into readings on the server's clock.
- * `onNotice(machineId, text)` hears of each value that was clamped or left out.
- */
-export function toReadings(reports, { arrivedAt, fromRelay, onNotice = () => {} }) {
-  const statedTimes = reports.map(({ at }) => (at ? Date.parse(at) : null));
-  const clockErrorMs = fromRelay ? null : clockErrorOf(statedTimes, arrivedAt);
-  const shift = clockErrorMs ?? 0;
-  return reports.map((report, index) => {
-    const notice = (text) => onNotice(report.machineId, text);
-    const stated = statedTimes[index];
-    const at = stated === null ? arrivedAt : Math.min(stated - shift, arrivedAt);
+function dateCleaning(statedAt, reading, clock, now) {
+  const best = bestTime(clock, statedAt, now);
+  if (best) return best;
+  const dated = `A cleaning is dated ${toIso(statedAt)}`;
+  if (statedAt >= NEVER_SET_BEFORE && statedAt <= now - FURTHEST_BACK) {
+    addWarning(reading, 'cleanings', `${dated}, over 2 years ago, and was not stored`);
+    return null;
+  }
+  addWarning(reading, 'cleanings', `${dated}, which cannot be right, so its time was estimated`);
+  const before = (reading.statedAt ?? -Infinity) - statedAt;
+  const at = reading.at - (before > 0 && before < DAY ? before : 0);
+  return { at, timing: 'estimated', isGuess: true };
+}
+
+function toCleanings(sent, reading, clock, { arrivedAt, timezone }) {
+  return sent.flatMap(({ at, durationMin: minutes = null, result }) => {
+    const statedAt = toInstant(at, timezone, arrivedAt);
+    const dated = dateCleaning(statedAt, reading, clock, arrivedAt);
+    if (!dated) return [];
     return {
-      machineId: report.machineId,
-      at,
-      heartbeat: fromRelay ? at : arrivedAt,
-      clockErrorMs,
-      cleanings: toCleanings(report, shift, arrivedAt, notice),
-      slots: (report.slots ?? []).map((slot) => toSlotReading(slot, notice)),
+      machineId: reading.machineId,
+      id: cleaningId(statedAt, result),
+      statedAt,
+      ...dated,
+      receivedAt: arrivedAt,
+      durationMin: minutes === null ? null : Math.round(minutes),
+      result,
     };
   });
 }
 
-/** What makes a cleaning the same one when it is sent again. */
-export const cleaningKey = ({ machineId, id }) => `${id} ${machineId}`;
+/**
+ * Turns one machine's valid reports in one request into readings on the server's clock, in order.
+ *
+ * `request` is `{arrivedAt, fromRelay, timezone, sentAt, isRelayRight}`. What is learnt of the
+ * sender's clock is kept in the machine's `state`; without one, the clock starts out as right.
+ * When what was dated earlier must be dated again, the last reading has a `revision`.
+ */
+export function toReadings(reports, request, state = { clock: null, lastHeartbeat: null }) {
+  const { arrivedAt: now, fromRelay, timezone, isRelayRight } = request;
+  const statedTimes = reports.map(({ at }) => toInstant(at, timezone, now));
+  const times = statedTimes.filter((time) => time !== null);
+  const sentAt = toInstant(request.sentAt, timezone, now);
+  const old = state.clock ?? rightClock(state.lastHeartbeat ?? 0);
+  const { clock, isRevised } = observeClock(old, { sentAt, times, isRelayRight }, now);
+  state.clock = isSimplyRight(clock, now) ? null : clock;
+  if (sentAt !== null || times.length > 0) state.clockErrorMs = noticeableError(clock);
+
+  const isPlain = state.clock === null;
+  const readings = reports.map(({ machineId, slots }, index) => {
+    const statedAt = statedTimes[index];
+    const isAsStated = statedAt === null || (isPlain && statedAt <= now && statedAt > now - DAY);
+    const dated = isAsStated ? { at: statedAt ?? now } : bestTime(clock, statedAt, now);
+    // Each part of a backlog is guessed to end now, and must still come after the part before.
+    const isGuess = dated?.timing === 'estimated' && clock.doubt?.isLikely;
+    return {
+      machineId,
+      statedAt,
+      at: isGuess ? Math.min(now, Math.max(dated.at, state.lastHeartbeat)) : (dated?.at ?? null),
+      heartbeat: now,
+      slots: slots ? slots.map((slot) => toSlotReading(slot, timezone)) : NONE,
+      cleanings: NONE,
+      warnings: NONE,
+      revision: null,
+    };
+  });
+  if (readings.some(({ at }) => at === null)) dateStrays(readings, now);
+  readings.forEach((reading, index) => {
+    const { cleanings } = reports[index];
+    if (fromRelay) reading.heartbeat = reading.at;
+    if (cleanings?.length > 0) reading.cleanings = toCleanings(cleanings, reading, clock, request);
+  });
+  if (isRevised && state.lastHeartbeat !== null) {
+    // Until now, a relay that was wrong from its first report on has misdated every heartbeat.
+    const wasAlwaysWrong = fromRelay && old.known.seenAt === 0 && old.doubt?.hasGuessed === false;
+    const heartbeatsEarlyBy = wasAlwaysWrong ? Math.max(0, -clock.known.errorMs) : 0;
+    readings.at(-1).revision = { clock, since: old.known.seenAt, heartbeatsEarlyBy };
+  }
+  return readings;
+}

@@ -15,6 +15,12 @@ export const unusedSlots = () =>
 
 export const neverTaken = () => new Array(SLOT_COUNT * FIELD_COUNT).fill(null);
 
+/** Whether what the slot holds is known from later than `at`. */
+export function isLateFor({ takenAt }, slot, at) {
+  const first = (slot - 1) * FIELD_COUNT;
+  return [FLAVOR, EXPIRY].some((field) => at < (takenAt[first + field] ?? at));
+}
+
 /** Applies what is not older than the value held, and returns whether the slot changed. */
 export function applySlotReading({ slots, takenAt }, reading, at) {
   const slot = slots[reading.slot - 1];

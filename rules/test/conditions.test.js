@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, HOUR, MINUTE, SECOND } from '../time/units.js';
+import { DAY, HOUR, MINUTE, SECOND, toIso } from '../time/units.js';
 import { START, Timeline } from './support/timeline.js';
 
 const LOW = '1 flavor is running low';
@@ -29,7 +29,7 @@ test('a stock condition clears 5 points above its threshold', () => {
 test('a stock condition clears after 15 minutes just above its threshold', () => {
   const timeline = afterLevels(30, 31);
   timeline.waitOnline(20 * MINUTE);
-  assert.equal(timeline.alertsOf('user')[0].resolvedAt, START + 16 * MINUTE);
+  assert.equal(timeline.alertsOf('user')[0].resolvedAt, toIso(START + 16 * MINUTE));
   timeline.slot({ quantityPct: 30 });
   assert.deepEqual(timeline.messages, [LOW, LOW]);
 });

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { assessMachine } from '../machines/assessment.js';
 import { isQuiet, nextQuietCheck } from '../alerts/preferences.js';
 import { toMachineRecord } from '../machines/machineRecords.js';
+import { SLOT_PROBLEMS } from '../machines/slots.js';
 import { HOUR, MINUTE, toIso } from '../time/units.js';
 import { holds } from './support/seeded.js';
 import { MACHINE, START, Timeline } from './support/timeline.js';
@@ -53,12 +54,11 @@ function play(steps, { checksBetween = 0, afterEach = () => {} } = {}) {
 }
 
 test('the alerts do not depend on how often deadlines are checked', () => {
+  const alertsOf = (timeline) =>
+    timeline.alertsOf('user').map((a) => [a.message, a.createdAt, a.resolvedAt, a.conditions]);
   holds(
     fc.property(history, fc.integer({ min: 1, max: 7 }), (steps, checksBetween) => {
-      assert.deepEqual(
-        play(steps, { checksBetween }).alertsOf('user'),
-        play(steps).alertsOf('user'),
-      );
+      assert.deepEqual(alertsOf(play(steps, { checksBetween })), alertsOf(play(steps)));
     }),
   );
 });
@@ -90,7 +90,7 @@ test('whatever the screen shows as wrong is an open condition, and the scores ag
     assert.equal(isOpen('offline'), shown.offline);
     assert.equal(isOpen('cleaning_overdue'), shown.cleaning === 'overdue');
     shown.slotSeverities.forEach((severity, index) => {
-      if (severity === 'ok' || severity === 'unused') return;
+      if (!SLOT_PROBLEMS.includes(severity)) return;
       assert.ok(isOpen(`flavor_${severity}`, index + 1) || isOpen('flavor_empty', index + 1));
     });
   };

@@ -1,5 +1,6 @@
-import { dayAt, offsetAt } from './days.js';
+import { dayAt } from './days.js';
 import { DAY, MINUTE } from './units.js';
+import { fromWallClock } from './wallClock.js';
 
 // Opening hours are stored in one spelling: "06:00-23:00", or "Mon-Fri 06:00-23:00; Sat 08:00-20:00".
 // A day that is not named is closed. A closing time no later than the opening is the next day's.
@@ -34,9 +35,6 @@ function weekOf(openHours) {
   return weeks.get(openHours);
 }
 
-const toInstant = (wallClock, zone) =>
-  wallClock - offsetAt(wallClock - offsetAt(wallClock, zone), zone);
-
 /**
  * Yields each unbroken `{start, end}` in which a store is open and that ends after `from`, up to the
  * first that starts after `until`. A stretch that began before the day before `from` starts there.
@@ -47,7 +45,7 @@ export function* openStretches({ openHours, timezone }, from, until) {
   let stretch = null;
   for (let day = dayAt(from, timezone) - 1; day <= lastDay; day++) {
     for (const { opens, closes } of week[weekdayOf(day)]) {
-      const [start, end] = [opens, closes].map((time) => toInstant(day * DAY + time, timezone));
+      const [start, end] = [opens, closes].map((time) => fromWallClock(day * DAY + time, timezone));
       if (stretch && start <= stretch.end) {
         stretch.end = Math.max(stretch.end, end);
         continue;

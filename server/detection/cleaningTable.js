@@ -1,37 +1,66 @@
-import { cleaningKey } from '../../rules/reports/readings.js';
+import { sql } from 'kysely';
+import { admitCleanings, cleaningKey, redateCleanings } from '../../rules/reports/cleanings.js';
+import { preparedForRows, preparedUpsert } from '../storage/prepared.js';
 import { markStale } from './staleFigures.js';
-import { preparedForRows } from '../storage/prepared.js';
 
-const CLEANING_COLUMNS = [
-  'machineId',
-  'id',
-  'statedAt',
-  'at',
-  'timing',
-  'receivedAt',
-  'durationMin',
-  'result',
-];
+const upsertCleanings = preparedUpsert('cleanings', {
+  key: ['machineId', 'id'],
+  fixed: ['statedAt', 'receivedAt', 'durationMin', 'result'],
+  changing: ['at', 'timing', 'lastSentAt', 'repeats'],
+});
 
-const insertCleanings = preparedForRows(CLEANING_COLUMNS, (db, rows) =>
-  db
-    .insertInto('cleanings')
-    .values(rows)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning(['machineId', 'id']),
-);
+// SQLite keeps the order of a cross join, and so looks each key up.
+const selectByKeys = preparedForRows(['machineId', 'id'], (db, keys) => {
+  const rows = keys.map(({ machineId, id }) => sql`(${machineId}, ${id})`);
+  return db
+    .selectFrom(sql`(values ${sql.join(rows)})`.as('sent'))
+    .crossJoin('cleanings')
+    .whereRef('machineId', '=', 'sent.column1')
+    .whereRef('id', '=', 'sent.column2')
+    .selectAll('cleanings');
+});
 
 /** Stores the readings' cleanings, and leaves in each reading only those not seen before. */
-export async function keepNewCleanings(tx, readings) {
+export async function keepNewCleanings(tx, readings, stateOf = () => ({ cleaningRoomAt: 0 })) {
   const withCleanings = readings.filter(({ cleanings }) => cleanings.length > 0);
   if (withCleanings.length === 0) return;
-  const sent = withCleanings.flatMap(({ cleanings }) => cleanings);
-  const fresh = new Set((await insertCleanings(tx, sent)).map(cleaningKey));
-  for (const reading of withCleanings) {
-    reading.cleanings = reading.cleanings.filter((cleaning) => fresh.delete(cleaningKey(cleaning)));
-  }
-  await markStale(
-    tx,
-    withCleanings.flatMap(({ cleanings }) => cleanings),
+  const cleaningsOf = ({ cleanings }) => cleanings;
+  const found = await selectByKeys(tx, withCleanings.flatMap(cleaningsOf));
+  const stored = new Map(found.map((cleaning) => [cleaningKey(cleaning), cleaning]));
+  const toWrite = withCleanings.flatMap((reading) =>
+    admitCleanings(reading, stored, stateOf(reading.machineId)),
   );
+  await upsertCleanings(tx, [...new Set(toWrite)]);
+  await markStale(tx, withCleanings.flatMap(cleaningsOf));
+}
+
+async function lastCleanedAt({ db }, { id, accountSince }) {
+  const last = await db
+    .selectFrom('cleanings')
+    .select('at')
+    .where('machineId', '=', id)
+    .where('at', '>=', accountSince)
+    .where('result', '=', 'complete')
+    .where('withdrawnAt', 'is', null)
+    .orderBy('at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last?.at ?? null;
+}
+
+/** Carries out a reading's `revision`, and adds to it what the monitor needs to know. */
+export async function reviseCleanings(tx, machine, revision) {
+  const ofMachine = (query) => query.where('machineId', '=', machine.id);
+  const isCovered = (eb) =>
+    eb('receivedAt', '>=', revision.since).or('lastSentAt', '>=', revision.since);
+  const covered = ofMachine(tx.db.selectFrom('cleanings')).selectAll().where(isCovered);
+  const { moved, doubles } = redateCleanings(await covered.execute(), revision);
+  if (moved.length === 0) return;
+  await upsertCleanings(tx, moved);
+  for (const { id } of doubles) {
+    await ofMachine(tx.db.deleteFrom('cleanings')).where('id', '=', id).execute();
+  }
+  const earliest = ({ machineId, at, wasAt }) => ({ machineId, at: Math.min(at, wasAt) });
+  await markStale(tx, moved.map(earliest));
+  Object.assign(revision, { moved, lastCleanedAt: await lastCleanedAt(tx, machine) });
 }

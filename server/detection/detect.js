@@ -2,25 +2,32 @@ import { intervene } from '../../rules/detection/interventions.js';
 import { monitorMachine } from '../../rules/detection/monitor.js';
 import { emptyOutcome } from '../../rules/detection/problems.js';
 import { alertUsers } from '../alerts/raising.js';
-import { groupBy } from '../groupBy.js';
-import { keepNewCleanings } from './cleaningTable.js';
+import { keepNewCleanings, reviseCleanings } from './cleaningTable.js';
+import { gracesOf, gracesOnceResumed, isAway } from './downtime.js';
 import { saveProblems } from './problemTable.js';
+import { findSilentRelays, noteRelaysHeard } from './relaySilence.js';
+import { gatherWarnings, readSubmission } from './senders.js';
 import { loadMachines, saveStates } from './stateTable.js';
 
 /** Stores what the monitor found for each `{machine, state, outcome}`, alerts included. */
 export async function saveOutcomes(tx, monitored) {
   await saveStates(tx, monitored);
   await saveProblems(tx, monitored);
+  await findSilentRelays(tx, monitored);
   await alertUsers(tx, monitored);
 }
 
-const contextOf = ({ now, service }, machine) => ({ machine, now, resumedAt: service.resumedAt });
-
 /** Applies one of rules/detection/interventions.js to those of the machines that are in service. */
 export async function interveneIn(tx, machineIds, intervention) {
+  const { now } = tx;
+  // A command may run while no server does. Silence then proves nothing, and is left to the server.
+  const isUnattended = isAway(tx);
+  const graces = isUnattended ? gracesOnceResumed(tx) : gracesOf(tx);
   const loaded = await loadMachines(tx, machineIds);
   for (const each of loaded) {
-    each.outcome = intervene(each.state, intervention, contextOf(tx, each.machine));
+    const { machine, state } = each;
+    each.outcome = intervene(state, intervention, { machine, now, graces });
+    if (isUnattended && state.nextDeadline !== null) state.nextDeadline = now;
   }
   await saveOutcomes(tx, loaded);
 }
@@ -28,26 +35,37 @@ export async function interveneIn(tx, machineIds, intervention) {
 /**
  * The one path from reports and deadlines to alerts, inside one transaction.
  *
- * Each submission is one request: `{machineIds, read(findMachine)}`, where `read` returns the
- * readings that its sender may give. `dueIds` are machines with a deadline to pass.
+ * Each submission is one request: `{machineIds, sender, received}`, with what `readReport` made of
+ * each report, to which this adds any further `fault` or `warnings`. `dueIds` are machines with a
+ * deadline to pass.
  */
 export async function detect(tx, submissions, dueIds) {
+  const { now } = tx;
   const ids = new Set(dueIds);
   for (const { machineIds } of submissions) for (const id of machineIds) ids.add(id);
   const loaded = new Map((await loadMachines(tx, [...ids])).map((each) => [each.machine.id, each]));
 
-  const requests = submissions.map(({ read }) => read((id) => loaded.get(id)?.machine));
-  await keepNewCleanings(tx, requests.flat());
-
-  const monitored = [];
-  const monitor = (machineId, readings) => {
-    const each = loaded.get(machineId);
-    if (!each.outcome) monitored.push(Object.assign(each, { outcome: emptyOutcome() }));
-    monitorMachine(each.state, readings, contextOf(tx, each.machine), each.outcome);
-  };
-  for (const readings of requests) {
-    for (const [id, own] of groupBy(readings, ({ machineId }) => machineId)) monitor(id, own);
+  const sent = submissions.filter(({ sender }) => sender);
+  await noteRelaysHeard(
+    tx,
+    sent.map(({ sender }) => sender),
+  );
+  const requests = sent.flatMap((submission) => readSubmission(submission, loaded, now));
+  const readings = requests.flatMap((request) => request.readings);
+  await keepNewCleanings(tx, readings, (machineId) => loaded.get(machineId).state);
+  for (const { machineId, revision } of readings) {
+    if (revision) await reviseCleanings(tx, loaded.get(machineId).machine, revision);
   }
-  for (const machineId of dueIds) monitor(machineId, []);
+
+  const [monitored, graces] = [[], gracesOf(tx)];
+  const monitor = (each, own) => {
+    if (!each.outcome) monitored.push(Object.assign(each, { outcome: emptyOutcome() }));
+    monitorMachine(each.state, own, { machine: each.machine, now, graces }, each.outcome);
+  };
+  for (const request of requests) {
+    gatherWarnings(request, now);
+    monitor(request.each, request.readings);
+  }
+  for (const machineId of dueIds) monitor(loaded.get(machineId), []);
   await saveOutcomes(tx, monitored);
 }

@@ -1,3 +1,4 @@
+import { withAbsence } from '../../rules/detection/graces.js';
 import { SECOND } from '../../rules/time/units.js';
 import { isCopy, newEpoch } from '../storage/cursor.js';
 
@@ -6,21 +7,36 @@ export const ALIVE_EVERY = 5 * SECOND;
 /** A server that could not write for this long was down, although its process lived. */
 export const LAPSE = 20 * SECOND;
 
-export const noteAlive = (tx) => tx.db.updateTable('service').set({ aliveAt: tx.now }).execute();
+export const isAway = ({ now, service: { aliveAt } }) => aliveAt !== null && now - aliveAt > LAPSE;
 
-/** Records that service is back, which gives machines that were online 10 minutes to report. */
+export const gracesOf = ({ service }) => JSON.parse(service.graces ?? '[]');
+
+export const gracesOnceResumed = (tx) => withAbsence(gracesOf(tx), tx.service.aliveAt, tx.now);
+
+export async function updateService(tx, fields) {
+  await tx.db.updateTable('service').set(fields).execute();
+  Object.assign(tx.service, fields);
+}
+
+export const noteAlive = (tx) => updateService(tx, { aliveAt: tx.now });
+
+/** Records that service is back, which gives machines time to report what it missed. */
 export async function noteResumed(tx) {
-  const { aliveAt } = tx.service;
-  if (aliveAt !== null && aliveAt < tx.now) {
+  const { now, service } = tx;
+  const { aliveAt, steppedBackFrom } = service;
+  if (aliveAt === null || aliveAt > now) return noteAlive(tx);
+  // A clock that was put back by mistake, and has now returned, skips time that was watched.
+  const hasReturned = steppedBackFrom !== null && steppedBackFrom <= now + LAPSE;
+  const startedAt = hasReturned ? Math.max(aliveAt, steppedBackFrom) : aliveAt;
+  if (startedAt < now) {
     await tx.db
       .insertInto('downtimes')
-      .values({ startedAt: aliveAt, endedAt: tx.now })
-      .onConflict((conflict) => conflict.column('startedAt').doUpdateSet({ endedAt: tx.now }))
+      .values({ startedAt, endedAt: now })
+      .onConflict((conflict) => conflict.column('startedAt').doUpdateSet({ endedAt: now }))
       .execute();
   }
-  const resumed = { aliveAt: tx.now, resumedAt: tx.now };
-  await tx.db.updateTable('service').set(resumed).execute();
-  Object.assign(tx.service, resumed);
+  const graces = JSON.stringify(gracesOnceResumed(tx));
+  await updateService(tx, { aliveAt: now, graces, steppedBackFrom: null });
 }
 
 /**
@@ -28,6 +44,6 @@ export async function noteResumed(tx) {
  * servers are taken to have kept the service up only if one of them has shown life lately.
  */
 export async function noteStarted(tx, { alone }) {
-  if (isCopy(tx.service)) await tx.db.updateTable('service').set({ epoch: newEpoch() }).execute();
-  await (alone || tx.now - tx.service.aliveAt > LAPSE ? noteResumed : noteAlive)(tx);
+  if (isCopy(tx.service)) await updateService(tx, { epoch: newEpoch() });
+  if (alone || isAway(tx) || tx.service.aliveAt === null) await noteResumed(tx);
 }

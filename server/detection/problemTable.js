@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { correctOutages, OFFLINE_AFTER } from '../../rules/detection/connectivity.js';
+import { correctPast } from '../../rules/detection/corrections.js';
 import { groupBy } from '../groupBy.js';
 import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
 import { markStale } from './staleFigures.js';
@@ -7,7 +7,10 @@ import { markStale } from './staleFigures.js';
 const upsertProblems = preparedUpsert('problems', {
   key: ['id'],
   fixed: ['machineId', 'type', 'slot'],
-  changing: ['flavorName', 'expiresAt', 'startedAt', 'endedAt', 'endedBy', 'clearsAt'],
+  changing: [
+    ...['flavorName', 'expiresAt', 'startedAt', 'endedAt', 'endedBy', 'clearsAt'],
+    ...['accountedFrom', 'accountedUntil'],
+  ],
 });
 
 // A partial index matches only a literal condition.
@@ -17,14 +20,13 @@ const selectOpen = preparedForList((db, ids) =>
   db.selectFrom('problems').selectAll().where('machineId', 'in', ids).where(IS_OPEN),
 );
 
-const selectPastOutages = prepared((db, param) =>
+const selectPast = prepared((db, param) =>
   db
     .selectFrom('problems')
     .selectAll()
     .where('machineId', '=', param('machineId'))
-    .where('type', '=', 'offline')
-    .where('startedAt', '<', param('to'))
-    .where('endedAt', '>', param('from')),
+    .where('startedAt', '<=', param('until'))
+    .where('endedAt', '>=', param('from')),
 );
 
 const saveLastProblemId = prepared((db, param) =>
@@ -61,11 +63,14 @@ async function writeProblems(tx, touched) {
   await markStale(tx, rows);
 }
 
-async function applyLateHeartbeats(tx, machineId, heartbeats) {
-  const from = Math.min(...heartbeats);
-  const to = Math.max(...heartbeats) + OFFLINE_AFTER;
-  const outages = await selectPastOutages(tx, { machineId, from, to });
-  await writeProblems(tx, [[machineId, correctOutages(outages, heartbeats)]]);
+async function applyCorrections(tx, machineId, corrections) {
+  const from = Math.min(...corrections.map((each) => each.from));
+  const until = Math.max(...corrections.map((each) => each.until));
+  const corrected = correctPast(await selectPast(tx, { machineId, from, until }), corrections);
+  if (corrected.length === 0) return;
+  await writeProblems(tx, [[machineId, corrected]]);
+  // A start that moved later leaves the days before it to be counted again.
+  await markStale(tx, [{ machineId, at: from }]);
 }
 
 export async function saveProblems(tx, monitored) {
@@ -75,8 +80,7 @@ export async function saveProblems(tx, monitored) {
     touched.map(({ machine, outcome }) => [machine.id, outcome.problems]),
   );
   for (const { machine, outcome } of monitored) {
-    const { lateHeartbeats } = outcome;
-    if (lateHeartbeats.length > 0) await applyLateHeartbeats(tx, machine.id, lateHeartbeats);
+    if (outcome.corrections.length > 0) await applyCorrections(tx, machine.id, outcome.corrections);
   }
   const withEnding = touched.filter(({ outcome }) => outcome.allClearBy !== null);
   for (const [endedBy, own] of groupBy(withEnding, ({ outcome }) => outcome.allClearBy)) {

@@ -3,6 +3,7 @@ import { MINUTE } from '../../rules/time/units.js';
 import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
 import { openProblemsOf } from './problemTable.js';
 import { fromAges, fromSlotColumn, toAges, toSlotColumn } from './slotColumn.js';
+import { markStale } from './staleFigures.js';
 
 // Most reports change only the first of these.
 const ROUTINE_COLUMNS = ['version', 'lastHeartbeat', 'updatedAt', 'slots', 'memory'];
@@ -13,6 +14,9 @@ const RARE_COLUMNS = [
   'onlineSince',
   'inServiceSince',
   'lastCleanedAt',
+  'relay',
+  'cleaningRoomAt',
+  'quirks',
 ];
 const STATE_COLUMNS = [...ROUTINE_COLUMNS, ...RARE_COLUMNS];
 
@@ -20,9 +24,19 @@ const STATE_COLUMNS = [...ROUTINE_COLUMNS, ...RARE_COLUMNS];
 // stored deadline, and with it an index, is left alone until it is this near.
 const DEADLINE_LEAD = 5 * MINUTE;
 
+// What is remembered only of a machine whose reports are unusual.
+const NO_QUIRKS = { clock: null, warnings: Object.freeze([]), lateSlots: null };
+
+const toQuirks = ({ clock, warnings, lateSlots }) =>
+  clock || warnings.length > 0 || lateSlots ? JSON.stringify({ clock, warnings, lateSlots }) : null;
+
 function toState(row, problems = []) {
-  if (row.memory === null) return newMachineState();
+  if (row.memory === null) {
+    const { firstHeartbeat, lastCleanedAt, inServiceSince } = row;
+    return { ...newMachineState(), firstHeartbeat, lastCleanedAt, inServiceSince };
+  }
   const [clockErrorMs, ages] = JSON.parse(row.memory);
+  const { clock, warnings, lateSlots } = row.quirks === null ? NO_QUIRKS : JSON.parse(row.quirks);
   return {
     firstHeartbeat: row.firstHeartbeat,
     lastHeartbeat: row.lastHeartbeat,
@@ -30,7 +44,12 @@ function toState(row, problems = []) {
     inServiceSince: row.inServiceSince,
     lastCleanedAt: row.lastCleanedAt,
     updatedAt: row.updatedAt,
+    relay: row.relay,
+    clock,
     clockErrorMs,
+    warnings,
+    lateSlots,
+    cleaningRoomAt: row.cleaningRoomAt,
     slots: fromSlotColumn(row.slots),
     takenAt: fromAges(ages, row.lastHeartbeat),
     problems,
@@ -53,6 +72,9 @@ function toRow({ machine, state, outcome }, { version, now }) {
     onlineSince: state.onlineSince,
     inServiceSince: state.inServiceSince,
     lastCleanedAt: state.lastCleanedAt,
+    relay: state.relay,
+    cleaningRoomAt: state.cleaningRoomAt,
+    quirks: toQuirks(state),
     updatedAt: state.updatedAt,
     slots: outcome.changed ? toSlotColumn(state.slots) : machine.slots,
     memory: JSON.stringify([state.clockErrorMs, ages]),
@@ -93,12 +115,17 @@ export const dueMachineIds = async (source, now, limit) =>
   (await selectDue(source, { now, limit })).map(({ machineId }) => machineId);
 
 export async function saveStates(tx, monitored) {
-  const [routine, whole] = [[], []];
+  const [routine, whole, begun] = [[], [], []];
   for (const each of monitored) {
     const row = toRow(each, tx);
     const isRoutine = RARE_COLUMNS.every((column) => row[column] === each.machine[column]);
     (isRoutine ? routine : whole).push(row);
+    if (row.firstHeartbeat !== each.machine.firstHeartbeat) {
+      const at = Math.min(row.firstHeartbeat, each.machine.firstHeartbeat ?? Infinity);
+      begun.push({ machineId: row.machineId, at });
+    }
   }
   await upsertRoutine(tx, routine);
   await upsertWhole(tx, whole);
+  await markStale(tx, begun);
 }

@@ -20,15 +20,21 @@ function measureRequests(app, registers) {
 
   const reports = new Counter({
     name: 'vmm_reports_total',
-    help: 'Reports in requests that were answered 200',
+    help: 'Reports with a valid token. A request that is refused whole counts as one',
     labelNames: ['result'],
+    registers,
+  });
+  const warnings = new Counter({
+    name: 'vmm_report_warnings_total',
+    help: 'Parts of accepted reports that could not be taken as sent',
     registers,
   });
   app.addHook('preSerialization', async ({ reporter }, { statusCode }, payload) => {
     if (reporter && statusCode === 200) {
       reports.inc({ result: 'accepted' }, payload.accepted);
       reports.inc({ result: 'rejected' }, payload.rejected.length);
-    }
+      warnings.inc(payload.warnings.length);
+    } else if (reporter && statusCode < 500) reports.inc({ result: 'rejected' });
     return payload;
   });
 }

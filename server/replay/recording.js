@@ -1,47 +1,58 @@
 import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
+import { toInstant } from '../../rules/reports/readings.js';
 import { toIso } from '../../rules/time/units.js';
 import { invalidInput } from '../errors.js';
-import { time } from '../http/schemas.js';
-import { compileSchema, describeFault } from '../http/validation.js';
-import { reportFault } from '../reports/reportSchema.js';
+import { readReport } from '../reports/readReport.js';
+import { readTime } from '../reports/readTime.js';
 import { Replay } from './replay.js';
 
 const PROGRESS_EVERY = 10_000;
 
 function parseUntil(until) {
-  const validate = compileSchema({ schema: time });
-  if (!validate(until)) throw invalidInput(describeFault(validate.errors, '--until'));
-  return Date.parse(until);
+  const time = readTime(until);
+  if (typeof time === 'string') return Date.parse(time);
+  throw invalidInput(
+    '--until must be an ISO 8601 time with an offset, such as 2027-01-06T14:00:00Z',
+  );
 }
 
-function readReport(text, replay, previousAt) {
-  let report;
+/** The instant of a report, which in an hour that comes twice is the one that keeps the order. */
+function instantOf({ at }, zone, previousAt) {
+  const earlier = toInstant(at, zone, -Infinity);
+  return earlier >= previousAt ? earlier : toInstant(at, zone);
+}
+
+function readLine(text, zones, previousAt) {
+  let given;
   try {
-    report = JSON.parse(text);
+    given = JSON.parse(text);
   } catch {
     return { fault: 'it is not JSON; a recording is UTF-8 text with one report on each line' };
   }
-  const fault = reportFault(report);
+  const { report, warnings, fault } = readReport(given);
   if (fault) return { fault };
-  if (!report.at) return { fault: 'a report in a recording must have "at"' };
-  if (!replay.knows(report.machineId)) {
-    return { fault: `machine ${report.machineId} is not in the fleet file` };
+  if (!report.at) {
+    const cause = warnings.find(({ part }) => part === 'at')?.message;
+    return { fault: cause ?? 'a report in a recording must have "at"' };
   }
-  const at = Date.parse(report.at);
+  const zone = zones.get(report.machineId);
+  if (!zone) return { fault: `machine ${report.machineId} is not in the fleet file` };
+  const at = instantOf(report, zone, previousAt);
   if (at < previousAt) {
-    return { fault: `${report.at} is before ${toIso(previousAt)}; reports must be in time order` };
+    return { fault: `${toIso(at)} is before ${toIso(previousAt)}; reports must be in time order` };
   }
-  return { report, at };
+  // The recording's own times are the clock, so nothing in it can show them to be wrong.
+  return { report: { ...report, at: toIso(at), sentAt: null }, at, warnings };
 }
 
-/** Streams a recording through a Replay, and returns its `alerts` and the count of `reports`. */
+/** Streams a recording through a Replay, and returns its `alerts`, `notifications` and count of `reports`. */
 export async function replayRecording(machines, path, { until, onProgress, onNotice }) {
   const end = until === undefined ? undefined : parseUntil(until);
   const replay = new Replay(machines);
+  const zones = new Map(machines.map(({ id, timezone }) => [id, timezone]));
   const input = path === '-' ? process.stdin : createReadStream(path);
   let [line, reports, lastAt] = [0, 0, -Infinity];
-  const notice = (machineId, text) => onNotice(`Line ${line}: ${machineId}: ${text}`);
 
   try {
     for await (const typed of createInterface({ input, crlfDelay: Infinity })) {
@@ -49,10 +60,12 @@ export async function replayRecording(machines, path, { until, onProgress, onNot
       // Trimming also drops a byte-order mark.
       const text = typed.trim();
       if (text === '') continue;
-      const { report, at, fault } = readReport(text, replay, lastAt);
+      const { report, at, warnings, fault } = readLine(text, zones, lastAt);
       if (fault) throw invalidInput(`${path}, line ${line}: ${fault}`);
       if (at > end) break;
-      replay.receive(report, at, notice);
+      for (const { message } of [...warnings, ...(replay.receive(report, at) ?? [])]) {
+        onNotice(`Line ${line}: ${report.machineId}: ${message}`);
+      }
       lastAt = at;
       if (++reports % PROGRESS_EVERY === 0) onProgress(reports);
     }
@@ -60,5 +73,5 @@ export async function replayRecording(machines, path, { until, onProgress, onNot
     input.destroy();
   }
   replay.runUntil(end ?? lastAt);
-  return { alerts: replay.alerts, reports };
+  return { alerts: replay.alerts, notifications: replay.notifications, reports };
 }

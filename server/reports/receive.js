@@ -1,44 +1,50 @@
-import { toReadings } from '../../rules/reports/readings.js';
-import { forbidden, invalidInput } from '../errors.js';
-import { isRelay, mayReportFor } from './reporters.js';
-import { reportFault } from './reportSchema.js';
+import { isRelay } from '../detection/senders.js';
+import { forbidden, invalidInput, Refusal } from '../errors.js';
+import { readReport } from './readReport.js';
+import { MOST_CLEANINGS } from './reportSchema.js';
 
 export const MOST_REPORTS = 1000;
+// Bounds how long one request can keep other machines' reports waiting.
+const MOST_CLEANINGS_IN_ALL = 10_000;
 
-/** Stores one report or a list, and resolves with the reply once the change is durable. */
-export async function receiveReports({ database, engine, log }, reporters, reporter, body) {
-  const arrivedAt = database.clock.now();
-  const isList = Array.isArray(body);
-  const reports = isList ? body : [body];
+const cleaningsIn = (report) =>
+  Array.isArray(report?.cleanings) ? Math.min(report.cleanings.length, MOST_CLEANINGS) : 0;
+
+function checkSize(reports) {
   if (reports.length > MOST_REPORTS) {
     throw invalidInput(`A request holds at most ${MOST_REPORTS} reports, not ${reports.length}`);
   }
-  const faults = reports.map(reportFault);
-  const isMalformed = Boolean(faults[0]);
-
-  const notices = [];
-  const onNotice = (machineId, text) => notices.push(`${machineId}: ${text}`);
-  const read = (findMachine) => {
-    const allowed = reports.filter((report, index) => {
-      if (faults[index]) return false;
-      if (mayReportFor(reporter, findMachine(report.machineId))) return true;
-      // The same words for a machine that does not exist, so a token cannot probe for IDs.
-      faults[index] = `This token may not report for a machine with the ID ${report.machineId}`;
-      return false;
-    });
-    return toReadings(allowed, { arrivedAt, fromRelay: isRelay(reporter), onNotice });
-  };
-  const machineIds = reports.filter((_, index) => !faults[index]).map((report) => report.machineId);
-  if (machineIds.length > 0) await engine.submit({ machineIds, read });
-  if (machineIds.length === 0 || faults.some(Boolean)) await reporters.recheck(reporter);
-  if (!isList && faults[0]) throw (isMalformed ? invalidInput : forbidden)(faults[0]);
-
-  if (notices.length > 0) {
-    log.warn(
-      { count: notices.length, first: notices.slice(0, 10) },
-      'report values were corrected',
-    );
+  const count = reports.reduce((sum, report) => sum + cleaningsIn(report), 0);
+  if (count > MOST_CLEANINGS_IN_ALL) {
+    const message = `A request holds at most ${MOST_CLEANINGS_IN_ALL} cleanings, not ${count}`;
+    throw new Refusal('too_large', `${message}. Send them in smaller parts.`, { status: 413 });
   }
-  const rejected = faults.flatMap((message, index) => (message ? { index, message } : []));
-  return { accepted: reports.length - rejected.length, rejected };
+}
+
+function toReply(received) {
+  const [rejected, warnings] = [[], []];
+  received.forEach((each, index) => {
+    if (each.fault) rejected.push({ index, message: each.fault });
+    else for (const { message } of each.warnings) warnings.push({ index, message });
+  });
+  return { accepted: received.length - rejected.length, rejected, warnings };
+}
+
+/** Stores one report or a list, and resolves with the reply once the change is durable. */
+export async function receiveReports({ engine, reporters, logFaults }, sender, body) {
+  const isList = Array.isArray(body);
+  const reports = isList ? body : [body];
+  checkSize(reports);
+  const received = reports.map(readReport);
+  const machineIds = received.flatMap(({ report }) => report?.machineId ?? []);
+  // A machine is told of on its own page even when it misspells its ID.
+  if (!isRelay(sender) && !machineIds.includes(sender.machineId)) machineIds.push(sender.machineId);
+  if (machineIds.length > 0) await engine.submit({ machineIds, sender, received });
+
+  const reply = toReply(received);
+  if (reply.accepted === 0 || reply.rejected.length > 0) await reporters.recheck(sender);
+  if (reply.rejected.length + reply.warnings.length > 0) logFaults(sender, received, reply);
+  const [{ report, fault } = {}] = received;
+  if (!isList && fault) throw (report ? forbidden : invalidInput)(fault);
+  return reply;
 }

@@ -1,10 +1,13 @@
 import { bearerToken } from '../http/bearer.js';
 import { integer, listOf, record, replies, string } from '../http/schemas.js';
+import { faultLog } from './faultLog.js';
 import { MOST_REPORTS, receiveReports } from './receive.js';
 import { Reporters } from './reporters.js';
 import { reportSchema } from './reportSchema.js';
 
 const BODY_LIMIT = 5 * 2 ** 20;
+
+const faults = listOf(record({ index: integer, message: string }));
 
 const schema = {
   summary: 'Report for one machine or many; answered once the change is durable',
@@ -13,13 +16,16 @@ const schema = {
   response: replies({
     200: record({
       accepted: integer,
-      rejected: listOf(record({ index: integer, message: string })),
+      rejected: faults,
+      warnings: faults,
     }),
   }),
 };
 
 export default async function reportRoutes(app, { services }) {
-  const reporters = new Reporters(services.database);
+  const { database, engine, log } = services;
+  const reporters = new Reporters(database);
+  const reception = { engine, reporters, logFaults: faultLog(log, database.clock) };
   app.decorateRequest('reporter', null);
   app.post('/reports', {
     schema,
@@ -31,6 +37,6 @@ export default async function reportRoutes(app, { services }) {
       reply.header('x-content-type-options', 'nosniff');
       request.reporter = await reporters.find(bearerToken(request));
     },
-    handler: ({ reporter, body }) => receiveReports(services, reporters, reporter, body),
+    handler: ({ reporter, body }) => receiveReports(reception, reporter, body),
   });
 }

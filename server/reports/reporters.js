@@ -1,30 +1,22 @@
 import { hashToken, isTokenOf } from '../users/secrets.js';
+import { isRelay } from '../detection/senders.js';
 import { unauthorized } from '../errors.js';
 import { prepared } from '../storage/prepared.js';
-
-// A reporter is `{machineId, hash}` for a machine's own token, or `{accountId}` for a relay's,
-// where null means every account.
 
 const selectMachine = prepared((db, param) =>
   db.selectFrom('machines').select('id').where('reportTokenHash', '=', param('hash')),
 );
 
 const selectRelay = prepared((db, param) =>
-  db.selectFrom('relays').select('accountId').where('tokenHash', '=', param('hash')),
+  db
+    .selectFrom('relays')
+    .select(['name', 'accountId', 'lastSeenAt'])
+    .where('tokenHash', '=', param('hash')),
 );
 
-export const isRelay = (reporter) => reporter.machineId === undefined;
-
-/** `machine` is its row as the storing transaction sees it, if there is one. */
-export function mayReportFor(reporter, machine) {
-  if (!machine) return false;
-  if (!isRelay(reporter)) return reporter.hash === machine.reportTokenHash;
-  return reporter.accountId === null || reporter.accountId === machine.accountId;
-}
-
 /**
- * Finds who a token belongs to. Machines' tokens are remembered, which spares each report a read.
- * That is safe because `mayReportFor` checks the token again where the report is stored.
+ * Finds the sender that a token belongs to. Machines' tokens are remembered, which spares each report a read.
+ * That is safe because the token is checked again where the report is stored.
  */
 export class Reporters {
   #machineIds = new Map();

@@ -1,9 +1,15 @@
 import { MemoryFleet } from '../../../memory/memoryFleet.js';
-import { toReadings } from '../../reports/readings.js';
 import { MINUTE, toIso } from '../../time/units.js';
 
 export const START = Date.parse('2027-01-06T14:00:00Z');
-export const MACHINE = { id: 'BL-42', storeNumber: '1234', cleaningIntervalHours: 24 };
+export const MACHINE = {
+  id: 'BL-42',
+  storeNumber: '1234',
+  accountId: 'corner-mart',
+  accountName: 'Corner Mart',
+  timezone: 'America/Chicago',
+  cleaningIntervalHours: 24,
+};
 
 /** One machine and one user, on a clock that the test moves. */
 export class Timeline {
@@ -31,7 +37,7 @@ export class Timeline {
   }
 
   alertsOf(userId) {
-    return [...this.fleet.users.get(userId).alerts.values()];
+    return this.fleet.inboxes.records(userId);
   }
 
   get messages() {
@@ -44,7 +50,7 @@ export class Timeline {
 
   report(...reports) {
     const full = reports.map((report) => ({ machineId: MACHINE.id, ...report }));
-    const readings = toReadings(full, { arrivedAt: this.now, fromRelay: false });
+    const readings = this.fleet.machines.get(MACHINE.id).read(full, this.now);
     const outcome = this.fleet.monitor(MACHINE.id, readings, this.now);
     this.changes.push(...outcome.changes);
   }
@@ -70,7 +76,7 @@ export class Timeline {
 
   ring() {
     return this.fleet.inboxes
-      .deliveries('user', 'phone', 'granted', this.now)
-      .show.map(({ type }) => type);
+      .deliveries('user', { deviceId: 'phone', permission: 'granted' }, this.now)
+      .alerts.map(({ type }) => type);
   }
 }

@@ -1,0 +1,86 @@
+import { DAY, MINUTE } from '../time/units.js';
+import { bestTime, isRestarting, LONGEST_RETRY, REPORTED_WITHIN } from './senderClock.js';
+import { addWarning } from './warnings.js';
+
+// A machine may store this many cleanings at once, and earns the room back at the daily rate.
+const MOST_AT_ONCE = 2000;
+const MOST_A_DAY = 100;
+const COST = DAY / MOST_A_DAY;
+const OVER_LIMIT = `A machine may store ${MOST_AT_ONCE} cleanings at once, then ${MOST_A_DAY} a day. Those beyond were not stored`;
+
+/** A sender that repeats a cleaning this often does so by habit, and not as a retry. */
+const HABIT = 3;
+
+/** What makes a cleaning the same one when it is sent again. */
+export const cleaningId = (statedAt, result) =>
+  result === 'complete' ? String(statedAt) : `${statedAt}-${result}`;
+
+export const cleaningKey = ({ machineId, id }) => `${id} ${machineId}`;
+
+const mayRecur = ({ statedAt, at }) => isRestarting(statedAt - at);
+
+// A clock that restarts gives each day's cleaning the same time. What happened after `first` was
+// last sent is another cleaning.
+function isAnother(cleaning, first) {
+  const lastSentAt = first.lastSentAt ?? first.receivedAt ?? first.at;
+  if (!cleaning.isGuess) return cleaning.at > lastSentAt + REPORTED_WITHIN;
+  return cleaning.at > lastSentAt + LONGEST_RETRY && (first.repeats ?? 0) < HABIT;
+}
+
+function takeRoom(state, now) {
+  const fullAt = now + MOST_AT_ONCE * COST;
+  const usedUntil = Math.max(now, Math.min(state.cleaningRoomAt, fullAt)) + COST;
+  if (usedUntil <= fullAt) state.cleaningRoomAt = usedUntil;
+  return usedUntil <= fullAt;
+}
+
+/**
+ * Leaves in a reading only the cleanings that are new, and adds them to `stored`: a Map by
+ * `cleaningKey` that holds at least any stored under the keys sent. Returns those to write.
+ */
+export function admitCleanings(reading, stored, state) {
+  const toWrite = [];
+  let isOverLimit = false;
+  reading.cleanings = reading.cleanings.filter((cleaning) => {
+    const { receivedAt } = cleaning;
+    const first = stored.get(cleaningKey(cleaning));
+    const isNew = !first || (mayRecur(cleaning) && isAnother(cleaning, first));
+    if (isNew && !takeRoom(state, receivedAt)) return !(isOverLimit = true);
+    if (first && mayRecur(cleaning)) {
+      const repeats = isNew ? 0 : Math.min(HABIT, (first.repeats ?? 0) + 1);
+      toWrite.push(Object.assign(first, { lastSentAt: receivedAt, repeats }));
+    }
+    if (!isNew) return false;
+    if (first) cleaning.id += `-${receivedAt}`;
+    stored.set(cleaningKey(cleaning), Object.assign(cleaning, { lastSentAt: null, repeats: null }));
+    return toWrite.push(cleaning);
+  });
+  if (isOverLimit) addWarning(reading, 'cleanings', OVER_LIMIT);
+  return toWrite;
+}
+
+/**
+ * Dates again, in place, those of a machine's cleanings that a reading's `revision` covers, and
+ * returns `{moved, doubles}`. Each of `moved` has the time that it `wasAt`. `doubles` turned out to
+ * be a retry of another in `cleanings`, and are to be deleted.
+ */
+export function redateCleanings(cleanings, { clock, since }) {
+  const moved = [];
+  for (const cleaning of cleanings) {
+    const { userId, statedAt, receivedAt, at: wasAt, timing } = cleaning;
+    const isCovered = timing === 'estimated' ? receivedAt >= since : receivedAt > since;
+    const best = isCovered && !userId && bestTime(clock, statedAt, receivedAt);
+    if (!best || (best.at === wasAt && best.timing === timing)) continue;
+    moved.push(Object.assign(cleaning, best, { wasAt }));
+  }
+  const isDouble = (later) =>
+    later.id !== cleaningId(later.statedAt, later.result) &&
+    cleanings.some(
+      ({ statedAt, result, receivedAt, at }) =>
+        statedAt === later.statedAt &&
+        result === later.result &&
+        receivedAt < later.receivedAt &&
+        Math.abs(at - later.at) < 5 * MINUTE,
+    );
+  return { moved, doubles: moved.filter(isDouble) };
+}

@@ -1,0 +1,159 @@
+import { DAY, HOUR, MINUTE, SECOND } from '../time/units.js';
+
+// What is known of the clock that dates one machine's reports, be it the machine's or a relay's.
+//   known   {errorMs, since, seenAt}: how far ahead it is, and when that was first and last seen
+//   before  what was known until then, since a backlog may reach back past the change; or null
+//   doubt   {errorMs, since, seenAt, count, isLikely}: another error, not yet proved; or null
+// An old time alone is never likely to mean a wrong clock, because a backlog looks the same.
+
+/** Two clocks this close are the same. */
+const SAME = 30 * SECOND;
+/** A current report may have been this long on its way. */
+const LONGEST_DELAY = 2 * MINUTE;
+/** No true time is older. */
+export const FURTHEST_BACK = 730 * DAY;
+/** How long after something happened a machine that is in touch reports it. */
+export const REPORTED_WITHIN = 15 * MINUTE;
+/** The same times after this long are a new day of a clock that restarts, and no longer a retry. */
+export const LONGEST_RETRY = 12 * HOUR;
+const STEADY_FOR = 45 * SECOND;
+
+/** Such a clock counts from a fixed date at each start, so it states the same times again. */
+export const isRestarting = (errorMs) => errorMs < -DAY;
+
+/** A clock that was right at `seenAt`, or with 0 is only assumed to be. */
+export const rightClock = (seenAt) => ({
+  known: { errorMs: 0, since: 0, seenAt },
+  before: null,
+  doubt: null,
+});
+
+/** Whether `rightClock` says as much, so that nothing need be stored. */
+export const isSimplyRight = ({ known, before, doubt }, now) =>
+  known.errorMs === 0 && !doubt && (!before || now - known.since > DAY);
+
+/** The error worth telling people about, or 0. */
+export function noticeableError({ known, doubt }) {
+  const { errorMs } = doubt?.isLikely ? doubt : known;
+  return Math.abs(errorMs) > LONGEST_DELAY ? errorMs : 0;
+}
+
+const isPossible = (time, until) => time <= until + SAME && time > until - FURTHEST_BACK;
+export const isCurrent = (time, now) => time <= now + SAME && time >= now - LONGEST_DELAY;
+const rounded = (errorMs, within = SAME) => (Math.abs(errorMs) <= within ? 0 : errorMs);
+
+const confirmed = ({ known, before, doubt }, errorMs, now) => ({
+  clock: { known: { errorMs, since: known.since, seenAt: now }, before, doubt: null },
+  isRevised: doubt?.hasGuessed ?? false,
+});
+
+const changed = ({ known }, errorMs, since, now) => ({
+  clock: {
+    known: { errorMs, since, seenAt: now },
+    before: known.seenAt ? known : null,
+    doubt: null,
+  },
+  isRevised: true,
+});
+
+function observeSentAt(clock, sentAt, now) {
+  const { known } = clock;
+  // A narrower bound on the way back keeps an error near the bound from coming and going.
+  const errorMs = rounded(sentAt - now, known.errorMs === 0 ? SAME : SAME / 3);
+  if (Math.abs(errorMs - known.errorMs) <= SAME) return confirmed(clock, errorMs, now);
+  const isRetry = sentAt - known.errorMs === known.seenAt && now - known.seenAt < LONGEST_RETRY;
+  if (isRetry && isRestarting(known.errorMs)) return { clock, isRevised: false };
+  return changed(clock, errorMs, now, now);
+}
+
+/** The time of a request that says most about the clock now. One stray time says nothing. */
+function witnessOf(times, { errorMs }, now) {
+  const last = times.at(-1);
+  if (times.length === 1 || isCurrent(last - errorMs, now)) return last;
+  const possible = times.filter((time) => isPossible(time - errorMs, now));
+  const impossible = times.filter((time) => !isPossible(time - errorMs, now));
+  const witnesses = impossible.length > 1 ? impossible : possible;
+  const fallsOnce = witnesses.filter((time, index) => time < witnesses[index - 1]).length === 1;
+  const hasRestarted = isRestarting(witnesses[0] - now) && fallsOnce && witnesses.length > 2;
+  return hasRestarted ? witnesses.at(-1) : Math.max(...witnesses);
+}
+
+function isLikelyWrong(stated, known, now) {
+  const time = stated - known.errorMs;
+  if (!isPossible(time, now) || isCurrent(stated, now)) return true;
+  const slack = now - time > LONGEST_RETRY ? REPORTED_WITHIN : -REPORTED_WITHIN;
+  return isRestarting(known.errorMs) && time < known.seenAt + slack;
+}
+
+/** A backlog's lag shrinks and a retry's grows. Only a wrong clock's stays as it is. */
+function nextDoubt({ known, doubt }, stated, now) {
+  const errorMs = stated - now;
+  const isLikely = isLikelyWrong(stated, known, now);
+  const hasGuessed = isLikely || Boolean(doubt?.hasGuessed);
+  const leeway = doubt && Math.min(MINUTE, Math.max(SAME / 2, (now - doubt.since) / 4));
+  if (!doubt || Math.abs(errorMs - doubt.errorMs) > leeway) {
+    return { errorMs, since: now, seenAt: now, count: 1, isLikely, hasGuessed };
+  }
+  return now - doubt.seenAt < SAME / 3 ? doubt : { ...doubt, seenAt: now, count: doubt.count + 1 };
+}
+
+function isSteady({ known, doubt }) {
+  // A long lag that could be a backlog needs one more sighting, as a mistake would move it far.
+  const mayBeBacklog = !doubt.isLikely && known.errorMs - doubt.errorMs > REPORTED_WITHIN;
+  return doubt.seenAt - doubt.since >= STEADY_FOR && doubt.count >= (mayBeBacklog ? 3 : 2);
+}
+
+/**
+ * Learns from one request that arrived at `now`, and returns `{clock, isRevised}`. `times` are its
+ * reports' own, in the order sent. With `isRevised`, what was dated since the old clock's
+ * `known.seenAt` should be dated again.
+ */
+export function observeClock(clock, { sentAt = null, times, isRelayRight = false }, now) {
+  if (sentAt !== null) return observeSentAt(clock, sentAt, now);
+  if (times.length === 0) return { clock, isRevised: false };
+  const { known } = clock;
+  const stated = witnessOf(times, known, now);
+  if (isCurrent(stated - known.errorMs, now)) {
+    // Delay only ever makes a clock look slower.
+    const errorMs = rounded(stated - now) && rounded(Math.max(known.errorMs, stated - now));
+    return confirmed(clock, errorMs, now);
+  }
+  const doubted = { ...clock, doubt: nextDoubt(clock, stated, now) };
+  const { errorMs, since, isLikely } = doubted.doubt;
+  if (isRelayRight && !isLikely && known.errorMs === 0) return { clock, isRevised: false };
+  if (!isSteady(doubted)) return { clock: doubted, isRevised: false };
+  const best = Math.max(errorMs, stated - now);
+  return changed(clock, isCurrent(now + best, now) ? 0 : best, since, now);
+}
+
+/** Each error that the clock may have had, likeliest first, with the stretch in which it had it. */
+function erasOf({ known, before, doubt }, now) {
+  const after = (earlier) => (earlier?.seenAt ? earlier.seenAt - REPORTED_WITHIN : -Infinity);
+  // Unseen, a clock that restarts may have done so more than once.
+  const sureFrom = before && isRestarting(known.errorMs) ? known.since - REPORTED_WITHIN : 0;
+  const eras = [{ errorMs: known.errorMs, from: after(before), until: now, sureFrom }];
+  if (doubt?.isLikely) {
+    eras.unshift({ errorMs: doubt.errorMs, from: after(known), until: now, sureFrom: Infinity });
+  }
+  if (before) {
+    const until = Math.min(known.since, now);
+    eras.push({ errorMs: before.errorMs, from: after(before), until, sureFrom: 0 });
+  }
+  if (isRestarting(known.errorMs)) eras.push({ errorMs: 0, from: now, until: now, sureFrom: 0 });
+  return eras;
+}
+
+/**
+ * The best `{at, timing}` for a time that arrived at `now`, or null if no error of the clock makes
+ * it possible. `timing` is `stated`, `corrected`, or `estimated` when it is not certain.
+ */
+export function bestTime(clock, stated, now) {
+  const possible = erasOf(clock, now).filter((era) => isPossible(stated - era.errorMs, era.until));
+  if (possible.length === 0) return null;
+  const fitting = possible.filter((era) => stated - era.errorMs >= era.from);
+  const rivals = fitting.length > 0 ? fitting : possible;
+  const [{ errorMs, sureFrom }] = rivals;
+  const at = Math.min(stated - errorMs, now);
+  const isSure = at >= sureFrom && rivals.every((era) => Math.abs(era.errorMs - errorMs) <= MINUTE);
+  return { at, timing: !isSure ? 'estimated' : errorMs === 0 ? 'stated' : 'corrected' };
+}
