@@ -1,4 +1,4 @@
-import { foldForSearch, searchText } from '../machines/search.js';
+import { foldForSearch } from '../machines/search.js';
 
 export const isOpen = ({ resolvedAt }) => resolvedAt === null;
 
@@ -19,14 +19,20 @@ export const searchTerms = (search = '') =>
     .replace(/^# ?|store ?# ?/g, 'store ')
     .match(/store \S*\d\S*|\S+/g) ?? [];
 
-export const placeSearchText = ({ machineId, storeNumber, accountName, siteName }) =>
-  searchText([`Store ${storeNumber}:`, machineId, accountName, siteName]);
+// The bar keeps "Corner Store" and "12 Main St" from reading as store 12.
+const searchText = (fields) => foldForSearch(fields.join(' | '));
+
+const placeFields = ({ machineId, storeNumber, accountName, siteName }) => [
+  `Store ${storeNumber}:`,
+  machineId,
+  accountName,
+  siteName,
+];
+
+export const placeSearchText = (place) => searchText(placeFields(place));
 
 export const alertSearchText = (alert) =>
-  [
-    placeSearchText(alert),
-    searchText([alert.message.replace('Store #', 'Store '), ...flavorsOf(alert)]),
-  ].join('\n');
+  searchText([...placeFields(alert), alert.message.replace('#', ''), ...flavorsOf(alert)]);
 
 /** Clearing tidies the list. It must not hide what is still wrong, or what a link points at. */
 export const showsCleared = ({ open, summaryId }) => Boolean(open || summaryId);
