@@ -1,9 +1,10 @@
 import { resolve } from 'node:path';
 import { Option } from 'commander';
 import { mailNotices, readMailSettings } from '../channels/mail/settings.js';
+import { ntfyNotices, readNtfySettings } from '../channels/ntfy/settings.js';
 import { VERSION } from '../version.js';
+import { withChannelOptions } from './channelOptions.js';
 import { tuneHeapForServing } from './heap.js';
-import { withMailOptions } from './mailOptions.js';
 import { metricsHostOption, metricsPortOption, trustProxyOption } from './operationOptions.js';
 import { openChosenDatabase, portOption } from './options.js';
 import { print, tell } from './output.js';
@@ -16,6 +17,7 @@ async function serve({ host, port, webDir: givenWebDir, logLevel, trustProxy }, 
   const { metricsHost, metricsPort } = command.opts();
   const metrics = metricsPort === undefined ? undefined : { host: metricsHost, port: metricsPort };
   const mail = readMailSettings(command.opts());
+  const ntfy = readNtfySettings(command.opts());
   // Loaded here, so that the other commands start without the HTTP server's modules.
   const { createLog } = await import('../operations/log.js');
   const { startService } = await import('../service.js');
@@ -32,6 +34,7 @@ async function serve({ host, port, webDir: givenWebDir, logLevel, trustProxy }, 
       webDir,
       log,
       mail,
+      ntfy,
       trustProxy,
       metrics,
     });
@@ -39,7 +42,7 @@ async function serve({ host, port, webDir: givenWebDir, logLevel, trustProxy }, 
     const { url, metricsUrl } = service;
     log.info({ version: VERSION, database: database.dialect, url, metricsUrl }, 'started');
     if (!hasWebApp(webDir)) tell('The web app is not built, so only the API is served.');
-    mailNotices(command.opts()).forEach(tell);
+    [mailNotices, ntfyNotices].flatMap((notices) => notices(command.opts())).forEach(tell);
     print(`Listening on ${url}`);
     await stopping;
     await service.stop();
@@ -50,7 +53,7 @@ async function serve({ host, port, webDir: givenWebDir, logLevel, trustProxy }, 
 }
 
 export default function serveCommand(program) {
-  withMailOptions(program.command('serve'))
+  withChannelOptions(program.command('serve'))
     .description('run the service: the API, detection and the web app')
     .addOption(
       new Option('--host <address>', 'the address to listen on')

@@ -7,6 +7,7 @@ import { countAttempt, forgetAttempt, hasMark, setMark } from './attemptTable.js
 
 const GUESSES = { windowMs: 15 * MINUTE, perPerson: 10, perEmail: 100, perAddress: 100 };
 const CODE_REQUESTS = { windowMs: HOUR, perPerson: 5, perEmail: 20, perAddress: 100 };
+const TEST_MESSAGES = { windowMs: 15 * MINUTE, most: 10 };
 const FAMILIAR_FOR = 90 * DAY;
 const WRONG_GUESSES = ['invalid_credentials', 'wrong_password', 'not_recognised'];
 
@@ -46,6 +47,10 @@ export class RateLimits {
   /** Each request counts, since each may send an e-mail. */
   async requestCode(request) {
     await countAttempt(this.database, await this.#strangerCounters('send', request, CODE_REQUESTS));
+  }
+
+  async sendTest({ session }) {
+    await countAttempt(this.database, [{ key: keyOf('test', session.userId), ...TEST_MESSAGES }]);
   }
 
   // By session, so that whoever stole one cannot keep its owner from changing the password.

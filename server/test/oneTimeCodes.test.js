@@ -114,3 +114,26 @@ test("without SMTP, asking for a code leaves the operator's code valid", async (
   assert.equal(unknown.code, 1);
   assert.match(unknown.stderr, /There is no user x@example.com/);
 });
+
+test('a code that could not be sent replaces nothing, and one that was sent does', async (t) => {
+  const world = await startMailWorld(t);
+  const codeIn = ({ text }) => /Your code: (\S+)/.exec(text)[1];
+  async function ask() {
+    await askForCode(world);
+    await world.service.mailer.codesSent();
+  }
+  const operators = await newCode(world);
+  let unsent;
+  world.smtp.onMessage = (message) => {
+    unsent = codeIn(message);
+    throw new Error('Mailbox busy');
+  };
+  await ask();
+  assert.deepEqual([await statusOf(world, unsent), await statusOf(world, operators)], [401, 200]);
+
+  const replaced = await newCode(world);
+  world.smtp.onMessage = () => {};
+  await ask();
+  const sent = codeIn(world.smtp.messages[0]);
+  assert.deepEqual([await statusOf(world, replaced), await statusOf(world, sent)], [401, 200]);
+});

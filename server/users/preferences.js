@@ -12,7 +12,7 @@ import { canonicalTimezone } from '../timezones.js';
 const newNtfyTopic = () => `vmm-${randomBytes(16).toString('hex')}`;
 
 const selectUsers = preparedForList((db, ids) =>
-  db.selectFrom('users').select(['id', 'preferences', 'ntfyTopic']).where('id', 'in', ids),
+  db.selectFrom('users').select(['id', 'email', 'preferences', 'ntfyTopic']).where('id', 'in', ids),
 );
 
 const preferencesOf = (user) => withDefaults(JSON.parse(user.preferences));
@@ -23,9 +23,15 @@ export async function loadPreferences(source, userIds) {
   return new Map(users.map((user) => [user.id, preferencesOf(user)]));
 }
 
-export async function readPreferences(source, userId) {
+/** `{id, email, ntfyTopic, preferences}`, or undefined for a user who has been removed. */
+export async function readRecipient(source, userId) {
   const [user] = await selectUsers(source, [userId]);
-  return { userId, ...preferencesOf(user), ntfyTopic: user.ntfyTopic };
+  return user && { ...user, preferences: preferencesOf(user) };
+}
+
+export async function readPreferences(source, userId) {
+  const { preferences, ntfyTopic } = await readRecipient(source, userId);
+  return { userId, ...preferences, ntfyTopic };
 }
 
 export function updatePreferences(database, userId, update) {
@@ -49,7 +55,7 @@ export function updatePreferences(database, userId, update) {
 
 export const replaceNtfyTopic = (database, userId) =>
   database.write(async (tx) => {
-    const changes = { ntfyTopic: newNtfyTopic() };
+    const changes = { ntfyTopic: newNtfyTopic(), alertsVersion: tx.version };
     await tx.db.updateTable('users').set(changes).where('id', '=', userId).execute();
     return readPreferences(tx, userId);
   });

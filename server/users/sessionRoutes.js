@@ -6,6 +6,7 @@ import {
   line,
   noContent,
   oneOf,
+  orNull,
   record,
   replies,
   string,
@@ -21,10 +22,20 @@ import {
 } from './sessions.js';
 import { LONGEST_EMAIL, toUserRecord } from './users.js';
 
-const user = record({ id: string, email: string, role: oneOf(ROLES), createdAt: time });
+const user = record({
+  id: string,
+  email: string,
+  name: orNull(string),
+  role: oneOf(ROLES),
+  createdAt: time,
+});
 const email = line(LONGEST_EMAIL);
 const password = { ...string, maxLength: PASSWORD_LENGTH.max };
 const installationId = { ...line(100), minLength: 1, description: 'Names the device' };
+
+// Every browser calls itself Mozilla, and the phone app does not.
+const isDesktopBrowser = ({ headers: { 'user-agent': agent = '' } }) =>
+  agent.startsWith('Mozilla/') && !/Android|Mobile/.test(agent);
 
 export default function sessionRoutes(app, { database, mailer, limits }) {
   const signIn = {
@@ -39,7 +50,8 @@ export default function sessionRoutes(app, { database, mailer, limits }) {
       throw invalidInput('The body must have a password or a code');
     }
     const check = body.password === undefined ? signInWithCode : signInWithPassword;
-    return limits.signIn(request, () => check(database, body));
+    const device = { installationId: body.installationId, onPhone: !isDesktopBrowser(request) };
+    return limits.signIn(request, () => check(database, { ...body, device }));
   });
 
   const methods = {

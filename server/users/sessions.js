@@ -13,25 +13,26 @@ const SLIDE_EVERY = HOUR;
  * Returns `{token, user}`. The sessions of one `installationId` are one device. Until
  * `mayResetUntil`, the session needs no old password to set one.
  */
-export async function openSession(tx, user, { installationId, mayResetUntil = 0 } = {}) {
+export async function openSession(tx, user, { installationId, onPhone, mayResetUntil = 0 } = {}) {
   const [id, token] = [randomUUID(), newToken('session')];
   // Hashed, so that no client can name another user's device, or the mailbox, as its own.
   const deviceId = installationId ? hashToken(`${user.id} ${installationId}`) : id;
+  const device = { deviceId, onPhone: onPhone ? 1 : 0 };
   const times = { createdAt: tx.now, lastUsedAt: tx.now, mayResetUntil };
   await tx.db
     .insertInto('sessions')
-    .values({ id, tokenHash: hashToken(token), userId: user.id, deviceId, ...times })
+    .values({ id, tokenHash: hashToken(token), userId: user.id, ...device, ...times })
     .execute();
   return { token, user: toUserRecord(user) };
 }
 
-export async function signInWithPassword(database, { email, password, installationId }) {
+export async function signInWithPassword(database, { email, password, device }) {
   const user = await findUser(database, email);
   if (!(await verifyPassword(password, user?.passwordHash))) throw invalidCredentials();
   return database.write(async (tx) => {
     // The password may have been replaced while it was being checked.
     if ((await findUser(tx, email))?.passwordHash !== user.passwordHash) throw invalidCredentials();
-    return openSession(tx, user, { installationId });
+    return openSession(tx, user, device);
   });
 }
 

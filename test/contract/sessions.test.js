@@ -8,7 +8,7 @@ const { email } = TECHNICIAN;
 contract('a password opens a session, and signing out ends it', async ({ backend, withToken }) => {
   const proof = { email: email.toUpperCase(), password: backend.password };
   const { token, user } = await withToken().post('/sessions', proof);
-  assert.deepEqual(Object.keys(user).sort(), ['createdAt', 'email', 'id', 'role']);
+  assert.deepEqual(Object.keys(user).sort(), ['createdAt', 'email', 'id', 'name', 'role']);
   assert.deepEqual([user.email, user.role], [email, 'technician']);
 
   const api = withToken(token);

@@ -1,81 +1,79 @@
+import { hash } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
-import { SECOND } from '../../../rules/time/units.js';
-import { issueCode } from '../../users/oneTimeCodes.js';
+import { MINUTE } from '../../../rules/time/units.js';
+import { sendCode } from '../../users/oneTimeCodes.js';
 import { findUser } from '../../users/users.js';
-import { AlertMailing } from './alertMailing.js';
-import { alertMail, codeMail } from './messages.js';
+import { reasonOf, SendFailure } from '../sending.js';
+import { alertMail, codeMail, testMail } from './messages.js';
 
-// Well inside the time for which an alert is reserved, so that no other server sends it meanwhile.
-const SEND_TIMEOUT = 30 * SECOND;
-// How long a stopping server waits for messages that are under way.
-const STOP_GRACE = 3 * SECOND;
+const LONGEST_QUOTE = 200;
 
-/** All that the service sends through the operator's SMTP server. */
+function toFailure(error) {
+  const { command, response, responseCode } = error;
+  if (!responseCode) {
+    return new SendFailure('The mail server could not be reached.', { cause: error });
+  }
+  // Any other fault may be in the settings or the network, and be mended while the alert matters.
+  const isForGood = command === 'DATA' && responseCode >= 500;
+  const quote = response.replace(/\p{Cc}+/gu, ' ').slice(0, LONGEST_QUOTE);
+  return new SendFailure(`The mail server refused it: ${quote}`, { cause: error, isForGood });
+}
+
+/** All that the service sends through the operator's SMTP server. It is a channel of the Outbox. */
 export class Mailer {
+  name = 'email';
+  preference = 'emailCritical';
+  takes = { onlyCritical: true, onlyUntold: true, delay: 2 * MINUTE };
+  atOnce = 4;
+  longestRetry = 5 * MINUTE;
+
   #transport;
-  #alerts;
-  #sending = new Set();
   #codesUnderWay = new Set();
-  #hasStopped = false;
 
   /** Takes the result of `readMailSettings`. `publicUrl` may be set later, before any alert. */
-  constructor(database, log, { smtp, from, publicUrl, sendTimeout = SEND_TIMEOUT }) {
-    Object.assign(this, { database, log, from, publicUrl, sendTimeout });
+  constructor({ database, log, timeLimit }, { smtp, from, publicUrl }) {
+    Object.assign(this, { database, log, timeLimit, from, publicUrl });
     const headers = { 'Auto-Submitted': 'auto-generated' };
     this.#transport = createTransport(smtp, { from, headers });
-    this.#alerts = new AlertMailing(database, log, (address, alert) =>
-      this.#send(address, {
-        ...alertMail(alert, this.publicUrl),
-        // The same for a retry, so that a mailbox can drop a message that did arrive after all.
-        messageId: `<alert-${alert.id}@${from.address.split('@')[1]}>`,
-      }),
-    );
   }
 
-  sendAlerts() {
-    return this.#alerts.run();
+  send(user, notification) {
+    // The same for a retry, so that a mailbox can drop a message that did arrive after all.
+    const key = hash('sha1', [user.id, ...[...notification.alertIds].sort()].join());
+    return this.#send(user, {
+      ...alertMail(notification, this.publicUrl, this.database.clock.now()),
+      messageId: `<alert-${key}@${this.from.address.split('@')[1]}>`,
+    });
+  }
+
+  sendTest(user) {
+    return this.#send(user, testMail);
   }
 
   /** Returns at once, so that the caller's timing cannot tell whether the address is known. */
   sendCode(email) {
-    const underWay = this.#issueAndSendCode(email)
-      .catch(({ message }) => this.log.error({ reason: message }, 'could not e-mail a code'))
+    const underWay = this.#sendCodeIfKnown(email)
+      .catch((error) => this.log.error({ reason: reasonOf(error) }, 'could not e-mail a code'))
       .finally(() => this.#codesUnderWay.delete(underWay));
     this.#codesUnderWay.add(underWay);
   }
 
-  async stop() {
-    const giveUp = setTimeout(() => {
-      this.#hasStopped = true;
-      for (const attempt of this.#sending) attempt.abort(new Error('the server is stopping'));
-    }, STOP_GRACE);
-    await Promise.allSettled([this.#alerts.stop(), ...this.#codesUnderWay]);
-    clearTimeout(giveUp);
-    this.#transport.close();
+  codesSent() {
+    return Promise.all(this.#codesUnderWay);
   }
 
-  async #issueAndSendCode(email) {
+  async #sendCodeIfKnown(email) {
     await nextTurn();
     const user = await findUser(this.database, email);
-    if (user) await this.#send(user.email, codeMail(await issueCode(this.database, user.id)));
+    if (user) await sendCode(this.database, user.id, (code) => this.#send(user, codeMail(code)));
   }
 
-  async #send(address, message) {
-    if (this.#hasStopped) throw new Error('the server is stopping');
-    const attempt = new AbortController();
-    const timer = setTimeout(
-      () => attempt.abort(new Error('the SMTP server did not answer in time')),
-      this.sendTimeout,
+  #send({ email: address }, message) {
+    return this.timeLimit.run((signal) =>
+      this.#transport.sendMail({ ...message, to: { address }, signal }).catch((error) => {
+        throw toFailure(signal.reason ?? error);
+      }),
     );
-    this.#sending.add(attempt);
-    try {
-      await this.#transport.sendMail({ ...message, to: { address }, signal: attempt.signal });
-    } catch (error) {
-      throw attempt.signal.reason ?? error;
-    } finally {
-      clearTimeout(timer);
-      this.#sending.delete(attempt);
-    }
   }
 }

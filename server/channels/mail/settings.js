@@ -1,13 +1,7 @@
 import { hostname } from 'node:os';
 import { isEmailAddress } from '../../users/users.js';
 import { invalidInput } from '../../errors.js';
-
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
-
-const parseUrl = (text, protocols) => {
-  const url = URL.parse(text);
-  return url && protocols.includes(url.protocol) && url.hostname !== '' ? url : null;
-};
+import { isLoopback, parseUrl } from '../urls.js';
 
 // The URL is never quoted back, since it may hold a password.
 function readSmtpUrl(text) {
@@ -39,11 +33,11 @@ function readSender(text) {
 /** Checks the operator's settings. Returns `{smtp, from, publicUrl}`, or null without SMTP. */
 export function readMailSettings({ smtpUrl, mailFrom, publicUrl }) {
   if (!smtpUrl) return null;
-  const { password, hostname: smtpHost, searchParams } = readSmtpUrl(smtpUrl);
+  const server = readSmtpUrl(smtpUrl);
   const home = publicUrl ? readPublicUrl(publicUrl) : undefined;
-  const crossesNetwork = password !== '' && !LOOPBACK_HOSTS.includes(smtpHost);
+  const crossesNetwork = server.password !== '' && !isLoopback(server);
   return {
-    smtp: { url: smtpUrl, requireTLS: crossesNetwork && !searchParams.has('requireTLS') },
+    smtp: { url: smtpUrl, requireTLS: crossesNetwork && !server.searchParams.has('requireTLS') },
     from: readSender(mailFrom || `vmm@${home?.hostname ?? hostname()}`),
     publicUrl: home?.origin,
   };
