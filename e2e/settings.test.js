@@ -14,14 +14,14 @@ async function saving(page, action) {
 
 browserTest('preferences are saved, and both tones play', {}, async ({ open }) => {
   const page = await open('/settings');
-  await saving(page, () => toggle(page, 'Cleaning').click());
+  await saving(page, () => toggle(page, 'Cleaning due').click());
   await saving(page, () => toggle(page, 'Quiet hours').click());
   const saved = await saving(page, () => page.getByLabel('Start of quiet hours').fill('21:30'));
   assert.equal(saved.timezone, 'America/Chicago');
 
   const rung = await recordNotifications(page);
 
-  assert.equal(await toggle(page, 'Cleaning').isChecked(), false);
+  assert.equal(await toggle(page, 'Cleaning due').isChecked(), false);
   assert.equal(await page.getByLabel('Start of quiet hours').inputValue(), '21:30');
   assert.equal(await toggle(page, 'E-mail critical alerts').isDisabled(), true);
   await button(page, 'Play critical tone').click();
@@ -30,6 +30,26 @@ browserTest('preferences are saved, and both tones play', {}, async ({ open }) =
   assert.deepEqual((await rung()).sounds.sort(), ['critical', 'routine']);
   assert.deepEqual(await seriousFaults(page), []);
   assert.deepEqual(page.problems, []);
+});
+
+browserTest('two open devices each change one end of quiet hours', {}, async ({ open }) => {
+  const [first, second] = [await open('/settings'), await open('/settings')];
+  const timeOn = (page, end) => page.getByLabel(`${end} of quiet hours`);
+  const timesOn = (page) => Promise.all(['Start', 'End'].map((e) => timeOn(page, e).inputValue()));
+  await saving(first, () => toggle(first, 'Quiet hours').click());
+  await timeOn(second, 'End').waitFor();
+
+  await second.context().setOffline(true);
+  await saving(first, () => timeOn(first, 'Start').fill('20:30'));
+  await timeOn(second, 'End').fill('05:45');
+  await second.context().setOffline(false);
+
+  for (const page of [first, second]) {
+    await eventually(async () => (await timesOn(page)).join() === '20:30,05:45', 'both times');
+  }
+  await saving(first, () => toggle(first, 'Quiet hours').click());
+  await saving(first, () => toggle(first, 'Quiet hours').click());
+  assert.deepEqual(await timesOn(first), ['20:30', '05:45']);
 });
 
 browserTest(
