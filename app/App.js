@@ -12,6 +12,7 @@ import Toast from './components/Toast';
 import useToast from './hooks/useToast';
 import RootNavigator from './navigation/RootNavigator';
 import GestureRoot from './platform/GestureRoot';
+import OpenInApp from './platform/OpenInApp';
 import SyncProvider from './sync/SyncProvider';
 import { fonts, ThemeContext, THEMES } from './theme';
 
@@ -39,6 +40,7 @@ export default function App({ services }) {
           <StatusBar style="auto" />
           <SyncProvider services={services}>
             <ErrorBoundary>{(hasFonts || fontError) && <RootNavigator />}</ErrorBoundary>
+            <OpenInApp />
             <CurrentToast />
           </SyncProvider>
         </SafeAreaProvider>

@@ -1,17 +1,19 @@
 import PropTypes from 'prop-types';
+import { errorText, isUnreachable } from '../api/errors';
+import useClientState from '../hooks/useClientState';
 import EmptyState from './EmptyState';
 
-export default function ErrorState({
-  title = 'This could not be loaded',
-  message = 'Check your connection, then try again.',
-  onRetry,
-}) {
+const CHECK_CONNECTION = 'Check your connection, then try again.';
+
+/** Says why, from `error` or else from the last sync. */
+export default function ErrorState({ title = 'This could not be loaded', error, onRetry }) {
+  const cause = useClientState((state) => error ?? state.error);
   return (
     <EmptyState
       icon="cloud-off"
       tone="critical"
       title={title}
-      message={message}
+      message={!cause || isUnreachable(cause) ? CHECK_CONNECTION : errorText(cause)}
       action={{ label: 'Try again', icon: 'refresh-cw', onPress: () => onRetry() }}
     />
   );
@@ -19,6 +21,6 @@ export default function ErrorState({
 
 ErrorState.propTypes = {
   title: PropTypes.string,
-  message: PropTypes.string,
+  error: PropTypes.object,
   onRetry: PropTypes.func.isRequired,
 };

@@ -14,7 +14,7 @@ export default function FormField({ label, hint, error, ...inputProps }) {
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.muted}
-        style={[styles.input, error && styles.invalid]}
+        style={[styles.input, inputProps.multiline && styles.lines, error && styles.invalid]}
         {...inputProps}
       />
       {error ? (
@@ -52,6 +52,7 @@ const useStyles = themedStyles(({ colors, tones }) =>
       fontFamily: fonts.regular,
       fontSize: 16,
     },
+    lines: { minHeight: 80, paddingVertical: space.md, textAlignVertical: 'top' },
     invalid: { borderWidth: 2, borderColor: tones.critical.text },
   }),
 );

@@ -31,5 +31,14 @@ export default function useForm({ initialValues, rules, refusals, onSubmit }) {
     autoCorrect: false,
   });
 
-  return { ...form, field, submit };
+  /** As `field`, for sentences. */
+  const prose = (name) => ({
+    ...field(name),
+    autoCapitalize: 'sentences',
+    autoCorrect: true,
+    multiline: true,
+    onSubmitEditing: undefined,
+  });
+
+  return { ...form, field, prose, submit };
 }

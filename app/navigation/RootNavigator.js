@@ -12,6 +12,7 @@ import { useTheme } from '../theme';
 import MainDrawer from './MainDrawer';
 import { LINKING, STACKED } from './routes';
 import SignedInEffects from './SignedInEffects';
+import useReturnAfterExpiry from './useReturnAfterExpiry';
 
 const Stack = createStackNavigator();
 
@@ -32,6 +33,7 @@ export default function RootNavigator() {
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
+  const notePlace = useReturnAfterExpiry(navigation);
   if (status === 'loading') return null;
 
   return (
@@ -39,7 +41,11 @@ export default function RootNavigator() {
       ref={navigation}
       theme={theme}
       linking={LINKING}
-      onReady={() => setIsReady(true)}
+      onReady={() => {
+        setIsReady(true);
+        notePlace();
+      }}
+      onStateChange={notePlace}
     >
       {/* A link that was opened while signed out is followed after the sign-in. */}
       <Stack.Navigator

@@ -38,7 +38,10 @@ export default function AddMachineScreen() {
       const { data } = await api.post('/machine-access', { machineId: machineId.trim(), code });
       await refresh();
       toast.show(`Machine ${data.machineId} added`);
-      navigation.popTo('Main', { screen: 'Machines' });
+      navigation.popTo('Main', {
+        screen: 'Machines',
+        params: { search: '', filter: undefined, added: data.machineId },
+      });
     },
   });
 

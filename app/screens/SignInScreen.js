@@ -12,6 +12,7 @@ import useSignIn from '../hooks/useSignIn';
 import { radius, space, themedStyles, useTheme } from '../theme';
 
 const EXPIRED = 'Your session has ended. Sign in again to keep getting alerts.';
+const LAPSED = 'Your session ended before the password was saved. Start again with a new code.';
 
 export default function SignInScreen() {
   const styles = useStyles();
@@ -35,7 +36,9 @@ export default function SignInScreen() {
                 {signIn.isChoosingPassword ? 'Choose a new password' : 'Vending Machine Monitoring'}
               </Text>
             </View>
-            {hasExpired && <Notice tone="warning" icon="clock" text={EXPIRED} />}
+            {(hasExpired || signIn.hasLapsed) && (
+              <Notice tone="warning" icon="clock" text={signIn.hasLapsed ? LAPSED : EXPIRED} />
+            )}
             {signIn.isChoosingPassword ? (
               <>
                 <NewPasswordForm onSave={signIn.savePassword} />

@@ -4,7 +4,9 @@ import openSession from './openSession.js';
 import randomId from './randomId.js';
 import createSignOuts from './signOuts.js';
 import takeTurns from './takeTurns.js';
-import { openOutboxStorage, wipeUserStorage } from './userStorage.js';
+import { wipeUserStorage } from './userStorage.js';
+
+const STILL_SENDING = 'Signed out. Your last changes are sent as soon as the server answers.';
 
 const SIGNED_OUT = {
   status: 'signedOut',
@@ -16,7 +18,6 @@ const SIGNED_OUT = {
   now: null,
   changedIds: new Set(),
   alerts: [],
-  alertsEdition: 0,
   hasAlerts: false,
   unread: 0,
   heldBack: 0,
@@ -54,7 +55,10 @@ export default function createClient(given) {
 
   // Signing in and out take turns, so that one user's wipe cannot land on the next user's data.
   const inTurn = takeTurns();
-  const signOuts = createSignOuts(services);
+  const signOuts = createSignOuts(
+    services,
+    (userId) => state.getState().session?.credentials.user.id === userId,
+  );
 
   const wipeDevice = () =>
     Promise.allSettled([wipeUserStorage(storage), gateway.dismissAll(), gateway.setBadge(0)]);
@@ -75,9 +79,6 @@ export default function createClient(given) {
       if (stored && stored.token !== session.credentials.token) return open(stored, false);
       await Promise.allSettled([tokenStore.clear(), closed]);
       await wipeDevice();
-      // After an expiry, unsent work waits for its author's next sign-in.
-      const outbox = openOutboxStorage(storage, session.credentials.user.id);
-      if (!hasExpired) await Promise.allSettled([outbox.wipe()]);
     });
   }
 
@@ -125,10 +126,13 @@ export default function createClient(given) {
       }),
 
     async signOut() {
-      const { session } = state.getState();
+      const { session, edits } = state.getState();
       if (!session) return;
       // The device forgets the user whether or not the server can be told.
-      await Promise.allSettled([signOuts.add(session.credentials), end(session, false)]);
+      const steps = [signOuts.add(session.credentials), end(session, false)];
+      const hasUnsent = edits.some(({ status }) => status === 'waiting');
+      if (hasUnsent) state.setState({ toast: { text: STILL_SENDING } });
+      await Promise.allSettled(steps);
     },
   };
 }

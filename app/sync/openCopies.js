@@ -1,7 +1,7 @@
 import createCache from './cache.js';
 import { copyOf, layOver } from './edits/kinds.js';
 import createFleetCopy from './fleetCopy.js';
-import openInboxCopy from './inboxCopy.js';
+import createInboxCopy from './inboxCopy.js';
 import { isLaidOver } from './outbox.js';
 
 function createPreferencesCopy(api, saved = null) {
@@ -20,7 +20,7 @@ export default async function openCopies({ api, storage, clock }) {
   const cache = createCache(storage);
   const saved = await cache.load();
   const fleet = createFleetCopy({ api, clock, saved: saved?.fleet });
-  const inbox = await openInboxCopy(api, storage, saved?.inbox);
+  const inbox = createInboxCopy(api, saved?.inbox);
   const preferences = createPreferencesCopy(api, saved?.preferences);
 
   const views = {

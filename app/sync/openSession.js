@@ -41,10 +41,9 @@ export default async function openSession({ credentials, services, state, onExpi
   const copies = await openCopies({ api, storage, clock });
   const { serverNow } = copies.fleet;
   const outbox = createOutbox({
-    storage: openOutboxStorage(services.storage, user.id, signal),
+    storage: openOutboxStorage(services.storage, user.id),
     api,
-    clock,
-    serverNow,
+    now: serverNow,
     onChange: () => isOpen && showAll(),
     onDiskFull: () => publish({ toast: { text: EDIT_NOT_SAVED } }),
   });
@@ -127,7 +126,6 @@ export default async function openSession({ credentials, services, state, onExpi
     if (fields) await Promise.all([outbox.add(kind, fields, author), routine.sync()]);
   }
 
-  const showInbox = () => publish(viewOf('inbox'));
   isOpen = true;
 
   return {
@@ -142,13 +140,10 @@ export default async function openSession({ credentials, services, state, onExpi
     edit,
     discard: outbox.discard,
 
-    inbox: copies.inbox,
-    showInbox,
     markRead: (id) => edit('markAlerts', { ids: [id], marks: { read: true } }),
     async loadAlerts(params) {
-      const page = await copies.inbox.loadPage(params);
-      showInbox();
-      return page;
+      await copies.inbox.loadPage(params);
+      publish(viewOf('inbox'));
     },
 
     async close() {

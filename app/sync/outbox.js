@@ -9,7 +9,7 @@ import takeTurns from './takeTurns.js';
 const LONGEST_FAILING = 30 * MINUTE;
 // A screen's own queries can be older than the synced copies, and still need these laid over them.
 const SETTLED_KEPT = 50;
-const GONE = { not_found: 'It is no longer among your machines.' };
+const GONE = { not_found: 'The machine is no longer one of yours.' };
 
 /**
  * Something the user did. It also has the fields of its kind.
@@ -28,8 +28,9 @@ export const isLaidOver = ({ status }) => status === 'waiting' || status === 'ac
 /**
  * The one queue for every edit. Each is a row of its own, so that browser tabs can add to it
  * without a lock. The rows are the truth, except for those that could not be written.
+ * `now()` is the server's time.
  */
-export default function createOutbox({ storage, api, clock, serverNow, onChange, onDiskFull }) {
+export default function createOutbox({ storage, api, now, onChange, onDiskFull = () => {} }) {
   const inTurn = takeTurns();
   const unwritten = new Set();
   let edits = [];
@@ -39,7 +40,7 @@ export default function createOutbox({ storage, api, clock, serverNow, onChange,
     const settled = next.filter(({ status }) => status === 'settled');
     const forgotten = new Set(settled.slice(0, -SETTLED_KEPT));
     edits = next.filter((edit) => !forgotten.has(edit)).sort((a, b) => compare(a.id, b.id));
-    onChange();
+    onChange?.();
   }
 
   function keep(edit) {
@@ -74,12 +75,12 @@ export default function createOutbox({ storage, api, clock, serverNow, onChange,
     // Later than every other, even if the device's clock was set back.
     const order = Math.max(Date.now(), parseInt(edits.at(-1)?.id ?? '0', 36) + 1);
     const id = `${order.toString(36)}-${randomId()}`;
-    return keep({ at: serverNow(), ...fields, id, kind, user, status: 'waiting' });
+    return keep({ at: now(), ...fields, id, kind, user, status: 'waiting' });
   }
 
   async function send(edit) {
     const kind = KINDS[edit.kind];
-    const tooLate = kind.tooLate?.(edit, serverNow());
+    const tooLate = kind.tooLate?.(edit, now());
     if (tooLate) return refused(edit, tooLate);
     try {
       await kind.send(api, edit);
@@ -87,8 +88,8 @@ export default function createOutbox({ storage, api, clock, serverNow, onChange,
     } catch (error) {
       if (isRefusal(error)) return refused(edit, errorText(error, GONE));
       if (statusOf(error) !== 500) throw error;
-      if (failing?.id !== edit.id) failing = { id: edit.id, since: clock() };
-      if (clock() - failing.since < LONGEST_FAILING) throw error;
+      if (failing?.id !== edit.id) failing = { id: edit.id, since: now() };
+      if (now() - failing.since < LONGEST_FAILING) throw error;
       return refused(edit, SERVER_FAULT);
     }
   }

@@ -1,5 +1,5 @@
 const COPIES = 'vmm/user/';
-// Apart from the copies, because unsent work outlives a session that merely expired.
+// Apart from the copies, because unsent work outlives its session.
 const OUTBOXES = 'vmm/outbox/';
 
 /** The JSON values under one prefix of AsyncStorage. Nothing is written once `signal` aborts. */
@@ -44,7 +44,6 @@ function openFolder(storage, prefix, signal) {
 export const openUserStorage = (storage, userId, signal) =>
   openFolder(storage, `${COPIES}${userId}/`, signal);
 
-export const openOutboxStorage = (storage, userId, signal) =>
-  openFolder(storage, `${OUTBOXES}${userId}/`, signal);
+export const openOutboxStorage = (storage, userId) => openFolder(storage, `${OUTBOXES}${userId}/`);
 
 export const wipeUserStorage = (storage) => openFolder(storage, COPIES).wipe();

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { MINUTE } from '../../rules/time/units';
 import createStandIn from '../standIn/createStandIn';
 import { TECHNICIAN } from '../standIn/fixtures';
 import { badge, goOffline, openSettings, signIn } from './support/phone';
-import renderApp, { openSection, pressButton, settle, type } from './support/renderApp';
+import renderApp, { openSection, press, pressButton, settle, type } from './support/renderApp';
 
 const heading = (name) => screen.getByRole('heading', { name });
 const accountOf = ({ world }) => world.accounts.get(TECHNICIAN.email);
@@ -141,4 +141,83 @@ test('a release build says that it needs HTTPS', async () => {
   release.restore();
 
   expect(screen.getByText('The address must start with https://')).toBeOnTheScreen();
+});
+
+test('a server without e-mail does not offer to send a code', async () => {
+  const { standIn } = await renderApp({ signedIn: false });
+  standIn.world.emailAvailable = false;
+  await type('Server address', 'monitor.example.com');
+  await pressButton('Use a one-time code');
+  await settle();
+
+  expect(screen.getByText(/sends no e-mail/)).toBeOnTheScreen();
+  expect(screen.queryByText('E-mail me a code')).toBeNull();
+});
+
+test('a session that ends on the new-password form says so, and starts again', async () => {
+  const { standIn } = await renderApp({ signedIn: false });
+  await pressButton('Forgot password?');
+  await enterEmailedCode(standIn);
+  standIn.world.sessions.clear();
+  await type('New password', 'a new one, long enough');
+  await pressButton('Save password');
+
+  expect(screen.getByText(/^Your session ended before the password was saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('E-mail')).toBeOnTheScreen();
+});
+
+test('after an expiry, signing in returns to the machine, on the same installation', async () => {
+  const app = await renderApp({ signedIn: false });
+  await signIn(TECHNICIAN);
+  await openSection('Machines');
+  await press(screen.getAllByTestId('machine-card')[0]);
+  app.standIn.world.sessions.clear();
+  await app.sync();
+
+  await type('E-mail', TECHNICIAN.email);
+  await type('Password', TECHNICIAN.password);
+  await pressButton('Sign in');
+  await settle();
+
+  expect(screen.getByTestId('machine-detail')).toBeOnTheScreen();
+  const [first, second] = app.standIn.requests.filter(({ line }) => line === 'POST /sessions');
+  expect(first.body.installationId).toMatch(/^\w{10,}$/);
+  expect(second.body.installationId).toBe(first.body.installationId);
+});
+
+test('a sign-out during a save says what becomes of it, and ends the session once online', async () => {
+  const app = await renderApp();
+  const reconnect = app.standIn.simulate(new Promise(() => {}), 'PUT /preferences');
+  const unblock = app.standIn.simulate('timeout', 'DELETE /sessions/current');
+  await openSettings('Account');
+  const { session } = app.client.state.getState();
+  await act(async () => void session.edit('preferences', { fields: { emailCritical: true } }));
+  await pressButton('Sign out');
+  expect(screen.getByText(/^Signed out. Your last changes are sent/)).toBeOnTheScreen();
+  expect(app.standIn.world.sessions.size).toBe(1);
+
+  reconnect();
+  unblock();
+  await settle(MINUTE / 2);
+  expect(app.standIn.world.sessions.size).toBe(0);
+});
+
+test('an added machine is watched and in view, whatever the search or its letter case', async () => {
+  const { standIn, sync, client } = await renderApp();
+  const code = standIn.addMachine({ id: 'Mix-4a' });
+  standIn.grant('Mix-4a');
+  await sync();
+  await act(() => client.state.getState().session.edit('watch', { watched: false }));
+  await openSection('Machines');
+  await type(/^Search/, 'BL-42');
+
+  await pressButton('Add machine');
+  await type('Machine ID', ' mix-4a ');
+  await type('Access code', code);
+  await pressButton('Add machine');
+
+  expect(screen.getByText('Machine Mix-4a added')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('machine-card')[0]).toBeOnTheScreen();
+  expect(screen.getByText('Mix-4a')).toBeOnTheScreen();
+  expect(client.state.getState().byId.get('Mix-4a').machine.watched).toBe(true);
 });

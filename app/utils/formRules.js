@@ -1,5 +1,6 @@
 import { string } from 'yup';
 import { PASSWORD_LENGTH } from '../../rules/access/credentials';
+import { LONGEST_CLEANING_MIN } from '../../rules/teamwork/teamwork';
 
 /** "Monitor.example.com/" → "https://monitor.example.com". */
 export function toServerAddress(text) {
@@ -27,6 +28,12 @@ export const emailRule = requiredText('Enter your e-mail address').matches(/^\S+
   message: 'Enter an address such as name@example.com',
   excludeEmptyString: true,
 });
+
+export const minutesRule = string().test(
+  'minutes',
+  `Enter whole minutes, up to ${LONGEST_CLEANING_MIN}`,
+  (text = '') => /^\d*$/.test(text.trim()) && Number(text) <= LONGEST_CLEANING_MIN,
+);
 
 const PASSWORD_TOO_SHORT = `Use at least ${PASSWORD_LENGTH.min} characters`;
 

@@ -124,24 +124,50 @@ test('field fault: when a slot expires later today, filter, detail and badge agr
   assert.deepEqual(await seen(), [true, 'expired', 1]);
 });
 
-// Never regenerate this fixture: it is what phones in the field hold.
-test('a phone that was saved in format 1 still opens, with its ledger', async () => {
-  const saved = JSON.parse(readFileSync(new URL('fixtures/phone-format-1.json', import.meta.url)));
-  const standIn = createStandIn({ machines: [] });
+/** Opens a saved phone. Never regenerate a fixture: it is what phones in the field hold. */
+async function openFixture(format, machines) {
+  const file = new URL(`fixtures/phone-format-${format}.json`, import.meta.url);
+  const saved = JSON.parse(readFileSync(file));
+  const standIn = createStandIn({ machines });
   const device = createDevice({ credentials: standIn.credentialsFor() });
   await device.storage.multiSet(Object.entries(saved.rows));
+  const start = () => launch(device, { adapter: standIn.adapter, clock: standIn.now });
+  return { saved, standIn, device, start, app: await start() };
+}
 
-  const app = await launch(device, { adapter: standIn.adapter });
+/** Only the fields that `model` has, at any depth. */
+function shapedLike(model, value) {
+  if (typeof model !== 'object' || model === null) return value;
+  const entries = Object.entries(model).map(([key, part]) => [key, shapedLike(part, value[key])]);
+  return Array.isArray(model) ? entries.map(([, part]) => part) : Object.fromEntries(entries);
+}
 
-  assert.deepEqual(machinesOf(app), saved.machines);
-  assert.deepEqual(
-    app.state().alerts.map(({ message }) => message),
-    saved.messages,
-  );
+test('a phone that was saved in format 1 opens whole, with its ledger and unsent reads', async () => {
+  const { saved, standIn, device, start } = await openFixture(1, []);
+  const ticks = { 'M-2:1': { at: 1 } };
+  await device.storage.multiSet([['vmm/user/user-1/restockTicks', JSON.stringify(ticks)]]);
+  await (await start()).save();
+
+  const app = await start();
+
+  assert.deepEqual(shapedLike(saved.machines, machinesOf(app)), saved.machines);
+  const { assessments, alerts, unread, session } = app.state();
+  assert.equal(assessments.filter(MACHINE_FILTERS.offline).length, 2);
+  assert.deepEqual([alerts.map(({ message }) => message), unread], [saved.messages, 2]);
+  assert.deepEqual(await session.storage.read('restockTicks'), ticks);
   await app.sync();
   const answers = standIn.requests.filter(({ line }) => line === 'PATCH /alerts');
   assert.deepEqual(
     answers.map(({ body }) => body),
     saved.unsentAnswers,
   );
+  assert.deepEqual(device.gateway.delivered, []);
+});
+
+test('machines that were cached in format 1 get the newer fields at the next sync', async () => {
+  const { app, standIn } = await openFixture(1, [{ id: 'M-1', territory: 'North' }]);
+  await app.sync();
+
+  assert.equal(standIn.requests.find(({ line }) => line === 'GET /machines').params, undefined);
+  assert.equal(machinesOf(app)[0].territory, 'North');
 });

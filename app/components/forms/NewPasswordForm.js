@@ -9,6 +9,8 @@ import Button from '../Button';
 import FormError from './FormError';
 import PasswordField from './PasswordField';
 
+const TOO_LATE = 'Your code was used too long ago. Enter your current password too.';
+
 /** `onSave` gets the body of `PUT /password`. */
 export default function NewPasswordForm({ needsCurrent, onSave }) {
   const form = useForm({
@@ -17,7 +19,7 @@ export default function NewPasswordForm({ needsCurrent, onSave }) {
       password: newPasswordRule,
       ...(needsCurrent && { currentPassword: string().required('Enter your current password') }),
     },
-    refusals: needsCurrent ? { 403: 'That is not your current password' } : {},
+    refusals: { wrong_password: needsCurrent ? 'That is not your current password' : TOO_LATE },
     async onSubmit(values, { resetForm }) {
       await onSave(needsCurrent ? values : { password: values.password });
       resetForm();

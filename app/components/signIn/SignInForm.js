@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { string } from 'yup';
 import { errorText } from '../../api/errors';
+import useCanEmailCodes from '../../hooks/useCanEmailCodes';
 import useForm from '../../hooks/useForm';
 import { space } from '../../theme';
 import { emailRule, requiredText, serverRule } from '../../utils/formRules';
@@ -17,6 +18,7 @@ const NOT_OUR_SERVER = 'No monitoring server answers at that address';
 const REFUSALS = { 400: INVALID, 401: INVALID, 404: NOT_OUR_SERVER, 405: NOT_OUR_SERVER };
 const CODE_SENT =
   'If that address has an account, a code is on its way. If none comes, ask your administrator for one.';
+const NO_EMAIL = 'This server sends no e-mail, so ask your administrator for a code.';
 
 /** `method` is `password`, `code`, or `forgot`: a code, and then a new password. */
 export default function SignInForm({ server, canEditServer, onRequestCode, onSubmit }) {
@@ -38,6 +40,8 @@ export default function SignInForm({ server, canEditServer, onRequestCode, onSub
     refusals: REFUSALS,
     onSubmit: (values) => onSubmit({ ...values, method }),
   });
+
+  const canEmail = useCanEmailCodes(form.values.server, usesCode);
 
   async function requestCode() {
     form.setStatus(undefined);
@@ -83,13 +87,16 @@ export default function SignInForm({ server, canEditServer, onRequestCode, onSub
       />
       {usesCode ? (
         <>
-          <Button
-            label={codeRequest === 'sent' ? 'Send another code' : 'E-mail me a code'}
-            variant="secondary"
-            icon="mail"
-            busy={codeRequest === 'sending'}
-            onPress={requestCode}
-          />
+          {canEmail === false && <Notice text={NO_EMAIL} />}
+          {canEmail && (
+            <Button
+              label={codeRequest === 'sent' ? 'Send another code' : 'E-mail me a code'}
+              variant="secondary"
+              icon="mail"
+              busy={codeRequest === 'sending'}
+              onPress={requestCode}
+            />
+          )}
           {codeRequest === 'sent' && (
             <Notice role="status" tone="ok" icon="mail" text={CODE_SENT} />
           )}

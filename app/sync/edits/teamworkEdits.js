@@ -1,7 +1,6 @@
-import { HOUR, toIso } from '../../../rules/time/units.js';
+import { CLAIM_LASTS } from '../../../rules/teamwork/teamwork.js';
+import { toIso } from '../../../rules/time/units.js';
 import { machinePath } from '../../api/createApi.js';
-
-const CLAIM_LASTS = 8 * HOUR;
 
 const isSameStore = (a, b) => a.accountId === b.accountId && a.storeNumber === b.storeNumber;
 
