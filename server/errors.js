@@ -33,6 +33,8 @@ export const wrongPassword = () =>
 export const machineNotRecognised = () =>
   new Refusal('not_recognised', 'Machine ID or code not recognised', { status: 404 });
 
+export const alreadyClaimed = (message) => new Refusal('already_claimed', message, { status: 409 });
+
 const inMinutes = (seconds) => (seconds <= 60 ? 'a minute' : `${Math.ceil(seconds / 60)} minutes`);
 
 export const rateLimited = (retryAfterSeconds, reason = 'Too many attempts') =>

@@ -9,11 +9,25 @@ export const LONGEST_REASON = 200;
 export const LONGEST_NOTE = 2000;
 export const LONGEST_CLEANING_MIN = 24 * 60;
 export const HAND_CLEANING_BACK_HOURS = 24;
+const NOTE_BACK_AT_MOST = 7 * DAY;
 // A phone's clock may be a little ahead of the server's.
 const AHEAD_AT_MOST = 5 * MINUTE;
 
 /** What a claim, note, pause or cleaning keeps of its author. */
 export const signatureOf = ({ id, name, email }) => ({ userId: id, name: name || email });
+
+/**
+ * `seen` is the `at` of the claim that the user saw, or "none". A claim that was queued offline
+ * sends it, so as not to take over from a colleague who came in the meantime.
+ */
+export function claimFault(held, seen) {
+  if (held && seen !== undefined && seen !== toIso(held.startedAt))
+    return `${held.name} is already on it.`;
+}
+
+/** A note that was written offline keeps its time, within reason. */
+export const noteTime = (writtenAt, now) =>
+  Math.max(now - NOTE_BACK_AT_MOST, Math.min(now, writtenAt ? Date.parse(writtenAt) : now));
 
 export function pauseFault({ until, reason }, now) {
   if (reason.trim() === '') return 'A pause needs a reason';

@@ -95,7 +95,11 @@ export async function buildApp(services, { webDir, trustProxy, shutdownGraceMs }
     // A request that is already on its way is served, and its connection then closed.
     return503OnClosing: false,
     routerOptions: { maxParamLength: 1000 },
-    frameworkErrors: onError,
+    // A person who follows a broken link gets the app, and a program gets the error.
+    frameworkErrors: (error, request, reply) =>
+      request.method === 'GET' && !request.url.startsWith('/api/')
+        ? reply.redirect('/')
+        : onError(error, request, reply),
     schemaErrorFormatter: (errors, part) => invalidInput(describeFault(errors, `The ${part}`)),
   });
   app.setErrorHandler(onError);

@@ -134,11 +134,14 @@ async function openBackend(location) {
 }
 
 /** Opens a SQLite path or a `postgres://` URL, and brings its tables up to date. */
-export async function openDatabase(location, { clock = systemClock, lockWaitMs = 5000 } = {}) {
+export async function openDatabase(
+  location,
+  { clock = systemClock, lockWaitMs = 5000, onUpgrade } = {},
+) {
   let database;
   try {
     database = new Database(await openBackend(location), { clock, lockWaitMs });
-    await migrate(database);
+    await migrate(database, onUpgrade);
     return database;
   } catch (error) {
     await database?.close();

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { lookAgain } from '../../rules/detection/interventions.js';
 import { toClaimRecord } from '../../rules/machines/machineRecords.js';
-import { CLAIM_LASTS } from '../../rules/teamwork/teamwork.js';
+import { CLAIM_LASTS, claimFault } from '../../rules/teamwork/teamwork.js';
+import { alreadyClaimed } from '../errors.js';
 import { prepared } from '../storage/prepared.js';
 import { actOn, addSigned, tellColleagues } from './actions.js';
 
@@ -35,11 +36,13 @@ async function openClaim(tx, machineId) {
 const reply = (claim) => ({ claim: claim ? toClaimRecord(claim) : null });
 
 /** Takes the machine over if a colleague has it. Claiming it again changes nothing. */
-export const claimMachine = (database, target) =>
+export const claimMachine = (database, target, seen) =>
   actOn(database, target, async (tx, signature) => {
     const { machineId, userId } = target;
     const held = await openClaim(tx, machineId);
     if (held?.userId === userId) return reply(held);
+    const fault = claimFault(held, seen);
+    if (fault) throw alreadyClaimed(fault);
     await endClaims(tx, [machineId], { endedAt: tx.now, endedBy: 'taken_over' }).execute();
     const claim = { machineId, id: randomUUID(), startedAt: tx.now, ...signature };
     await addSigned(tx, 'claims', 'startedAt', claim);

@@ -31,8 +31,9 @@ const clientId = { ...line(64), minLength: 1, description: 'Makes a retry harmle
 const ROUTES = {
   'PUT claim': {
     summary: "Put the user's name on a machine, taking it over if need be",
+    querystring: input({ seen: line(64) }),
     reply: record({ claim }),
-    run: claimMachine,
+    run: (database, target, { query }) => claimMachine(database, target, query.seen),
   },
   'DELETE claim': {
     summary: "Release the user's own claim",
@@ -62,7 +63,7 @@ const ROUTES = {
   },
   'POST notes': {
     summary: 'Add a note',
-    body: input({ id: clientId, text: prose(LONGEST_NOTE) }, ['id', 'text']),
+    body: input({ id: clientId, text: prose(LONGEST_NOTE), at: time }, ['id', 'text']),
     reply: record({ notes }),
     run: (database, target, { body }) => addNote(database, target, body),
   },

@@ -29,6 +29,11 @@ contract('a claim reaches colleagues at their next sync, and can be taken over',
   await backend.advance(MINUTE);
   assert.deepEqual(await api.put(`${MACHINE}/claim`), { claim }, 'a retry changes nothing');
   assert.deepEqual(await colleague.delete(`${MACHINE}/claim`), { claim }, 'it is not theirs');
+  await assertRefused(
+    colleague.raw.put(`${MACHINE}/claim`, null, { params: { seen: 'none' } }),
+    409,
+    'already_claimed',
+  );
   assert.equal((await colleague.put(`${MACHINE}/claim`)).claim.name, COLLEAGUE);
   assert.deepEqual(await colleague.delete(`${MACHINE}/claim`), { claim: null });
   assert.deepEqual(await storyOf(api), ['claim released', 'claim taken_over']);
@@ -123,7 +128,8 @@ contract('a pause needs a reason, and an end within 90 days', async ({ api }) =>
 
 contract("a note stays text and arrives once, whatever ID a colleague's has", async (given) => {
   const { api, backend } = given;
-  const note = { id: '1', text: "<b>Key</b> is at the desk\n=1+1; '); --" };
+  await backend.advance(HOUR);
+  const note = { id: '1', at: toIso(START), text: "<b>Key</b> is at the desk\n=1+1; '); --" };
   await api.post(`${MACHINE}/notes`, note);
   await backend.advance(MINUTE);
   await api.post(`${MACHINE}/notes`, note);
@@ -131,10 +137,7 @@ contract("a note stays text and arrives once, whatever ID a colleague's has", as
   const { notes } = await api.get(`${MACHINE}/notes`);
   assert.deepEqual(
     notes.map(({ id, text, at }) => ({ id, text, at })),
-    [
-      { id: '1', text: 'Thanks', at: toIso(START + MINUTE) },
-      { ...note, at: toIso(START) },
-    ],
+    [{ id: '1', text: 'Thanks', at: toIso(START + HOUR + MINUTE) }, note],
   );
   assert.equal(notes[0].name, COLLEAGUE);
   await assertRefused(api.post(`${MACHINE}/notes`, { id: '2', text: '\n' }), 400, 'invalid_input');

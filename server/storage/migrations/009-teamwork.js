@@ -31,6 +31,7 @@ export async function up(db, dialect) {
 
   await signedTable(db, dialect, 'notes')
     .addColumn('at', 'bigint', required)
+    .addColumn('receivedAt', 'bigint', required)
     .addColumn('text', 'text', required)
     .execute();
   await index(db, 'notes', 'time', ['machineId', 'at']).execute();
