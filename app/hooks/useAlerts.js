@@ -1,20 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { alertFilter, alertSearchText } from '../../rules/alerts/alertSearch';
 import { compareNewestFirst, listKey } from '../sync/inboxCopy';
 import useClientState from './useClientState';
 import useConnection from './useConnection';
-
-// The device's copy answers each keystroke. The server is asked when the typing pauses.
-const TYPING_PAUSE = 300;
-
-function useSettled(value) {
-  const [settled, setSettled] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return settled;
-}
+import useSettled from './useSettled';
 
 // Folding an alert's words for search costs far more than looking through them.
 const texts = new WeakMap();
@@ -52,6 +41,7 @@ export default function useAlerts(filters) {
     return end ? matches.filter((alert) => compareNewestFirst(alert, end) <= 0) : matches;
   }, [copy, params, list, isOffline]);
 
+  // The device's copy answers each keystroke. The server is asked when the typing pauses.
   const isTyping = useSettled(params.search) !== params.search;
   const mayLoad = hasCopy && !isOffline && !isComplete && !isTyping;
   // An empty page, or one whose alerts have all been cleared, gives the list no end to scroll to.

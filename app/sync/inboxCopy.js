@@ -38,8 +38,7 @@ function worthKeeping(sorted) {
  */
 
 /** This device's copy of the inbox: the newest alerts, the pages read since, and their events. */
-export default function createInboxCopy(api, ...rest) {
-  const saved = rest.at(-1);
+export default function createInboxCopy(api, saved) {
   let alerts = byId(saved?.alerts);
   let events = byId(saved?.events);
   // Format 1 had no events, so what it kept is shown only until the next sync replaces it.

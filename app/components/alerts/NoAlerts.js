@@ -17,7 +17,9 @@ export default function NoAlerts({ list, isFiltered, isSummary, onShowAll, onSho
 
   if (list.hasMore) return <LoadingState label={isFiltered ? 'Searching' : 'Loading alerts'} />;
   if (list.error && !list.isOffline) {
-    return <ErrorState title="Alerts could not be loaded" onRetry={list.loadMore} />;
+    return (
+      <ErrorState title="Alerts could not be loaded" error={list.error} onRetry={list.loadMore} />
+    );
   }
   if (isSummary) {
     const words = list.isComplete
