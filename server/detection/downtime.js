@@ -1,6 +1,5 @@
 import { withAbsence } from '../../rules/detection/graces.js';
 import { SECOND } from '../../rules/time/units.js';
-import { isCopy, newEpoch } from '../storage/cursor.js';
 
 /** How often a server notes that the service is up, and so how exactly a crash is dated. */
 export const ALIVE_EVERY = 5 * SECOND;
@@ -37,13 +36,4 @@ export async function noteResumed(tx) {
   }
   const graces = JSON.stringify(gracesOnceResumed(tx));
   await updateService(tx, { aliveAt: now, graces, steppedBackFrom: null });
-}
-
-/**
- * A server's first write. PostgreSQL can go on counting a server whose host lost power, so other
- * servers are taken to have kept the service up only if one of them has shown life lately.
- */
-export async function noteStarted(tx, { alone }) {
-  if (isCopy(tx.service)) await updateService(tx, { epoch: newEpoch() });
-  if (alone || isAway(tx) || tx.service.aliveAt === null) await noteResumed(tx);
 }

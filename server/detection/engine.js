@@ -1,16 +1,16 @@
 import { unavailable } from '../errors.js';
 import { takingTurns } from '../takingTurns.js';
 import { detect } from './detect.js';
-import { ALIVE_EVERY, LAPSE, noteAlive, noteResumed, noteStarted } from './downtime.js';
 import { ReportQueue } from './reportQueue.js';
 import { dueMachineIds } from './stateTable.js';
+import { Timekeeper } from './timekeeper.js';
 
 // Bounds one transaction, so that other requests get a turn between two of them.
 const DEADLINES_A_COMMIT = 256;
 /** Beyond this many waiting reports, senders are told to retry. */
 const LONGEST_QUEUE = 20_000;
 
-const DEADLINES_ONLY = { machineIds: [], read: () => [], passesDeadlines: true };
+const DEADLINES_ONLY = { machineIds: [], passesDeadlines: true };
 
 /** Feeds detection. Whatever waits is committed together, so many reports share one disk flush. */
 export class Engine {
@@ -22,18 +22,17 @@ export class Engine {
   constructor(database) {
     this.database = database;
     this.clock = database.clock;
-    this.lastCommit = this.clock.monotonic();
+    this.timekeeper = new Timekeeper(database);
   }
 
   /** `alone` says that no other server kept the service up. Nothing is detected before this. */
   async start({ alone }) {
-    await this.database.write((tx) => noteStarted(tx, { alone }));
-    this.lastCommit = this.clock.monotonic();
+    await this.timekeeper.start({ alone });
     this.#markStarted();
   }
 
   get isRunning() {
-    return this.clock.monotonic() - this.lastCommit <= LAPSE;
+    return this.timekeeper.isRunning;
   }
 
   /** Resolves once the submission (see `detect`) is durable. */
@@ -46,6 +45,7 @@ export class Engine {
 
   /** Passes every deadline up to now, and returns that time. */
   async catchUp() {
+    if (this.timekeeper.hasStepped) await this.#enqueue(DEADLINES_ONLY);
     const now = this.clock.now();
     while ((await dueMachineIds(this.database, now, 1)).length > 0)
       await this.#enqueue(DEADLINES_ONLY);
@@ -55,13 +55,12 @@ export class Engine {
   /** The timer's job: deadlines, and a sign of life when nothing else is being written. */
   async tick() {
     await this.catchUp();
-    if (this.clock.monotonic() - this.lastCommit >= ALIVE_EVERY)
-      await this.#enqueue(DEADLINES_ONLY);
+    if (this.timekeeper.isWriteDue) await this.#enqueue(DEADLINES_ONLY);
   }
 
   async stop() {
     await this.#draining;
-    await this.#write(noteAlive);
+    await this.timekeeper.stop();
   }
 
   #enqueue(submission) {
@@ -79,23 +78,13 @@ export class Engine {
       await giveWay();
       const jobs = await this.#queue.take();
       try {
-        await this.#write((tx) => this.#detect(tx, jobs));
+        await this.timekeeper.write((tx) => this.#detect(tx, jobs));
         for (const job of jobs) job.resolve();
       } catch (error) {
         for (const job of jobs) job.reject(error);
       }
     }
     this.#draining = null;
-  }
-
-  async #write(work) {
-    await this.database.write(async (tx) => {
-      const silence = tx.now - tx.service.aliveAt;
-      if (!this.isRunning && silence > LAPSE) await noteResumed(tx);
-      else if (silence >= ALIVE_EVERY) await noteAlive(tx);
-      await work(tx);
-    });
-    this.lastCommit = this.clock.monotonic();
   }
 
   async #detect(tx, jobs) {

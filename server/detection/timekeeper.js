@@ -27,10 +27,14 @@ export class Timekeeper {
     return this.clock.monotonic() - this.#lastCommit <= LAPSE;
   }
 
+  /** True until a write has followed a step of this server's clock. */
+  get hasStepped() {
+    return Math.abs(this.#steps() - this.#lastSteps) > LAPSE;
+  }
+
   /** True when the service needs a write, even an empty one, to be known to be alive. */
   get isWriteDue() {
-    const hasStepped = Math.abs(this.#steps() - this.#lastSteps) > LAPSE;
-    return hasStepped || this.clock.monotonic() - this.#lastCommit >= ALIVE_EVERY;
+    return this.clock.monotonic() - this.#lastCommit >= ALIVE_EVERY;
   }
 
   /**

@@ -1,5 +1,6 @@
 import { lastWeek } from '../../rules/time/days.js';
 import { toCleaningRecord, toOutageRecord } from '../../rules/machines/machineRecords.js';
+import { toWarningRecords } from '../../rules/reports/warnings.js';
 import { DAY, toIso } from '../../rules/time/units.js';
 import { listLogs, selectMachines } from '../compliance/logs.js';
 import { loadMachines } from '../detection/stateTable.js';
@@ -34,6 +35,7 @@ export async function machineDetail(database, userId, machineId, now) {
     ...(await toRecords(database, [row], now))[0],
     serverTime: toIso(now),
     clockErrorMs: loaded.state.clockErrorMs,
+    warnings: toWarningRecords(loaded.state, now),
     cleanings: (await cleanings.limit(MOST_CLEANINGS).execute()).map(toCleaningRecord),
     outages: (await outages.limit(MOST_OUTAGES).execute()).map(toOutageRecord),
     cleaningDays: await recentDays(database, row, now),

@@ -72,6 +72,7 @@ const detail = record({
   ...machineFields,
   serverTime: time,
   clockErrorMs: integer,
+  warnings: listOf(record({ message: string, lastAt: time })),
   cleanings: listOf(cleaning),
   outages: listOf(record({ startedAt: time, endedAt: orNull(time) })),
   cleaningDays: listOf(cleaningDay),

@@ -1,16 +1,12 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Kysely, sql } from 'kysely';
-import { MINUTE } from '../../rules/time/units.js';
-import { systemClock } from '../clock.js';
+import { LARGEST_SKEW, systemClock } from '../clock.js';
 import { invalidInput, Refusal, unavailable } from '../errors.js';
 import { migrate } from './migrate.js';
 import { prepared } from './prepared.js';
 
 const LOCK_RETRY_MS = 10;
-// Servers' clocks differ a little, and time running backwards would reopen a condition.
-// A larger step back is a wrong clock being corrected, and is followed.
-const LARGEST_SKEW = MINUTE;
 
 // The first statement of every write. It takes the one write lock, so versions commit in order.
 const beginWrite = prepared((db, param) =>
