@@ -5,9 +5,12 @@ import { moveAccount, moveStore, returnToService } from '../detection/interventi
 
 const STORE_FIELDS = ['storeId', 'accountId', 'accountName', 'storeNumber', 'territory'];
 const OWN_FIELDS = ['siteName', 'timezone', 'cleaningIntervalHours', 'openHours'];
+const ALL_FIELDS = [...STORE_FIELDS, ...OWN_FIELDS];
 
-const pick = (machine, fields) =>
-  Object.fromEntries(fields.map((field) => [field, machine[field] ?? null]));
+function copy(fields, machine, placement) {
+  for (const field of fields) placement[field] = machine[field] ?? null;
+  return placement;
+}
 
 /** 'account' or 'store', whichever a machine changes between two places, or else null. */
 export function moveBetween(from, to) {
@@ -27,7 +30,7 @@ export function endPlacement(placements, now) {
 /** Starts a placement, unless the present one has the machine's details. Returns those to store. */
 export function place(placements, machine, now) {
   const last = placements.at(-1);
-  const next = { machineId: machine.id, ...pick(machine, [...STORE_FIELDS, ...OWN_FIELDS]) };
+  const next = copy(ALL_FIELDS, machine, { machineId: machine.id });
   const isSame = (field) => last[field] === next[field];
   if (last?.endedAt === null && !moveBetween(last, next) && OWN_FIELDS.every(isSame)) return [];
   const startedAt = last ? Math.max(now, endPlacement(placements, now).endedAt) : 0;
@@ -42,9 +45,9 @@ export function correct(placements, machine) {
   const stay = since(placements, (each) => moveBetween(each, wrong) !== null);
   for (const field of OWN_FIELDS) {
     const mended = since(stay, (each) => each[field] !== wrong[field]);
-    for (const each of mended) Object.assign(each, pick(machine, [field]));
+    for (const each of mended) copy([field], machine, each);
   }
-  return stay.map((each) => Object.assign(each, pick(machine, STORE_FIELDS)));
+  return stay.map((each) => copy(STORE_FIELDS, machine, each));
 }
 
 /** What going from the placement `last` to the machine's place does to its state, if anything. */

@@ -81,9 +81,9 @@ function compare(stored, wanted, keyOf) {
   return { gained: [...gained.values()], lost };
 }
 
-/** How the stored access to these machines differs from what the grants give. */
-export async function findAccessChanges(tx, machineIds, onlyUserId) {
-  const placements = await placementsOf(tx, machineIds);
+/** How the stored access to machines differs from the grants. `placements` is as `placementsOf`. */
+export async function findAccessChanges(tx, placements, onlyUserId) {
+  const machineIds = [...placements.keys()];
   const wanted = (await coverageOf(tx, placements, onlyUserId)).map(({ placement, grant }) => ({
     userId: grant.userId,
     machineId: placement.machineId,
@@ -146,7 +146,7 @@ export async function applyGains(tx, { machines, past }) {
 
 /** Brings everyone's access to these machines, or one user's, in line with the grants. */
 export async function reconcile(tx, machineIds, onlyUserId) {
-  const changes = await findAccessChanges(tx, machineIds, onlyUserId);
+  const changes = await findAccessChanges(tx, await placementsOf(tx, machineIds), onlyUserId);
   await applyLosses(tx, changes);
   await applyGains(tx, changes);
 }

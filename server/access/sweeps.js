@@ -16,7 +16,7 @@ const upsertSweeps = preparedUpsert('accessSweeps', {
   changing: Object.keys(START),
 });
 
-const selectFirstSweep = prepared((db) =>
+export const selectFirstSweep = prepared((db) =>
   KEY.reduce((query, column) => query.orderBy(column), db.selectFrom('accessSweeps'))
     .selectAll()
     .limit(sql.lit(1)),

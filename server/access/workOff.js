@@ -3,22 +3,24 @@ import { LAPSE } from '../detection/downtime.js';
 
 /** How many machines or people one piece of queued work takes. */
 export const PIECE_SIZE = 128;
-const WRITE_FOR_MS = 20;
+const WRITE_FOR_MS = { besideServer: 15, alone: 1000 };
 // Longer than another process waits between two tries for the write lock.
-const REST_MS = 20;
+const REST_MS = 15;
 
 /**
- * Calls `doPiece(tx)` until it returns false, in transactions so short that no request waits long.
- * Beside a running server, the write lock is left free between two of them.
+ * Calls `doPiece(tx)` until it returns false. Beside a running server its transactions are so short
+ * that no request waits long, and the write lock is left free between two of them.
  */
 export async function workOff(database, doPiece, signal) {
-  for (let isLeft = true; isLeft && !signal?.aborted;) {
-    const isServing = await database.write(async (tx) => {
-      const until = performance.now() + WRITE_FOR_MS;
-      do isLeft = await doPiece(tx);
-      while (isLeft && performance.now() < until);
-      return tx.now - tx.service.aliveAt <= LAPSE;
-    });
-    if (isLeft && isServing) await sleep(REST_MS);
+  let isLeft = true;
+  async function write(tx) {
+    const isServing = tx.now - tx.service.aliveAt <= LAPSE;
+    const until = performance.now() + WRITE_FOR_MS[isServing ? 'besideServer' : 'alone'];
+    do isLeft = await doPiece(tx);
+    while (isLeft && performance.now() < until);
+  }
+  while (isLeft && !signal?.aborted) {
+    await database.write(write);
+    if (isLeft) await sleep(REST_MS);
   }
 }

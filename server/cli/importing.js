@@ -1,10 +1,23 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { Option } from 'commander';
+import { isMissingFile, withDatabase } from './options.js';
 import { count, few, tell } from './output.js';
 
 // What the two import commands share.
 
 export const dryRunOption = () =>
   new Option('--dry-run', 'say what would change, and change nothing');
+
+/** Runs `action(database)`. A dry run leaves no new database behind. */
+export async function runImport(command, action) {
+  const { dryRun, database } = command.optsWithGlobals();
+  if (!dryRun || !isMissingFile(database)) return withDatabase(action, { creates: true })(command);
+  const folder = await mkdtemp(join(tmpdir(), 'vmm-dry-run-'));
+  const inScratch = withDatabase(action, { creates: true, location: join(folder, 'empty.db') });
+  await inScratch(command).finally(() => rm(folder, { recursive: true }));
+}
 
 export const tellIgnored = (headers) =>
   tell(`Ignored ${count(headers.length, 'column')}: ${headers.join(', ')}.`);

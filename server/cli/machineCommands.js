@@ -12,6 +12,7 @@ import { storeName } from '../fleet/names.js';
 import {
   dryRunOption,
   explainOutcome,
+  runImport,
   tellCounts,
   tellIgnored,
   tellList,
@@ -69,8 +70,8 @@ async function save(database, rows, options) {
 
 async function importFile(file, options, command) {
   const rows = await readFleetFile(file, tellIgnored);
-  const [run, how] = options.dryRun ? [rehearse, { rehearses: true }] : [save, { creates: true }];
-  await withDatabase((database) => run(database, rows, options), how)(command);
+  const run = options.dryRun ? rehearse : save;
+  await runImport(command, (database) => run(database, rows, options));
 }
 
 async function remove(database, id) {

@@ -35,23 +35,19 @@ export function requireOneOf(command, options) {
   });
 }
 
-/**
- * Opens the command's database. Only a command that `creates` may start a new SQLite file. One that
- * `rehearses` gets an empty database in memory in its place.
- */
+export const isMissingFile = (location) =>
+  location !== '' && !location.includes('://') && !existsSync(location);
+
+/** Opens the command's database. Only a command that `creates` may start a new SQLite file. */
 export async function openChosenDatabase(command, how = {}) {
-  const { creates = false, rehearses = false, lockWaitMs = LOCK_WAIT_MS } = how;
+  const { creates = false, lockWaitMs = LOCK_WAIT_MS } = how;
+  const { location = command.optsWithGlobals().database } = how;
   const { openDatabase } = await import('../storage/database.js');
-  const { database } = command.optsWithGlobals();
-  if (database === '') throw invalidInput('--database (or VMM_DATABASE) is empty');
-  const isMissing = !database.includes('://') && !existsSync(database);
-  if (isMissing && !creates && !rehearses) {
-    throw invalidInput(`There is no database at ${database}. Set --database or VMM_DATABASE.`);
+  if (location === '') throw invalidInput('--database (or VMM_DATABASE) is empty');
+  if (!creates && isMissingFile(location)) {
+    throw invalidInput(`There is no database at ${location}. Set --database or VMM_DATABASE.`);
   }
-  return openDatabase(isMissing && rehearses ? ':memory:' : database, {
-    lockWaitMs,
-    onUpgrade: tell,
-  });
+  return openDatabase(location, { lockWaitMs, onUpgrade: tell });
 }
 
 /** An action that gets the open database before its arguments and options. */

@@ -15,6 +15,7 @@ import { addUser, listUsers, removeUser, requireUser, setPassword } from '../use
 import {
   dryRunOption,
   explainOutcome,
+  runImport,
   tellCounts,
   tellIgnored,
   tellList,
@@ -103,8 +104,8 @@ async function rehearse(database, people, options) {
 
 async function importFile(file, options, command) {
   const people = await readPeopleFile(file, tellIgnored);
-  const [run, how] = options.dryRun ? [rehearse, { rehearses: true }] : [save, { creates: true }];
-  await withDatabase((database) => run(database, people, options), how)(command);
+  const run = options.dryRun ? rehearse : save;
+  await runImport(command, (database) => run(database, people, options));
 }
 
 async function replacePassword(database, email, options) {

@@ -1,6 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { endGrants, saveGrants } from '../access/grants.js';
-import { finishSweeps } from '../access/sweeps.js';
+import { finishSweeps, selectFirstSweep } from '../access/sweeps.js';
 import { PIECE_SIZE, workOff } from '../access/workOff.js';
 import { invalidInput } from '../errors.js';
 import { prepared } from '../storage/prepared.js';
@@ -10,6 +12,8 @@ import { renameAccount } from './storeTable.js';
 
 // An import is all or nothing, yet must not hold the write lock for long. So it is written down as
 // steps, then accepted in one small transaction, and only then carried out, by whoever is running.
+
+const ABANDONED_AFTER_MS = 400;
 
 const CARRY_OUT = {
   renamings: async (tx, renamings) => {
@@ -69,6 +73,18 @@ export async function finishChanges(database, { onProgress, signal } = {}) {
   const [waiting] = await selectNextStep(database, await database.service());
   if (waiting) await workOff(database, carryOutNext, signal);
   await finishSweeps(database, { onProgress, signal });
+}
+
+/** A server's job. It leaves the work alone while the command that began it is still at it. */
+export async function finishAbandonedChanges(database, signal) {
+  const readHeads = async () => [
+    ...(await selectNextStep(database, await database.service())),
+    ...(await selectFirstSweep(database)),
+  ];
+  const heads = await readHeads();
+  if (heads.length === 0) return;
+  await sleep(ABANDONED_AFTER_MS);
+  if (isDeepStrictEqual(heads, await readHeads())) await finishChanges(database, { signal });
 }
 
 /**

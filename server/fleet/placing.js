@@ -164,18 +164,20 @@ export async function placeMachines(tx, wanted, { corrects }) {
   const known = new Map((await selectMachines(tx, wantedIds)).map((row) => [row.id, row]));
   const machines = wanted.filter((each) => each.reportTokenHash || !known.get(each.id).removedAt);
   const regrouped = await saveStores(tx, machines);
-  const placements = await placementsOf(tx, [...known.keys()]);
+  // A store's past goes with it into another territory, whichever machines were there.
+  const neighbours = (await selectEverAt(tx, regrouped)).map(({ machineId }) => machineId);
+  const placements = await placementsOf(tx, [...new Set([...known.keys(), ...neighbours])]);
+  for (const { id } of machines) if (!known.has(id)) placements.set(id, []);
   const how = { now: tx.now, corrects };
   const changes = machines.map((machine) =>
-    toChange(machine, known.get(machine.id), placements.get(machine.id) ?? [], how),
+    toChange(machine, known.get(machine.id), placements.get(machine.id), how),
   );
   await saveRows(tx, changes);
   const sold = idsOf(changes.filter(({ move }) => move === 'account'));
   await endEveryonesGrants(tx, [...sold.map(machineScope), ...sold.map(codeScope)]);
 
   // Those who lose a machine hear nothing of its new place, and those who gain it nothing of the old.
-  const neighbours = (await selectEverAt(tx, regrouped)).map(({ machineId }) => machineId);
-  const access = await findAccessChanges(tx, [...new Set([...idsOf(changes), ...neighbours])]);
+  const access = await findAccessChanges(tx, placements);
   await applyLosses(tx, access);
   await updateStates(
     tx,
