@@ -77,7 +77,7 @@ browserTest('a whole visit can be made with the keyboard alone', {}, async ({ se
   await page.getByRole('switch', { name: 'Mute this machine', checked: true }).waitFor();
   await use(page, /Restock list for this store/);
   await waitForScreen(page, 'Restock list');
-  await use(page, /BL-43, slot 2/, 'Space');
+  await use(page, /BL-43, Refill slot 2/, 'Space');
   await shown(page, '1 of 1 slot ticked').waitFor();
   assert.deepEqual(page.problems, []);
 });

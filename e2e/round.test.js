@@ -28,23 +28,23 @@ browserTest(
     await button(page, 'Restock list for this store').click();
 
     await shown(page, '1 × Mocha').waitFor();
-    const item = page.getByRole('checkbox', { name: /BL-42, slot 3/ });
+    const item = page.getByRole('checkbox', { name: /BL-42, Refill slot 3/ });
     await item.click();
     await shown(page, '1 of 1 slot ticked').waitFor();
+    // Some systems give Chromium a share sheet, which no test can answer.
+    await page.addInitScript(() => delete Navigator.prototype.share);
     await page.reload();
     await shown(page, '1 of 1 slot ticked').waitFor();
 
-    // Some systems give Chromium a share sheet, which no test can answer.
-    await page.evaluate(() => delete Navigator.prototype.share);
     await button(page, 'Share as text').click();
-    await shown(page, 'The list is copied. Paste it into a message.').waitFor();
+    await shown(page, 'The list is copied.').waitFor();
     assert.match(
       await page.evaluate(() => navigator.clipboard.readText()),
-      /\[x\] BL-42, slot 3: Mocha/,
+      /BL-42\n\[x\] Refill slot 3: Mocha/,
     );
 
     await setLevel(server, 'BL-42', 100);
-    await shown(page, 'Nothing to bring').waitFor();
+    await shown(page, 'Nothing to load').waitFor();
     await waitForBadge(page, 0);
     await button(page, 'Back').click();
     await openSection(page, 'Machines');
@@ -70,14 +70,14 @@ browserTest(
     await search.fill('m-1');
     const list = page.getByTestId('machine-list');
     await list.evaluate((element) => element.scroll({ top: 700 }));
-    const target = card(page, 'M-108');
+    const target = card(page, 'M-104');
     await target.waitFor();
     const placeOf = async () => (await target.boundingBox()).y;
     const place = await placeOf();
 
     for (const goBack of [() => button(page, 'Back').click(), () => page.goBack()]) {
       await target.click();
-      await waitForScreen(page, 'M-108');
+      await waitForScreen(page, 'M-104');
       await goBack();
       await waitForScreen(page, 'Machines');
       assert.equal(await search.inputValue(), 'm-1');

@@ -1,29 +1,20 @@
 import PropTypes from 'prop-types';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import useLayout from '../hooks/useLayout';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
 
-/** Chips that scroll sideways on a phone, and wrap where there is room. It has side margins. */
-export default function ChipRow({ children }) {
-  const { isWide } = useLayout();
-  if (isWide) return <View style={[styles.content, styles.wrapped]}>{children}</View>;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
-  );
+/** Chips that wrap, so that none is out of sight. It has side margins, unless `style` says not. */
+export default function ChipRow({ style, children }) {
+  return <View style={[styles.row, style]}>{children}</View>;
 }
 
-ChipRow.propTypes = { children: PropTypes.node };
+ChipRow.propTypes = { style: PropTypes.any, children: PropTypes.node };
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
-  content: { columnGap: 6, paddingHorizontal: space.lg, alignItems: 'center' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    paddingHorizontal: space.lg,
+  },
 });

@@ -1,26 +1,26 @@
 import { useCallback, useEffect } from 'react';
-import { isTicked, makeTick, standingTicks } from '../utils/restock';
+import { isTicked, makeTick, standingTicks } from '../utils/ticks';
 import useFleet from './useFleet';
 import useUserStorage from './useUserStorage';
 
 const useStoredTicks = () => useUserStorage('restockTicks', {});
 
-export default function useRestockTicks() {
+export default function useTicks() {
   const [ticks, setTicks] = useStoredTicks();
   const { now } = useFleet();
   return {
-    isDone: useCallback((item) => isTicked(item, ticks, now), [ticks, now]),
+    isDone: useCallback((task) => isTicked(task, ticks, now), [ticks, now]),
     setDone: useCallback(
-      (item, done) =>
-        setTicks(({ [item.key]: replaced, ...others }) =>
-          done ? { ...others, [item.key]: makeTick(item, now) } : others,
+      (task, done) =>
+        setTicks(({ [task.key]: replaced, ...others }) =>
+          done ? { ...others, [task.key]: makeTick(task, now) } : others,
         ),
       [setTicks, now],
     ),
   };
 }
 
-/** Forgets a tick once its machine reports the refill, whichever screen is open then. */
+/** Forgets a tick once its machine reports the work, whichever screen is open then. */
 export function useTickCleanup() {
   const [ticks, setTicks] = useStoredTicks();
   const { byId, now } = useFleet();

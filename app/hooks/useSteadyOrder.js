@@ -2,23 +2,24 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 const TOP_ZONE = 48;
 
-const isSameOrder = (a, b) =>
-  a.length === b.length && a.every((assessment, index) => assessment === b[index]);
+/** The live rows in their held places, with newcomers at the end. */
+function inHeldOrder(live, held) {
+  const places = new Map(held.map(({ machine }, index) => [machine.id, index]));
+  const placeOf = ({ machine }) => places.get(machine.id) ?? held.length;
+  return [...live].sort((a, b) => placeOf(a) - placeOf(b));
+}
 
 /**
  * Keeps a scrolled list from reshuffling under its reader. Away from the top, rows keep their
- * places and only their content changes, until `showLatest` or a new `queryKey`.
+ * order until `showLatest` or a new `queryKey`. Who is listed, and what a row says, stays live.
  */
-export default function useSteadyOrder(live, byId, queryKey) {
+export default function useSteadyOrder(live, queryKey) {
   const listRef = useRef(null);
   const [pin, setPin] = useState(null);
   if (pin && pin.queryKey !== queryKey) setPin(null);
 
   const pinned = pin?.queryKey === queryKey ? pin.assessments : null;
-  const listed = useMemo(
-    () => pinned?.map(({ machine }) => byId.get(machine.id)).filter(Boolean) ?? live,
-    [pinned, byId, live],
-  );
+  const listed = useMemo(() => (pinned ? inHeldOrder(live, pinned) : live), [pinned, live]);
 
   const scrollToTop = () => listRef.current?.scrollToOffset({ offset: 0, animated: false });
   useEffect(() => {
@@ -28,7 +29,7 @@ export default function useSteadyOrder(live, byId, queryKey) {
   return {
     listRef,
     listed,
-    isBehind: listed !== live && !isSameOrder(listed, live),
+    isBehind: listed !== live && listed.some((row, index) => row !== live[index]),
     onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
       // A browser reports a list behind another screen as scrolled to the top.
       if (layoutMeasurement.height === 0) return;

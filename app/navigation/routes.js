@@ -4,6 +4,7 @@ import DashboardScreen from '../screens/DashboardScreen';
 import MachineDetailScreen from '../screens/MachineDetailScreen';
 import MachinesScreen from '../screens/MachinesScreen';
 import RestockScreen from '../screens/RestockScreen';
+import RoundScreen from '../screens/RoundScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import StoreGridScreen from '../screens/StoreGridScreen';
 
@@ -50,6 +51,7 @@ export const STACKED = [
     component: MachineDetailScreen,
   },
   { name: 'Restock', title: 'Restock list', path: 'restock', component: RestockScreen },
+  { name: 'Round', title: 'Today’s round', path: 'round', component: RoundScreen },
   { name: 'StoreGrid', title: 'Store', path: 'compliance/store', component: StoreGridScreen },
   { name: 'AddMachine', title: 'Add machine', path: 'add-machine', component: AddMachineScreen },
 ];

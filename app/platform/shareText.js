@@ -15,5 +15,4 @@ export default async function shareText(title, text) {
     file.write(text);
     await shareAsync(file.uri, { mimeType: 'text/plain', UTI: 'public.plain-text' });
   }
-  return 'shared';
 }

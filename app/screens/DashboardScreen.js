@@ -6,10 +6,13 @@ import CleaningRateCard from '../components/dashboard/CleaningRateCard';
 import IssueTile from '../components/dashboard/IssueTile';
 import FleetGate from '../components/machines/FleetGate';
 import MachineCard from '../components/machines/MachineCard';
+import RoundButton from '../components/machines/RoundButton';
+import SilentRelays from '../components/machines/SilentRelays';
 import Notice from '../components/Notice';
 import Page from '../components/Page';
 import Screen from '../components/Screen';
 import Section from '../components/Section';
+import useConnection from '../hooks/useConnection';
 import useFleet from '../hooks/useFleet';
 import useHeldWhileTouched from '../hooks/useHeldWhileTouched';
 import useLayout from '../hooks/useLayout';
@@ -26,19 +29,26 @@ const TILES = {
   low: { icon: 'droplet', tone: 'warning' },
 };
 
+const ALL_CLEAR = { tone: 'ok', icon: 'check-circle', text: 'No machine needs attention.' };
+const CLEAR_THEN = {
+  tone: 'neutral',
+  icon: 'clock',
+  text: 'Nothing was open at the last sync. That may have changed since.',
+};
+
 function summarise(assessments) {
   const withSeverity = (severity) => assessments.filter((each) => each.severity === severity);
   return {
     counts: countByFilter(assessments, Object.keys(TILES)),
     // The fleet comes in order of score, which each severity keeps.
     issues: [...withSeverity('critical'), ...withSeverity('warning')],
-    silent: withSeverity('none').length,
+    ...countByFilter(assessments, ['unreported', 'paused']),
   };
 }
 
-function attentionText(count, total) {
+function attentionText(count, total, isKnown) {
   if (total === 0) return undefined;
-  if (count === 0) return `${plural(total, 'machine')}, no issues`;
+  if (count === 0) return `${plural(total, 'machine')}${isKnown ? ', no issues' : ''}`;
   return `${formatCount(count)} of ${formatCount(total)} ${count === 1 ? 'needs' : 'need'} attention`;
 }
 
@@ -46,9 +56,11 @@ export default function DashboardScreen() {
   const navigation = useNavigation();
   const { isWide, isShort } = useLayout();
   const [{ assessments, now, refresh }, touchHandlers] = useHeldWhileTouched(useFleet());
+  const { isLive } = useConnection();
   const hasMachines = assessments.length > 0;
   const cleaning = useTodaysCleaning(useIsFocused() && hasMachines);
-  const { counts, issues, silent } = useMemo(() => summarise(assessments), [assessments]);
+  const { counts, issues, unreported, paused } = useMemo(() => summarise(assessments), [assessments]);
+  const hasData = unreported < assessments.length;
   const open = useCallback(
     (machineId) => navigation.navigate('MachineDetail', { machineId }),
     [navigation],
@@ -60,7 +72,7 @@ export default function DashboardScreen() {
   return (
     <Screen
       title="Dashboard"
-      subtitle={attentionText(issues.length, assessments.length)}
+      subtitle={attentionText(issues.length, assessments.length, isLive && hasData)}
       headerContent={!isShort && rate}
       onRefresh={refresh}
     >
@@ -82,7 +94,8 @@ export default function DashboardScreen() {
                 />
               ))}
             </View>
-            <Section title="Top issues" style={styles.issues}>
+            <SilentRelays assessments={assessments} />
+            <Section title="Top issues" accessory={<RoundButton variant="plain" />} style={styles.issues}>
               {issues.slice(0, TOP_ISSUES).map((assessment) => (
                 <MachineCard
                   key={assessment.machine.id}
@@ -91,15 +104,12 @@ export default function DashboardScreen() {
                   onOpen={open}
                 />
               ))}
-              {issues.length === 0 && (
-                <Notice tone="ok" icon="check-circle" text="No machine needs attention." />
+              {issues.length === 0 && hasData && <Notice {...(isLive ? ALL_CLEAR : CLEAR_THEN)} />}
+              {unreported > 0 && (
+                <Notice tone="neutral" icon="radio" text={`No data yet from ${plural(unreported, 'machine')}.`} />
               )}
-              {silent > 0 && (
-                <Notice
-                  tone="neutral"
-                  icon="radio"
-                  text={`No data yet from ${plural(silent, 'machine')}.`}
-                />
+              {paused > 0 && (
+                <Notice tone="neutral" icon="pause-circle" text={`${plural(paused, 'machine')} paused.`} />
               )}
             </Section>
           </Page>

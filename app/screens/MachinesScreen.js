@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Button from '../components/Button';
 import MachineDetail from '../components/detail/MachineDetail';
 import EmptyState from '../components/EmptyState';
 import FilterChips from '../components/machines/FilterChips';
 import FleetGate from '../components/machines/FleetGate';
-import ListToolbar from '../components/machines/ListToolbar';
 import MachineList from '../components/machines/MachineList';
+import RoundButton from '../components/machines/RoundButton';
+import SilentRelays from '../components/machines/SilentRelays';
+import SortButton from '../components/machines/SortButton';
 import Screen from '../components/Screen';
 import SearchBox from '../components/SearchBox';
 import useConnection from '../hooks/useConnection';
@@ -15,9 +18,12 @@ import useFocusJump from '../hooks/useFocusJump';
 import useHeldWhileTouched from '../hooks/useHeldWhileTouched';
 import useLayout from '../hooks/useLayout';
 import useMachineQuery from '../hooks/useMachineQuery';
-import { space, themedStyles } from '../theme';
+import useSession from '../hooks/useSession';
+import { space, themedStyles, TOUCH_TARGET } from '../theme';
 import { formatCount, plural } from '../utils/format';
-import { selectMachines, SORTS, storeParams } from '../utils/machineList';
+import { selectMachines, SORTS } from '../utils/machineList';
+
+const NO_MATCHES = [];
 
 function countText(shown, total) {
   if (total === 0) return undefined;
@@ -25,31 +31,48 @@ function countText(shown, total) {
   return shown === total ? all : `${formatCount(shown)} of ${all}`;
 }
 
-/** The machine beside the list on a tablet: the first under each filter, until one is chosen. */
-function useSelection(matches, filter, byId) {
-  const [selection, setSelection] = useState(null);
-  const isCurrent = selection?.filter === filter && byId.has(selection.id);
-  if (!isCurrent && matches.length > 0) setSelection({ filter, id: matches[0].machine.id });
-  const select = useCallback((id) => setSelection({ filter, id }), [filter]);
-  return [isCurrent ? selection.id : undefined, select];
+/**
+ * The machine beside the list on a tablet. It follows each new search or filter, but stays while
+ * it is worked on, also when that takes it off the list.
+ */
+function useSelection(matches, query, byId) {
+  const [selection, setSelection] = useState({});
+  let { id } = selection;
+  if (selection.key !== query.key || !byId.has(id)) {
+    const isListed = matches.some(({ machine }) => machine.id === id);
+    if (!isListed || query.addedId) id = matches[0]?.machine.id;
+    if (id !== selection.id || query.key !== selection.key) setSelection({ key: query.key, id });
+  }
+  return [id, useCallback((chosen) => setSelection(({ key }) => ({ key, id: chosen })), [])];
+}
+
+/** A machine that was just added comes first, as it would be out of sight in a long list. */
+function useMatches({ assessments, byId }, { search, filters, order, addedId }, userId) {
+  const sorted = useMemo(() => {
+    const all = SORTS[order.sort].apply(assessments);
+    const added = byId.get(addedId);
+    return added ? [added, ...all.filter((each) => each !== added)] : all;
+  }, [assessments, byId, order.sort, addedId]);
+  return useMemo(
+    () => selectMachines(sorted, { search, filters, userId }),
+    [sorted, search, filters, userId],
+  );
 }
 
 export default function MachinesScreen() {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isWide, isShort } = useLayout();
+  const { isWide } = useLayout();
   const { isOffline } = useConnection();
+  const userId = useSession().user?.id;
   const [fleet, touchHandlers] = useHeldWhileTouched(useFleet());
-  const { search, setSearch, filters, toggleFilter, order, setOrder, clear } = useMachineQuery();
-  const filter = filters.join(',');
-
-  const { assessments, byId } = fleet;
-  const sorted = useMemo(() => SORTS[order.sort].apply(assessments), [assessments, order.sort]);
-  const matches = useMemo(
-    () => selectMachines(sorted, { search, filters }),
-    [sorted, search, filters],
-  );
-  const [selectedId, select] = useSelection(matches, filter, byId);
+  const { assessments } = fleet;
+  const query = useMachineQuery();
+  const { search, setSearch, filters, order } = query;
+  const matches = useMatches(fleet, query, userId);
+  const [selectedId, select] = useSelection(isWide ? matches : NO_MATCHES, query, fleet.byId);
+  // The detail is slow to draw, and must not hold up typing.
+  const detailId = useDeferredValue(selectedId);
   const [focusDetail, detailProps] = useFocusJump();
   const open = useCallback(
     (machineId) => {
@@ -60,19 +83,31 @@ export default function MachinesScreen() {
     [isWide, select, focusDetail, navigation],
   );
   const openRestock = () =>
-    navigation.navigate('Restock', { filter: filter || undefined, search: search || undefined });
+    navigation.navigate('Restock', { filter: filters.join(',') || undefined, search: search || undefined });
 
   const searchBox = (
     <SearchBox
       label="Search machines"
-      placeholder="Machine ID, store or account"
+      placeholder="Store, town, machine or account"
       value={search}
       onChange={setSearch}
     />
   );
-  const chips = (
-    <View style={styles.chips}>
-      <FilterChips matches={matches} filters={filters} onToggle={toggleFilter} />
+  const header = (
+    <View style={styles.header}>
+      <FilterChips
+        matches={matches}
+        filters={filters}
+        userId={userId}
+        onToggle={query.toggleFilter}
+      >
+        <SortButton order={order} onOrder={query.setOrder} />
+      </FilterChips>
+      <View style={styles.lists}>
+        <RoundButton style={styles.list} />
+        <Button variant="secondary" icon="package" label="Restock list" onPress={openRestock} style={styles.list} />
+      </View>
+      <SilentRelays assessments={assessments} style={styles.notice} />
     </View>
   );
   const hasSearchInHeader = !isWide && assessments.length > 0;
@@ -97,37 +132,28 @@ export default function MachinesScreen() {
         <View style={styles.panes}>
           <View style={isWide ? styles.listPane : styles.pane}>
             {isWide && <View style={styles.search}>{searchBox}</View>}
-            {!isShort && chips}
             <MachineList
               matches={matches}
-              fleet={fleet}
-              queryKey={JSON.stringify([search, filter, order])}
+              now={fleet.now}
+              queryKey={query.key}
               byStore={order.byStore}
               selectedId={isWide ? selectedId : undefined}
               onOpen={open}
-              onRestockStore={(machine) => navigation.navigate('Restock', storeParams(machine))}
               touchHandlers={touchHandlers}
-              header={
-                <>
-                  {isShort && chips}
-                  {matches.length > 0 && (
-                    <ListToolbar order={order} onOrder={setOrder} onRestock={openRestock} />
-                  )}
-                </>
-              }
+              header={header}
               empty={
                 <EmptyState
                   icon="search"
                   title="No machines match"
-                  message="Search looks at the machine ID, the store number and the account name."
-                  action={{ label: 'Show all machines', variant: 'secondary', onPress: clear }}
+                  message="Search looks at the machine ID, the store, the account, the address and the territory."
+                  action={{ label: 'Show all machines', variant: 'secondary', onPress: query.clear }}
                 />
               }
             />
           </View>
-          {isWide && selectedId && (
+          {isWide && detailId && (
             <View style={styles.pane} {...detailProps}>
-              <MachineDetail key={selectedId} machineId={selectedId} hasTitle />
+              <MachineDetail key={detailId} machineId={detailId} hasTitle />
             </View>
           )}
         </View>
@@ -141,7 +167,10 @@ const useStyles = themedStyles(({ colors }) =>
     panes: { flex: 1, flexDirection: 'row' },
     pane: { flex: 1 },
     listPane: { width: 368, borderRightWidth: 1, borderRightColor: colors.hairline },
-    search: { paddingHorizontal: space.lg, paddingTop: space.lg },
-    chips: { paddingTop: space.sm },
+    search: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
+    header: { gap: space.xs, paddingVertical: space.sm },
+    lists: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingHorizontal: space.lg },
+    list: { flexGrow: 1, minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
+    notice: { marginHorizontal: space.lg, marginTop: space.sm },
   }),
 );

@@ -1,102 +1,122 @@
-import { useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Button from '../components/Button';
+import Checklist from '../components/checklist/Checklist';
 import EmptyState from '../components/EmptyState';
-import List from '../components/List';
 import FleetGate from '../components/machines/FleetGate';
-import StoreHeading from '../components/machines/StoreHeading';
-import BringCard from '../components/restock/BringCard';
-import RestockRow from '../components/restock/RestockRow';
 import Screen from '../components/Screen';
+import useAccumulated from '../hooks/useAccumulated';
+import useChecklistShare from '../hooks/useChecklistShare';
+import useConnection from '../hooks/useConnection';
 import useFleet from '../hooks/useFleet';
 import useHeldWhileTouched from '../hooks/useHeldWhileTouched';
-import useRestockTicks from '../hooks/useRestockTicks';
-import useToast from '../hooks/useToast';
-import shareText from '../platform/shareText';
+import useTicks from '../hooks/useRestockTicks';
+import useRound from '../hooks/useRound';
+import useSession from '../hooks/useSession';
+import { stopsOf } from '../utils/checklist';
 import { plural } from '../utils/format';
-import {
-  FILTER_LABELS,
-  parseFilters,
-  selectMachines,
-  SORTS,
-  storeRowKey,
-  withStoreHeadings,
-} from '../utils/machineList';
-import { restockItemsOf, restockText, totalsByFlavor } from '../utils/restock';
+import { FILTER_LABELS, isInStore, parseFilters, selectMachines, SORTS } from '../utils/machineList';
+import { dotted } from '../utils/machineStatus';
+import { tasksOf } from '../utils/tasks';
 
-const keyOf = (row) => (row.store ? storeRowKey(row) : row.key);
-const typeOf = (row) => (row.store ? 'store' : 'item');
+const TITLE = 'Restock list';
 
-/** The machines of one store, or those of the Machines list's search and filters. */
+const NOTHING = {
+  icon: 'check-circle',
+  tone: 'ok',
+  title: 'Nothing to load',
+  message: 'No slot in these machines needs refilling or replacing.',
+};
+const NOTHING_THEN = {
+  icon: 'clock',
+  tone: 'neutral',
+  title: 'Nothing at the last sync',
+  message: 'Slots may have run low since. The list fills once the server answers.',
+};
+const NO_MACHINES = { icon: 'search', title: 'None of your machines is on this list' };
+
+const withIdsOf = (ids, assessments) => {
+  const all = new Set(ids);
+  for (const { machine } of assessments) all.add(machine.id);
+  return all;
+};
+
+/**
+ * The machines of one store, or those of the Machines list's search and filters. A machine that
+ * stops matching, as when it is cleaned, stays: its slots still wait for their refill.
+ */
 function useScope(assessments) {
   const { account, store, filter, search = '' } = useRoute().params ?? {};
-  return useMemo(() => {
-    if (store) {
-      const isInStore = ({ machine }) =>
-        machine.accountId === account && machine.storeNumber === store;
-      return { machines: assessments.filter(isInStore), name: `Store #${store}` };
-    }
-    const query = { search: String(search), filters: parseFilters(filter) };
-    const names = [search && `“${search}”`, ...query.filters.map((name) => FILTER_LABELS[name])];
-    return {
-      machines: selectMachines(assessments, query),
-      name: names.filter(Boolean).join(' · ') || 'All machines',
-    };
-  }, [assessments, account, store, filter, search]);
+  const userId = useSession().user?.id;
+  const matches = useMemo(() => {
+    if (store) return assessments.filter(isInStore({ account, store }));
+    const filters = parseFilters(filter);
+    return selectMachines(assessments, { search: String(search), filters, userId });
+  }, [assessments, account, store, filter, search, userId]);
+  const ids = useAccumulated(matches, withIdsOf);
+  const filterNames = parseFilters(filter).map((name) => FILTER_LABELS[name]);
+  return {
+    machines: useMemo(
+      () => assessments.filter(({ machine }) => ids.has(machine.id)),
+      [assessments, ids],
+    ),
+    scope: store
+      ? `Store #${store}`
+      : dotted(search && `“${search}”`, ...filterNames) || 'All machines',
+  };
 }
 
+const isAboutStock = ({ kind }) => kind === 'restock' || kind === 'levels';
+
 export default function RestockScreen() {
+  const navigation = useNavigation();
   const [{ assessments, now, refresh }, touchHandlers] = useHeldWhileTouched(useFleet());
-  const { machines, name } = useScope(assessments);
-  const { isDone, setDone } = useRestockTicks();
-  const { show } = useToast();
+  const { isLive } = useConnection();
+  const { machines, scope } = useScope(assessments);
+  const { setChosen } = useRound();
+  const ticks = useTicks();
 
   // In store order, not by priority, which would reshuffle the list with each refill.
-  const items = useMemo(() => {
-    const withIssues = machines.filter(({ score }) => score > 0);
-    return SORTS.store.apply(withIssues).flatMap((each) => restockItemsOf(each, now));
+  const stops = useMemo(() => {
+    const notStocked = machines.filter(({ worstSlot }) => worstSlot !== 'ok');
+    return stopsOf(SORTS.store.apply(notStocked), (each) =>
+      tasksOf(each, now).filter(isAboutStock),
+    ).filter(({ visits }) => visits.length > 0);
   }, [machines, now]);
-  const rows = useMemo(() => withStoreHeadings(items), [items]);
-  const totals = useMemo(() => totalsByFlavor(items, isDone), [items, isDone]);
+  const share = useChecklistShare({ title: TITLE, scope, stops, isDone: ticks.isDone, now });
 
-  const share = async () => {
-    try {
-      const outcome = await shareText('Restock list', restockText(items, isDone, now));
-      if (outcome === 'copied') show('The list is copied. Paste it into a message.');
-    } catch (error) {
-      show(`The list could not be shared. ${error.message}`);
-    }
+  const toVisit = stops.filter(({ tasks }) => tasks.length > 0).map(({ id }) => id);
+  const addToRound = async () => {
+    await setChosen(toVisit, true);
+    navigation.navigate('Round');
   };
-  const renderItem = ({ item: row }) =>
-    row.store ? (
-      <StoreHeading machine={row.store[0].machine} note={plural(row.store.length, 'slot')} />
-    ) : (
-      <RestockRow item={row} isDone={isDone(row)} onChange={setDone} />
-    );
+  const empty = machines.length === 0 ? NO_MACHINES : isLive ? NOTHING : NOTHING_THEN;
 
   return (
     <Screen
-      title="Restock list"
-      subtitle={name}
-      actions={items.length > 0 ? [{ icon: 'share', label: 'Share as text', onPress: share }] : []}
+      title={TITLE}
+      subtitle={scope}
+      actions={stops.length > 0 ? [share] : []}
       onRefresh={refresh}
     >
       <FleetGate>
         <View style={styles.body} {...touchHandlers}>
-          <List
-            data={rows}
-            renderItem={renderItem}
-            keyExtractor={keyOf}
-            getItemType={typeOf}
-            ListHeaderComponent={items.length > 0 ? <BringCard totals={totals} /> : null}
-            ListEmptyComponent={
-              <EmptyState
-                icon="check-circle"
-                tone="ok"
-                title="Nothing to bring"
-                message="No slot in these machines needs refilling or replacing."
-              />
+          <Checklist
+            stops={stops}
+            now={now}
+            ticks={ticks}
+            header={
+              toVisit.length > 0 && (
+                <Button
+                  variant="secondary"
+                  icon="truck"
+                  label={`Add ${plural(toVisit.length, 'store')} to today’s round`}
+                  onPress={addToRound}
+                />
+              )
             }
+            ListEmptyComponent={<EmptyState {...empty} />}
           />
         </View>
       </FleetGate>

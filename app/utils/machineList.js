@@ -6,7 +6,11 @@ export const CHIP_LABELS = {
   offline: 'Offline',
   cleaning: 'Cleaning due',
   flavor: 'Flavor issue',
+  mine: 'Mine',
+  unclaimed: 'Unclaimed',
   watched: 'Watched only',
+  unreported: 'No data yet',
+  paused: 'Paused',
 };
 
 /** The chips, and the finer filters that only the Dashboard sets. */
@@ -37,6 +41,9 @@ export const storeKeyOf = perMachine(({ accountName, accountId, storeNumber }) =
   [accountName.toLowerCase(), accountId, storeNumber.padStart(20, ' ')].join('\n'),
 );
 
+/** Names a store for good, also when its account is renamed. */
+export const storeIdOf = ({ accountId, storeNumber }) => `${accountId}\n${storeNumber}`;
+
 const compareByStore = ({ machine: a }, { machine: b }) =>
   compare(storeKeyOf(a), storeKeyOf(b)) || compare(a.id, b.id);
 
@@ -64,7 +71,7 @@ export const countByFilter = (assessments, names, userId) =>
 export function groupByStore(items) {
   const stores = new Map();
   for (const item of items) {
-    const key = storeKeyOf(item.machine);
+    const key = storeIdOf(item.machine);
     if (stores.has(key)) stores.get(key).push(item);
     else stores.set(key, [item]);
   }
@@ -75,10 +82,16 @@ export function groupByStore(items) {
 export const withStoreHeadings = (items) =>
   groupByStore(items).flatMap((store) => [{ store }, ...store]);
 
-export const storeRowKey = ({ store }) => `store\n${storeKeyOf(store[0].machine)}`;
+export const storeRowKey = ({ store }) => `store\n${storeIdOf(store[0].machine)}`;
 
 /** The Restock list's parameters for a machine's store. */
 export const storeParams = ({ accountId, storeNumber }) => ({
   account: accountId,
   store: storeNumber,
 });
+
+/** A test on an assessment, from `storeParams`. */
+export const isInStore =
+  ({ account, store }) =>
+  ({ machine }) =>
+    machine.accountId === account && machine.storeNumber === store;

@@ -1,12 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
+import useEdit from '../../hooks/useEdit';
 import { space } from '../../theme';
+import { formatDateTime } from '../../utils/format';
+import Button from '../Button';
 import Card from '../Card';
 import Divider from '../Divider';
 import Section from '../Section';
 import ToggleRow from '../ToggleRow';
 
-export default function AccessSection({ machine, onChange }) {
+export default function AccessSection({ machine, now }) {
+  const navigation = useNavigation();
+  const edit = useEdit();
+  const { id, muted, mutedUntil, timezone } = machine;
+  const until = muted && mutedUntil ? ` until ${formatDateTime(mutedUntil, timezone, now)}` : '';
   return (
     <Section title="Notifications">
       <Card style={styles.card}>
@@ -14,23 +22,25 @@ export default function AccessSection({ machine, onChange }) {
           label="Watch this machine"
           description="It notifies you and counts in the badge."
           value={machine.watched}
-          onChange={(watched) => onChange({ watched })}
+          onChange={(watched) => edit('watch', { machineIds: [id], watched })}
         />
         <Divider />
         <ToggleRow
           label="Mute this machine"
-          description="Its alerts are listed, but do not ring."
-          value={machine.muted}
-          onChange={(muted) => onChange({ muted })}
+          description={`Its alerts are listed, but do not ring${until}.`}
+          value={muted}
+          onChange={(isOn) => edit('mute', { machineId: id, muted: isOn })}
         />
+        <Divider />
+        <Button variant="plain" icon="bell" label="Show its alerts" onPress={() => navigation.navigate('Main', { screen: 'Alerts', params: { machine: id } }, { pop: true })} />
       </Card>
     </Section>
   );
 }
 
 AccessSection.propTypes = {
-  machine: PropTypes.shape({ watched: PropTypes.bool, muted: PropTypes.bool }).isRequired,
-  onChange: PropTypes.func.isRequired,
+  machine: PropTypes.object.isRequired,
+  now: PropTypes.number.isRequired,
 };
 
 const styles = StyleSheet.create({ card: { paddingVertical: space.xs } });

@@ -1,9 +1,10 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { toMs } from '../../../rules/time/units';
 import { space } from '../../theme';
-import { formatAgo, formatDateTime, formatDuration } from '../../utils/format';
-import { CLEANING_LOOKS } from '../../utils/machineStatus';
+import { formatAge, formatAgo, formatDateTime } from '../../utils/format';
+import { CLEANING_LOOKS, dotted } from '../../utils/machineStatus';
 import Button from '../Button';
 import Card from '../Card';
 import Divider from '../Divider';
@@ -15,16 +16,30 @@ import CleaningWeek from './CleaningWeek';
 import Fact from './Fact';
 import StaleNotice from './StaleNotice';
 
-export default function CleaningSection({ assessment, history, missing, now }) {
+/** `days` is missing until the server has answered, and `missing` then says why. */
+export default function CleaningSection({ assessment, days, cleanings, missing, now }) {
   const { machine, cleaning, lastCleanedAt, dueAt } = assessment;
   const [isExporting, setIsExporting] = useState(false);
   const look = CLEANING_LOOKS[cleaning];
-  const when = (time) => formatDateTime(time, machine.timezone, now);
+  const latest = cleanings.find(
+    ({ at, result, withdrawnAt }) =>
+      toMs(at) === lastCleanedAt && result === 'complete' && !withdrawnAt,
+  );
+  // The due time is as uncertain as the cleaning that it counts from.
+  const when = (time) =>
+    `${latest?.timeEstimated ? 'About ' : ''}${formatDateTime(time, machine.timezone, now)}`;
   const last =
     lastCleanedAt === null
       ? { value: 'Never cleaned' }
-      : { value: when(lastCleanedAt), note: formatAgo(lastCleanedAt, now) };
-  const due = dueAt > now ? `in ${formatDuration(dueAt - now)}` : formatAgo(dueAt, now);
+      : {
+          value: when(lastCleanedAt),
+          note: dotted(
+            formatAgo(lastCleanedAt, now),
+            latest?.timeEstimated && 'time estimated',
+            latest?.recordedBy && `recorded by ${latest.recordedBy.name}`,
+          ),
+        };
+  const due = dueAt > now ? `in ${formatAge(dueAt - now)}` : formatAgo(dueAt, now);
   return (
     <Section title="Cleaning" accessory={<Pill {...look} />}>
       <StaleNotice assessment={assessment} now={now} subject="Cleanings" />
@@ -38,19 +53,15 @@ export default function CleaningSection({ assessment, history, missing, now }) {
         />
         <Divider />
         <Text variant="label">Last 7 days</Text>
-        {history ? (
-          <CleaningWeek
-            days={history.cleaningDays}
-            cleanings={history.cleanings}
-            zone={machine.timezone}
-          />
+        {days ? (
+          <CleaningWeek days={days} cleanings={cleanings} zone={machine.timezone} />
         ) : (
           <Text variant="detail" color="muted">
             {missing}
           </Text>
         )}
         <Button
-          variant="secondary"
+          variant="plain"
           icon="file-text"
           label="Cleaning log"
           onPress={() => setIsExporting(true)}
@@ -70,7 +81,8 @@ export default function CleaningSection({ assessment, history, missing, now }) {
 
 CleaningSection.propTypes = {
   assessment: PropTypes.object.isRequired,
-  history: PropTypes.object,
+  days: PropTypes.array,
+  cleanings: PropTypes.array.isRequired,
   missing: PropTypes.string.isRequired,
   now: PropTypes.number.isRequired,
 };

@@ -1,64 +1,70 @@
 import PropTypes from 'prop-types';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { problemSince } from '../../../rules/machines/assessment';
 import { toMs } from '../../../rules/time/units';
 import { space } from '../../theme';
-import { formatAgo, formatDateTime, formatDuration } from '../../utils/format';
-import Button from '../Button';
+import { formatAge, formatAgo, formatDateTime } from '../../utils/format';
+import { ageOf, connectionLook } from '../../utils/machineStatus';
 import Card from '../Card';
-import Divider from '../Divider';
 import Notice from '../Notice';
 import Pill from '../Pill';
 import Section from '../Section';
 import Text from '../Text';
 import Fact from './Fact';
 
-const FIRST_OUTAGES = 3;
-
-function heartbeatOf({ offline, machine: { status, timezone } }, history, now) {
+function heartbeatOf({ status, timezone }, detail, now) {
   // The phone's copy has the exact time only for a machine that has stopped.
-  const exact = offline ? status.lastHeartbeat : history?.status?.lastHeartbeat;
+  const exact = status.online ? detail?.status?.lastHeartbeat : status.lastHeartbeat;
   if (!exact) return { value: 'Within 10 min of the last sync' };
   const at = Math.max(toMs(exact), toMs(status.lastHeartbeat));
   return { value: formatDateTime(at, timezone, now), note: formatAgo(at, now) };
 }
 
 const clockText = (errorMs) =>
-  `This machine's clock is ${formatDuration(Math.abs(errorMs))} ` +
-  `${errorMs > 0 ? 'ahead' : 'behind'}. The times here are corrected.`;
+  `This machine’s clock is about ${formatAge(Math.abs(errorMs))} ` +
+  `${errorMs > 0 ? 'ahead' : 'behind'}. Its times are corrected here. Set its clock on your next visit.`;
 
-export default function ConnectivitySection({ assessment, history, missing, now }) {
-  const [showsAll, setShowsAll] = useState(false);
+/** `detail` is the reply of `GET /machines/:id`, once there is one. */
+export default function ConnectivitySection({ assessment, detail, now }) {
   const { offline, machine } = assessment;
-  const outages = history?.outages ?? [];
-  const shown = showsAll ? outages : outages.slice(0, FIRST_OUTAGES);
-  const status = offline
-    ? { label: 'Offline', tone: 'critical', icon: 'wifi-off' }
-    : { label: 'Online', tone: 'ok', icon: 'wifi' };
+  const { silentRelay, storeClosed } = machine.status;
   return (
-    <Section title="Connectivity" accessory={<Pill {...status} />}>
+    <Section title="Connectivity" accessory={<Pill {...connectionLook(assessment)} />}>
       <Card style={styles.card}>
-        <Fact label="Last heartbeat" {...heartbeatOf(assessment, history, now)} />
-        {Boolean(history?.clockErrorMs) && (
-          <Notice tone="warning" icon="clock" text={clockText(history.clockErrorMs)} />
-        )}
-        <Divider />
-        <Text variant="label">Recent outages</Text>
-        {shown.map(({ startedAt, endedAt }) => (
+        <Fact label="Last heartbeat" {...heartbeatOf(machine, detail, now)} />
+        {offline && (
           <Fact
-            key={startedAt}
-            label={formatDateTime(startedAt, machine.timezone, now)}
-            value={endedAt ? formatDuration(toMs(endedAt) - toMs(startedAt)) : 'Still offline'}
-            color={endedAt ? 'text' : 'critical'}
+            label="Offline since"
+            value={formatDateTime(problemSince(machine, 'offline'), machine.timezone, now)}
+            note={`for ${ageOf(assessment, 'offline', now)}`}
+            color="critical"
           />
-        ))}
-        {outages.length === 0 && (
-          <Text variant="detail" color="muted">
-            {history ? 'None recorded.' : missing}
-          </Text>
         )}
-        {shown.length < outages.length && (
-          <Button variant="plain" label="Show earlier outages" onPress={() => setShowsAll(true)} />
+        {offline && Boolean(silentRelay) && (
+          <Notice
+            tone="warning"
+            icon="radio"
+            text={`Its relay, ${silentRelay}, is silent for all its machines. This one may be fine.`}
+          />
+        )}
+        {storeClosed && (
+          <Notice
+            tone="neutral"
+            icon="moon"
+            text="Silence is expected while the store is closed. If it lasts after the opening, you are told."
+          />
+        )}
+        {Boolean(detail?.clockErrorMs) && (
+          <Notice tone="warning" icon="clock" text={clockText(detail.clockErrorMs)} />
+        )}
+        {detail?.warnings?.length > 0 && (
+          <Notice tone="warning" icon="alert-triangle" text="Parts of its reports cannot be used:">
+            {detail.warnings.map(({ message, lastAt }) => (
+              <Text key={message} variant="detail" selectable>
+                {message} (last {formatAgo(lastAt, now)})
+              </Text>
+            ))}
+          </Notice>
         )}
       </Card>
     </Section>
@@ -67,8 +73,7 @@ export default function ConnectivitySection({ assessment, history, missing, now 
 
 ConnectivitySection.propTypes = {
   assessment: PropTypes.object.isRequired,
-  history: PropTypes.object,
-  missing: PropTypes.string.isRequired,
+  detail: PropTypes.object,
   now: PropTypes.number.isRequired,
 };
 

@@ -1,20 +1,21 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SLOT_PROBLEMS } from '../../../rules/machines/slots';
+import { SLOT_SEVERITIES } from '../../../rules/machines/assessment';
 import { space } from '../../theme';
 import Section from '../Section';
 import SlotCard from './SlotCard';
 import StaleNotice from './StaleNotice';
 
-const WORST_FIRST = [...SLOT_PROBLEMS, 'unknown', 'ok', 'unused'];
 const CARD_WIDTH = 150;
 
 export default function FlavorsSection({ assessment, now }) {
   const { fontScale } = useWindowDimensions();
-  const { machine, slotSeverities } = assessment;
-  const slots = WORST_FIRST.flatMap((severity) =>
+  const { machine, worstSlot } = assessment;
+  // A machine that has never named a slot has not said that they are out of use.
+  const severityAt = (index) => (worstSlot === 'unused' ? 'unknown' : assessment.slotSeverities[index]);
+  const slots = SLOT_SEVERITIES.flatMap((severity) =>
     machine.slots
-      .filter((slot, index) => slotSeverities[index] === severity)
+      .filter((slot, index) => severityAt(index) === severity)
       .map((slot) => ({ slot, severity })),
   );
   return (

@@ -1,102 +1,115 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MINUTE } from '../../../rules/time/units';
-import useAlerts from '../../hooks/useAlerts';
 import useConnection from '../../hooks/useConnection';
 import useFleet from '../../hooks/useFleet';
-import useMachineAccess from '../../hooks/useMachineAccess';
-import useServerQuery from '../../hooks/useServerQuery';
+import useMachineDetail from '../../hooks/useMachineDetail';
+import useTimeline from '../../hooks/useTimeline';
 import { space } from '../../theme';
-import { storeParams } from '../../utils/machineList';
-import { storeName } from '../../utils/machineStatus';
+import { isInStore, storeParams } from '../../utils/machineList';
+import Card from '../Card';
 import EmptyState from '../EmptyState';
-import Icon from '../Icon';
 import Page from '../Page';
-import Text from '../Text';
 import AccessSection from './AccessSection';
+import Actions from './Actions';
 import CleaningSection from './CleaningSection';
 import ConnectivitySection from './ConnectivitySection';
 import FlavorsSection from './FlavorsSection';
-import RecentAlerts from './RecentAlerts';
+import PauseCard from './PauseCard';
+import Place from './Place';
+import TimelineEntry from './TimelineEntry';
+import TimelineSection from './TimelineSection';
 import TodoCard from './TodoCard';
 
-/** What the phone's copy lacks: the exact heartbeat, cleanings and outages. */
-function useHistory(machineId, isKnown) {
-  const { isOffline } = useConnection();
-  const isFocused = useIsFocused();
-  const enabled = isKnown && isFocused && !isOffline;
-  // A heartbeat is not a change, so no event tells of it.
-  const { data, isError } = useServerQuery(
-    `/machines/${encodeURIComponent(machineId)}`,
-    undefined,
-    { enabled, refetchInterval: MINUTE },
-  );
-  const missing = isOffline || isError ? 'Shown when the server can be reached.' : 'Loading…';
-  return { history: data, missing };
-}
-
-/** The body of Machine detail. Beside a list there is no header to name it, hence `hasTitle`. */
-export default function MachineDetail({ machineId, hasTitle }) {
+function KnownMachine({ assessment, assessments, now, hasTitle }) {
   const navigation = useNavigation();
-  const { byId, now } = useFleet();
-  const { setAccess } = useMachineAccess();
-  const { alerts, isLoading } = useAlerts({ machineId });
-  const assessment = byId.get(machineId);
-  const { history, missing } = useHistory(machineId, assessment?.reported === true);
-
-  if (!assessment) {
-    return (
-      <Page>
-        <EmptyState
-          icon="lock"
-          title="Not one of your machines"
-          message="It was removed, or its access code was changed. With the current code you can add it."
-          action={{ label: 'Add machine', onPress: () => navigation.navigate('AddMachine') }}
-        />
-      </Page>
-    );
-  }
-
-  const { machine, reported } = assessment;
+  const { machine, reported, paused } = assessment;
+  const { isOffline } = useConnection();
+  const { data: detail, cleanings, error } = useMachineDetail(machine.id);
+  const timeline = useTimeline(machine.id);
+  const store = useMemo(
+    () => assessments.filter(isInStore(storeParams(machine))),
+    [assessments, machine],
+  );
+  const missingText = (failure) =>
+    isOffline || failure ? 'Shown when the server can be reached.' : 'Loading…';
+  const latestNote = timeline.entries.find(({ kind }) => kind === 'note');
   const shown = { assessment, now };
+
   return (
     <Page testID="machine-detail" contentContainerStyle={styles.page}>
-      <View style={styles.identity}>
-        {hasTitle && (
-          <Text variant="title" level={2}>
-            {machine.id}
-          </Text>
+      <View style={styles.top}>
+        <Place machine={machine} hasTitle={hasTitle} />
+        {paused ? (
+          <PauseCard
+            machine={machine}
+            pausedInStore={store.filter((each) => each.paused).length}
+            now={now}
+          />
+        ) : (
+          <TodoCard
+            {...shown}
+            onRestock={() => navigation.navigate('Restock', storeParams(machine))}
+          />
         )}
-        <Text variant="strong">{hasTitle ? storeName(machine) : machine.accountName}</Text>
-        {Boolean(machine.siteName) && (
-          <View style={styles.site}>
-            <Icon name="map-pin" size={16} color="muted" />
-            <Text variant="detail" color="muted" selectable style={styles.siteName}>
-              {machine.siteName}
-            </Text>
-          </View>
+        <Actions assessment={assessment} storeSize={store.length} />
+        {latestNote && (
+          <Card testID="latest-note">
+            <TimelineEntry entry={latestNote} zone={machine.timezone} now={now} lines={3} />
+          </Card>
         )}
       </View>
-      <TodoCard {...shown} onRestock={() => navigation.navigate('Restock', storeParams(machine))} />
       {reported && (
         <>
-          <ConnectivitySection {...shown} history={history} missing={missing} />
-          <CleaningSection {...shown} history={history} missing={missing} />
+          <ConnectivitySection {...shown} detail={detail} />
+          <CleaningSection
+            {...shown}
+            days={detail?.cleaningDays}
+            cleanings={cleanings}
+            missing={missingText(error)}
+          />
           <FlavorsSection {...shown} />
-          <RecentAlerts alerts={alerts} isLoading={isLoading} now={now} />
         </>
       )}
-      <AccessSection machine={machine} onChange={(change) => setAccess(machineId, change)} />
+      <TimelineSection
+        machine={machine}
+        timeline={timeline}
+        missing={missingText(timeline.error)}
+        now={now}
+      />
+      <AccessSection machine={machine} now={now} />
+    </Page>
+  );
+}
+
+KnownMachine.propTypes = {
+  assessment: PropTypes.object.isRequired,
+  assessments: PropTypes.array.isRequired,
+  now: PropTypes.number.isRequired,
+  hasTitle: PropTypes.bool,
+};
+
+/** The body of Machine detail. Beside a list there is no header to name it, hence `hasTitle`. */
+function MachineDetail({ machineId, hasTitle }) {
+  const navigation = useNavigation();
+  const { assessments, byId, now } = useFleet();
+  const assessment = byId.get(machineId);
+  if (assessment) return <KnownMachine {...{ assessment, assessments, now, hasTitle }} />;
+  return (
+    <Page>
+      <EmptyState
+        icon="lock"
+        title="Not one of your machines"
+        message="It was moved or removed, or its access code was changed. With the current code you can add it."
+        action={{ label: 'Add machine', onPress: () => navigation.navigate('AddMachine') }}
+      />
     </Page>
   );
 }
 
 MachineDetail.propTypes = { machineId: PropTypes.string.isRequired, hasTitle: PropTypes.bool };
 
-const styles = StyleSheet.create({
-  page: { gap: space.xl },
-  identity: { gap: 2, marginBottom: -space.md },
-  site: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  siteName: { flex: 1 },
-});
+export default memo(MachineDetail);
+
+const styles = StyleSheet.create({ page: { gap: space.xl }, top: { gap: space.md } });

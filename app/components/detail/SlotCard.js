@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { expiryOf, isExpired, isNearExpiry } from '../../../rules/machines/slots';
 import { space } from '../../theme';
-import { formatAgo, formatDate, formatDuration } from '../../utils/format';
+import { formatAge, formatAgo, formatDate } from '../../utils/format';
 import { SLOT_LABELS, slotTone } from '../../utils/machineStatus';
 import Card from '../Card';
 import LevelBar from '../LevelBar';
@@ -17,7 +17,7 @@ function freshnessOf(slot, zone, now) {
     return { text: `Expired ${date}, ${formatAgo(expiry, now)}`, color: 'critical' };
   }
   return {
-    text: `Expires ${date}, in ${formatDuration(expiry - now)}`,
+    text: `Expires ${date}, in ${formatAge(expiry - now)}`,
     color: isNearExpiry(expiry, now) ? 'warning' : 'muted',
   };
 }
@@ -38,7 +38,7 @@ export default function SlotCard({ slot, severity, zone, now, style }) {
       {severity !== 'unused' && (
         <>
           <Text variant="strong" style={styles.flavor}>
-            {slot.flavorName}
+            {slot.flavorName ?? 'Flavor unknown'}
           </Text>
           <View style={[styles.line, styles.level]}>
             <Text variant={quantityPct === null ? 'detail' : 'heading'}>

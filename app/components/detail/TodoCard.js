@@ -1,52 +1,54 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
+import useConnection from '../../hooks/useConnection';
 import { space } from '../../theme';
 import { machineTone } from '../../utils/machineStatus';
-import { todoFor } from '../../utils/todo';
+import { tasksOf, wordsOf } from '../../utils/tasks';
 import Button from '../Button';
 import Card from '../Card';
 import IconBadge from '../IconBadge';
+import ClaimButton from '../machines/ClaimButton';
+import ClaimLine from '../machines/ClaimLine';
 import Pill from '../Pill';
 import Section from '../Section';
 import Text from '../Text';
 
-const NO_DATA = {
-  key: 'none',
-  icon: 'radio',
-  tone: 'neutral',
-  title: 'No data yet',
-  note: 'This machine has never reported. Check that it is switched on and connected.',
-};
 const ALL_WELL = {
-  key: 'none',
   icon: 'check',
   tone: 'ok',
   title: 'Nothing to do',
-  note: 'Online, cleaned on schedule, and no flavor needs restocking.',
+  note: 'It is cleaned on schedule, and no flavor needs restocking.',
+};
+const WELL_THEN = {
+  icon: 'clock',
+  tone: 'neutral',
+  title: 'No issues at the last sync',
+  note: 'That may have changed since.',
 };
 // A slot that expires with little left raises a warning, yet has no recommendation.
 const NEARLY_WELL = {
-  ...ALL_WELL,
   icon: 'clock',
   tone: 'warning',
   title: 'Nothing to do yet',
   note: 'A flavor with little left expires within 48 hours.',
 };
 
-function linesFor(assessment, now) {
-  if (!assessment.reported) return [NO_DATA];
-  const todo = todoFor(assessment, now);
-  if (todo.length > 0) return todo;
-  return [assessment.score > 0 ? NEARLY_WELL : ALL_WELL];
-}
-
 export default function TodoCard({ assessment, now, onRestock }) {
-  const lines = linesFor(assessment, now);
-  const tone = machineTone(assessment);
-  const priority = tone === 'critical' && <Pill variant="outlined" tone={tone} label="Urgent" />;
+  const { isLive } = useConnection();
+  const { machine, score, severity } = assessment;
+  const tasks = tasksOf(assessment, now);
+  const idle = score > 0 ? NEARLY_WELL : isLive ? ALL_WELL : WELL_THEN;
+  const lines =
+    tasks.length > 0
+      ? tasks.map((task) => ({ key: task.key, tone: task.tone, ...wordsOf(task, now) }))
+      : [{ key: 'idle', ...idle }];
+  const urgent = severity === 'critical' && (
+    <Pill variant="outlined" tone="critical" label="Urgent" />
+  );
   return (
-    <Card tone={tone} testID="todo">
-      <Section title="What to do now" accessory={priority} style={styles.section}>
+    <Card tone={machineTone(assessment, isLive)} testID="todo">
+      <Section title="What to do now" accessory={urgent} style={styles.section}>
+        <ClaimLine machine={machine} now={now} />
         {lines.map((line) => (
           <View key={line.key} accessible style={styles.line}>
             <IconBadge icon={line.icon} tone={line.tone} />
@@ -58,14 +60,23 @@ export default function TodoCard({ assessment, now, onRestock }) {
             </View>
           </View>
         ))}
-        {lines.some(({ isRestock }) => isRestock) && (
-          <Button
-            variant="secondary"
-            icon="package"
-            label="Restock list for this store"
-            onPress={onRestock}
+        <View style={styles.buttons}>
+          <ClaimButton
+            machine={machine}
+            variant={tasks.length > 0 && !machine.claim ? 'primary' : 'secondary'}
+            style={styles.button}
           />
-        )}
+          {tasks.some(({ kind }) => kind === 'restock') && (
+            <Button
+              variant="secondary"
+              icon="package"
+              label="Restock list"
+              aria-label="Restock list for this store"
+              onPress={onRestock}
+              style={styles.button}
+            />
+          )}
+        </View>
       </Section>
     </Card>
   );
@@ -81,4 +92,6 @@ const styles = StyleSheet.create({
   section: { gap: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -1,78 +1,131 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space, themedStyles, useTheme } from '../../theme';
+import { Pressable, StyleSheet, View } from 'react-native';
+import useConnection from '../../hooks/useConnection';
+import useSession from '../../hooks/useSession';
+import { radius, space, themedStyles, useTheme } from '../../theme';
 import {
+  claimText,
   cleanedText,
-  connectionLabel,
+  connectionLook,
   FLAVOR_LABELS,
   machineTone,
+  pauseReasonText,
   slotTone,
-  spokenSummary,
   storeName,
+  summaryOf,
 } from '../../utils/machineStatus';
 import Card from '../Card';
 import Pill from '../Pill';
 import Text from '../Text';
+import Touchable from '../Touchable';
+import ClaimButton from './ClaimButton';
 import Reasons from './Reasons';
 import SlotStrip from './SlotStrip';
+
+const tagsOf = ({ claim, watched, muted }, userId, now) =>
+  [
+    claim && { label: claimText(claim, userId, now), icon: 'user-check', tone: 'info' },
+    !watched && { label: 'Not watched', icon: 'eye-off' },
+    muted && { label: 'Muted', icon: 'bell-off' },
+  ].filter(Boolean);
 
 function MachineCard({ assessment, now, isSelected, isUnderStore, onOpen }) {
   const styles = useStyles();
   const { tones } = useTheme();
-  const { machine, reported, offline, worstSlot, slotSeverities } = assessment;
+  const { user } = useSession();
+  const { isLive } = useConnection();
+  const { machine, reported, paused, score, worstSlot, slotSeverities } = assessment;
+
+  const connection = reported && connectionLook(assessment);
+  const reasons = summaryOf(assessment, now, isLive);
+  const pauseReason = paused && pauseReasonText(machine.pause);
+  const cleaned = reported && cleanedText(assessment, now);
+  const tags = tagsOf(machine, user?.id, now);
   const flavorTone = slotTone(worstSlot);
+  const isFlavorIssue = !paused && (flavorTone === 'critical' || flavorTone === 'warning');
+  const isClaimable = score > 0 || Boolean(machine.claim) || !(reported || paused);
+  const spoken = [
+    machine.id,
+    storeName(machine),
+    machine.siteName,
+    connection.label,
+    ...reasons.map(({ text }) => text),
+    pauseReason,
+    cleaned,
+    FLAVOR_LABELS[worstSlot],
+    ...tags.map(({ label }) => label),
+  ];
+  const open = () => onOpen(machine.id);
+
   return (
     <Card
-      tone={machineTone(assessment)}
-      aria-label={spokenSummary(assessment, now, !isUnderStore)}
-      aria-current={isSelected || undefined}
-      testID="machine-card"
-      onPress={() => onOpen(machine.id)}
+      tone={machineTone(assessment, isLive)}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <View style={styles.line}>
-        <Text variant="heading" style={styles.id}>
-          {machine.id}
+      <Touchable
+        aria-label={spoken.filter(Boolean).join(', ')}
+        aria-current={isSelected || undefined}
+        testID="machine-card"
+        onPress={open}
+        style={styles.body}
+      >
+        <View style={styles.top}>
+          <Text variant="heading" numberOfLines={2} style={styles.title}>
+            {isUnderStore ? machine.id : storeName(machine)}
+          </Text>
+          {connection && (
+            <View style={styles.connection}>
+              <View style={[styles.dot, { backgroundColor: tones[connection.tone].fill }]} />
+              <Text variant="caption" color="muted">
+                {connection.label}
+              </Text>
+            </View>
+          )}
+        </View>
+        {!isUnderStore && Boolean(machine.siteName) && (
+          <Text variant="detail" numberOfLines={2}>
+            {machine.siteName}
+          </Text>
+        )}
+        <Text variant="detail" color="muted">
+          {!isUnderStore && <Text variant="label">{machine.id}</Text>}
+          {cleaned && `${isUnderStore ? '' : ' · '}${cleaned}`}
         </Text>
-        {reported && (
-          <View style={styles.connection}>
-            <View
-              style={[styles.dot, { backgroundColor: tones[offline ? 'critical' : 'ok'].fill }]}
-            />
-            <Text variant="caption" color="muted">
-              {connectionLabel(offline)}
-            </Text>
+        <Reasons reasons={reasons} />
+        {paused && (
+          <Text variant="detail" color="muted" numberOfLines={2}>
+            {pauseReason}
+          </Text>
+        )}
+        {tags.length > 0 && (
+          <View style={[styles.line, styles.tags]}>
+            {tags.map((tag) => (
+              <Pill key={tag.icon} variant="soft" {...tag} />
+            ))}
           </View>
         )}
-      </View>
-      {!isUnderStore && (
-        <Text variant="detail" color="muted" numberOfLines={2}>
-          {storeName(machine)}
-        </Text>
-      )}
-      <Reasons assessment={assessment} now={now} />
-      {reported && (
-        <View style={[styles.line, styles.foot]}>
-          <SlotStrip slots={machine.slots} severities={slotSeverities} />
-          <View style={styles.grow}>
+      </Touchable>
+      {/* A button may not hold another. For a finger, the foot is still part of the card. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={open} style={[styles.line, styles.foot]}>
+        {reported && (
+          <View style={styles.line}>
+            <SlotStrip slots={machine.slots} severities={slotSeverities} />
             <Pill
               label={FLAVOR_LABELS[worstSlot]}
               tone={flavorTone}
-              variant={flavorTone === 'ok' || flavorTone === 'neutral' ? 'soft' : 'filled'}
+              variant={isFlavorIssue ? 'filled' : 'soft'}
             />
           </View>
-          <Text variant="caption" color="muted">
-            {cleanedText(assessment, now)}
-          </Text>
-        </View>
-      )}
-      {(machine.muted || !machine.watched) && (
-        <View style={[styles.line, styles.foot]}>
-          {!machine.watched && <Pill variant="outlined" icon="eye-off" label="Not watched" />}
-          {machine.muted && <Pill variant="outlined" icon="bell-off" label="Muted" />}
-        </View>
-      )}
+        )}
+        {isClaimable && (
+          <ClaimButton
+            machine={machine}
+            variant={machine.claim ? 'plain' : 'secondary'}
+            style={styles.claim}
+          />
+        )}
+      </Pressable>
     </Card>
   );
 }
@@ -89,13 +142,22 @@ export default memo(MachineCard);
 
 const useStyles = themedStyles(({ colors }) =>
   StyleSheet.create({
-    card: { gap: 2, paddingVertical: space.md, paddingHorizontal: 14 },
+    card: { padding: 0 },
     selected: { boxShadow: `0 0 0 2px ${colors.primary}` },
-    line: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
-    foot: { flexWrap: 'wrap', marginTop: 6 },
-    id: { flex: 1 },
-    grow: { flexGrow: 1 },
-    connection: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    body: { paddingHorizontal: 14, paddingTop: space.md, borderRadius: radius.card },
+    top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+    title: { flex: 1 },
+    connection: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: space.xs },
     dot: { width: 10, height: 10, borderRadius: 5 },
+    line: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: space.sm,
+      rowGap: space.xs,
+    },
+    tags: { marginTop: space.xs },
+    foot: { paddingHorizontal: 14, paddingTop: 6, paddingBottom: 10 },
+    claim: { marginLeft: 'auto' },
   }),
 );

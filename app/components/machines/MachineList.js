@@ -6,9 +6,9 @@ import { space, themedStyles } from '../../theme';
 import { plural } from '../../utils/format';
 import { storeRowKey, withStoreHeadings } from '../../utils/machineList';
 import Button from '../Button';
-import IconButton from '../IconButton';
 import List from '../List';
 import MachineCard from './MachineCard';
+import StoreButtons from './StoreButtons';
 import StoreHeading from './StoreHeading';
 
 // Left on, the list would keep its first row in view and hide a new worst machine above it.
@@ -19,12 +19,11 @@ const typeOf = (row) => (row.store ? 'store' : 'machine');
 
 export default function MachineList({
   matches,
-  fleet: { byId, now },
+  now,
   queryKey,
   byStore,
   selectedId,
   onOpen,
-  onRestockStore,
   header,
   empty,
   touchHandlers,
@@ -32,26 +31,15 @@ export default function MachineList({
   const styles = useStyles();
   const { listRef, listed, isBehind, onScroll, showLatest } = useSteadyOrder(
     matches,
-    byId,
     queryKey,
   );
   const rows = useMemo(() => (byStore ? withStoreHeadings(listed) : listed), [listed, byStore]);
 
-  const renderStore = (store) => {
-    const { machine } = store[0];
-    return (
-      <StoreHeading machine={machine} note={plural(store.length, 'machine')}>
-        <IconButton
-          icon="package"
-          label={`Restock list for store #${machine.storeNumber}`}
-          onPress={() => onRestockStore(machine)}
-        />
-      </StoreHeading>
-    );
-  };
   const renderItem = ({ item }) =>
     item.store ? (
-      renderStore(item.store)
+      <StoreHeading machine={item.store[0].machine} note={plural(item.store.length, 'machine')}>
+        <StoreButtons machine={item.store[0].machine} />
+      </StoreHeading>
     ) : (
       <MachineCard
         assessment={item}
@@ -87,12 +75,11 @@ export default function MachineList({
 
 MachineList.propTypes = {
   matches: PropTypes.array.isRequired,
-  fleet: PropTypes.shape({ byId: PropTypes.instanceOf(Map), now: PropTypes.number }).isRequired,
+  now: PropTypes.number.isRequired,
   queryKey: PropTypes.string.isRequired,
   byStore: PropTypes.bool.isRequired,
   selectedId: PropTypes.string,
   onOpen: PropTypes.func.isRequired,
-  onRestockStore: PropTypes.func.isRequired,
   header: PropTypes.node,
   empty: PropTypes.element,
   touchHandlers: PropTypes.object,

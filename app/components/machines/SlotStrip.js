@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { themedStyles, useTheme } from '../../theme';
 import { slotTone } from '../../utils/machineStatus';
 
-/** The 8 slots as small tanks. An empty one is outlined, and one not in use is a dash. */
+/** The 8 slots as small tanks. An empty one is outlined, an unknown level dotted, one not in use a dash. */
 export default function SlotStrip({ slots, severities }) {
   const styles = useStyles();
   const { tones } = useTheme();
@@ -13,10 +13,11 @@ export default function SlotStrip({ slots, severities }) {
         const severity = severities[index];
         if (severity === 'unused') return <View key={slot} style={styles.unused} />;
         if (severity === 'empty') return <View key={slot} style={[styles.tank, styles.empty]} />;
+        if (quantityPct === null) return <View key={slot} style={[styles.tank, styles.unknown]} />;
         // The level is the tank's bottom border, which halves the views in a long list.
         const level = {
           borderBottomWidth: Math.max(3, Math.round((quantityPct / 100) * HEIGHT)),
-          borderBottomColor: tones[quantityPct === null ? 'neutral' : slotTone(severity)].fill,
+          borderBottomColor: tones[slotTone(severity)].fill,
         };
         return <View key={slot} style={[styles.tank, level]} />;
       })}
@@ -33,6 +34,7 @@ const useStyles = themedStyles(({ colors, tones }) =>
     strip: { flexDirection: 'row', alignItems: 'flex-end', gap: 2, height: HEIGHT },
     tank: { width: 8, height: HEIGHT, borderRadius: 2, backgroundColor: colors.hairline },
     empty: { borderWidth: 1.5, borderColor: tones.critical.fill, backgroundColor: colors.card },
+    unknown: { borderWidth: 1, borderStyle: 'dotted', borderColor: colors.outline },
     unused: { width: 8, height: 2, backgroundColor: tones.neutral.fill },
   }),
 );

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import { storeName } from '../../utils/machineStatus';
+import { dotted, storeName } from '../../utils/machineStatus';
 import Text from '../Text';
 
 /** Heads a store's rows. `machine` is any of its machines; `children` sit at the end. */
@@ -13,7 +13,7 @@ export default function StoreHeading({ machine, note, children }) {
           {storeName(machine)}
         </Text>
         <Text variant="detail" color="muted">
-          {[machine.siteName, note].filter(Boolean).join(' · ')}
+          {dotted(machine.siteName, note)}
         </Text>
       </View>
       {children}
@@ -23,11 +23,11 @@ export default function StoreHeading({ machine, note, children }) {
 
 StoreHeading.propTypes = {
   machine: PropTypes.object.isRequired,
-  note: PropTypes.string.isRequired,
+  note: PropTypes.string,
   children: PropTypes.node,
 };
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', paddingTop: space.sm },
   words: { flex: 1 },
 });

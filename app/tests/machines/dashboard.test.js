@@ -1,14 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
-import { HOUR, MINUTE, toIso } from '../../../rules/time/units';
+import { HOUR, MINUTE } from '../../../rules/time/units';
 import createStandIn from '../../standIn/createStandIn';
-import renderApp, { openSection, press, pressButton, type } from '../support/renderApp';
-import { cardOf, listedIds, openMachines, setSlots } from './helpers';
-
-const cleanNow = (standIn, machineId) =>
-  standIn.report({
-    machineId,
-    cleanings: [{ at: toIso(standIn.now()), durationMin: 10, result: 'complete' }],
-  });
+import renderApp, { openSection, press, pressButton, settle, type } from '../support/renderApp';
+import { cardOf, cleanNow, listedIds, openMachines, scrollListTo, setSlots } from './helpers';
 
 /** A is offline, B overdue, C expired, D empty, E low in every slot, F low in one, G well. */
 function oneOfEach() {
@@ -87,4 +81,66 @@ test('for a slot that expires later today, tile, filter, detail and badge agree'
   await expectEverywhere('Expiring', []);
   await advance(3 * HOUR);
   await expectEverywhere('Expired', ['BL-42']);
+});
+
+test('a tile lists what it counts now, also after its list was scrolled', async () => {
+  const standIn = createStandIn({ machines: [...'ABCDEF'].map((id) => ({ id })) });
+  standIn.advance(2 * HOUR);
+  cleanNow(standIn, 'F');
+  standIn.advance(26 * HOUR);
+  const { advance } = await renderApp({ standIn });
+  await pressButton('Cleaning overdue, 5 machines');
+  scrollListTo(200);
+
+  for (const id of 'AB') cleanNow(standIn, id);
+  await advance(2 * HOUR);
+  expect(listedIds()).toEqual([...'CDEF']);
+
+  setSlots(standIn, 'F', { 1: { quantityPct: 0 } });
+  await advance(MINUTE);
+  await openSection('Dashboard');
+  await pressButton('Cleaning overdue, 4 machines');
+  expect(listedIds()).toEqual([...'FCDE']);
+});
+
+test('a slot at 3% that also expires in 24 hours counts as low, and its card says so', async () => {
+  const standIn = createStandIn();
+  setSlots(standIn, 'BL-42', { 2: { quantityPct: 3, expiresIn: 24 * HOUR } });
+  await renderApp({ standIn });
+  await pressButton('Flavors low, 1 machine');
+  expect(within(cardOf('BL-42')).getByText('1 flavor expiring · 1 flavor low')).toBeOnTheScreen();
+});
+
+test.each([500, 'timeout'])(
+  'no screen gives an all-clear while syncs fail with %s',
+  async (fault) => {
+    const { standIn, sync } = await renderApp();
+    const ALL_CLEAR = /No machine needs attention|, no issues|^Nothing to (do|load)$/;
+    expect(screen.getAllByText(ALL_CLEAR)).toHaveLength(2);
+
+    const recover = standIn.simulate(fault);
+    await sync();
+    await settle(60_000);
+    expect(screen.getByText(/^Showing data from /)).toBeOnTheScreen();
+    for (const go of [
+      () => openSection('Machines'),
+      () => press(cardOf('BL-42')),
+      () => pressButton('Back').then(() => pressButton('Restock list')),
+      recover,
+    ]) {
+      expect(screen.queryByText(ALL_CLEAR)).toBeNull();
+      await go();
+    }
+    await sync();
+    expect(screen.getByText('Nothing to load')).toBeOnTheScreen();
+  },
+);
+
+test('a fleet that has never reported gets no all-clear', async () => {
+  const standIn = createStandIn({ machines: [] });
+  standIn.addMachine({ id: 'AA-1' });
+  standIn.grant('AA-1');
+  await renderApp({ standIn });
+  expect(screen.getByText('No data yet from 1 machine.')).toBeOnTheScreen();
+  expect(screen.queryByText(/needs attention|no issues/)).toBeNull();
 });

@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { toIso } from '../../../rules/time/units';
+import createApi from '../../api/createApi';
 import renderApp, { openSection, press } from '../support/renderApp';
 
 // FlashList reuses its rows, so their order in the tree is not their order on screen.
@@ -40,3 +42,35 @@ export const scrollListTo = (y) =>
       contentSize: { width: 400, height: 2000 },
     },
   });
+
+export const cleanNow = (standIn, machineId) =>
+  standIn.report({
+    machineId,
+    cleanings: [{ at: toIso(standIn.now()), durationMin: 10, result: 'complete' }],
+  });
+
+/** A checklist's task, by its machine and any of its words. */
+export const task = (machineId, words) =>
+  screen.getByRole('checkbox', { name: new RegExp(`^${machineId}, .*${words}`) });
+
+export const toLoad = (text) => within(screen.getByTestId('load')).getByText(text);
+
+/** A second user, who has the same machines. Returns how to send a request as that user. */
+export function addColleague(standIn) {
+  const email = 'night@example.com';
+  standIn.addUser({ email, password: 'unused', role: 'technician' });
+  for (const id of standIn.world.fleet.machines.keys()) standIn.grant(id, email);
+  const credentials = standIn.credentialsFor(email);
+  credentials.user.name = 'Night technician';
+  return createApi({ ...credentials, adapter: standIn.adapter });
+}
+
+export async function onTablet(run) {
+  const phone = Dimensions.get('window');
+  Dimensions.set({ window: { ...phone, width: 820, height: 1180 } });
+  try {
+    await run();
+  } finally {
+    act(() => Dimensions.set({ window: phone }));
+  }
+}

@@ -1,17 +1,26 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
-import { HOUR, MINUTE, toIso } from '../../../rules/time/units';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { HOUR, MINUTE } from '../../../rules/time/units';
 import createStandIn from '../../standIn/createStandIn';
+import { numberedFleet } from '../../standIn/fixtures';
 import { press, pressButton, settle, type } from '../support/renderApp';
-import { cardOf, listedIds, openMachines, pressChip, scrollListTo, setSlots } from './helpers';
+import {
+  cardOf,
+  cleanNow,
+  listedIds,
+  onTablet,
+  openMachines,
+  pressChip,
+  scrollListTo,
+  setSlots,
+} from './helpers';
 
-/** QS-7 has been offline for 42 minutes with two empty slots, and BL-43 has a low one. */
+/** QS-7 has been silent for 52 minutes, and so offline for 42, with two empty slots, and BL-43 has a low one. */
 function troubledFleet() {
   const standIn = createStandIn();
   setSlots(standIn, 'QS-7', { 1: { quantityPct: 0 }, 2: { quantityPct: 0 } });
   setSlots(standIn, 'BL-43', { 5: { quantityPct: 10 } });
   standIn.silence('QS-7');
-  standIn.advance(42 * MINUTE);
+  standIn.advance(52 * MINUTE);
   return standIn;
 }
 
@@ -46,8 +55,60 @@ test('the worst machine comes first, and its card says why', async () => {
   const card = within(cardOf('QS-7'));
   expect(card.getByText('Offline 42 min · 2 flavors empty')).toBeOnTheScreen();
   expect(card.getByText('Store #88 · Quick Stop')).toBeOnTheScreen();
-  expect(card.getByText('Cleaned 1 h ago')).toBeOnTheScreen();
-  expect(card.getByText('Empty')).toBeOnTheScreen();
+  expect(card.getByText('12 Main St')).toBeOnTheScreen();
+  expect(card.getByText('QS-7 · Cleaned 1 h 52 min ago')).toBeOnTheScreen();
+  expect(screen.getByText('Empty')).toBeOnTheScreen();
+});
+
+test('the search finds a town, a territory and a store as people write it', async () => {
+  const machines = [
+    { id: 'A', storeNumber: '12', siteName: '9 Elm St, Ames' },
+    { id: 'B', storeNumber: '120', siteName: '12 Cañon Rd', territory: 'West' },
+  ];
+  await openMachines({ standIn: createStandIn({ machines }) });
+  for (const [search, id] of [
+    ['ames', 'A'],
+    ['canon', 'B'],
+    ['west', 'B'],
+    ['#12', 'A'],
+    ['Store 120', 'B'],
+  ]) {
+    await type('Search machines', search);
+    expect(listedIds()).toEqual([id]);
+  }
+});
+
+test('a machine that has just become overdue is not called 4 hours overdue', async () => {
+  const standIn = createStandIn();
+  standIn.advance(27 * HOUR + 5 * MINUTE);
+  await openMachines({ standIn });
+  expect(within(cardOf('BL-42')).getByText('Cleaning overdue 5 min')).toBeOnTheScreen();
+  await press(cardOf('BL-42'));
+  expect(screen.getByText(/^Overdue 5 min · was due Jan 7, 11:00/)).toBeOnTheScreen();
+});
+
+test('a silent machine in a closed store is off, not offline', async () => {
+  const standIn = createStandIn({ machines: [{ id: 'A', openHours: '06:00-12:05' }] });
+  standIn.silence('A');
+  standIn.advance(2 * HOUR);
+  const { gateway } = await openMachines({ standIn });
+  expect(within(cardOf('A')).getByText('Off, store closed')).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Offline, 0' })).toBeOnTheScreen();
+  expect(gateway.badges.at(-1)).toBe(0);
+});
+
+test('a machine that was just added is in view, whatever was searched', async () => {
+  const standIn = createStandIn({ machines: numberedFleet(40) });
+  const code = standIn.addMachine({ id: 'NEW-1' });
+  await openMachines({ standIn });
+  await type('Search machines', 'M-2');
+  await pressChip('Offline');
+  await pressButton('Add machine');
+  await type('Machine ID', 'NEW-1');
+  await type('Access code', code);
+  await pressButton('Add machine');
+  expect(listedIds()[0]).toBe('NEW-1');
+  expect(screen.getByText('41 machines')).toBeOnTheScreen();
 });
 
 test('chips combine with each other and with the search, and count what they would list', async () => {
@@ -74,8 +135,7 @@ test('the list sorts by store and by last cleaning, and groups by store', async 
       { id: 'D', storeNumber: '10', accountId: 'zip', accountName: 'Zip' },
     ],
   });
-  const cleanings = [{ at: toIso(standIn.now()), durationMin: 9, result: 'complete' }];
-  standIn.report({ machineId: 'A', cleanings });
+  cleanNow(standIn, 'A');
   setSlots(standIn, 'C', { 1: { quantityPct: 0 } });
   await openMachines({ standIn });
 
@@ -101,19 +161,30 @@ test('the search and the filters survive a trip to the detail', async () => {
   expect(listedIds()).toEqual(['BL-43']);
 });
 
-test('on a tablet, the detail opens beside the list', async () => {
-  const phone = Dimensions.get('window');
-  Dimensions.set({ window: { ...phone, width: 820, height: 1180 } });
-  try {
-    await openMachines({ standIn: troubledFleet() });
-    expect(screen.getByRole('heading', { name: 'QS-7' })).toBeOnTheScreen();
+test('on a tablet, the detail opens beside the list and follows it', () =>
+  onTablet(async () => {
+    const shownIds = () =>
+      screen.queryAllByRole('heading', { name: /^(BL|QS)-/ }).map((h) => h.props.children);
+    const { standIn, sync } = await openMachines({ standIn: troubledFleet() });
+    expect(shownIds()).toEqual(['QS-7']);
     await press(cardOf('BL-43'));
     expect(screen.getByText('Refill slot 5')).toBeOnTheScreen();
-    expect(listedIds()).toHaveLength(3);
-  } finally {
-    act(() => Dimensions.set({ window: phone }));
-  }
-});
+
+    for (const [search, ids] of [
+      ['BL', ['BL-43']],
+      ['BL-42', ['BL-42']],
+      ['none', []],
+      ['43', ['BL-43']],
+    ]) {
+      await type('Search machines', search);
+      expect(shownIds()).toEqual(ids);
+    }
+
+    await pressChip('Flavor issue');
+    setSlots(standIn, 'BL-43', { 5: { quantityPct: 100 } });
+    await sync();
+    expect([listedIds(), shownIds()]).toEqual([[], ['BL-43']]);
+  }));
 
 test('no row moves while a finger is on the list', async () => {
   const { standIn, sync } = await openMachines();
@@ -158,6 +229,8 @@ test('a machine that never reported comes last, and is neither online nor offlin
   expect(within(cardOf('AA-1')).getByText('No data yet')).toBeOnTheScreen();
   expect(within(cardOf('AA-1')).queryByText(/line$/)).toBeNull();
 
+  await pressChip('No data yet');
+  expect(listedIds()).toEqual(['AA-1']);
   await press(cardOf('AA-1'));
   expect(screen.getByText(/has never reported/)).toBeOnTheScreen();
 });

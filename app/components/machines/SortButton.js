@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { space, TOUCH_TARGET } from '../../theme';
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { TOUCH_TARGET } from '../../theme';
 import { SORTS } from '../../utils/machineList';
 import Button from '../Button';
 import SegmentedTabs from '../SegmentedTabs';
@@ -10,24 +10,17 @@ import ToggleRow from '../ToggleRow';
 
 const SORT_OPTIONS = Object.entries(SORTS).map(([value, { label }]) => ({ value, label }));
 
-export default function ListToolbar({ order, onOrder, onRestock }) {
+function SortButton({ order, onOrder }) {
   const [isChoosing, setIsChoosing] = useState(false);
   const label = `${SORTS[order.sort].label}${order.byStore ? ', grouped' : ''}`;
   return (
-    <View style={styles.toolbar}>
+    <>
       <Button
         variant="plain"
         icon="sliders"
         label={label}
         aria-label={`Sort and group: ${label}`}
         onPress={() => setIsChoosing(true)}
-        style={styles.button}
-      />
-      <Button
-        variant="plain"
-        icon="package"
-        label="Restock list"
-        onPress={onRestock}
         style={styles.button}
       />
       {isChoosing && (
@@ -47,22 +40,15 @@ export default function ListToolbar({ order, onOrder, onRestock }) {
           <Button label="Done" onPress={() => setIsChoosing(false)} />
         </Sheet>
       )}
-    </View>
+    </>
   );
 }
 
-ListToolbar.propTypes = {
+SortButton.propTypes = {
   order: PropTypes.shape({ sort: PropTypes.string, byStore: PropTypes.bool }).isRequired,
   onOrder: PropTypes.func.isRequired,
-  onRestock: PropTypes.func.isRequired,
 };
 
-const styles = StyleSheet.create({
-  toolbar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    paddingHorizontal: space.sm,
-  },
-  button: { minHeight: TOUCH_TARGET },
-});
+export default memo(SortButton);
+
+const styles = StyleSheet.create({ button: { minHeight: TOUCH_TARGET, marginLeft: 'auto' } });

@@ -14,17 +14,17 @@ const FIRST_FLAVORS = 12;
 
 const sum = (totals, field) => totals.reduce((count, each) => count + each[field], 0);
 
-/** What is still to be brought, by flavor. A flavor keeps its place while it is ticked off. */
-export default function BringCard({ totals }) {
+/** What is still to be loaded, by flavor. A flavor keeps its place while it is ticked off. */
+export default function LoadCard({ totals }) {
   const styles = useStyles();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? totals : totals.slice(0, FIRST_FLAVORS);
   const all = sum(totals, 'total');
   const done = all - sum(totals, 'left');
   return (
-    <Card raised testID="bring" style={styles.card}>
+    <Card raised testID="load">
       <Section
-        title="What to bring"
+        title="What to load"
         accessory={
           <Text variant="detail" color="muted">
             {formatCount(done)} of {plural(all, 'slot')} ticked
@@ -57,11 +57,10 @@ export default function BringCard({ totals }) {
   );
 }
 
-BringCard.propTypes = { totals: PropTypes.array.isRequired };
+LoadCard.propTypes = { totals: PropTypes.array.isRequired };
 
 const useStyles = themedStyles(({ tones }) =>
   StyleSheet.create({
-    card: { marginVertical: space.sm },
     flavors: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
     flavor: {
       flexDirection: 'row',
