@@ -59,7 +59,10 @@ export default function DashboardScreen() {
   const { isLive } = useConnection();
   const hasMachines = assessments.length > 0;
   const cleaning = useTodaysCleaning(useIsFocused() && hasMachines);
-  const { counts, issues, unreported, paused } = useMemo(() => summarise(assessments), [assessments]);
+  const { counts, issues, unreported, paused } = useMemo(
+    () => summarise(assessments),
+    [assessments],
+  );
   const hasData = unreported < assessments.length;
   const open = useCallback(
     (machineId) => navigation.navigate('MachineDetail', { machineId }),
@@ -95,7 +98,11 @@ export default function DashboardScreen() {
               ))}
             </View>
             <SilentRelays assessments={assessments} />
-            <Section title="Top issues" accessory={<RoundButton variant="plain" />} style={styles.issues}>
+            <Section
+              title="Top issues"
+              accessory={<RoundButton variant="plain" />}
+              style={styles.issues}
+            >
               {issues.slice(0, TOP_ISSUES).map((assessment) => (
                 <MachineCard
                   key={assessment.machine.id}
@@ -106,10 +113,18 @@ export default function DashboardScreen() {
               ))}
               {issues.length === 0 && hasData && <Notice {...(isLive ? ALL_CLEAR : CLEAR_THEN)} />}
               {unreported > 0 && (
-                <Notice tone="neutral" icon="radio" text={`No data yet from ${plural(unreported, 'machine')}.`} />
+                <Notice
+                  tone="neutral"
+                  icon="radio"
+                  text={`No data yet from ${plural(unreported, 'machine')}.`}
+                />
               )}
               {paused > 0 && (
-                <Notice tone="neutral" icon="pause-circle" text={`${plural(paused, 'machine')} paused.`} />
+                <Notice
+                  tone="neutral"
+                  icon="pause-circle"
+                  text={`${plural(paused, 'machine')} paused.`}
+                />
               )}
             </Section>
           </Page>

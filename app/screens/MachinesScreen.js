@@ -83,7 +83,10 @@ export default function MachinesScreen() {
     [isWide, select, focusDetail, navigation],
   );
   const openRestock = () =>
-    navigation.navigate('Restock', { filter: filters.join(',') || undefined, search: search || undefined });
+    navigation.navigate('Restock', {
+      filter: filters.join(',') || undefined,
+      search: search || undefined,
+    });
 
   const searchBox = (
     <SearchBox
@@ -105,7 +108,13 @@ export default function MachinesScreen() {
       </FilterChips>
       <View style={styles.lists}>
         <RoundButton style={styles.list} />
-        <Button variant="secondary" icon="package" label="Restock list" onPress={openRestock} style={styles.list} />
+        <Button
+          variant="secondary"
+          icon="package"
+          label="Restock list"
+          onPress={openRestock}
+          style={styles.list}
+        />
       </View>
       <SilentRelays assessments={assessments} style={styles.notice} />
     </View>
@@ -146,7 +155,11 @@ export default function MachinesScreen() {
                   icon="search"
                   title="No machines match"
                   message="Search looks at the machine ID, the store, the account, the address and the territory."
-                  action={{ label: 'Show all machines', variant: 'secondary', onPress: query.clear }}
+                  action={{
+                    label: 'Show all machines',
+                    variant: 'secondary',
+                    onPress: query.clear,
+                  }}
                 />
               }
             />

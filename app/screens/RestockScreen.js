@@ -16,7 +16,13 @@ import useRound from '../hooks/useRound';
 import useSession from '../hooks/useSession';
 import { stopsOf } from '../utils/checklist';
 import { plural } from '../utils/format';
-import { FILTER_LABELS, isInStore, parseFilters, selectMachines, SORTS } from '../utils/machineList';
+import {
+  FILTER_LABELS,
+  isInStore,
+  parseFilters,
+  selectMachines,
+  SORTS,
+} from '../utils/machineList';
 import { dotted } from '../utils/machineStatus';
 import { tasksOf } from '../utils/tasks';
 

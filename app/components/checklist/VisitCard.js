@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { space, TOUCH_TARGET } from '../../theme';
 import { dotted, pausedUntilText, pauseReasonText } from '../../utils/machineStatus';
 import Card from '../Card';
+import RecordCleaning from '../compliance/RecordCleaning';
 import Icon from '../Icon';
 import ClaimButton from '../machines/ClaimButton';
 import ClaimLine from '../machines/ClaimLine';
@@ -46,6 +47,7 @@ function VisitCard({ visit: { assessment, tasks }, now, isDone, onTick }) {
               <Text variant="detail" color="muted">
                 The machine has not reported this cleaning. If you did it by hand, record it.
               </Text>
+              <RecordCleaning machine={machine} />
             </View>
           )}
         </Fragment>

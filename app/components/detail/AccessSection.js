@@ -32,7 +32,18 @@ export default function AccessSection({ machine, now }) {
           onChange={(isOn) => edit('mute', { machineId: id, muted: isOn })}
         />
         <Divider />
-        <Button variant="plain" icon="bell" label="Show its alerts" onPress={() => navigation.navigate('Main', { screen: 'Alerts', params: { machine: id } }, { pop: true })} />
+        <Button
+          variant="plain"
+          icon="bell"
+          label="Show its alerts"
+          onPress={() =>
+            navigation.navigate(
+              'Main',
+              { screen: 'Alerts', params: { machine: id } },
+              { pop: true },
+            )
+          }
+        />
       </Card>
     </Section>
   );

@@ -7,6 +7,7 @@ import { formatAge, formatAgo, formatDateTime } from '../../utils/format';
 import { CLEANING_LOOKS, dotted } from '../../utils/machineStatus';
 import Button from '../Button';
 import Card from '../Card';
+import RecordCleaning from '../compliance/RecordCleaning';
 import Divider from '../Divider';
 import ExportSheet from '../log/ExportSheet';
 import Pill from '../Pill';
@@ -54,12 +55,18 @@ export default function CleaningSection({ assessment, days, cleanings, missing, 
         <Divider />
         <Text variant="label">Last 7 days</Text>
         {days ? (
-          <CleaningWeek days={days} cleanings={cleanings} zone={machine.timezone} />
+          <CleaningWeek
+            machine={machine}
+            days={days}
+            cleanings={cleanings}
+            zone={machine.timezone}
+          />
         ) : (
           <Text variant="detail" color="muted">
             {missing}
           </Text>
         )}
+        <RecordCleaning machine={machine} />
         <Button
           variant="plain"
           icon="file-text"
@@ -71,6 +78,7 @@ export default function CleaningSection({ assessment, days, cleanings, missing, 
         <ExportSheet
           assessments={[assessment]}
           now={now}
+          scope={{ machineId: machine.id }}
           subject={`Machine ${machine.id}`}
           onClose={() => setIsExporting(false)}
         />

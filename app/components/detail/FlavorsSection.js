@@ -12,7 +12,8 @@ export default function FlavorsSection({ assessment, now }) {
   const { fontScale } = useWindowDimensions();
   const { machine, worstSlot } = assessment;
   // A machine that has never named a slot has not said that they are out of use.
-  const severityAt = (index) => (worstSlot === 'unused' ? 'unknown' : assessment.slotSeverities[index]);
+  const severityAt = (index) =>
+    worstSlot === 'unused' ? 'unknown' : assessment.slotSeverities[index];
   const slots = SLOT_SEVERITIES.flatMap((severity) =>
     machine.slots
       .filter((slot, index) => severityAt(index) === severity)

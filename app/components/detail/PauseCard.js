@@ -21,7 +21,12 @@ export default function PauseCard({ machine, pausedInStore, now }) {
         It raises no alerts and counts in no rate. What is still wrong at the end alerts once.
       </Text>
       <View style={styles.buttons}>
-        <Button icon="play" label="Resume now" onPress={() => resume(false)} style={styles.button} />
+        <Button
+          icon="play"
+          label="Resume now"
+          onPress={() => resume(false)}
+          style={styles.button}
+        />
         {pausedInStore > 1 && (
           <Button
             variant="secondary"

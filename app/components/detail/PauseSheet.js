@@ -56,13 +56,23 @@ export default function PauseSheet({ machine, storeSize, onClose }) {
       />
       <ChipRow style={styles.chips}>
         {REASONS.map((each) => (
-          <Chip key={each} label={each} selected={reason === each} onPress={() => setReason(each)} />
+          <Chip
+            key={each}
+            label={each}
+            selected={reason === each}
+            onPress={() => setReason(each)}
+          />
         ))}
       </ChipRow>
       <Text variant="label">For how long</Text>
       <ChipRow style={styles.chips}>
         {[...Object.keys(LENGTHS), BY_DATE].map((each) => (
-          <Chip key={each} label={each} selected={length === each} onPress={() => setLength(each)} />
+          <Chip
+            key={each}
+            label={each}
+            selected={length === each}
+            onPress={() => setLength(each)}
+          />
         ))}
       </ChipRow>
       {length === BY_DATE && (

@@ -60,5 +60,11 @@ ClaimButton.propTypes = {
 
 const styles = StyleSheet.create({
   button: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md, paddingVertical: space.xs },
-  compact: { minWidth: 60, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  compact: {
+    minWidth: 60,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });

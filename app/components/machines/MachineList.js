@@ -29,10 +29,7 @@ export default function MachineList({
   touchHandlers,
 }) {
   const styles = useStyles();
-  const { listRef, listed, isBehind, onScroll, showLatest } = useSteadyOrder(
-    matches,
-    queryKey,
-  );
+  const { listRef, listed, isBehind, onScroll, showLatest } = useSteadyOrder(matches, queryKey);
   const rows = useMemo(() => (byStore ? withStoreHeadings(listed) : listed), [listed, byStore]);
 
   const renderItem = ({ item }) =>
