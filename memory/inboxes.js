@@ -11,6 +11,7 @@ import {
 import { toEntry } from '../rules/delivery/notification.js';
 import { planDeliveries } from '../rules/delivery/plan.js';
 import { applyChanges, RAISING_MEMORY } from '../rules/delivery/raising.js';
+import { openProblemsAsChanges } from '../rules/detection/problems.js';
 
 /** One user's alerts and offers, with what the server finds by index kept as sets of IDs. */
 class Inbox {
@@ -83,20 +84,27 @@ export class Inboxes {
     }
   }
 
-  alertUser(machine, access, changes) {
+  alertUser(machine, access, changes, { isNewcomer = false } = {}) {
     if (changes.length === 0) return;
     const inbox = this.users.get(access.userId);
     const recentIds = inbox.recentIds.get(machine.id) ?? new Set();
     inbox.recentIds.set(machine.id, recentIds);
+    const { preferences } = inbox;
     const since = changes[0].at - RAISING_MEMORY;
     const recent = inbox.sift(recentIds, ({ resolvedAt }) => (resolvedAt ?? Infinity) > since);
-    const recipient = { userId: access.userId, machine, access, preferences: inbox.preferences };
+    const recipient = { userId: access.userId, machine, access, isNewcomer, preferences };
     const touched = applyChanges(recent, changes, recipient, () => ++this.lastAlertId);
     joinEvents(touched, inbox.latestEvents);
     for (const alert of touched) {
       inbox.save(alert);
       recentIds.add(alert.id);
     }
+  }
+
+  /** Alerts a user, once, to what is already wrong with a machine that they have just gained. */
+  alertNewcomer({ machine, state }, access) {
+    const changes = openProblemsAsChanges(state, access.addedAt);
+    this.alertUser(machine, access, changes, { isNewcomer: true });
   }
 
   /** The user's Alert records, oldest first. */

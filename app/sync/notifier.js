@@ -3,14 +3,12 @@ import { deviceMayShow, OFFER_LIFETIME } from '../../rules/delivery/ledger.js';
 import { DAY, toMs } from '../../rules/time/units.js';
 
 const LEDGER = 'ledger';
-// Overdue cleaning has no limit, and the ledger is written whole for each alert. Answering a long
-// run in parts keeps it small.
-const ANSWER_EVERY = 20;
 
 /**
- * Shows what the server offers this device. The device's own ledger has an entry for each alert,
- * `{at, throttled, shown, answered}`, written before the gateway is called, so `shown` stays null
- * if the app dies during that call. Times are the server's: a wrong phone clock changes nothing.
+ * Shows what the server offers this device. The device's own ledger has an entry for each
+ * notification, under the ID of the alert that leads it: `{at, throttled, shown, answered}`. It is
+ * written before the gateway is called, so `shown` stays null if the app dies during that call.
+ * Times are the server's: a wrong phone clock changes nothing.
  */
 export default function createNotifier({ api, storage, gateway, clock, signal }) {
   let ledger = {};
@@ -84,8 +82,7 @@ export default function createNotifier({ api, storage, gateway, clock, signal })
       delete ledger[id];
     }
 
-    for (const [index, alert] of data.alerts.entries()) {
-      if (index % ANSWER_EVERY === ANSWER_EVERY - 1) await sendAnswers();
+    for (const alert of data.alerts) {
       const entry = ledger[alert.id];
       // The phone may have slept since it asked.
       const elapsed = Math.abs(clock() - askedAt);

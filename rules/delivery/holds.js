@@ -1,3 +1,4 @@
+import { isMuted } from '../access/mute.js';
 import { isCurrent } from '../alerts/alerts.js';
 import { isQuiet, nextQuietCheck } from '../alerts/preferences.js';
 import { isRepeat } from '../alerts/unsteady.js';
@@ -29,7 +30,7 @@ export function toCandidate(alert, situation, { typesEnabled }) {
 
 function settings({ situation: { access }, members }, { now }) {
   if (!access.watched) return { reason: 'unwatched' };
-  if (access.muted && now < (access.mutedUntil ?? Infinity)) return { reason: 'muted' };
+  if (isMuted(access, now)) return { reason: 'muted' };
   if (members.length === 0) return { reason: 'type_off' };
 }
 

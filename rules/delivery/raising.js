@@ -79,7 +79,7 @@ function endMember(alert, { problem: { id, endedBy }, at }) {
 /**
  * Applies one machine's changes to one user's alerts for it, and returns those that were made or
  * changed. `recent` holds, oldest first, those that are open or ended within `RAISING_MEMORY`.
- * `recipient` is `{userId, machine, access, preferences}`.
+ * `recipient` is `{userId, machine, access, preferences, isNewcomer}`, the last for a new grant.
  */
 export function applyChanges(recent, changes, recipient, nextId) {
   let alerts = recent;
@@ -93,5 +93,7 @@ export function applyChanges(recent, changes, recipient, nextId) {
     alerts = [...others, addMember(alert, change, count, recipient)];
   }
   const before = new Set(recent);
-  return alerts.filter((alert) => !before.has(alert));
+  const touched = alerts.filter((alert) => !before.has(alert));
+  // Old news has nothing more to gather, and so rings together.
+  return recipient.isNewcomer ? touched.map((each) => ({ ...each, ringAt: each.createdAt })) : touched;
 }

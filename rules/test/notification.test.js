@@ -108,10 +108,11 @@ test('a new grant is one notification, with the age of its oldest problem', () =
   const shift = new Shift(400);
   for (const id of shift.ids) shift.fleet.revoke(USER, id);
   shift.neglect(range(1, 290), 11 * DAY + 4 * HOUR);
+  shift.setLevel('M400', 0);
   for (const id of shift.ids) shift.fleet.grant(USER, id, shift.now);
   shift.pass(HOUR);
   assert.deepEqual(shift.titles, [
-    '290 machines overdue for cleaning: Store #1, Store #2 and 288 more stores',
+    '290 machines overdue for cleaning, 1 out of a flavor: Store #1, Store #2 and 289 more stores',
   ]);
   assert.match(shift.shown[0].body, /\nThe oldest began 11 days ago\.$/);
 });

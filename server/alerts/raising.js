@@ -28,7 +28,7 @@ const saveLastAlertId = prepared((db, param) =>
 );
 
 /** Each delivery is `{machine, access, changes, alerts}`: one user's share of one machine's news. */
-async function raise(tx, deliveries) {
+async function raise(tx, deliveries, { isNewcomer = false } = {}) {
   if (deliveries.length === 0) return;
   const userIds = [...new Set(deliveries.map(({ access }) => access.userId))];
   const preferencesOf = await loadPreferences(tx, userIds);
@@ -37,7 +37,8 @@ async function raise(tx, deliveries) {
   const nextId = () => ++tx.service.lastAlertId;
   const touched = deliveries.flatMap(({ machine, access, changes, alerts }) => {
     const { userId } = access;
-    const recipient = { userId, machine, access, preferences: preferencesOf.get(userId) };
+    const preferences = preferencesOf.get(userId);
+    const recipient = { userId, machine, access, preferences, isNewcomer };
     return applyChanges(alerts, changes, recipient, nextId);
   });
   await saveLastAlertId(tx, tx.service);
@@ -82,5 +83,5 @@ export function alertNewcomer(tx, userId, gained) {
     changes: openProblemsAsChanges(state, tx.now),
     alerts: [],
   }));
-  return raise(tx, deliveries);
+  return raise(tx, deliveries, { isNewcomer: true });
 }

@@ -1,10 +1,11 @@
-import { withDefaults } from '../fleet/administer.js';
 import { readFleetFile } from '../fleet/fleetFile.js';
+import { machinesOf } from '../fleet/importPlan.js';
+import { tellIgnored } from './importing.js';
 import { count, print, progress, tell } from './output.js';
 
 async function replay(recording, { fleet, until, notifications }) {
   const { replayRecording } = await import('../replay/recording.js');
-  const machines = (await readFleetFile(fleet)).map((row) => withDefaults(row));
+  const machines = machinesOf(await readFleetFile(fleet, tellIgnored));
   const onProgress = progress('Reports');
   const result = await replayRecording(machines, recording, { until, onProgress, onNotice: tell });
   for (const line of notifications ? result.notifications : result.alerts) {

@@ -11,7 +11,7 @@ import { inventFleet } from '../demo/inventedFleet.js';
 import { SimulatedRelay } from '../demo/relay.js';
 import { setUpDemo } from '../demo/setUp.js';
 import { SimulatedMachine } from '../demo/simulatedMachine.js';
-import { withDefaults } from '../fleet/administer.js';
+import { machinesOf } from '../fleet/importPlan.js';
 import { startWorld } from './support/world.js';
 
 async function startSimulation(t, count, { seed = '1', start } = {}) {
@@ -51,6 +51,24 @@ test('the default fleet starts with every kind of trouble, and a month of alerts
   assert.ok(alerts.some(({ read }) => !read));
 });
 
+for (const start of ['2027-01-06T03:00:00Z', '2027-01-06T18:30:00Z', '2027-07-06T12:00:00Z']) {
+  test(`at ${start} it has closed stores, an unsteady machine and a power cut`, async (t) => {
+    const { world, phone, relay } = await startSimulation(t, 48, { start });
+    const { machines } = await phone.get('/machines');
+    assert.ok(machines.some(({ status }) => status?.storeClosed));
+    const { alerts } = await phone.get('/alerts?limit=200');
+    assert.ok(alerts.filter(({ reason }) => reason === 'unsteady').length > 10);
+
+    const rung = [];
+    for (let turn = 0; turn < 8 * 60; turn++) {
+      world.clock.advance(SECOND);
+      await relay.takeTurn();
+      if (turn % 20 === 0) rung.push(...(await phone.ring()));
+    }
+    assert.ok(rung.some(({ message }) => /^\d+ machines offline/.test(message)));
+  });
+}
+
 for (const [count, seed, start] of [
   [1, 'a', '2027-03-14T09:30:00Z'],
   [48, '1', '2027-01-06T14:00:00Z'],
@@ -76,7 +94,7 @@ for (const [count, seed, start] of [
 }
 
 test('a history that skips heartbeats is the one that every heartbeat would give', async (t) => {
-  const rows = inventFleet(6, 'x').map((row) => withDefaults(row));
+  const rows = machinesOf(inventFleet(8, 'x'));
   const world = await startWorld(t, { machines: rows });
   const now = world.clock.now();
   const start = now - 20 * DAY;

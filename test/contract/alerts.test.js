@@ -20,9 +20,10 @@ async function raiseThreeAlerts(backend) {
 contract('an alert has these fields, and waits out its minute', async ({ backend, api }) => {
   await backend.report(quantityReport('BL-42', 0, 3));
 
-  const [{ id, userId, ...alert }] = (await api.get('/alerts')).alerts;
+  const [{ id, userId, eventId, ...alert }] = (await api.get('/alerts')).alerts;
+  const [problem] = (await api.get('/machines/BL-42')).problems;
 
-  assert.deepEqual([typeof id, typeof userId], ['string', 'string']);
+  assert.deepEqual([typeof id, typeof userId, eventId], ['string', 'string', id]);
   assert.deepEqual(alert, {
     machineId: 'BL-42',
     type: 'flavor_empty',
@@ -30,18 +31,28 @@ contract('an alert has these fields, and waits out its minute', async ({ backend
     message: 'Store #1234: 1 flavor just ran out',
     conditionKey: 'BL-42:flavor_empty:3',
     conditions: [
-      { type: 'flavor_empty', slot: 3, flavorName: 'Mocha', open: true, outranked: false },
+      { problemId: problem.id, type: 'flavor_empty', slot: 3, flavorName: 'Mocha', open: true, outranked: false, since: toIso(START), endedAt: null, endedBy: null },
     ],
     storeNumber: '1234',
     accountName: 'Corner Mart',
     siteName: '12 Main St',
     timezone: 'America/Chicago',
+    silentRelay: null,
+    unsteady: false,
+    since: toIso(START),
     createdAt: toIso(START),
     resolvedAt: null,
+    endedBy: null,
     delivered: false,
     deliveredAt: null,
+    toldAt: null,
+    toldBy: null,
     suppressedReason: 'none',
     delivery: 'waiting',
+    reason: null,
+    mayRing: true,
+    heldBack: false,
+    failedChannel: null,
     read: false,
     cleared: false,
   });
@@ -69,17 +80,17 @@ contract('the history is paged and filtered, newest first', async ({ backend, ap
 contract('reading and clearing show in the changes and the counts', async ({ backend, api }) => {
   await raiseThreeAlerts(backend);
   const start = await api.get('/alerts/changes');
-  assert.deepEqual([start.reset, start.alerts, start.unread], [true, [], 3]);
+  assert.deepEqual([start.reset, start.alerts, start.unread], [true, [], 2]);
   const [newest] = idsOf(await api.get('/alerts'));
 
   assert.deepEqual(await api.patch('/alerts', { ids: [newest, '999'], read: true }), {
     updated: 1,
   });
-  assert.deepEqual(machinesOf(await api.get('/alerts', { unread: true })), ['BL-43', 'BL-42']);
+  assert.deepEqual(machinesOf(await api.get('/alerts', { unread: true })), ['BL-43']);
   assert.deepEqual(await api.post('/alerts/clear-read', {}), { updated: 1 });
 
   const next = await api.get('/alerts/changes', { since: start.cursor });
-  assert.deepEqual([next.reset, next.unread], [false, 2]);
+  assert.deepEqual([next.reset, next.unread], [false, 1]);
   assert.deepEqual(
     next.alerts.map(({ id, cleared }) => [id, cleared]),
     [[newest, true]],
@@ -95,14 +106,18 @@ contract('each device is offered an alert until it answers', async (given) => {
   assert.deepEqual(machinesOf(await browser.post('/deliveries', { permission: 'denied' })), []);
 
   const offered = await api.post('/deliveries', GRANTED);
-  assert.deepEqual(machinesOf(offered), ['QS-7', 'BL-43']);
+  const [{ message, body, alertIds }] = offered.alerts;
+  assert.deepEqual(machinesOf(offered), ['QS-7']);
+  assert.equal(message, '1 machine offline, 1 out of a flavor: Store #88 and Store #2210');
+  assert.equal(body, 'Quick Stop #88 and Corner Mart #2210');
+  assert.deepEqual(alertIds, idsOf(await api.get('/alerts', { open: true })));
   assert.deepEqual(idsOf(await api.post('/deliveries', GRANTED)), idsOf(offered));
   await api.patch('/alerts', { ids: idsOf(offered), delivered: true });
 
   assert.deepEqual(idsOf(await api.post('/deliveries', GRANTED)), []);
   assert.deepEqual(idsOf(await tablet.post('/deliveries', GRANTED)), idsOf(offered));
   const tags = (await api.get('/alerts')).alerts.map(({ delivery }) => delivery);
-  assert.deepEqual(tags, ['delivered', 'delivered', 'not_needed']);
+  assert.deepEqual(tags, ['delivered', 'in_summary', 'not_needed']);
 });
 
 contract(
