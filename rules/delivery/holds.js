@@ -3,18 +3,21 @@ import { isCurrent } from '../alerts/alerts.js';
 import { isQuiet, nextQuietCheck } from '../alerts/preferences.js';
 import { isRepeat } from '../alerts/unsteady.js';
 import { isCritical, severityOf } from '../alertTypes.js';
+import { CLAIM_LASTS } from '../teamwork/teamwork.js';
 import { openingAround } from '../time/openingHours.js';
-import { HOUR, MINUTE } from '../time/units.js';
+import { MINUTE, SECOND } from '../time/units.js';
 import { LONGEST_WAIT } from './pacing.js';
 
-// The stages that look at one alert alone. Each takes a candidate and `{preferences, now}`, and
-// returns nothing to let it pass, `{reason, until}` to make it wait, or `{reason}` to end it.
-// A pause needs no stage, since it ends the machine's problems.
+// The stages that look at one alert alone. Each takes a candidate and the moment,
+// `{preferences, isGrantUnderWay, now}`. It returns nothing to let the alert pass, `{reason, until}`
+// to make it wait, or `{reason}` to end it. A pause needs no stage: it ends the problems.
 
-const CLAIM_LIFETIME = 8 * HOUR;
 // Nothing tells a device that a claim was released, so it asks again this often.
 const CLAIM_RECHECK = 2 * MINUTE;
 const REPEAT_RINGS_AFTER = 30 * MINUTE;
+const GRANT_WAIT = { recheck: 2 * SECOND, longest: 5 * MINUTE };
+
+const cameWithGrant = ({ alert, situation }) => alert.createdAt <= situation.access.addedAt;
 
 /**
  * An alert as it would ring now: only the members that are open and switched on set its `type` and
@@ -34,11 +37,12 @@ function settings({ situation: { access }, members }, { now }) {
   if (members.length === 0) return { reason: 'type_off' };
 }
 
-function claimedByAnother({ alert, situation: { claim, access }, members }, { now }) {
-  if (!claim || claim.userId === alert.userId || now >= claim.startedAt + CLAIM_LIFETIME) return;
+function claimedByAnother(candidate, { now }) {
+  const { alert, members } = candidate;
+  const { claim } = candidate.situation;
+  if (!claim || claim.userId === alert.userId || now >= claim.startedAt + CLAIM_LASTS) return;
   // The alerts that come with a new grant are younger than their problems.
-  const knownAt = ({ problem }) =>
-    alert.createdAt <= access.addedAt ? problem.startedAt : alert.createdAt;
+  const knownAt = ({ problem }) => (cameWithGrant(candidate) ? problem.startedAt : alert.createdAt);
   if (members.some((member) => knownAt(member) > claim.startedAt)) return;
   return { reason: 'claimed', until: now + CLAIM_RECHECK };
 }
@@ -70,7 +74,15 @@ function gathering({ alert }, { now }) {
   if (now < alert.ringAt) return { reason: null, until: alert.ringAt };
 }
 
-const STAGES = [settings, claimedByAnother, unsteadyRepeat, closedStore, quietHours, gathering];
+/** A wide grant reaches its machines a few at a time, and its old news is one notification. */
+function unfinishedGrant(candidate, { isGrantUnderWay, now }) {
+  if (!isGrantUnderWay || !cameWithGrant(candidate)) return;
+  if (now < candidate.alert.createdAt + GRANT_WAIT.longest) {
+    return { reason: null, until: now + GRANT_WAIT.recheck };
+  }
+}
+
+const STAGES = [settings, claimedByAnother, unsteadyRepeat, closedStore, quietHours, gathering, unfinishedGrant];
 
 /** The decision of the first stage that does not let the candidate pass. */
 export function firstHold(candidate, moment) {

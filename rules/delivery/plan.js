@@ -204,7 +204,7 @@ const changedBy = ({ candidates, ...decision }) =>
  * `denied` permission to show, the offers that have `lapsed`, and when to ask again.
  */
 export function planDeliveries(pending, request) {
-  const { offers, device, preferences, now, limit = HOURLY_LIMIT, throttledLately = 0 } = request;
+  const { offers, device, preferences, now } = request;
   const lapsed = offers.filter((offer) => hasLapsed(offer, device.deviceId, now));
   const counting = offers.filter(
     (offer) => !offer.refused && offer.offeredAt > now - LEDGER_MEMORY && !lapsed.includes(offer),
@@ -214,7 +214,9 @@ export function planDeliveries(pending, request) {
   const isBusy = device.oneAtATime && open.length > 0;
   const ready = isBusy ? [] : pending;
   const { notifications, held, denied } = STEPS.reduce((round, step) => step(round), {
-    ...{ device, preferences, now, limit, throttledLately },
+    limit: HOURLY_LIMIT,
+    throttledLately: 0,
+    ...request,
     offers: counting,
     ready: ready.map(({ alert, situation }) => toCandidate(alert, situation, preferences)),
     notifications: [],

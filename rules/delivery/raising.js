@@ -1,4 +1,5 @@
 import { hold, isCurrent, retire } from '../alerts/alerts.js';
+import { repeatsIdOf } from '../alerts/events.js';
 import { describe, worstFirst } from '../alerts/messages.js';
 import { countOnset, isUnsteady, STEADY_AFTER } from '../alerts/unsteady.js';
 import { conditionKey, isFlavorType, TYPES } from '../alertTypes.js';
@@ -39,7 +40,7 @@ function addMember(alert, { problem, at }, { onset, follows }, recipient) {
     ...describe(machine, members, at),
     members,
     conditionKey: conditionKey(machine.id, members[0].problem),
-    eventId: alert.eventId ?? (isUnsteady(member) ? (follows?.eventId ?? alert.id) : null),
+    repeatsId: isUnsteady(member) ? repeatsIdOf(alert, follows) : null,
     resolvedAt: null,
     endedBy: null,
     read: false,
@@ -47,9 +48,11 @@ function addMember(alert, { problem, at }, { onset, follows }, recipient) {
     stage: 'waiting',
     reason: null,
   };
-  if (!members.some(isCurrent)) return raised;
+  // A later change of the same batch may have ended the problem already.
+  const asRaised = members.map((each) => each === member ? { ...member, problem: { ...problem, endedAt: null } } : each);
+  const candidate = toCandidate({ ...raised, members: asRaised }, recipient, preferences);
   // Decided now as well as at delivery, so that the reason is true and unmuting replays nothing.
-  const decision = firstHold(toCandidate(raised, recipient, preferences), { preferences, now: at });
+  const decision = firstHold(candidate, { preferences, now: at });
   return decision ? hold(raised, decision) : raised;
 }
 

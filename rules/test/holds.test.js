@@ -28,7 +28,7 @@ test('an unsteady machine rings three times in a shift, and a dead one rings at 
   const [, , third, ...repeats] = shift.alerts.filter(({ machineId }) => machineId === 'M1');
   assert.equal(repeats.length, 37);
   for (const { eventId, reason, unsteady } of repeats) {
-    assert.deepEqual([eventId, reason, unsteady], [third.id, 'unsteady', true]);
+    assert.deepEqual([eventId, reason, unsteady], [third.eventId, 'unsteady', true]);
   }
 });
 

@@ -7,7 +7,7 @@ import { writeInBatches } from '../storage/batches.js';
 import { loadPreferences } from '../users/preferences.js';
 import { changeAlerts, loadAlerts } from './alertTable.js';
 import { dropOffers, loadLedger, loadOffers, saveAnswers, saveOffers } from './offerTable.js';
-import { countThrottledLately, loadPending } from './pendingAlerts.js';
+import { countThrottledLately, hasGrantUnderWay, loadPending } from './pendingAlerts.js';
 
 const MOST_MEMBERS_LISTED = 50;
 
@@ -54,11 +54,12 @@ export async function claimDeliveries(database, device) {
     // The ledger is read first, so that any answer which the alerts miss shows as a change in it.
     const now = database.clock.now();
     const offers = await loadLedger(database, userId, now);
+    const isGrantUnderWay = await hasGrantUnderWay(database, userId);
     const pending = await loadPending(database, device);
     if (pending.length === 0) return { alerts: [], nextCheckAt: null };
     const preferences = (await loadPreferences(database, [userId])).get(userId);
     const throttledLately = await countThrottledLately(database, userId, now);
-    const request = { offers, device, preferences, throttledLately, now };
+    const request = { offers, device, preferences, throttledLately, isGrantUnderWay, now };
     const plan = planDeliveries(pending, request);
     if (!(await takePlaces(database, userId, plan, request))) continue;
 

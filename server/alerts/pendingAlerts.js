@@ -47,6 +47,10 @@ const selectThrottled = prepared((db, param) =>
     .limit(sql.lit(HOURLY_LIMIT + 1)),
 );
 
+const selectSweep = prepared((db, param) =>
+  db.selectFrom('accessSweeps').select('userId').where('userId', '=', param('userId')).limit(1),
+);
+
 async function withSituations(source, rows) {
   const alerts = await toAlerts(source, rows);
   const relays = await silentRelaysOf(source, alerts);
@@ -82,3 +86,6 @@ export async function loadPending(database, { userId, deviceId, onlyUntold, only
 /** It stops counting once the number is past the limit. */
 export const countThrottledLately = async (source, userId, now) =>
   (await selectThrottled(source, { userId, since: now - LEDGER_MEMORY })).length;
+
+export const hasGrantUnderWay = async (source, userId) =>
+  (await selectSweep(source, { userId })).length > 0;

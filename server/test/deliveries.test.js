@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { HOUR, MINUTE, SECOND } from '../../rules/time/units.js';
 import { claimDeliveries, updateAlerts } from '../alerts/deliveries.js';
 import { summaryAlertIds } from '../alerts/offerTable.js';
-import { machineIds, startWorld } from './support/world.js';
+import { hasGrantUnderWay } from '../alerts/pendingAlerts.js';
+import { machineIds, PASSWORD, startWorld } from './support/world.js';
 
 const machinesOf = (alerts) => alerts.map(({ machineId }) => machineId);
 const sizesOf = (entries) => entries.map(({ alertIds }) => alertIds.length);
@@ -252,6 +253,51 @@ test('an alert keeps the store at which it was raised, and is called moved, not 
   await world.makeOverdue(['M1']);
   await world.pass(MINUTE);
   await world.changeMachine('M1', { storeNumber: '77' });
-  const places = (await world.phone.alerts()).map((each) => [each.storeNumber, each.reason]);
+  const overdue = (await world.phone.alerts()).filter(({ type }) => type === 'cleaning_overdue');
+  const places = overdue.map(({ storeNumber, reason }) => [storeNumber, reason]);
   assert.deepEqual(places, [['1234', 'moved'], ['77', null]]);
+});
+
+test('a wide grant is one notification, even on a phone that asks while it is being made', async (t) => {
+  const ids = machineIds(400);
+  const world = await startFleet(t, { machines: ids });
+  await world.makeOverdue(ids.slice(0, 290));
+  const phone = await world.addUser('newcomer@example.com', []);
+  const rung = [];
+  const { write } = world.database;
+  // One piece of the grant a transaction, with the phone asking after each.
+  const clock = t.mock.method(performance, 'now', () => clock.mock.callCount() * 50);
+  const writing = t.mock.method(world.database, 'write', async function (work) {
+    const result = await write.call(this, work);
+    const isLeft = await hasGrantUnderWay(this, phone.user.id);
+    if (isLeft) rung.push(await phone.ask());
+    return result;
+  });
+  await world.grant(phone.user, { all: true });
+  for (const { mock } of [clock, writing]) mock.restore();
+  assert.ok(rung.length > 2);
+  assert.deepEqual([rung.flat(), sizesOf(await phone.ring())], [[], [290]]);
+});
+
+test('an installation that signs out and in does not ring again, and keeps its count', async (t) => {
+  const world = await startFleet(t);
+  const signIn = { email: world.phone.user.email, password: PASSWORD, installationId: 'phone-1' };
+  const open = async () => world.client((await world.client().call('POST', '/sessions', signIn)).token);
+  const before = await open();
+  await world.makeDue(machineIds(3));
+  assert.equal((await before.ring()).length, 3);
+  await before.call('DELETE', '/sessions/current');
+  await world.makeDue(['M4', 'M5', 'M6']);
+  assert.deepEqual(machinesOf(await (await open()).ring()), ['M4', 'M5']);
+});
+
+test("a colleague's claim holds an alert until it is released", async (t) => {
+  const world = await startFleet(t);
+  const colleague = await world.addUser('colleague@example.com');
+  await world.makeOverdue(['M1']);
+  await colleague.call('PUT', '/machines/M1/claim');
+  assert.deepEqual([await world.phone.ring(), machinesOf(await colleague.ring())], [[], ['M1']]);
+  assert.equal((await world.phone.alerts())[0].reason, 'claimed');
+  await colleague.call('DELETE', '/machines/M1/claim');
+  assert.deepEqual(machinesOf(await world.phone.ring()), ['M1']);
 });
