@@ -2,8 +2,10 @@ import { pastPlaceOf, toAlertRecord } from '../rules/alerts/alertRecord.js';
 import { markAlert, markRefused, markTold } from '../rules/alerts/alerts.js';
 import { joinEvents } from '../rules/alerts/events.js';
 import { DEFAULT_PREFERENCES } from '../rules/alerts/preferences.js';
+import { completePlan, standingWaits } from '../rules/delivery/backlog.js';
 import {
   answerOffer,
+  HOURLY_LIMIT,
   LEDGER_MEMORY,
   parseSummaryId,
   summaryIdOf,
@@ -12,6 +14,8 @@ import { toEntry } from '../rules/delivery/notification.js';
 import { planDeliveries } from '../rules/delivery/plan.js';
 import { applyChanges, RAISING_MEMORY } from '../rules/delivery/raising.js';
 import { openProblemsAsChanges } from '../rules/detection/problems.js';
+
+const LONG_BACKLOG = 8;
 
 /** One user's alerts and offers, with what the server finds by index kept as sets of IDs. */
 class Inbox {
@@ -50,13 +54,14 @@ class Inbox {
     for (const offers of [this.offers, this.ledger]) offers.delete(summaryIdOf(offer));
   }
 
-  /** The alerts with these IDs that pass the test. The set loses the others. */
-  sift(ids, test) {
+  /** The alerts with these IDs that pass the test, `most` at most. The set loses those that fail. */
+  sift(ids, test, most = Infinity) {
     const kept = [];
     for (const id of ids) {
       const alert = this.alerts.get(id);
       if (alert && test(alert)) kept.push(alert);
       else ids.delete(id);
+      if (kept.length === most) break;
     }
     return kept;
   }
@@ -129,17 +134,17 @@ export class Inboxes {
     for (const [key, { offeredAt }] of inbox.ledger)
       if (offeredAt <= since) inbox.ledger.delete(key);
     const unanswered = inbox.unansweredBy(device.deviceId);
-    const pending = inbox
-      .sift(unanswered, ({ stage }) => stage !== null)
-      .map((alert) => ({ alert, situation: this.#situationOf(alert) }));
     const isThrottled = ({ reason, createdAt }) => reason === 'throttled' && createdAt > since;
-    const plan = planDeliveries(pending, {
-      device,
-      now,
-      preferences: inbox.preferences,
-      offers: [...inbox.ledger.values()],
-      throttledLately: inbox.sift(inbox.throttledIds, isThrottled).length,
-    });
+    const plan = this.#plan(
+      inbox.sift(unanswered, ({ stage }) => stage !== null),
+      {
+        device,
+        now,
+        preferences: inbox.preferences,
+        offers: [...inbox.ledger.values()],
+        throttledLately: inbox.sift(inbox.throttledIds, isThrottled, HOURLY_LIMIT + 1).length,
+      },
+    );
 
     for (const offer of plan.lapsed) inbox.dropOffer(offer);
     for (const { offer } of plan.notifications) inbox.saveOffer(offer);
@@ -164,6 +169,18 @@ export class Inboxes {
   /** Frees the place of a notification that the device could not show now. */
   withdrawOffer(userId, deviceId, alertId) {
     this.users.get(userId).dropOffer({ alertId, deviceId });
+  }
+
+  #plan(alerts, request) {
+    const planFor = (some) => {
+      const pending = some.map((alert) => ({ alert, situation: this.#situationOf(alert) }));
+      return planDeliveries(pending, request);
+    };
+    const waits = alerts.length > LONG_BACKLOG ? standingWaits(request) : [];
+    const isWaiting = ({ stage, type, reason }) =>
+      stage === 'waiting' && waits.some((wait) => wait.type === type && wait.reason === reason);
+    const others = alerts.filter((alert) => !isWaiting(alert));
+    return completePlan(planFor(others), waits) ?? planFor(alerts);
   }
 
   #answer(inbox, ids, answer) {

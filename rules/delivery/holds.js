@@ -82,7 +82,15 @@ function unfinishedGrant(candidate, { isGrantUnderWay, now }) {
   }
 }
 
-const STAGES = [settings, claimedByAnother, unsteadyRepeat, closedStore, quietHours, gathering, unfinishedGrant];
+const STAGES = [
+  settings,
+  claimedByAnother,
+  unsteadyRepeat,
+  closedStore,
+  quietHours,
+  gathering,
+  unfinishedGrant,
+];
 
 /** The decision of the first stage that does not let the candidate pass. */
 export function firstHold(candidate, moment) {

@@ -101,8 +101,9 @@ function keepInApp(round) {
 /** An unanswered notification is offered again as it was, in the place that it already holds. */
 function repeatUnanswered(round) {
   const { device, now } = round;
-  return round.offers.reduce((next, offer) => {
-    if (isAnswered(offer)) return next;
+  const unanswered = round.offers.filter((offer) => !isAnswered(offer));
+  const ownFirst = unanswered.sort((a, b) => isOwn(b, round) - isOwn(a, round));
+  return ownFirst.reduce((next, offer) => {
     const ready = new Map(next.ready.map((candidate) => [idOf(candidate), candidate]));
     const lead = ready.get(offer.alertId);
     if (!lead || !(isOwn(offer, round) || isUntold(lead))) return next;

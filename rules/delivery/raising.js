@@ -49,7 +49,9 @@ function addMember(alert, { problem, at }, { onset, follows }, recipient) {
     reason: null,
   };
   // A later change of the same batch may have ended the problem already.
-  const asRaised = members.map((each) => each === member ? { ...member, problem: { ...problem, endedAt: null } } : each);
+  const asRaised = members.map((each) =>
+    each === member ? { ...member, problem: { ...problem, endedAt: null } } : each,
+  );
   const candidate = toCandidate({ ...raised, members: asRaised }, recipient, preferences);
   // Decided now as well as at delivery, so that the reason is true and unmuting replays nothing.
   const decision = firstHold(candidate, { preferences, now: at });
@@ -98,5 +100,7 @@ export function applyChanges(recent, changes, recipient, nextId) {
   const before = new Set(recent);
   const touched = alerts.filter((alert) => !before.has(alert));
   // Old news has nothing more to gather, and so rings together.
-  return recipient.isNewcomer ? touched.map((each) => ({ ...each, ringAt: each.createdAt })) : touched;
+  return recipient.isNewcomer
+    ? touched.map((each) => ({ ...each, ringAt: each.createdAt }))
+    : touched;
 }

@@ -180,7 +180,10 @@ test('the reason is stored when the alert loses its chance, and never changes', 
   assert.deepEqual(reasonsOf(shift), ['outranked', 'fixed', 'read', null]);
 
   shift.setLevel(shift.ids, 90);
-  shift.mark(shift.alerts.map(({ id }) => id), { read: true });
+  shift.mark(
+    shift.alerts.map(({ id }) => id),
+    { read: true },
+  );
   assert.deepEqual(reasonsOf(shift), ['outranked', 'fixed', 'read', 'fixed']);
 });
 

@@ -35,6 +35,7 @@ test('a summary says when its machines share a store or a territory', () => {
 test('a summary names as many stores as fit, and tells two chains apart', () => {
   const { message, body, alertIds } = outageOf(40, (index) => ({
     storeNumber: String(index >> 1),
+    accountId: index % 2,
     accountName: index % 2 ? 'Quick Stop' : 'Corner Mart',
   }));
   assert.match(message, /and 38 more stores$/);
@@ -60,7 +61,10 @@ test('a silent relay is named, and planning changes nothing that it is given', (
     return toEntry(notification, shift.now);
   };
   assert.match(entryWith('hub', 'hub').message, /^2 machines offline \(relay hub is silent\): /);
-  assert.match(entryWith('hub', null, 'hub').body, /^2 of them report through one relay\. Relay hub/);
+  assert.match(
+    entryWith('hub', null, 'hub').body,
+    /^2 of them report through one relay\. Relay hub/,
+  );
   assert.match(entryWith('hub').body, /^Relay hub is silent/);
 });
 
@@ -74,7 +78,10 @@ test('a slot that is refilled before the alert rings sets neither its words nor 
   assert.deepEqual(wordsOf(shift), ['warning: Store #1: 1 flavor is running low']);
   assert.match(shift.shown[0].body, /^Mango\n/);
   const states = shift.alerts[0].conditions.map(({ slot, open }) => [slot, open]);
-  assert.deepEqual(states, [[1, false], [2, true]]);
+  assert.deepEqual(states, [
+    [1, false],
+    [2, true],
+  ]);
 });
 
 test('nor does a type that is switched off', () => {

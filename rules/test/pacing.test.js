@@ -54,7 +54,9 @@ test('under a steady stream, three places go at once and the last two are spaced
   assert.deepEqual(shift.minutes, [10, 12, 14, 32.7, 51.3]);
   assert.equal(shift.alerts.at(-1).delivery, 'throttled');
   shift.pass(SECOND);
-  assert.ok(shift.alerts.every(({ toldAt, suppressedReason }) => toldAt && suppressedReason === 'none'));
+  assert.ok(
+    shift.alerts.every(({ toldAt, suppressedReason }) => toldAt && suppressedReason === 'none'),
+  );
 });
 
 test('of seven warnings five ring, and an overdue cleaning still does', () => {
@@ -65,7 +67,11 @@ test('of seven warnings five ring, and an overdue cleaning still does', () => {
   }
   shift.neglect('M8', 4 * HOUR);
   shift.pass(2 * HOUR);
-  assert.deepEqual(tagsOf(shift), [...times(5, 'delivered'), ...times(2, 'throttled'), 'delivered']);
+  assert.deepEqual(tagsOf(shift), [
+    ...times(5, 'delivered'),
+    ...times(2, 'throttled'),
+    'delivered',
+  ]);
   assert.equal(shift.minutes.at(-1), 28);
 });
 

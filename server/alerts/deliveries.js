@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { markAlert, markRefused, markTold } from '../../rules/alerts/alerts.js';
+import { completePlan, standingWaits } from '../../rules/delivery/backlog.js';
 import { answerOffer } from '../../rules/delivery/ledger.js';
 import { toEntry, toRingingRecord } from '../../rules/delivery/notification.js';
 import { planDeliveries } from '../../rules/delivery/plan.js';
@@ -7,11 +8,35 @@ import { writeInBatches } from '../storage/batches.js';
 import { loadPreferences } from '../users/preferences.js';
 import { changeAlerts, loadAlerts } from './alertTable.js';
 import { dropOffers, loadLedger, loadOffers, saveAnswers, saveOffers } from './offerTable.js';
-import { countThrottledLately, hasGrantUnderWay, loadPending } from './pendingAlerts.js';
+import {
+  countThrottledLately,
+  hasGrantUnderWay,
+  hasPending,
+  loadPending,
+} from './pendingAlerts.js';
 
 const MOST_MEMBERS_LISTED = 50;
 
 const idsOf = (alerts) => alerts.map(({ id }) => id);
+
+async function loadRequest(database, device) {
+  const { userId } = device;
+  const now = database.clock.now();
+  return {
+    device,
+    now,
+    offers: await loadLedger(database, userId, now),
+    preferences: (await loadPreferences(database, [userId])).get(userId),
+    throttledLately: await countThrottledLately(database, userId, now),
+    isGrantUnderWay: await hasGrantUnderWay(database, userId),
+  };
+}
+
+async function makePlan(database, request, waits = standingWaits(request)) {
+  const { pending, isPartial } = await loadPending(database, request.device, waits);
+  const plan = completePlan(planDeliveries(pending, request), isPartial ? waits : []);
+  return plan ?? makePlan(database, request, []);
+}
 
 /** Takes the plan's places, unless another round has changed the `ledger` that it was made from. */
 async function takePlaces(database, userId, { notifications, lapsed }, { offers: ledger, now }) {
@@ -50,17 +75,11 @@ async function settleAlerts(tx, { userId, deviceId }, ids, offer) {
  */
 export async function claimDeliveries(database, device) {
   const { userId } = device;
-  for (;;) {
+  while (await hasPending(database, device)) {
     // The ledger is read first, so that any answer which the alerts miss shows as a change in it.
-    const now = database.clock.now();
-    const offers = await loadLedger(database, userId, now);
-    const isGrantUnderWay = await hasGrantUnderWay(database, userId);
-    const pending = await loadPending(database, device);
-    if (pending.length === 0) return { alerts: [], nextCheckAt: null };
-    const preferences = (await loadPreferences(database, [userId])).get(userId);
-    const throttledLately = await countThrottledLately(database, userId, now);
-    const request = { offers, device, preferences, throttledLately, isGrantUnderWay, now };
-    const plan = planDeliveries(pending, request);
+    const request = await loadRequest(database, device);
+    const { now } = request;
+    const plan = await makePlan(database, request);
     if (!(await takePlaces(database, userId, plan, request))) continue;
 
     await saveDecisions(database, userId, plan.changed);
@@ -73,6 +92,7 @@ export async function claimDeliveries(database, device) {
     }));
     return { alerts, nextCheckAt: plan.nextCheckAt };
   }
+  return { alerts: [], nextCheckAt: null };
 }
 
 /** Frees the place of a notification that the device could not show now, and will ask for again. */

@@ -4,10 +4,10 @@ import { pagesOf } from '../storage/batches.js';
 import { prepared, preparedForList } from '../storage/prepared.js';
 import { selectPlacedAlerts, silentRelaysOf, toAlerts } from './alertTable.js';
 
-const PAGE_SIZE = 1024;
+const PAGE_SIZE = 256;
 
 // Partial indexes match only literal conditions, hence the plain SQL.
-const selectUnanswered = prepared((db, param) =>
+const unanswered = (db, param) =>
   selectPlacedAlerts(db)
     .crossJoin('machineStates')
     .crossJoin('machineAccess')
@@ -26,8 +26,27 @@ const selectUnanswered = prepared((db, param) =>
     .where('stage', 'in', ['waiting', param('otherStage')])
     .where('severity', 'in', ['critical', param('otherSeverity')])
     .orderBy('alerts.id')
-    .limit(sql.lit(PAGE_SIZE)),
+    .limit(sql.lit(PAGE_SIZE));
+
+const valuesOf = ({ userId, deviceId, onlyUntold, onlyCritical }, last) => ({
+  userId,
+  deviceId,
+  otherStage: onlyUntold ? 'waiting' : 'told',
+  otherSeverity: onlyCritical ? 'critical' : 'warning',
+  afterId: last?.id ?? 0,
+});
+
+const selectUnanswered = prepared(unanswered);
+const selectAnyUnanswered = prepared((db, param) =>
+  unanswered(db, param).clearSelect().select('alerts.id').limit(sql.lit(1)),
 );
+
+function selectUnansweredBut({ db }, values, waits) {
+  const waiting = waits.map(({ type, reason }) => `waiting ${type} ${reason ?? ''}`);
+  return unanswered(db, (name) => values[name])
+    .where(sql`stage || ' ' || type || ' ' || coalesce(reason, '')`, 'not in', waiting)
+    .execute();
+}
 
 const selectClaims = preparedForList((db, machineIds) =>
   db
@@ -70,17 +89,23 @@ async function withSituations(source, rows) {
   });
 }
 
-/** What `planDeliveries` decides on. It is read in pages, and outside any transaction. */
-export async function loadPending(database, { userId, deviceId, onlyUntold, onlyCritical }) {
-  const otherStage = onlyUntold ? 'waiting' : 'told';
-  const otherSeverity = onlyCritical ? 'critical' : 'warning';
-  const wanted = { userId, deviceId, otherStage, otherSeverity };
-  const readPage = (last) => selectUnanswered(database, { ...wanted, afterId: last?.id ?? 0 });
+/**
+ * What `planDeliveries` decides on: `{pending, isPartial}`. It is read in pages, outside any
+ * transaction. After the first page, it leaves out the alerts under `waits` (see backlog.js).
+ */
+export async function loadPending(database, device, waits = []) {
+  let isPartial = false;
+  function readPage(last) {
+    isPartial = Boolean(last) && waits.length > 0;
+    return isPartial
+      ? selectUnansweredBut(database, valuesOf(device, last), waits)
+      : selectUnanswered(database, valuesOf(device, last));
+  }
   const pending = [];
   for await (const rows of pagesOf(readPage, PAGE_SIZE)) {
     pending.push(...(await withSituations(database, rows)));
   }
-  return pending;
+  return { pending, isPartial };
 }
 
 /** It stops counting once the number is past the limit. */
@@ -89,3 +114,6 @@ export const countThrottledLately = async (source, userId, now) =>
 
 export const hasGrantUnderWay = async (source, userId) =>
   (await selectSweep(source, { userId })).length > 0;
+
+export const hasPending = async (source, device) =>
+  (await selectAnyUnanswered(source, valuesOf(device))).length > 0;

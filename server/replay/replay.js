@@ -1,6 +1,5 @@
 import TinyQueue from 'tinyqueue';
 import { MemoryFleet } from '../../memory/memoryFleet.js';
-import { toReadings } from '../../rules/reports/readings.js';
 import { soundFor } from '../../rules/alertTypes.js';
 import { toIso } from '../../rules/time/units.js';
 
@@ -25,15 +24,13 @@ export class Replay {
     }
   }
 
-  knows(machineId) {
-    return this.#fleet.machines.has(machineId);
-  }
-
-  /** At one instant, reports come before deadlines, and the phone asks last. */
-  receive(report, at, onNotice) {
+  /** At one instant, reports come before deadlines, and the phone asks last. Returns its warnings. */
+  receive(report, at) {
     this.runUntil(at - 1);
-    const readings = toReadings([report], { arrivedAt: at, fromRelay: true, onNotice });
-    this.#monitor(report.machineId, readings, at);
+    const { machineId } = report;
+    const readings = this.#fleet.machines.get(machineId).read([report], at, { fromRelay: true });
+    this.#monitor(machineId, readings, at);
+    return readings[0].warnings;
   }
 
   runUntil(end) {

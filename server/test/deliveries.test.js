@@ -60,7 +60,13 @@ test('the critical alerts ring first and as one, then warnings by score', async 
   await world.makeOverdue(['M4']);
   await world.report({ machineId: 'M2', slots: [{ slot: 1, flavorName: 'Chai', quantityPct: 9 }] });
   const rung = await world.phone.ring();
-  assert.deepEqual([machinesOf(rung), sizesOf(rung)], [['M4', 'M2', 'M1'], [2, 1, 1]]);
+  assert.deepEqual(
+    [machinesOf(rung), sizesOf(rung)],
+    [
+      ['M4', 'M2', 'M1'],
+      [2, 1, 1],
+    ],
+  );
 });
 
 test('a restart raises nothing again and leaves the throttle full', async (t) => {
@@ -233,7 +239,11 @@ test('an answer that fails half-way through a long summary is finished by the ne
   await assert.rejects(answer(), /Disk full/);
 
   await answer();
-  const untold = await database.db.selectFrom('alerts').select('id').where('toldAt', 'is', null).execute();
+  const untold = await database.db
+    .selectFrom('alerts')
+    .select('id')
+    .where('toldAt', 'is', null)
+    .execute();
   assert.deepEqual([untold, (await claimDeliveries(database, device)).alerts], [[], []]);
 });
 
@@ -255,7 +265,10 @@ test('an alert keeps the store at which it was raised, and is called moved, not 
   await world.changeMachine('M1', { storeNumber: '77' });
   const overdue = (await world.phone.alerts()).filter(({ type }) => type === 'cleaning_overdue');
   const places = overdue.map(({ storeNumber, reason }) => [storeNumber, reason]);
-  assert.deepEqual(places, [['1234', 'moved'], ['77', null]]);
+  assert.deepEqual(places, [
+    ['1234', 'moved'],
+    ['77', null],
+  ]);
 });
 
 test('a wide grant is one notification, even on a phone that asks while it is being made', async (t) => {
@@ -282,7 +295,8 @@ test('a wide grant is one notification, even on a phone that asks while it is be
 test('an installation that signs out and in does not ring again, and keeps its count', async (t) => {
   const world = await startFleet(t);
   const signIn = { email: world.phone.user.email, password: PASSWORD, installationId: 'phone-1' };
-  const open = async () => world.client((await world.client().call('POST', '/sessions', signIn)).token);
+  const open = async () =>
+    world.client((await world.client().call('POST', '/sessions', signIn)).token);
   const before = await open();
   await world.makeDue(machineIds(3));
   assert.equal((await before.ring()).length, 3);
@@ -300,4 +314,16 @@ test("a colleague's claim holds an alert until it is released", async (t) => {
   assert.equal((await world.phone.alerts())[0].reason, 'claimed');
   await colleague.call('DELETE', '/machines/M1/claim');
   assert.deepEqual(machinesOf(await world.phone.ring()), ['M1']);
+});
+
+test('a backlog that is only waiting is left unread, and rings whole when its turn comes', async (t) => {
+  const ids = machineIds(700);
+  const world = await startFleet(t, { machines: ids });
+  const ask = () => world.phone.call('POST', '/deliveries', { permission: 'granted' });
+  await world.makeOffline(['M1']);
+  await world.phone.ring();
+  await world.makeOffline(ids.slice(1, 600));
+  assert.equal((await ask()).nextCheckAt, world.at(2 * MINUTE));
+  await world.makeOverdue(['M700']);
+  assert.deepEqual(sizesOf((await ask()).alerts), [600]);
 });

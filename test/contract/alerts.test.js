@@ -31,7 +31,17 @@ contract('an alert has these fields, and waits out its minute', async ({ backend
     message: 'Store #1234: 1 flavor just ran out',
     conditionKey: 'BL-42:flavor_empty:3',
     conditions: [
-      { problemId: problem.id, type: 'flavor_empty', slot: 3, flavorName: 'Mocha', open: true, outranked: false, since: toIso(START), endedAt: null, endedBy: null },
+      {
+        problemId: problem.id,
+        type: 'flavor_empty',
+        slot: 3,
+        flavorName: 'Mocha',
+        open: true,
+        outranked: false,
+        since: toIso(START),
+        endedAt: null,
+        endedBy: null,
+      },
     ],
     storeNumber: '1234',
     accountName: 'Corner Mart',

@@ -27,7 +27,13 @@ export class Shift {
     this.ids = range(1, count);
     this.ids.forEach((id, index) => {
       const place = { storeNumber: String(index + 1), accountName: 'Corner Mart', timezone: 'UTC' };
-      this.fleet.addMachine({ id, ...place, cleaningIntervalHours: 720, ...fieldsOf(index) });
+      this.fleet.addMachine({
+        id,
+        accountId: 'corner-mart',
+        ...place,
+        cleaningIntervalHours: 720,
+        ...fieldsOf(index),
+      });
       this.fleet.grant(USER, id, START - DAY);
     });
     const slots = ['Mocha', 'Mango', 'Chai'].map((flavorName, index) => ({
@@ -84,7 +90,9 @@ export class Shift {
 
   /** Makes their last cleaning end `lateBy` more than their interval ago. */
   neglect(machineIds, lateBy = 0) {
-    this.report(machineIds, { cleanings: [{ at: this.at(-720 * HOUR - lateBy), result: 'complete' }] });
+    this.report(machineIds, {
+      cleanings: [{ at: this.at(-720 * HOUR - lateBy), result: 'complete' }],
+    });
   }
 
   ask(device) {

@@ -169,7 +169,7 @@ async function rebuildAlerts(db, dialect) {
   for (const [purpose, columns, condition] of [
     ['history', ['userId', 'createdAt', 'id'], sql`cleared = 0`],
     ['age', ['resolvedAt', 'id'], sql`"resolvedAt" is not null`],
-    ['stage', ['userId', 'id', 'stage', 'severity'], sql`stage is not null`],
+    ['stage', ['userId', 'id', 'stage', 'severity', 'type', 'reason'], sql`stage is not null`],
     ['ring', ['ringAt'], sql`stage is not null`],
     ['held', ['userId'], sql`"heldBack" = 1`],
     ['throttled', ['userId', 'createdAt'], sql`reason = 'throttled'`],
