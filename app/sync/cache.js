@@ -1,7 +1,10 @@
+import { assessMachine } from '../../rules/machines/assessment.js';
 import { unpackFormat1, upgradeHeader } from './format1.js';
-import { packMachines, unpackMachines } from './packMachines.js';
+import { packAssessments, unpackAssessments } from './packMachines.js';
 
 const FORMAT = 2;
+// Raise this when assessMachine changes, and a saved fleet is assessed again as it opens.
+const RULES = 1;
 // Android holds 2 MB a row. With this many parts, 10,000 machines make rows of about 55 KB.
 const PARTS = Array.from({ length: 64 }, (_, index) => `machines/${index}`);
 
@@ -11,20 +14,28 @@ function partOf(id) {
   return hash % PARTS.length;
 }
 
-function split(machines) {
+function split(assessments) {
   const parts = PARTS.map(() => []);
-  for (const machine of machines) parts[partOf(machine.id)].push(machine);
+  for (const each of assessments) parts[partOf(each.machine.id)].push(each);
   return parts;
 }
 
 const isSame = (a, b) => a.length === b?.length && a.every((item, index) => item === b[index]);
 
 // Each part names its own format, because a browser can die between two of them.
-const pack = (machines) => ({ format: FORMAT, ...packMachines(machines) });
-const unpack = (part) => (part.format === FORMAT ? unpackMachines(part) : unpackFormat1(part));
+const pack = (assessments) => ({ format: FORMAT, rules: RULES, ...packAssessments(assessments) });
+const isCurrent = ({ format, rules }) => format === FORMAT && rules === RULES;
+
+function unpack(part, now) {
+  if (isCurrent(part)) return unpackAssessments(part);
+  const machines = part.format
+    ? unpackAssessments(part).map(({ machine }) => machine)
+    : unpackFormat1(part);
+  return machines.map((machine) => assessMachine(machine, now));
+}
 
 /**
- * Keeps `{fleet: {machines, ...}, inbox: {alerts, ...}, preferences}` between runs. Records are
+ * Keeps `{fleet: {assessments, ...}, inbox: {alerts, ...}, preferences}` between runs. Records are
  * never changed in place, so comparing identities finds the rows to write.
  */
 export default function createCache(storage) {
@@ -34,20 +45,24 @@ export default function createCache(storage) {
     const [stored, alerts, ...packed] = await storage.readMany(['header', 'alerts', ...PARTS]);
     if (!(stored?.format <= FORMAT) || !alerts || packed.includes(null)) return null;
     const header = stored.format === FORMAT ? stored : upgradeHeader(stored);
-    const parts = packed.map(unpack);
-    if (header === stored) saved = { revision: header.revision, parts, alerts };
+    const parts = packed.map((part) => unpack(part, header.fleet.now));
+    if (packed.every(isCurrent)) saved = { revision: header.revision, parts, alerts };
     return {
-      fleet: { ...header.fleet, machines: parts.flat() },
+      fleet: { ...header.fleet, assessments: parts.flat() },
       inbox: { ...header.inbox, alerts },
       preferences: header.preferences,
     };
   }
 
-  async function save({ fleet: { machines, ...fleet }, inbox: { alerts, ...inbox }, preferences }) {
+  async function save({
+    fleet: { assessments, ...fleet },
+    inbox: { alerts, ...inbox },
+    preferences,
+  }) {
     // Another browser tab may have written its own rows since.
     const stored = await storage.read('header');
     const known = stored && stored.revision === saved?.revision ? saved : null;
-    const parts = split(machines);
+    const parts = split(assessments);
     const rows = parts.flatMap((part, index) =>
       isSame(part, known?.parts[index]) ? [] : [[PARTS[index], pack(part)]],
     );

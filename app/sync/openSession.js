@@ -8,10 +8,12 @@ import createNotifier from './notifier.js';
 import openCopies from './openCopies.js';
 import createOutbox from './outbox.js';
 import createSyncRoutine from './syncRoutine.js';
+import { tidyTray } from './tray.js';
 import { openOutboxStorage, openUserStorage } from './userStorage.js';
 
-// A live fleet changes every second. The app also saves whenever it leaves the screen.
-const SAVE_EVERY = 10 * SECOND;
+// A live fleet changes every second, and 10,000 machines are worth writing only once a minute. The
+// app also saves whenever it leaves the screen.
+const saveInterval = (machines) => Math.max(10 * SECOND, 6 * machines);
 const CACHE_NOT_SAVED =
   'This device is out of space, so the latest data will not be there offline.';
 const EDIT_NOT_SAVED = 'This device is out of space. Keep the app open until your change is sent.';
@@ -113,11 +115,13 @@ export default async function openSession({ credentials, services, state, onExpi
       publish({ permission });
       publish({ nextCheck: { inMs: await exclusive(() => notify(permission)) } });
     },
+    // A failure here only leaves an old notification until the next sync.
+    tray: () => Promise.allSettled([tidyTray({ api, gateway })]),
     inbox: () => pull('inbox'),
     preferences: () => pull('preferences'),
   };
   const afterRun = () =>
-    (settledSinceSave.length > 0 || Math.abs(clock() - savedAt) >= SAVE_EVERY) && save();
+    Math.abs(clock() - savedAt) >= saveInterval(state.getState().byId.size) && save();
   const routine = createSyncRoutine({ steps, afterRun, api, signal, publish, state });
 
   /** Shows at once. Resolves when it is stored and has had its first chance to be sent. */

@@ -37,9 +37,7 @@ export default function createOutbox({ storage, api, now, onChange, onDiskFull =
   let failing = null;
 
   function show(next) {
-    const settled = next.filter(({ status }) => status === 'settled');
-    const forgotten = new Set(settled.slice(0, -SETTLED_KEPT));
-    edits = next.filter((edit) => !forgotten.has(edit)).sort((a, b) => compare(a.id, b.id));
+    edits = next.sort((a, b) => compare(a.id, b.id));
     onChange?.();
   }
 
@@ -104,7 +102,12 @@ export default function createOutbox({ storage, api, now, onChange, onDiskFull =
     }
   }
 
-  const removeRows = (list) => inTurn(() => storage.remove(list.map(({ id }) => id)));
+  async function removeRows(list) {
+    await inTurn(() => storage.remove(list.map(({ id }) => id)));
+    const settled = edits.filter(({ status }) => status === 'settled');
+    const forgotten = new Set(settled.slice(0, -SETTLED_KEPT));
+    if (forgotten.size > 0) show(edits.filter((edit) => !forgotten.has(edit)));
+  }
 
   return {
     load,

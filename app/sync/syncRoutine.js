@@ -4,7 +4,7 @@ import { isServerFault, isUnreachable, SERVER_FAULT } from '../api/errors.js';
 // The banner goes up long before a request is given up on.
 const STALLED_AFTER = 4 * SECOND;
 
-const ALL_STEPS = ['edits', 'fleet', 'notifications', 'inbox', 'preferences'];
+const ALL_STEPS = ['edits', 'fleet', 'notifications', 'inbox', 'preferences', 'tray'];
 // Edits go first, so that what the user has read, muted or claimed does not ring.
 const STEPS_BY_REASON = { pulse: ['edits', 'fleet'], machines: ['edits', 'fleet', 'inbox'] };
 // When one of these fails, what the screens show is old.

@@ -73,6 +73,7 @@ test('edits made offline show at once, outlive a restart, and arrive once and in
       'PUT /preferences',
     ],
   );
+  await again.save();
   assert.deepEqual(outboxRows(device), []);
   assert.deepEqual(shown(await start()), expected);
 });
@@ -119,7 +120,7 @@ test("two tabs keep each other's edits, and send each once", async () => {
   reconnect();
   standIn.requests.length = 0;
 
-  await Promise.all(tabs.map((tab) => tab.sync()));
+  await Promise.all(tabs.map((tab) => tab.sync().then(tab.save)));
 
   assert.equal(standIn.requests.filter(({ line }) => line.endsWith('/notes')).length, 2);
   assert.deepEqual(await notesOn(standIn), ['Tab 0', 'Tab 1']);
@@ -177,6 +178,8 @@ test('a refused edit keeps its text through a restart, and holds up no other', a
   );
   assert.deepEqual(await notesOn(standIn), ['Behind it']);
   await again.state().session.discard(refused);
+  await again.sync();
+  await again.save();
   assert.deepEqual(outboxRows(device), []);
 });
 

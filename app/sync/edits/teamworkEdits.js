@@ -43,8 +43,8 @@ export default {
   note: {
     name: ({ machineId }) => `Your note on ${machineId}`,
     typedText: ({ text }) => text,
-    send: (api, { machineId, id, text }) =>
-      api.post(machinePath(machineId, '/notes'), { id, text }),
+    send: (api, { machineId, id, text, at }) =>
+      api.post(machinePath(machineId, '/notes'), { id, text, at: toIso(at) }),
     timelineEntry: ({ text }) => ({ kind: 'note', text }),
   },
 
