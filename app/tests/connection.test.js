@@ -5,7 +5,7 @@ import { quantityReport } from '../standIn/fixtures';
 import renderApp, { openSection, pressButton, settle } from './support/renderApp';
 
 const banner = () => screen.queryByText(/^Showing data from/);
-const allClear = () => screen.queryByText('No machine needs attention');
+const allClear = () => screen.queryByText(/^No machine needs attention/);
 const hang = (standIn) => standIn.simulate(new Promise(() => {}));
 const edit = ({ client }, ...given) => act(() => client.state.getState().session.edit(...given));
 

@@ -45,7 +45,6 @@ test("field fault: 10,000 machines fit Android's storage, and the list loads off
     device.storage.totalBytes() < 4.5 * 1024 * 1024,
     `${device.storage.totalBytes()} bytes`,
   );
-  
 });
 
 test('one change rewrites one part, and leaves every other assessment as it was', async () => {
