@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { LONGEST_PAUSE_DAYS, LONGEST_REASON, pauseFault } from '../../../rules/teamwork/teamwork';
 import { addDays, startOfDay, toDay } from '../../../rules/time/days';
 import { DAY, HOUR, toIso } from '../../../rules/time/units';
+import useClosing from '../../hooks/useClosing';
 import useEdit from '../../hooks/useEdit';
 import useServerNow from '../../hooks/useServerNow';
 import TimeInput from '../../platform/TimeInput';
@@ -24,6 +25,7 @@ const BY_DATE = 'Until a date';
 export default function PauseSheet({ machine, storeSize, onClose }) {
   const edit = useEdit();
   const serverNow = useServerNow();
+  const [isClosing, close] = useClosing(onClose);
   const [now] = useState(serverNow);
   const today = dayOf(now, machine.timezone);
   const [reason, setReason] = useState(machine.pause?.reason ?? '');
@@ -35,15 +37,16 @@ export default function PauseSheet({ machine, storeSize, onClose }) {
   const until =
     length === BY_DATE ? startOfDay(toDay(date), machine.timezone) : now + LENGTHS[length];
   const fault = pauseFault({ until, reason }, now);
+  const isTyped = !['', machine.pause?.reason, ...REASONS].includes(reason.trim());
   function submit() {
     if (fault) return setIsChecked(true);
-    onClose();
+    close();
     const pause = { until: toIso(until), reason: reason.trim(), wholeStore };
     edit('pause', { machineId: machine.id, ...pause });
   }
 
   return (
-    <Sheet title={`Pause ${machine.id}`} onClose={onClose}>
+    <Sheet title={`Pause ${machine.id}`} hasTypedText={isTyped && !isClosing} onClose={onClose}>
       <Text variant="detail" color="muted">
         For everyone: no alerts, and it counts in no rate.
       </Text>
@@ -94,7 +97,11 @@ export default function PauseSheet({ machine, storeSize, onClose }) {
           onChange={setWholeStore}
         />
       )}
-      <Button label={wholeStore ? 'Pause store' : 'Pause machine'} onPress={submit} />
+      <Button
+        label={wholeStore ? 'Pause store' : 'Pause machine'}
+        busy={isClosing}
+        onPress={submit}
+      />
     </Sheet>
   );
 }

@@ -65,7 +65,7 @@ test('the timeline tells the problem, who took it, the notes, and how long the f
   expect(screen.getByTestId('latest-note')).toHaveTextContent(/is at the counter/);
 });
 
-test('a note keeps its draft, waits for the connection, and arrives once', async () => {
+test('a note is not lost by closing its sheet, waits for the connection, and arrives once', async () => {
   const { colleague, setAirplaneMode } = await openTeam();
   await press(cardOf('A'));
   await setAirplaneMode(true);
@@ -74,10 +74,7 @@ test('a note keeps its draft, waits for the connection, and arrives once', async
   expect(screen.getByText('A note needs some text')).toBeOnTheScreen();
   await type('Note', 'Pump rattles');
   await pressButton('Close');
-  await pressButton('Back');
-
-  await press(cardOf('A'));
-  await pressFirst('Finish note');
+  await pressButton('Keep it');
   await pressButton('Save note');
   expect(timeline().getByText(/not sent yet/)).toBeOnTheScreen();
   await setAirplaneMode(false);
