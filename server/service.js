@@ -1,5 +1,5 @@
 import { endMutes } from './access/machineAccess.js';
-import { finishChanges } from './fleet/importSteps.js';
+import { finishAbandonedChanges, finishChanges } from './fleet/importSteps.js';
 import { openChannels } from './channels/channels.js';
 import { refreshTallies } from './compliance/refreshTallies.js';
 import { Engine } from './detection/engine.js';
@@ -26,7 +26,7 @@ const schedule = ({ database, log, engine, hub, channels }) => ({
   windowEvents: [500, () => hub.sendClosedWindows()],
   machineEvents: [200, () => hub.sendMachineChanges()],
   tallies: [5000, (signal) => refreshTallies(database, signal)],
-  changes: [1000, (signal) => finishChanges(database, { signal })],
+  changes: [1000, (signal) => finishAbandonedChanges(database, signal)],
   mutes: [1000, () => endMutes(database)],
   claims: [5000, () => expireClaims(database)],
   endedSessions: [1000, () => hub.closeEndedSessions()],

@@ -97,12 +97,12 @@ class Database extends EventEmitter {
   }
 
   async #run(db, work, attempt) {
-    const { dialect } = this;
-    const [service] = await beginWrite({ db, dialect }, { now: this.clock.now() });
+    const source = { db, dialect: this.dialect, runAtOnce: this.backend.runAtOnce };
+    const [service] = await beginWrite(source, { now: this.clock.now() });
     attempt.began = true;
     const announce = () => (attempt.announced = true);
     const { version, writtenAt: now } = service;
-    const result = await work({ db, dialect, service, version, now, announce });
+    const result = await work({ ...source, service, version, now, announce });
     if (attempt.announced) await this.backend.announce(db);
     return result;
   }

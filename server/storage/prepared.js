@@ -9,36 +9,46 @@ class Placeholder {
 const LARGEST_CHUNK = 512;
 const param = (name) => new Placeholder((values) => values[name]);
 
-/** `build(db, size)` may use placeholders as values; the result runs it on a database or transaction. */
+/**
+ * `build(db, size)` may use placeholders as values. The result runs it on a database or transaction.
+ * In a SQLite transaction that needs no promise, and it returns the rows themselves.
+ */
 function compileOnce(build) {
   const compiled = { sqlite: new Map(), postgres: new Map() };
-  return async ({ db, dialect }, values, size, list, start) => {
+  return ({ db, dialect, runAtOnce }, values, size, list, start) => {
     if (!compiled[dialect].has(size)) compiled[dialect].set(size, build(db, size).compile());
     const query = compiled[dialect].get(size);
     const parameters = query.parameters.map((p) =>
       p instanceof Placeholder ? p.read(values, list, start) : p,
     );
-    return (await db.executeQuery({ ...query, parameters })).rows;
+    if (runAtOnce) return runAtOnce(query.sql, parameters);
+    return db.executeQuery({ ...query, parameters }).then(({ rows }) => rows);
   };
 }
 
-/** `build(db, param)` → `(source, values) => rows`. */
-export const prepared = (build) => compileOnce((db) => build(db, param));
+/** `build(db, param)` → `async (source, values) => rows`. */
+export function prepared(build) {
+  const run = compileOnce((db) => build(db, param));
+  return async (source, values) => run(source, values);
+}
 
 /**
- * For a list of any length: `build(db, items, param)` → `(source, list, values) => rows`.
+ * For a list of any length: `build(db, items, param)` → `async (source, list, values) => rows`.
  * The list goes in chunks whose sizes are powers of two, so only a few statements ever exist.
+ * SQLite writes rows faster `singly`, since it then keeps no undo log for the statement.
  */
-function preparedInChunks(build, placeholderAt) {
+function preparedInChunks(build, placeholderAt, { singly = false } = {}) {
   const run = compileOnce((db, size) => {
     const items = Array.from({ length: size }, (_, index) => placeholderAt(index));
     return build(db, items, param);
   });
   return async (source, list, values) => {
     const rows = [];
-    for (let start = 0, size = LARGEST_CHUNK; start < list.length; start += size) {
+    let size = singly && source.runAtOnce ? 1 : LARGEST_CHUNK;
+    for (let start = 0; start < list.length; start += size) {
       while (size > list.length - start) size /= 2;
-      for (const row of await run(source, values, size, list, start)) rows.push(row);
+      const found = run(source, values, size, list, start);
+      for (const row of source.runAtOnce ? found : await found) rows.push(row);
     }
     return rows;
   };
@@ -50,10 +60,16 @@ export const preparedForList = (build) =>
 
 /** `items` stands for rows with these columns, as in `insertInto(table).values(items)`. */
 export const preparedForRows = (columns, build) =>
-  preparedInChunks(build, (index) =>
-    Object.fromEntries(
-      columns.map((name) => [name, new Placeholder((_, list, start) => list[start + index][name])]),
-    ),
+  preparedInChunks(
+    build,
+    (index) =>
+      Object.fromEntries(
+        columns.map((name) => [
+          name,
+          new Placeholder((_, list, start) => list[start + index][name]),
+        ]),
+      ),
+    { singly: true },
   );
 
 /** `(transaction, rows)` inserts them, or updates `changing` where the `key` exists. */

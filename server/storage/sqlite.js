@@ -76,6 +76,13 @@ export function sqliteBackend(path) {
     dialect: new SqliteDialect({ database }),
     isLocked: (error) => mainCode(error) === 'SQLITE_BUSY',
     outageReason: (error) => OUTAGES[mainCode(error)],
+    /** Only for a transaction, which has the one connection to itself. */
+    runAtOnce(sql, parameters) {
+      const statement = statements.memo(sql);
+      if (statement.reader) return statement.all(parameters);
+      statement.run(parameters);
+      return [];
+    },
     flusher,
     /** The second pass copies only what came during the first, and lets the log start afresh. */
     async checkpoint(whileNoneWrites) {
