@@ -92,7 +92,7 @@ browserTest(
     await shown(page, '3 unread').waitFor();
     await rows(page).nth(9).waitFor();
     for (const row of [0, 1, 2]) assert.match(await rows(page).nth(row).innerText(), /Still open/);
-    assert.match(await rows(page).nth(3).innerText(), /Fixed after/);
+    assert.match(await rows(page).nth(3).innerText(), /Fixed (after|within)/);
     assert.deepEqual(await seriousFaults(page), []);
 
     await button(page, 'Show all 420').click();

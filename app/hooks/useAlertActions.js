@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 import { isUnread } from '../../rules/alerts/alertSearch';
 import { isDueToClear } from '../../rules/alerts/bulkMarks';
 import randomId from '../sync/randomId';
@@ -20,6 +21,8 @@ export default function useAlertActions() {
   const edit = useEdit();
   const { show } = useToast();
   const [lastClearing, setLastClearing] = useState(null);
+  // The screen stays mounted for days, and the offer to undo should not.
+  useFocusEffect(useCallback(() => () => setLastClearing(null), []));
 
   const actions = useMemo(
     () => ({

@@ -5,7 +5,6 @@ import { isUnread } from '../../rules/alerts/alertSearch';
 import AlertControls from '../components/alerts/AlertControls';
 import AlertList from '../components/alerts/AlertList';
 import AlertListHeader from '../components/alerts/AlertListHeader';
-import AlertNotices from '../components/alerts/AlertNotices';
 import NoAlerts from '../components/alerts/NoAlerts';
 import Screen from '../components/Screen';
 import SearchBox from '../components/SearchBox';
@@ -96,11 +95,7 @@ export default function AlertsScreen() {
         onOpen={openAlert}
         onShowEvent={(event) => setScope({ event })}
         onReadEvent={(eventId) => markAllRead({ eventId })}
-        header={
-          <AlertListHeader {...listActions()}>
-            <AlertNotices onUndo={undoClearing} />
-          </AlertListHeader>
-        }
+        header={<AlertListHeader {...listActions()} onUndo={undoClearing} />}
         empty={
           <NoAlerts
             list={list}

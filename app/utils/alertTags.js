@@ -71,8 +71,11 @@ export function eventDeliveryTags(event, members) {
         ? 'Delivered'
         : `${formatCount(event.told)} of ${formatCount(event.alerts)} delivered`,
   };
-  const untold = members.find((alert) => !alert.toldAt);
-  const why = untold && (!told || !event.repeats) && deliveryTag(untold);
+  // While some are open, what matters is why those have not rung.
+  const untold = members.find(
+    (alert) => !alert.toldAt && (isOpen(alert) || event.open + event.told === 0),
+  );
+  const why = untold && deliveryTag(untold);
   return [told, why, failure].filter(Boolean);
 }
 
@@ -91,5 +94,6 @@ export function problemTag(alert, now) {
     return { label, tone: alert.severity };
   }
   if (ENDINGS[alert.endedBy]) return { label: ENDINGS[alert.endedBy] };
-  return { icon: 'check', label: `Fixed after ${formatDuration(length)}`, tone: 'ok' };
+  const label = length < MINUTE ? 'Fixed within 1 min' : `Fixed after ${formatDuration(length)}`;
+  return { icon: 'check', label, tone: 'ok' };
 }

@@ -1,10 +1,7 @@
-import PropTypes from 'prop-types';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import { HOURLY_LIMIT } from '../../../rules/delivery/ledger';
 import useClientState from '../../hooks/useClientState';
 import { plural } from '../../utils/format';
-import Button from '../Button';
 import Notice from '../Notice';
 import PermissionBanner from './PermissionBanner';
 
@@ -18,8 +15,8 @@ function silentRelaysOf(assessments) {
   return counts;
 }
 
-/** What holds for the whole inbox. `onUndo` is there after "Clear read". */
-export default function AlertNotices({ onUndo }) {
+/** What holds for the whole inbox. */
+export default function AlertNotices() {
   const { assessments, heldBack } = useClientState((state) => ({
     assessments: state.assessments,
     heldBack: state.heldBack,
@@ -27,11 +24,6 @@ export default function AlertNotices({ onUndo }) {
   const silentRelays = useMemo(() => [...silentRelaysOf(assessments)], [assessments]);
   return (
     <>
-      {onUndo && (
-        <Notice icon="archive" text="Read and fixed alerts cleared." role="status">
-          <Button label="Undo" variant="secondary" onPress={onUndo} style={styles.undo} />
-        </Notice>
-      )}
       <PermissionBanner />
       {silentRelays.map(([relay, count]) => (
         <Notice
@@ -50,7 +42,3 @@ export default function AlertNotices({ onUndo }) {
     </>
   );
 }
-
-AlertNotices.propTypes = { onUndo: PropTypes.func };
-
-const styles = StyleSheet.create({ undo: { alignSelf: 'flex-start' } });

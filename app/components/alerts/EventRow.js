@@ -16,7 +16,7 @@ export default function EventRow({ event, members, now, onPress, children }) {
   const delivery = eventDeliveryTags(event, members);
   const look = event.repeats
     ? {
-        details: [`first ${formatDateTime(event.startedAt, undefined, now)}`, newest.siteName],
+        details: [newest.siteName, `since ${formatDateTime(event.startedAt)}`],
         tags: [problemTag(newest, now), ...delivery, relayTag, claimTag],
       }
     : {

@@ -3,12 +3,11 @@ import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { HOUR, toIso, toMs } from '../../../rules/time/units';
+import { isMuted } from '../../../rules/access/mute';
+import { DAY, HOUR, toIso, toMs } from '../../../rules/time/units';
 import useEdit from '../../hooks/useEdit';
 import useServerNow from '../../hooks/useServerNow';
-import { space, TOUCH_TARGET } from '../../theme';
-import { formatDateTime, formatTime } from '../../utils/format';
+import { formatDate, formatTime } from '../../utils/format';
 import Button from '../Button';
 import Sheet from '../Sheet';
 import Text from '../Text';
@@ -26,14 +25,19 @@ const CHOICES = [
   { label: () => 'Until I unmute', endFrom: () => null },
 ];
 
+function mutedLabel(end, now) {
+  if (end === null) return 'Muted';
+  return `Muted until ${end - now < DAY ? formatTime(end) : formatDate(end)}`;
+}
+
 /** Mutes a machine for this user, for a time that they choose, and says when that ends. */
 export default function MuteControl({ machine: { id, muted, mutedUntil }, style }) {
   const edit = useEdit();
   const serverNow = useServerNow();
   const [isChoosing, setIsChoosing] = useState(false);
   const now = serverNow();
-  const isMuted = muted && (!mutedUntil || toMs(mutedUntil) > now);
-  const end = mutedUntil ? formatDateTime(mutedUntil, undefined, now) : 'you unmute';
+  const end = toMs(mutedUntil ?? null);
+  const isOn = isMuted({ muted, mutedUntil: end }, now);
 
   function choose(fields) {
     setIsChoosing(false);
@@ -41,22 +45,20 @@ export default function MuteControl({ machine: { id, muted, mutedUntil }, style 
   }
 
   return (
-    <View style={style}>
+    <>
       <Button
-        label={isMuted ? `Muted until ${end.replace(/^To/, 'to')}` : 'Mute'}
+        label={isOn ? mutedLabel(end, now) : 'Mute'}
         icon="bell-off"
         variant="secondary"
         onPress={() => setIsChoosing(true)}
-        style={styles.button}
+        style={style}
       />
       {isChoosing && (
         <Sheet title={`Mute ${id}`} onClose={() => setIsChoosing(false)}>
           <Text variant="detail" color="muted">
             Its alerts are listed, but do not ring for you. Your colleagues still hear them.
           </Text>
-          {isMuted && (
-            <Button label="Unmute" icon="bell" onPress={() => choose({ muted: false })} />
-          )}
+          {isOn && <Button label="Unmute" icon="bell" onPress={() => choose({ muted: false })} />}
           {CHOICES.map(({ label, endFrom }) => (
             <Button
               key={label(now)}
@@ -67,7 +69,7 @@ export default function MuteControl({ machine: { id, muted, mutedUntil }, style 
           ))}
         </Sheet>
       )}
-    </View>
+    </>
   );
 }
 
@@ -79,7 +81,3 @@ MuteControl.propTypes = {
   }).isRequired,
   style: PropTypes.any,
 };
-
-const styles = StyleSheet.create({
-  button: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md, paddingVertical: space.xs },
-});

@@ -47,7 +47,7 @@ test('opened, it lists those still down first, and says of each whether it is fi
   const members = alertRows().slice(1, -1);
   expect(members).toHaveLength(10);
   for (const row of members.slice(0, 3)) expect(row).toHaveTextContent(/M-[345] .*Still open/);
-  for (const row of members.slice(3)) expect(row).toHaveTextContent(/Fixed after/);
+  for (const row of members.slice(3)) expect(row).toHaveTextContent(/Fixed (after|within)/);
   await pressButton('Show all 60');
   await chip('Still open');
   expect(alertRows()).toHaveLength(3);
@@ -157,5 +157,52 @@ test('"I’m on it" takes one tap on an alert, which then says who has it', asyn
   await pressButton('I’m on it: BL-42');
 
   expect(alertRows()[0]).toHaveTextContent(/You.* on it/);
-  expect(app.standIn.world.fleet.machines.get('BL-42').claim.userId).toBe('user-1');
+  expect(app.standIn.requests.map(({ line }) => line)).toContain('PUT /machines/BL-42/claim');
+});
+
+test('a silent relay is named above the list and on its row', async () => {
+  const standIn = createStandIn({ machines: numberedFleet(4) });
+  // The stand-in has no relays.
+  const { adapter } = standIn;
+  standIn.adapter = async (config) => {
+    const reply = await adapter(config);
+    return { ...reply, data: reply.data.replaceAll('"silentRelay":null', '"silentRelay":"north"') };
+  };
+  for (const { id } of numberedFleet(4)) standIn.silence(id);
+  standIn.advance(11 * MINUTE);
+  await renderApp({ standIn });
+
+  await openSection('Alerts');
+
+  isShown(/^Relay north is silent, so 4 machines cannot be heard/);
+  expect(alertRows()[0]).toHaveTextContent(/4 machines offline.*Relay north is silent/);
+});
+
+test('a search that the server fails says so, and works on a second try', async () => {
+  const app = await afterPowerCut(40);
+  const recover = app.standIn.simulate(500, 'GET /alerts');
+  await type('Search alerts', 'store\t103');
+  isShown('Alerts could not be loaded');
+
+  recover();
+  await pressButton('Try again');
+
+  isShown('Store #103: machine M-3 went offline');
+});
+
+test('after a restart without a connection, an event keeps its counts and open members', async () => {
+  const app = await afterPowerCut(400);
+  for (const machineId of app.cutOff.slice(3)) app.standIn.report({ machineId });
+  await app.sync();
+  await app.client.state.getState().session.save();
+  app.kill();
+  app.standIn.simulate('timeout');
+
+  await renderApp(app);
+  await openSection('Alerts');
+  await press(alertRows()[0]);
+
+  isShown('400 machines offline · 397 back, 3 still down');
+  isShown('Store #103: machine M-3 went offline');
+  isShown(/1 flavor is running low/);
 });

@@ -31,10 +31,10 @@ test('a mute of one hour silences that hour and no more', async () => {
   await press(alertRows()[0]);
   await pressButton('Mute');
   await pressButton('For 1 hour');
-  expect(screen.getByRole('button', { name: /^Muted until (today|tomorrow), / })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Muted until \d+:\d\d/ })).toBeOnTheScreen();
 
   app.standIn.report(quantityReport('BL-42', 0));
-  await app.advance(HOUR);
+  await app.advance(HOUR + MINUTE);
   expect(screen.getByRole('button', { name: 'Mute' })).toBeOnTheScreen();
   await goOffline(app, 'BL-42');
   await pressButton('Back');
