@@ -72,13 +72,13 @@ function outrank(alert, { type, slot }) {
 
 function endMember(alert, { problem: { id, endedBy }, at }) {
   if (!alert.members.some(({ problem }) => problem.id === id)) return alert;
-  // A new object in any case, since its record has changed with the problem.
-  const ended = alert.members.some(({ problem }) => problem.endedAt === null)
-    ? { ...alert }
-    : { ...alert, resolvedAt: Math.max(at, alert.createdAt), endedBy };
-  return alert.members.some(isCurrent)
-    ? ended
-    : retire(ended, REASON_BY_ENDING[endedBy] ?? endedBy);
+  // Its record has changed with the problem, so it must be saved even if it is the same here.
+  if (alert.members.some(isCurrent)) return { ...alert };
+  if (alert.members.some(({ problem }) => problem.endedAt === null)) {
+    return retire({ ...alert }, 'outranked');
+  }
+  const resolved = { ...alert, resolvedAt: Math.max(at, alert.createdAt), endedBy };
+  return retire(resolved, REASON_BY_ENDING[endedBy] ?? endedBy);
 }
 
 /**

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import createDevice from '../../app/standIn/createDevice.js';
 import { launch } from '../support/phone.js';
-import { injectAdapter } from './injectAdapter.js';
 
 const INJECTED = 'An injected fault';
 const forever = () => new Promise(() => {});
@@ -10,16 +9,16 @@ const forever = () => new Promise(() => {});
 export default class ShakyPhone {
   /** `{at, alert}` for each notification that the gateway accepted. */
   shown = [];
-  /** `{at, id}` for each alert that was offered to this phone, or that it confirmed. */
-  claims = [];
+  /** Each notification that was offered to this phone, with the time `at` which it was. */
+  offers = [];
   refusedIds = new Set();
   struck = [];
   app = null;
   /** True from a crash until the next sync without a fault. */
   isShaken = false;
 
-  constructor(world, { token, user }, onOffer) {
-    Object.assign(this, { world, onOffer });
+  constructor(backend, { token, user }, onOffer) {
+    Object.assign(this, { backend, onOffer });
     this.device = createDevice({ credentials: { server: '', token, user } });
   }
 
@@ -31,8 +30,8 @@ export default class ShakyPhone {
       const isStruck = fault?.call === kindOf(...args) && ++run.calls === fault.nth;
       const strike = () => {
         this.struck.push(fault.what);
-        if (fault.what === 'sleep') return this.world.clock.advance(fault.sleepMs);
-        if (fault.what === 'refuse') this.refusedIds.add(args[0].id);
+        if (fault.what === 'sleep') return this.backend.clock.advance(fault.sleepMs);
+        if (fault.what === 'refuse') args[0].alertIds.forEach((id) => this.refusedIds.add(id));
         if (fault.what !== 'crash') throw new Error(INJECTED);
         run.isDead = true;
         run.onDeath();
@@ -47,12 +46,10 @@ export default class ShakyPhone {
   }
 
   async #request(config) {
-    const response = await injectAdapter(this.world)(config);
-    const claim = (id) => this.claims.push({ at: this.world.clock.now(), id });
-    const sent = JSON.parse(config.data ?? '{}');
-    if (sent.delivered) sent.ids.forEach(claim);
+    const response = await this.backend.adapter(config);
     if (config.url === '/deliveries') {
-      for (const { id } of JSON.parse(response.data).alerts) claim(id);
+      const at = this.backend.clock.now();
+      for (const entry of JSON.parse(response.data).alerts) this.offers.push({ ...entry, at });
       await this.onOffer();
     }
     return response;
@@ -60,7 +57,7 @@ export default class ShakyPhone {
 
   async #launch() {
     const { storage, gateway } = this.device;
-    const { clock } = this.world;
+    const { clock } = this.backend;
     const run = (this.run = { isDead: false });
     const deliver = (alert, sound) => {
       this.shown.push({ at: clock.now(), alert });
@@ -97,6 +94,10 @@ export default class ShakyPhone {
   }
 
   hasShown(id) {
+    return this.shown.some(({ alert }) => alert.alertIds.includes(id));
+  }
+
+  hasLed(id) {
     return this.shown.some(({ alert }) => alert.id === id);
   }
 }

@@ -51,6 +51,7 @@ const story = fc.array(
     [8, step('pause', { ms: pause })],
     [10, step('sync', { device, fault: maybeFault })],
     [2, step('syncAtOnce', { faults: fc.tuple(maybeFault, maybeFault) })],
+    [2, step('stayConnected', { device })],
     [1, step('read', { device, nth: between(0, 5) })],
     [1, step('dismiss', { device })],
     [1, step('setting', { machine, what: fc.constantFrom('mute', 'unmute', 'quiet', 'loud') })],

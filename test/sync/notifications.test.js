@@ -6,6 +6,12 @@ import { DAY, HOUR, MINUTE, toIso } from '../../rules/time/units.js';
 import { rungIds } from '../support/phone.js';
 import { dieIn, phoneWith } from './support.js';
 
+/** Warnings, since each of those takes a place of its own. */
+function runLow(standIn, ...numbers) {
+  for (const number of numbers) standIn.report(quantityReport(`M-${number}`, 20));
+  standIn.advance(MINUTE);
+}
+
 for (const [when, afterItWorked] of [
   ['between fetching an alert and showing it', false],
   ['just after showing an alert', true],
@@ -16,7 +22,7 @@ for (const [when, afterItWorked] of [
     const death = dieIn(gateway, 'deliver', { afterItWorked });
     app.sync();
     await death;
-    assert.equal(serverAlerts()[0].deliveredAt, null);
+    assert.equal(serverAlerts()[0].toldAt, null);
 
     const again = await start();
     await again.sync();
@@ -26,6 +32,21 @@ for (const [when, afterItWorked] of [
     assert.equal(again.state().alerts[0].delivery, 'delivered');
   });
 }
+
+test('a summary that was shown just before a crash is confirmed for all its alerts', async () => {
+  const { app, device, gateway, start, goOffline } = await phoneWith(3);
+  goOffline('M-1', 'M-2', 'M-3');
+  const death = dieIn(gateway, 'deliver', { afterItWorked: true });
+  app.sync();
+  await death;
+
+  const again = await start();
+  await again.sync();
+
+  assert.equal(rungIds(device).length, 1);
+  const tags = again.state().alerts.map(({ delivery }) => delivery);
+  assert.deepEqual(tags.sort(), ['delivered', 'in_summary', 'in_summary']);
+});
 
 test('a lost confirmation is sent again, even after the user dismissed the alert', async () => {
   const { app, standIn, device, gateway, start, goOffline } = await phoneWith(1);
@@ -44,13 +65,13 @@ test('a lost confirmation is sent again, even after the user dismissed the alert
 });
 
 test('field fault: when deliver throws, the alert is not delivered and uses none of the 5', async (t) => {
-  const { app, device, gateway, goOffline } = await phoneWith(6);
+  const { app, standIn, device, gateway, goOffline } = await phoneWith(6);
   const refusing = t.mock.method(gateway, 'deliver', () => Promise.reject(new Error('Refused')));
   goOffline('M-1');
   await app.sync();
   refusing.mock.restore();
 
-  goOffline('M-2', 'M-3', 'M-4', 'M-5', 'M-6');
+  runLow(standIn, 2, 3, 4, 5, 6);
   await app.sync();
 
   assert.equal(rungIds(device).length, 5);
@@ -59,10 +80,10 @@ test('field fault: when deliver throws, the alert is not delivered and uses none
 });
 
 test('field fault: the background task and the open app sync together with 4 of 5 used', async () => {
-  const { app, device, goOffline } = await phoneWith(6);
-  goOffline('M-1', 'M-2', 'M-3', 'M-4');
+  const { app, standIn, device } = await phoneWith(6);
+  runLow(standIn, 1, 2, 3, 4);
   await app.sync();
-  goOffline('M-5', 'M-6');
+  runLow(standIn, 5, 6);
 
   await Promise.all([app.sync(), syncInBackground(app.client), app.sync()]);
 
@@ -83,8 +104,8 @@ test('two tabs of one browser show an alert once', async () => {
 });
 
 test('field fault: an open alert and a full throttle outlive a restart of the app', async () => {
-  const { app, device, start, goOffline } = await phoneWith(6);
-  goOffline('M-1', 'M-2', 'M-3', 'M-4', 'M-5');
+  const { app, standIn, device, start, goOffline } = await phoneWith(6);
+  runLow(standIn, 1, 2, 3, 4, 5);
   await app.sync();
 
   const again = await start();
@@ -100,8 +121,8 @@ test('field fault: muting and unmuting after a delivery rings nothing again', as
   goOffline('M-1');
   await app.sync();
 
-  await app.state().session.setAccess('M-1', { muted: true });
-  await app.state().session.setAccess('M-1', { muted: false });
+  await app.state().session.edit('mute', { machineId: 'M-1', muted: true });
+  await app.state().session.edit('mute', { machineId: 'M-1', muted: false });
 
   assert.equal(rungIds(device).length, 1);
   assert.equal(app.state().alerts.length, 1);
@@ -151,7 +172,7 @@ test("a phone's wrong clock changes neither the fleet nor the throttle", async (
     machineId: 'M-7',
     slots: [{ slot: 1, expiresAt: toIso(standIn.now() + 9 * DAY) }],
   });
-  goOffline('M-1', 'M-2', 'M-3', 'M-4', 'M-5');
+  runLow(standIn, 1, 2, 3, 4, 5);
   await app.sync();
 
   phoneTime = standIn.now() + 400 * DAY;
