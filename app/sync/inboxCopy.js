@@ -1,4 +1,4 @@
-import { isOpen } from '../../rules/alerts/alertSearch.js';
+import { isOpen, isUnread } from '../../rules/alerts/alertSearch.js';
 import { compare } from '../../rules/machines/priority.js';
 
 const PAGE_SIZE = 100;
@@ -63,12 +63,15 @@ export default function createInboxCopy(api, saved) {
   const fetchPage = async (params) =>
     (await api.get('/alerts', { params: { limit: PAGE_SIZE, ...params } })).data;
 
-  function addPage(key, page) {
-    // What the copy holds already is kept current by `pull`, and may be newer than this page.
+  // What the copy holds already is kept current by `pull`, and may be newer than a page.
+  const keepMissing = (page) =>
     keep({
       alerts: page.alerts.filter(({ id }) => !alerts.has(id)),
       events: page.events.filter(({ id }) => !events.has(id)),
     });
+
+  function addPage(key, page) {
+    keepMissing(page);
     const { oldest, ids = [] } = lists[key] ?? {};
     const list = {
       nextCursor: page.nextCursor,
@@ -91,12 +94,23 @@ export default function createInboxCopy(api, saved) {
     for (const [params, page] of pages) addPage(listKey(params), page);
   }
 
+  /** Once an event's held alerts are fixed or read, others must stand in, or its row would go. */
+  async function topUp(event) {
+    if (event.alerts <= PER_EVENT) return;
+    for (const [filter, test] of Object.entries({ open: isOpen, unread: isUnread })) {
+      const count = view().alerts.filter((a) => a.eventId === event.id && test(a)).length;
+      if (count >= Math.min(event[filter], PER_EVENT)) continue;
+      keepMissing(await fetchPage({ eventId: event.id, [filter]: true }));
+    }
+  }
+
   async function pull() {
     const since = changeCount > MOST_CHANGES ? undefined : cursor;
     const { data } = await api.get('/alerts/changes', { params: { since } });
     const { upTo, open, unread, heldBack } = data;
     if (data.reset) await startAfresh(open);
     keep(data);
+    for (const event of data.events) await topUp(event);
     changeCount += data.alerts.length;
     cursor = data.cursor;
     counts = { upTo, open, unread, heldBack };

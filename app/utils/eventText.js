@@ -1,3 +1,4 @@
+import { isOpen } from '../../rules/alerts/alertSearch';
 import { TYPES } from '../../rules/alertTypes';
 import { formatCount, plural } from './format';
 
@@ -27,11 +28,12 @@ export const eventTitle = (event, [newest]) =>
     ? `${newest.message} · ${plural(event.alerts, 'repeat')}`
     : `${eventName(event)} · ${progressOf(event)}`;
 
-/** "Store #12, #31, #40 and others", from the members at hand. Open ones come first. */
+/** "Store #12, #31, #40 and more", from the members at hand. While some are open, only theirs. */
 export function eventStores(event, members) {
-  const storesOf = (alerts) => alerts.map(({ storeNumber }) => `#${storeNumber}`);
-  const open = members.filter(({ resolvedAt }) => resolvedAt === null);
-  const stores = [...new Set(storesOf([...open, ...members]))];
-  const hasOthers = stores.length > MOST_STORES || members.length < event.alerts;
-  return `Store ${stores.slice(0, MOST_STORES).join(', ')}${hasOthers ? ' and more' : ''}`;
+  const open = members.filter(isOpen);
+  const [named, count] = open.length > 0 ? [open, event.open] : [members, event.machines];
+  const stores = [...new Set(named.map(({ storeNumber }) => `#${storeNumber}`))];
+  const hasOthers = stores.length > MOST_STORES || named.length < count;
+  const lead = count < event.machines ? 'Still at store' : 'Store';
+  return `${lead} ${stores.slice(0, MOST_STORES).join(', ')}${hasOthers ? ' and more' : ''}`;
 }
