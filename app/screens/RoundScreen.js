@@ -123,6 +123,7 @@ export default function RoundScreen() {
               stops={stops}
               now={now}
               ticks={ticks}
+              isNumbered
               header={header}
               ListFooterComponent={
                 <FinishRound

@@ -25,7 +25,7 @@ function restockTasks(machine, now) {
   return [...bySlot.values()];
 }
 
-export const hasUnknownLevels = ({ reported, worstSlot, slotSeverities }) =>
+const hasUnknownLevels = ({ reported, worstSlot, slotSeverities }) =>
   !reported || worstSlot === 'unused' || slotSeverities.includes('unknown');
 
 /**
@@ -91,14 +91,14 @@ const WORDS = {
       recommendationText(each, (time) => formatDateTime(time, machine.timezone)),
     );
     const level = quantityPct === null ? 'level unknown' : `${quantityPct}% left`;
+    const state = dotted(SLOT_LABELS[problem], problem !== 'empty' && level);
     return {
       icon: RESTOCK_ICONS[advice[0].kind],
       title,
       note: dotted(
         advice[0].kind === 'use' && `Slot ${slot}`,
         flavorName,
-        SLOT_LABELS[problem],
-        machine.status.online ? problem !== 'empty' && level : `${level} when last online`,
+        machine.status.online ? state : `${state} when last online`,
         ...more,
       ),
     };

@@ -33,7 +33,7 @@ function VisitCard({ visit: { assessment, tasks }, now, isDone, onTick }) {
         </Touchable>
         {!paused && <ClaimButton machine={machine} variant="plain" />}
       </View>
-      <ClaimLine machine={machine} now={now} />
+      <ClaimLine machine={machine} />
       {paused && (
         <Text variant="detail" color="muted">
           {dotted(pausedUntilText(machine, now), pauseReasonText(machine.pause))}

@@ -15,7 +15,7 @@ export default function Actions({ assessment: { machine, paused }, storeSize }) 
   const [isPausing, setIsPausing] = useState(false);
   const storeId = storeIdOf(machine);
   const isOnRound = storeIds.has(storeId);
-  const look = { variant: 'secondary', style: styles.button };
+  const look = { variant: 'secondary', style: [styles.cell, styles.button] };
   return (
     <View style={styles.actions}>
       <AddNote machineId={machine.id} {...look} />
@@ -31,7 +31,7 @@ export default function Actions({ assessment: { machine, paused }, storeSize }) 
         onPress={() => setIsPausing(true)}
         {...look}
       />
-      <MuteControl machine={machine} style={styles.button} />
+      <MuteControl machine={machine} style={styles.cell} />
       {isPausing && (
         <PauseSheet machine={machine} storeSize={storeSize} onClose={() => setIsPausing(false)} />
       )}
@@ -45,6 +45,12 @@ Actions.propTypes = {
 };
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, flexBasis: 150, minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.sm,
+  },
+  cell: { width: '48.5%' },
+  button: { minHeight: TOUCH_TARGET, paddingHorizontal: space.sm, paddingVertical: space.xs },
 });

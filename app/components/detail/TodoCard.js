@@ -48,7 +48,6 @@ export default function TodoCard({ assessment, now, onRestock }) {
   return (
     <Card tone={machineTone(assessment, isLive)} testID="todo">
       <Section title="What to do now" accessory={urgent} style={styles.section}>
-        <ClaimLine machine={machine} now={now} />
         {lines.map((line) => (
           <View key={line.key} accessible style={styles.line}>
             <IconBadge icon={line.icon} tone={line.tone} />
@@ -63,7 +62,7 @@ export default function TodoCard({ assessment, now, onRestock }) {
         <View style={styles.buttons}>
           <ClaimButton
             machine={machine}
-            variant={tasks.length > 0 && !machine.claim ? 'primary' : 'secondary'}
+            variant={tasks.length > 0 ? 'primary' : 'secondary'}
             style={styles.button}
           />
           {tasks.some(({ kind }) => kind === 'restock') && (
@@ -77,6 +76,7 @@ export default function TodoCard({ assessment, now, onRestock }) {
             />
           )}
         </View>
+        <ClaimLine machine={machine} />
       </Section>
     </Card>
   );

@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import useClaim from '../../hooks/useClaim';
 import useEdit from '../../hooks/useEdit';
-import useSession from '../../hooks/useSession';
 import { space, TOUCH_TARGET } from '../../theme';
 import Button from '../Button';
 import Icon from '../Icon';
@@ -12,18 +12,16 @@ import Touchable from '../Touchable';
 // The button turns into its opposite at once, so the second half of a double tap would undo it.
 const DOUBLE_TAP_MS = 600;
 
-function actionFor(claim, userId) {
-  if (!claim) return { kind: 'claim', label: 'I’m on it', icon: 'user-check' };
-  if (claim.userId === userId) return { kind: 'release', label: 'Release', icon: 'user-minus' };
-  return { kind: 'claim', label: 'Take over', icon: 'users' };
-}
+const CLAIM = { kind: 'claim', label: 'I’m on it', icon: 'user-check' };
+const TAKE_OVER = { kind: 'claim', label: 'Take over', icon: 'users' };
+const RELEASE = { kind: 'release', label: 'Release', icon: 'user-minus' };
 
 /** Puts the user's name on a machine, or takes it off. A `compact` one fits the end of a row. */
 export default function ClaimButton({ machine, variant = 'secondary', compact, style }) {
   const edit = useEdit();
-  const { user } = useSession();
+  const { claim, isMine } = useClaim(machine.id);
   const lastTapAt = useRef(-Infinity);
-  const { kind, label, icon } = actionFor(machine.claim, user?.id);
+  const { kind, label, icon } = claim ? (isMine ? RELEASE : TAKE_OVER) : CLAIM;
   const onPress = () => {
     if (Math.abs(Date.now() - lastTapAt.current) < DOUBLE_TAP_MS) return;
     lastTapAt.current = Date.now();
@@ -45,14 +43,14 @@ export default function ClaimButton({ machine, variant = 'secondary', compact, s
       {...action}
       label={label}
       icon={icon}
-      variant={variant}
+      variant={claim && variant === 'primary' ? 'secondary' : variant}
       style={[styles.button, style]}
     />
   );
 }
 
 ClaimButton.propTypes = {
-  machine: PropTypes.shape({ id: PropTypes.string, claim: PropTypes.object }).isRequired,
+  machine: PropTypes.shape({ id: PropTypes.string }).isRequired,
   variant: PropTypes.string,
   compact: PropTypes.bool,
   style: PropTypes.any,

@@ -1,18 +1,11 @@
 import PropTypes from 'prop-types';
-import useSession from '../../hooks/useSession';
-import { claimText } from '../../utils/machineStatus';
+import useClaim from '../../hooks/useClaim';
 import Pill from '../Pill';
 
-/** Who has the machine, and since when. Draws nothing while nobody has. */
-export default function ClaimLine({ machine: { claim }, now }) {
-  const { user } = useSession();
-  if (!claim) return null;
-  return (
-    <Pill variant="soft" tone="info" icon="user-check" label={claimText(claim, user?.id, now)} />
-  );
+/** Who has the machine, if anyone. It goes below the button, which would move if it came above. */
+export default function ClaimLine({ machine }) {
+  const { text } = useClaim(machine.id);
+  return text && <Pill variant="soft" tone="info" icon="user-check" label={text} />;
 }
 
-ClaimLine.propTypes = {
-  machine: PropTypes.shape({ claim: PropTypes.object }).isRequired,
-  now: PropTypes.number.isRequired,
-};
+ClaimLine.propTypes = { machine: PropTypes.shape({ id: PropTypes.string }).isRequired };

@@ -1,11 +1,10 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import useClaim from '../../hooks/useClaim';
 import useConnection from '../../hooks/useConnection';
-import useSession from '../../hooks/useSession';
 import { radius, space, themedStyles, useTheme } from '../../theme';
 import {
-  claimText,
   cleanedText,
   connectionLook,
   FLAVOR_LABELS,
@@ -23,9 +22,9 @@ import ClaimButton from './ClaimButton';
 import Reasons from './Reasons';
 import SlotStrip from './SlotStrip';
 
-const tagsOf = ({ claim, watched, muted }, userId, now) =>
+const tagsOf = ({ watched, muted }, claimText) =>
   [
-    claim && { label: claimText(claim, userId, now), icon: 'user-check', tone: 'info' },
+    claimText && { label: claimText, icon: 'user-check', tone: 'info' },
     !watched && { label: 'Not watched', icon: 'eye-off' },
     muted && { label: 'Muted', icon: 'bell-off' },
   ].filter(Boolean);
@@ -33,26 +32,27 @@ const tagsOf = ({ claim, watched, muted }, userId, now) =>
 function MachineCard({ assessment, now, isSelected, isUnderStore, onOpen }) {
   const styles = useStyles();
   const { tones } = useTheme();
-  const { user } = useSession();
   const { isLive } = useConnection();
   const { machine, reported, paused, score, worstSlot, slotSeverities } = assessment;
+  const { text: claimText } = useClaim(machine.id);
 
   const connection = reported && connectionLook(assessment);
   const reasons = summaryOf(assessment, now, isLive);
   const pauseReason = paused && pauseReasonText(machine.pause);
   const cleaned = reported && cleanedText(assessment, now);
-  const tags = tagsOf(machine, user?.id, now);
+  const tags = tagsOf(machine, claimText);
   const flavorTone = slotTone(worstSlot);
   const isFlavorIssue = !paused && (flavorTone === 'critical' || flavorTone === 'warning');
-  const isClaimable = score > 0 || Boolean(machine.claim) || !(reported || paused);
+  const isClaimable = score > 0 || claimText !== null || !(reported || paused);
+  // The ID tells a store's machines apart. Voice control needs the rest in the order it is seen.
   const spoken = [
     machine.id,
-    storeName(machine),
-    machine.siteName,
-    connection.label,
+    ...(isUnderStore
+      ? [connection.label]
+      : [storeName(machine), connection.label, machine.siteName, machine.id]),
+    cleaned,
     ...reasons.map(({ text }) => text),
     pauseReason,
-    cleaned,
     FLAVOR_LABELS[worstSlot],
     ...tags.map(({ label }) => label),
   ];
@@ -98,13 +98,6 @@ function MachineCard({ assessment, now, isSelected, isUnderStore, onOpen }) {
             {pauseReason}
           </Text>
         )}
-        {tags.length > 0 && (
-          <View style={[styles.line, styles.tags]}>
-            {tags.map((tag) => (
-              <Pill key={tag.icon} variant="soft" {...tag} />
-            ))}
-          </View>
-        )}
       </Touchable>
       {/* A button may not hold another. For a finger, the foot is still part of the card. */}
       <Pressable accessible={false} tabIndex={-1} onPress={open} style={[styles.line, styles.foot]}>
@@ -118,12 +111,13 @@ function MachineCard({ assessment, now, isSelected, isUnderStore, onOpen }) {
             />
           </View>
         )}
-        {isClaimable && (
-          <ClaimButton
-            machine={machine}
-            variant={machine.claim ? 'plain' : 'secondary'}
-            style={styles.claim}
-          />
+        {isClaimable && <ClaimButton machine={machine} style={styles.claim} />}
+        {tags.length > 0 && (
+          <View style={[styles.line, styles.tags]}>
+            {tags.map((tag) => (
+              <Pill key={tag.icon} variant="soft" {...tag} />
+            ))}
+          </View>
         )}
       </Pressable>
     </Card>
@@ -156,7 +150,7 @@ const useStyles = themedStyles(({ colors }) =>
       columnGap: space.sm,
       rowGap: space.xs,
     },
-    tags: { marginTop: space.xs },
+    tags: { width: '100%', marginTop: 2 },
     foot: { paddingHorizontal: 14, paddingTop: 6, paddingBottom: 10 },
     claim: { marginLeft: 'auto' },
   }),

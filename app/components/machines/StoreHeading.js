@@ -4,12 +4,13 @@ import { space } from '../../theme';
 import { dotted, storeName } from '../../utils/machineStatus';
 import Text from '../Text';
 
-/** Heads a store's rows. `machine` is any of its machines; `children` sit at the end. */
-export default function StoreHeading({ machine, note, children }) {
+/** Heads a store's rows. `machine` is any of its machines; `leading` and `children` sit at its ends. */
+export default function StoreHeading({ machine, note, leading, children }) {
   return (
     <View style={styles.heading}>
+      {leading}
       <View style={styles.words}>
-        <Text variant="strong" level={2}>
+        <Text variant="heading" level={2}>
           {storeName(machine)}
         </Text>
         <Text variant="detail" color="muted">
@@ -24,6 +25,7 @@ export default function StoreHeading({ machine, note, children }) {
 StoreHeading.propTypes = {
   machine: PropTypes.object.isRequired,
   note: PropTypes.string,
+  leading: PropTypes.node,
   children: PropTypes.node,
 };
 

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { DAY, HOUR, MINUTE, toIso } from '../../../rules/time/units';
 import createStandIn from '../../standIn/createStandIn';
 import { press, pressButton, settle } from '../support/renderApp';
-import { cardOf, openMachines, setSlots } from './helpers';
+import { cardOf, openMachines, setSlots, wholeCardOf } from './helpers';
 
 async function openDetail(standIn) {
   const app = await openMachines({ standIn });
@@ -136,7 +136,7 @@ test('watch and mute answer at once, and show on the card', async () => {
   expect([isOn('Mute this machine'), isOn('Watch this machine')]).toEqual([true, false]);
 
   await pressButton('Back');
-  expect(cardOf('BL-42')).toHaveTextContent(/Not watched.*Muted/);
+  expect(wholeCardOf('BL-42')).toHaveTextContent(/Not watched.*Muted/);
 });
 
 test('offline, the detail shows what the phone holds and says what it lacks', async () => {

@@ -15,6 +15,9 @@ export const listedIds = () =>
 
 export const cardOf = (id) => screen.getByRole('button', { name: new RegExp(`^${id},`) });
 
+/** All of a card, with its foot. */
+export const wholeCardOf = (id) => screen.getByTestId(`card-${id}`);
+
 export const pressChip = (name) =>
   press(screen.getByRole('checkbox', { name: new RegExp(`^${name},`) }));
 

@@ -2,7 +2,15 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { DAY, MINUTE } from '../../../rules/time/units';
 import createStandIn from '../../standIn/createStandIn';
 import { openSection, press, pressButton, settle, type } from '../support/renderApp';
-import { addColleague, cardOf, listedIds, openMachines, pressChip, setSlots } from './helpers';
+import {
+  addColleague,
+  cardOf,
+  listedIds,
+  openMachines,
+  pressChip,
+  setSlots,
+  wholeCardOf,
+} from './helpers';
 
 /** A and B share a store. Each machine has an empty slot. */
 async function openTeam() {
@@ -23,7 +31,7 @@ test('a claim takes one tap, shows to colleagues, and sorts machines into mine a
   expect((await colleague.get('/machines/A')).data.claim.userId).toBe('user-1');
   await colleague.put('/machines/B/claim');
   await sync();
-  expect(cardOf('B')).toHaveTextContent(/Night technician is on it/);
+  expect(wholeCardOf('B')).toHaveTextContent(/Night technician is on it/);
 
   await pressChip('Unclaimed');
   expect(listedIds()).toEqual(['C']);
@@ -34,12 +42,23 @@ test('a claim takes one tap, shows to colleagues, and sorts machines into mine a
   expect(listedIds()).toEqual(['B']);
 });
 
+test('a claim shows at once, while the list still holds its rows under the finger', async () => {
+  await openTeam();
+  await pressChip('Unclaimed');
+  fireEvent(cardOf('A'), 'touchStart');
+  await pressButton('I’m on it: A');
+  expect(wholeCardOf('A')).toHaveTextContent(/You’re on it/);
+  fireEvent(cardOf('A'), 'touchEnd');
+  await settle();
+  expect(listedIds()).toEqual(['B', 'C']);
+});
+
 test('a double tap does not give the claim back', async () => {
   await openTeam();
   fireEvent.press(screen.getByRole('button', { name: 'I’m on it: A' }));
   await settle(200);
   await pressButton('Release: A');
-  expect(cardOf('A')).toHaveTextContent(/You’re on it/);
+  expect(wholeCardOf('A')).toHaveTextContent(/You’re on it/);
 });
 
 test('the timeline tells the problem, who took it, the notes, and how long the fix took', async () => {
@@ -94,7 +113,7 @@ test('a paused store leaves the Dashboard and the badge, and comes back at the e
   await pressButton('Pause store');
   await pressButton('Back');
 
-  expect(cardOf('B')).toHaveTextContent(/Paused.until.Tomorrow.*Remodel · set by technician@/);
+  expect(wholeCardOf('B')).toHaveTextContent(/Paused.until.Tomorrow.*Remodel · set by technician@/);
   await openSection('Dashboard');
   expect(listedIds()).toEqual(['C']);
   expect(gateway.badges.at(-1)).toBe(1);
