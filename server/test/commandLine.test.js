@@ -1,52 +1,15 @@
 import assert from 'node:assert/strict';
-import { readdir, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
-import { Client, eventually } from './support/client.js';
-import { runVmm, startVmm } from './support/commandLine.js';
-import { scratchDatabase } from './support/database.js';
+import { eventually } from './support/client.js';
+import { startOperator } from './support/operator.js';
 
 const FLEET = `id,storeNumber,accountName,timezone
 010261,12,Corner Mart,America/Chicago
 10261,12,=Fuel Stop,America/Denver
 `;
 const EMAIL = 'owner@example.com';
-
-async function startOperator(t) {
-  const { location, folder, drop } = await scratchDatabase();
-  const servers = [];
-  t.after(() => Promise.all(servers.map((server) => server.stop())).then(drop));
-  const tryVmm = (words, options) => runVmm(location, words.split(' '), options);
-  const vmm = async (words, options) => {
-    const { code, stdout, stderr } = await tryVmm(words, options);
-    assert.equal(code, 0, stderr);
-    return stdout.trim();
-  };
-  const file = async (name, content) => {
-    await writeFile(join(folder, name), content);
-    return join(folder, name);
-  };
-  async function serve() {
-    servers.push(await startVmm(location));
-    const server = servers.at(-1);
-    return { ...server, client: (token) => new Client(() => server.url, token) };
-  }
-  async function refuses(words, cause, options) {
-    const { code, stdout, stderr } = await tryVmm(words, options);
-    assert.deepEqual([code, stdout], [1, ''], words);
-    assert.match(stderr, cause);
-    assert.doesNotMatch(stderr, /^\s+at /m);
-  }
-  return {
-    folder,
-    vmm,
-    file,
-    serve,
-    refuses,
-    list: async (what) => JSON.parse(await vmm(`${what} list --json`)),
-  };
-}
 
 test('an operator sets up a fleet, and a running server follows each command', async (t) => {
   const { vmm, file, serve, list } = await startOperator(t);

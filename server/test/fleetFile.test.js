@@ -52,6 +52,12 @@ const SAME_FLEET = {
   'with IDs guarded as text': CLEAN.replace('010261', '="010261"'),
   'with a line break in a cell': CLEAN.replace('St, Ames', 'St,\nAmes'),
   'with a zone in lower case': CLEAN.replace('America/Los_Angeles', 'america/los angeles'),
+  'with an offset before the zone': CLEAN.replace('America/Chicago', 'GMT-06:00 America/Chicago'),
+  'with the zone as a menu shows it': CLEAN.replace(
+    'America/Chicago',
+    '(UTC-06:00) America/Chicago (CST)',
+  ),
+  'with short headers': CLEAN.replace(HEADER, 'Machine,Store,Account,Site,TZ'),
   'with decomposed accents': CLEAN.normalize('NFD'),
 };
 
@@ -83,3 +89,72 @@ for (const [text, cause] of FAULTS) {
   test(`a fleet file is refused: ${cause.source}`, () =>
     assert.throws(() => parseFleet(text), cause));
 }
+
+const withColumns = (headers, cells) => parseFleet(`${HEADER},${headers}\n${LINES[1]},${cells}`);
+
+test('an interval is read under the headers that people give it, and other columns are named', () => {
+  for (const header of ['Cleaning Interval (hrs)', 'cleaning_interval_in_hours', 'Interval (h)']) {
+    assert.equal(withColumns(header, '4').rows[0].cleaningIntervalHours, 4, header);
+  }
+  assert.equal(withColumns('Cleaning interval', '4 hrs').rows[0].cleaningIntervalHours, 4);
+  assert.deepEqual(withColumns('Cleaning Interval (days),Store,,', '4,Main St,x,'), {
+    rows: [ROWS[0]],
+    ignored: ['"Cleaning Interval (days)"', '"Store"', 'number 8, which has no header'],
+  });
+});
+
+const hoursOf = (typed) => withColumns('Opening hours', `"${typed}"`).rows[0].openHours;
+
+const SPELLINGS = [
+  ['06:00-23:00', '6am-11pm', '6:00 AM – 11:00 PM', '6 a.m. to 11 p.m.', '6-23', '0600-2300'],
+  ['06:00-23:00', '6.00-23.00', '06:00:00 - 23:00:00', 'Daily 6a-11p', 'Mon-Sun: 6h00-23h00'],
+  ['09:30-17:00', '9:30-5pm', '930-1700', 'Open 9:30am until 5pm every day'],
+  ['06:00-00:00', '6am-midnight', '06:00-24:00', '6AM-12AM', '6am - 12 midnight'],
+  ['22:00-06:00', '10pm-6am'],
+  ['06:00-12:00; 13:00-18:00', '6am-noon, 1pm-6pm', '13:00-18:00 and 06:00-12:00'],
+  [
+    'Mon-Fri 06:00-23:00; Sat 08:00-20:00',
+    'Mon–Fri 6am–11pm, Sat 8am–8pm, Sun closed',
+    'Monday to Friday: 06:00 - 23:00\nSaturday: 08:00 - 20:00\nSunday: Closed',
+    'M-F 6am-11pm / Sa 8am-8pm',
+    '6am-11pm weekdays; 8am-8pm Saturdays',
+    '6am-11pm Mon-Fri, 8am-8pm Sat, closed Sun',
+    'Mon-Sat 6am-11pm; Sat 8am-8pm; closed Sundays',
+    'Sat 8am-8pm | Mon, Tues, Weds, Thurs & Fri 6am-11pm',
+  ],
+  [
+    'Mon-Sat 06:00-23:00',
+    '6am-11pm, closed Sunday',
+    '6am-11pm, Sun closed',
+    '06:00-23:00; Sun closed',
+  ],
+  ['Mon 08:00-20:00; Fri-Sun 08:00-20:00', 'Fri-Mon 8am-8pm'],
+  ['Mon-Fri 00:00-00:00; Sat-Sun 08:00-20:00', 'Mon-Fri 24 hours, weekends 8am-8pm'],
+  ['Mon 06:00-12:00; Mon 13:00-18:00', 'Mon 06:00-12:00; 13:00-18:00'],
+];
+
+test('opening hours as people type them get one spelling, which reads as itself', () => {
+  for (const [stored, ...typings] of SPELLINGS) {
+    for (const typed of [stored, ...typings]) assert.equal(hoursOf(typed), stored, typed);
+  }
+  for (const always of ['', '24/7', 'Open 24 hours', '00:00-24:00', '24h', 'Mon-Sun 12am-12am']) {
+    assert.equal(hoursOf(always), null, always);
+  }
+});
+
+test('opening hours that could mean two things are refused with the cause', () => {
+  const causes = {
+    'needs am and pm': ['9-5', '6:00-11:00', '6-11pm', '6am-11', '11:00-10:00'],
+    'could be two days': ['T 6am-11pm', 'M-S 6am-11pm'],
+    'not a time of day': ['06:00-25:00', '06:60-23:00', '13am-5pm'],
+    'cannot be read': ['varies', '06:00', 'summer 6am-11pm', '6am-11pm EST'],
+    'two different hours': ['Mon 6am-11pm; Mon 8am-8pm', 'Mon 6am-11pm, Mon closed'],
+    'days without hours': ['Mon-Fri', 'Mon 6am-11pm, Tue'],
+    'which hours are on which days': ['6am-11pm Mon-Fri, Sat 8am-8pm'],
+    'never open': ['closed'],
+  };
+  for (const [cause, typings] of Object.entries(causes)) {
+    const fault = new RegExp(`Line 2: openHours .*${cause}`);
+    for (const typed of typings) assert.throws(() => hoursOf(typed), fault, typed);
+  }
+});
