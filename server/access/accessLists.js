@@ -95,5 +95,5 @@ export async function unwatchedMachineIds(database, planned = []) {
     if (!ends && !ignored.has(pairKey(grant.userId, machineId))) watched.add(machineId);
   }
   const others = idsOf(unwatched).filter((id) => !places.has(id));
-  return [...[...places.keys()].filter((id) => !watched.has(id)), ...others];
+  return [...[...places.keys()].filter((id) => !watched.has(id)), ...others].sort();
 }

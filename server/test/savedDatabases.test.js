@@ -4,7 +4,10 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
-import { MINUTE } from '../../rules/time/units.js';
+import { DAY, HOUR, MINUTE } from '../../rules/time/units.js';
+import { listGrants } from '../access/accessLists.js';
+import { placementsOf } from '../access/coverage.js';
+import { rotateAccessCode } from '../fleet/administer.js';
 import { openDatabase } from '../storage/database.js';
 import { runVmm } from './support/commandLine.js';
 import { POSTGRES_URL, scratchDatabase } from './support/database.js';
@@ -26,14 +29,14 @@ function narrowed(actual, saved) {
 }
 
 /** A world on the saved database, which is first moved to PostgreSQL in the run on that. */
-async function worldFrom(t, dump, start) {
+async function worldFrom(t, dump, start, moreSql = '') {
   const world = await startWorld(t, { start });
   await world.stop();
   await world.scratch.drop();
   world.scratch = await scratchDatabase();
   const { folder, location } = world.scratch;
   const path = POSTGRES_URL ? join(folder, 'saved.db') : location;
-  new Database(path).exec(read(dump)).close();
+  new Database(path).exec(read(dump) + moreSql).close();
   if (POSTGRES_URL) assert.equal((await runVmm(path, ['move-to-postgres', location])).code, 0);
   await world.start();
   return world;
@@ -64,6 +67,67 @@ for (const dump of dumps) {
     );
   });
 }
+
+const FORMAT_1 = 'database-format-1.sql';
+const SAVED_AT = JSON.parse(read('database-format-1.json')).savedAt;
+
+test("format 1's intervals and removals become placements", async (t) => {
+  const at = (days) => Date.parse(SAVED_AT) + (days - 10) * DAY;
+  // It had two intervals, was removed, and came back with a cleaning from before its first report.
+  const world = await worldFrom(
+    t,
+    FORMAT_1,
+    SAVED_AT,
+    `insert into machines values ('BACK', '77', 'other-mart', 'Other Mart', '', 'UTC', 6, 'a', 'b', null);
+    insert into "machineStates" ("machineId", version, "firstHeartbeat") values ('BACK', 1, ${at(7)});
+    insert into "pastSchedules" values ('BACK', 1, ${at(2)}, 24, null), ('BACK', 2, ${at(4)}, 12, ${at(1)});
+    insert into cleanings values ('BACK', ${at(7) - HOUR}, ${at(7) - HOUR}, 5, 'complete');`,
+  );
+  const placements = await placementsOf(world.database, ['BACK', 'OTHER', 'SILENT']);
+  const stretchesOf = (id) =>
+    placements.get(id).map((each) => [each.startedAt, each.endedAt, each.cleaningIntervalHours]);
+  assert.deepEqual(stretchesOf('BACK'), [
+    [0, at(2), 24],
+    [at(2), at(4), 12],
+    [at(7) - HOUR, null, 6],
+  ]);
+  assert.deepEqual(stretchesOf('OTHER'), [[0, 1799417460000, 24]]);
+  assert.deepEqual(stretchesOf('SILENT'), [[0, null, 24]]);
+
+  await world.addMachines([{ id: 'OTHER', storeNumber: '77', accountName: 'Other Mart' }]);
+  await world.report({ machineId: 'OTHER' });
+  const manager = await world.addUser('manager@example.com', {
+    account: 'other-mart',
+    store: '77',
+  });
+  const { status } = await manager.get('/machines/OTHER');
+  assert.equal(status.firstReportAt, '2027-01-06T14:00:00.000Z');
+});
+
+test("format 1's access stays as it was given", async (t) => {
+  const byCode = `update "machineAccess" set "byCode" = 1 where "machineId" = 'SILENT';`;
+  const world = await worldFrom(t, FORMAT_1, SAVED_AT, byCode);
+  const scopes = async () => (await listGrants(world.database)).map(({ scope }) => scope);
+  await world.addMachines(['NEW']);
+  assert.deepEqual(await scopes(), ['machine BL-42', 'code SILENT']);
+  for (const id of ['BL-42', 'SILENT']) await rotateAccessCode(world.database, id);
+  assert.deepEqual(await scopes(), ['machine BL-42']);
+});
+
+test('an upgrade shows its progress, and one that fails leaves the old format', async (t) => {
+  const { location, drop } = await scratchDatabase('');
+  t.after(drop);
+  const file = new Database(location).exec(`${read(FORMAT_1)} create table notes (text);`);
+  const schema = () => file.prepare('select sql from sqlite_schema').all();
+  const before = schema();
+  assert.equal((await runVmm(location, ['machines', 'list'])).code, 1);
+  assert.deepEqual(schema(), before);
+
+  file.exec('drop table notes').close();
+  const { stdout, stderr } = await runVmm(location, ['machines', 'list']);
+  assert.match(stderr, /^Upgrading[^]*Step 1 of \d+: stores\n[^]*Upgraded the database in/);
+  assert.match(stdout, /^id,.*\nBL-42,/);
+});
 
 test('a database from a newer version is refused clearly, and left alone', async (t) => {
   const { location, drop } = await scratchDatabase();
