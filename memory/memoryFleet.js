@@ -1,6 +1,5 @@
 import {
   codeScope,
-  coverage,
   isOneMachine,
   machineScope,
   readScope,
@@ -8,7 +7,6 @@ import {
 } from '../rules/access/grants.js';
 import { isMuted } from '../rules/access/mute.js';
 import { lookAgain, remove } from '../rules/detection/interventions.js';
-import { openProblemsAsChanges } from '../rules/detection/problems.js';
 import {
   accountSinceOf,
   correct,
@@ -18,6 +16,7 @@ import {
   place,
 } from '../rules/fleet/placements.js';
 import { Inboxes } from './inboxes.js';
+import { MemoryAccess } from './memoryAccess.js';
 import { MonitoredMachine } from './monitoredMachine.js';
 
 /**
@@ -31,8 +30,7 @@ export class MemoryFleet {
   users = this.inboxes.users;
   /** By scope: `{storeId, accountName, territory, openHours}`. */
   #stores = new Map();
-  /** By scope: the IDs of the users who have that grant. */
-  #grants = new Map();
+  #access = new MemoryAccess(this.inboxes);
   #lastProblemId = 0;
   #lastPlacementId = 0;
 
@@ -64,13 +62,13 @@ export class MemoryFleet {
 
   /** `scope` is as rules/access/grants.js spells it. */
   grantScope(userId, scope, now) {
-    this.#grants.set(scope, (this.#grants.get(scope) ?? new Set()).add(userId));
-    for (const entry of this.#entriesNear(scope)) this.#addGainers(entry, now);
+    this.#access.add(userId, scope);
+    for (const entry of this.#entriesNear(scope)) this.#access.applyGains(entry, now);
   }
 
   revokeScope(userId, scope) {
-    this.#grants.get(scope)?.delete(userId);
-    for (const entry of this.#entriesNear(scope)) this.#dropLosers(entry);
+    this.#access.end(userId, scope);
+    for (const entry of this.#entriesNear(scope)) this.#access.applyLosses(entry);
   }
 
   /** Grants one machine. Returns the MachineAccess, whose `watched` and `muted` the caller may set. */
@@ -84,16 +82,13 @@ export class MemoryFleet {
   }
 
   endCodeGrants(machineId) {
-    this.#grants.delete(codeScope(machineId));
-    this.#dropLosers(this.machines.get(machineId));
+    this.#access.endEveryones(codeScope(machineId));
+    this.#access.applyLosses(this.machines.get(machineId));
   }
 
   /** Those of a machine's placements that a user may see, oldest first. */
   visiblePlacements(userId, machineId) {
-    const own = this.#coverage(this.machines.get(machineId)).filter(
-      (c) => c.grant.userId === userId,
-    );
-    return [...new Set(own.map(({ placement }) => placement))];
+    return this.#access.visiblePlacements(userId, this.machines.get(machineId));
   }
 
   /** Passes the machine's deadlines and applies readings, if any. Returns the monitor's outcome. */
@@ -152,59 +147,26 @@ export class MemoryFleet {
     const touched = isCorrection ? correct(placements, machine) : place(placements, machine, now);
     for (const placement of touched) placement.id ??= ++this.#lastPlacementId;
     Object.assign(entry.machine, machine, { accountSince: accountSinceOf(placements) });
-    if (last) {
-      const move = !isCorrection && moveBetween(last, machine);
-      if (move) entry.work?.leave(now, 'move');
-      if (move === 'account')
-        for (const of of [machineScope, codeScope]) this.#grants.delete(of(machine.id));
-      this.#dropLosers(entry);
-      this.intervene(
-        machine.id,
-        (!isCorrection && interventionFor(last, machine)) || lookAgain,
-        now,
-      );
+    if (last) this.#leave(entry, isCorrection ? placements.at(-1) : last, now);
+    this.#access.applyGains(entry, now);
+  }
+
+  /** What follows for a machine that has just left the placement `last`. */
+  #leave(entry, last, now) {
+    const { machine } = entry;
+    const move = moveBetween(last, machine);
+    if (move) entry.work?.leave(now, 'move');
+    if (move === 'account') {
+      for (const scopeOf of [machineScope, codeScope])
+        this.#access.endEveryones(scopeOf(machine.id));
     }
-    this.#addGainers(entry, now);
+    this.#access.applyLosses(entry);
+    this.intervene(machine.id, interventionFor(last, machine) ?? lookAgain, now);
   }
 
   #entriesNear(scope) {
     return isOneMachine(scope)
       ? [this.machines.get(readScope(scope).name)]
       : this.machines.values();
-  }
-
-  #coverage({ placements }) {
-    const grantsIn = (scope) =>
-      [...(this.#grants.get(scope) ?? [])].map((userId) => ({ userId, scope }));
-    return [...coverage(placements, grantsIn)];
-  }
-
-  #holdersOf(entry) {
-    const present = this.#coverage(entry).filter(({ placement }) => placement.endedAt === null);
-    return new Set(present.map(({ grant }) => grant.userId));
-  }
-
-  #dropLosers(entry) {
-    const holders = this.#holdersOf(entry);
-    for (const userId of entry.access.keys()) {
-      const seen = holders.has(userId) ? this.visiblePlacements(userId, entry.machine.id) : [];
-      const isUnseen = ({ createdAt }) =>
-        !seen.some(
-          ({ startedAt, endedAt }) => createdAt >= startedAt && createdAt < (endedAt ?? Infinity),
-        );
-      if (seen.length === 0) entry.access.delete(userId);
-      if (seen.length < entry.placements.length)
-        this.inboxes.forgetMachine(userId, entry.machine.id, isUnseen);
-    }
-  }
-
-  #addGainers(entry, now) {
-    for (const userId of this.#holdersOf(entry)) {
-      if (entry.access.has(userId)) continue;
-      const machineId = entry.machine.id;
-      const access = { userId, machineId, watched: true, muted: false, addedAt: now };
-      entry.access.set(userId, access);
-      this.inboxes.alertUser(entry.machine, access, openProblemsAsChanges(entry.state, now));
-    }
   }
 }

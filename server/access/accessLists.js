@@ -57,43 +57,36 @@ export async function listGrants({ db }, userId) {
   );
 }
 
-/**
- * The IDs of the machines in service that nobody watches. `planned` are machines as an import would
- * leave them, each `{machine, keepsOwnGrants}`.
- */
-export async function unwatchedMachineIds(database, planned = []) {
-  const { db } = database;
-  const idsOf = (rows) => rows.map(({ id }) => id);
+/** The IDs of the machines in service that nobody watches. */
+export async function unwatchedMachineIds({ db }) {
   const watchers = db.selectFrom('machineAccess').select('userId').where('watched', '=', 1);
-  const unwatched = await db
+  const rows = await db
     .selectFrom('machines')
     .select('id')
     .where('removedAt', 'is', null)
     .where((eb) => eb.not(eb.exists(watchers.whereRef('machineId', '=', 'machines.id'))))
     .orderBy('id')
     .execute();
-  if (planned.length === 0) return idsOf(unwatched);
+  return rows.map(({ id }) => id);
+}
 
-  const places = new Map(
-    planned.map(({ machine }) => [machine.id, [{ ...machine, machineId: machine.id }]]),
+/** The same, were an import to make these `changes`, each `{machine, changesHands}`. */
+export async function unwatchedAfter(database, changes) {
+  const toPlace = ({ machine, changesHands }) => ({
+    ...machine,
+    machineId: machine.id,
+    changesHands,
+  });
+  const places = new Map(changes.map((change) => [change.machine.id, [toPlace(change)]]));
+  const ignoring = database.db.selectFrom('machineAccess').selectAll().where('watched', '=', 0);
+  const ignored = new Set(
+    (await ignoring.execute()).map((row) => pairKey(row.userId, row.machineId)),
   );
-  const ignoring = await db
-    .selectFrom('machineAccess')
-    .selectAll()
-    .where('watched', '=', 0)
-    .execute();
-  const ignored = new Set(ignoring.map(({ userId, machineId }) => pairKey(userId, machineId)));
-  const sold = new Set(
-    planned.filter((each) => !each.keepsOwnGrants).map(({ machine }) => machine.id),
-  );
-  const watched = new Set();
-  for (const {
-    placement: { machineId },
-    grant,
-  } of await coverageOf(database, places)) {
-    const ends = sold.has(machineId) && isOneMachine(grant.scope);
-    if (!ends && !ignored.has(pairKey(grant.userId, machineId))) watched.add(machineId);
+  const unwatched = new Set([...(await unwatchedMachineIds(database)), ...places.keys()]);
+  for (const { placement, grant } of await coverageOf(database, places)) {
+    const { machineId, changesHands } = placement;
+    const ends = changesHands && isOneMachine(grant.scope);
+    if (!ends && !ignored.has(pairKey(grant.userId, machineId))) unwatched.delete(machineId);
   }
-  const others = idsOf(unwatched).filter((id) => !places.has(id));
-  return [...[...places.keys()].filter((id) => !watched.has(id)), ...others].sort();
+  return [...unwatched];
 }

@@ -1,4 +1,4 @@
-import { unwatchedMachineIds } from '../access/accessLists.js';
+import { unwatchedAfter, unwatchedMachineIds } from '../access/accessLists.js';
 import {
   importMachines,
   removeMachine,
@@ -8,52 +8,16 @@ import {
 import { readFleetFile } from '../fleet/fleetFile.js';
 import { planImport } from '../fleet/importPlan.js';
 import { listMachines, MACHINE_FIELDS, readFleet } from '../fleet/machineTable.js';
-import { storeName } from '../fleet/names.js';
-import {
-  dryRunOption,
-  explainOutcome,
-  runImport,
-  tellCounts,
-  tellIgnored,
-  tellList,
-  tellUnwatched,
-} from './importing.js';
+import { tellPlan } from './fleetSummary.js';
+import { dryRunOption, explainOutcome, runImport, tellIgnored } from './importing.js';
 import { jsonOption, withDatabase } from './options.js';
 import { count, print, printRecords, printSecrets, progress, tell } from './output.js';
 
 const SECRET_COLUMNS = ['id', 'accessCode', 'reportToken'];
 
-function describeMove({ machine, before, move, isAdded, isCorrection }) {
-  const hasNewCode = move === 'account' && !isAdded && !isCorrection;
-  const note = hasNewCode ? ' (another account, so its access code is replaced)' : '';
-  return `${machine.id}: from ${storeName(before)} to ${storeName(machine)}${note}`;
-}
-
-function tellPlan({ changes, renamings, regrouped, unchanged }, { dryRun }) {
-  const verb = (done, would) => (dryRun ? `Would ${would}` : done);
-  const moves = changes.filter(({ move }) => move);
-  const linesOf = (areCorrections) =>
-    moves.filter(({ isCorrection }) => isCorrection === areCorrections).map(describeMove);
-  const toRenaming = ({ accountId, accountName, formerName }) =>
-    `${formerName} to ${accountName}, which keeps the ID ${accountId} with its relays and grants`;
-  const toRegrouping = (store) =>
-    `${storeName(store)}: from ${store.formerTerritory ?? 'none'} to ${store.territory ?? 'none'}`;
-  tellList(verb('Renamed', 'rename'), 'account', renamings.map(toRenaming));
-  tellList(verb('Moved', 'move'), 'machine', linesOf(false));
-  tellList(`${verb('Corrected', 'correct')} the store of`, 'machine', linesOf(true));
-  tellList(`${verb('Changed', 'change')} the territory of`, 'store', regrouped.map(toRegrouping));
-  const added = changes.filter(({ isAdded }) => isAdded).length;
-  tellCounts({ added, updated: changes.length - added, unchanged }, { dryRun });
-}
-
 async function rehearse(database, rows, options) {
   const plan = planImport(rows, await readFleet(database), { corrects: options.correct });
-  const planned = plan.changes.map(({ machine, move, isCorrection }) => ({
-    machine,
-    keepsOwnGrants: move !== 'account' || isCorrection,
-  }));
-  tellPlan(plan, options);
-  tellUnwatched(await unwatchedMachineIds(database, planned));
+  tellPlan(plan, await unwatchedAfter(database, plan.changes), options);
 }
 
 async function save(database, rows, options) {
@@ -63,8 +27,7 @@ async function save(database, rows, options) {
     handOver: (secrets) => printSecrets(secrets, SECRET_COLUMNS, options),
     onProgress: progress('Machines'),
   }).catch((error) => explainOutcome(database.explain(error)));
-  tellPlan(plan, options);
-  tellUnwatched(await unwatchedMachineIds(database));
+  tellPlan(plan, await unwatchedMachineIds(database), options);
   if (plan.added.length > 0) tell('Keep the codes and tokens: they cannot be shown again.');
 }
 

@@ -2,16 +2,14 @@ import { codeScope } from '../../rules/access/grants.js';
 import { endEveryonesGrants } from '../access/grants.js';
 import { reconcile } from '../access/reconcile.js';
 import { hashAccessCode, hashToken, newAccessCode, newToken } from '../users/secrets.js';
-import { machinesOf, planImport } from './importPlan.js';
+import { planImport } from './importPlan.js';
 import { beginImport, toSteps } from './importSteps.js';
 import { readFleet, requireMachine } from './machineTable.js';
 import { takeOutOfService } from './placing.js';
 
-export const withDefaults = (row) => machinesOf([row])[0];
-
 /** Gives a new machine both secrets, and one that goes to another account a new code. */
-function makeSecrets({ machine, isAdded, move, isCorrection }) {
-  if (!isAdded && (move !== 'account' || isCorrection)) return [];
+function makeSecrets({ machine, isAdded, changesHands }) {
+  if (!isAdded && !changesHands) return [];
   const secrets = { id: machine.id, accessCode: newAccessCode(), reportToken: null };
   machine.accessCodeHash = hashAccessCode(machine.id, secrets.accessCode);
   if (isAdded) machine.reportTokenHash = hashToken((secrets.reportToken = newToken('machine')));

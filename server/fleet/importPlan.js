@@ -7,15 +7,27 @@ import { withAccounts } from './importAccounts.js';
 import { MACHINE_FIELDS } from './machineTable.js';
 import { storeName, withoutZeros } from './names.js';
 
-const STORE_DETAILS = ['territory', 'openHours'];
+const NO_FLEET = { machines: [], stores: [] };
 const AS_TEXT = 'Format the column as text';
 
+function indexFleet({ machines, stores }, rows) {
+  const listed = new Set(rows.map(({ id }) => id));
+  const unlisted = machines.filter(({ id, removedAt }) => removedAt === null && !listed.has(id));
+  return {
+    listed,
+    unlisted,
+    unlistedAt: groupBy(unlisted, storeScope),
+    machineById: new Map(machines.map((machine) => [machine.id, machine])),
+    storeAt: new Map(stores.map((store) => [storeScope(store), store])),
+  };
+}
+
 /** A spreadsheet drops leading zeros on saving, which would make a twin of a known machine. */
-function findTwinMachines(rows, { inService, machineById, listed }, faults) {
+function findTwinMachines(rows, { unlisted, machineById }, faults) {
   const keyOf = ({ id, storeNumber, accountId }) =>
     [withoutZeros(id), withoutZeros(storeNumber), accountId].join('\n');
-  const unlisted = inService.filter(({ id }) => id.startsWith('0') && !listed.has(id));
-  const padded = new Map(unlisted.map((machine) => [keyOf(machine), machine.id]));
+  const withZeros = unlisted.filter(({ id }) => id.startsWith('0'));
+  const padded = new Map(withZeros.map((machine) => [keyOf(machine), machine.id]));
   for (const row of padded.size > 0 ? rows : []) {
     if (row.id.startsWith('0') || machineById.has(row.id) || !padded.has(keyOf(row))) continue;
     faults.add(
@@ -51,7 +63,7 @@ function territorySpeller(stores) {
 }
 
 /** One row may speak for its store. Empty cells clear a detail only if no machine is left out. */
-function storeDetail(field, rows, { known, isWhole }, faults) {
+function storeDetail(field, rows, { former, unlisted }, faults) {
   const stated = rows.filter((row) => row[field]);
   const other = stated.find((row) => row[field] !== stated[0][field]);
   if (other) {
@@ -60,11 +72,11 @@ function storeDetail(field, rows, { known, isWhole }, faults) {
     );
     faults.add(`${storeName(other)} can have one ${field}, but has ${first} and ${second}`);
   }
-  const isCleared = isWhole && rows[0][field] === null;
-  return stated[0]?.[field] ?? (isCleared ? null : (known?.[field] ?? null));
+  const isCleared = unlisted.length === 0 && rows[0][field] === null;
+  return stated[0]?.[field] ?? (isCleared ? null : (former?.[field] ?? null));
 }
 
-function toMachine(row, before, details, { corrects }) {
+function toMachine(row, before, details, corrects) {
   const keepsSite = before && (corrects || !moveBetween(before, row));
   return {
     id: row.id,
@@ -79,64 +91,56 @@ function toMachine(row, before, details, { corrects }) {
   };
 }
 
-function toChange(machine, before, { corrects }) {
+function toChanges(machine, before, corrects) {
   const isAdded = before?.removedAt !== null;
   if (!isAdded && MACHINE_FIELDS.every((field) => machine[field] === before[field])) return [];
   const move = before ? moveBetween(before, machine) : null;
-  return [{ machine, before, isAdded, move, isCorrection: corrects && !isAdded }];
+  const isCorrection = corrects && !isAdded;
+  const changesHands = move === 'account' && !isCorrection;
+  return [{ machine, before, isAdded, move, isCorrection, changesHands }];
 }
 
 /**
  * What importing a fleet file's rows would do to `fleet`, as `readFleet` gives it. A column that
  * the rows lack keeps its known values. Throws if the rows contradict themselves or the fleet.
  *
- * `changes` are `{machine, before, isAdded, move, isCorrection}`, store by store, with machines
- * that the file lacks but whose store changes. `regrouped` are stores with a `formerTerritory`.
+ * `changes` are `{machine, before, isAdded, move, isCorrection, changesHands}`, store by store, with
+ * machines that the file lacks but whose store changes. `regrouped` are stores with a
+ * `formerTerritory`, and `emptied` are the territories that lose their last store.
  */
-export function planImport(
-  fileRows,
-  fleet = { machines: [], stores: [] },
-  { corrects = false } = {},
-) {
+export function planImport(fileRows, fleet = NO_FLEET, { corrects = false } = {}) {
   const faults = new Set();
   const { rows, renamings } = withAccounts(fileRows, fleet, faults);
-  const known = {
-    listed: new Set(rows.map(({ id }) => id)),
-    inService: fleet.machines.filter(({ removedAt }) => removedAt === null),
-    machineById: new Map(fleet.machines.map((machine) => [machine.id, machine])),
-    storeAt: new Map(fleet.stores.map((store) => [storeScope(store), store])),
-  };
+  const known = indexFleet(fleet, rows);
   const rowsAt = groupBy(rows, storeScope);
-  const unlisted = known.inService.filter(({ id }) => !known.listed.has(id));
-  const unlistedAt = groupBy(unlisted, storeScope);
   findTwinMachines(rows, known, faults);
   if (!corrects) findTwinStores(rowsAt, known, faults);
   const spell = territorySpeller(fleet.stores);
   for (const row of rows) row.territory &&= spell(row.territory);
 
   const [changes, regrouped] = [[], []];
+  const territoryAt = new Map([...known.storeAt].map(([scope, store]) => [scope, store.territory]));
   for (const [scope, own] of rowsAt) {
-    const store = known.storeAt.get(scope);
+    const [store, unlisted = []] = [known.storeAt.get(scope), known.unlistedAt.get(scope)];
     // A store whose number is mended keeps its details.
-    const source = store ?? (corrects ? known.machineById.get(own[0].id) : undefined);
-    const state = { known: source, isWhole: !unlistedAt.has(scope) };
-    const details = Object.fromEntries(
-      STORE_DETAILS.map((field) => [field, storeDetail(field, own, state, faults)]),
-    );
+    const former = store ?? (corrects ? known.machineById.get(own[0].id) : undefined);
+    const detail = (field) => storeDetail(field, own, { former, unlisted }, faults);
+    const details = { territory: detail('territory'), openHours: detail('openHours') };
+    territoryAt.set(scope, details.territory);
     if (store && store.territory !== details.territory) {
       regrouped.push({ ...own[0], ...details, formerTerritory: store.territory });
     }
-    for (const row of [...own, ...(unlistedAt.get(scope) ?? [])]) {
+    for (const row of [...own, ...unlisted]) {
       const before = known.machineById.get(row.id);
-      changes.push(
-        ...toChange(toMachine(row, before, details, { corrects }), before, { corrects }),
-      );
+      changes.push(...toChanges(toMachine(row, before, details, corrects), before, corrects));
     }
   }
   refuseFaults([...faults]);
-  const unchanged =
-    rows.length - changes.filter(({ machine }) => known.listed.has(machine.id)).length;
-  return { changes, renamings, regrouped, unchanged };
+  const emptied = new Set(regrouped.map(({ formerTerritory }) => formerTerritory));
+  for (const territory of [null, ...territoryAt.values()]) emptied.delete(territory);
+  const listedChanges = changes.filter(({ machine }) => known.listed.has(machine.id));
+  const unchanged = rows.length - listedChanges.length;
+  return { changes, renamings, regrouped, emptied: [...emptied], unchanged };
 }
 
 /** The whole machines that a fleet file's rows give, in their order, as a first import would. */

@@ -27,11 +27,6 @@ const ACTIONS = {
   },
 };
 
-function isPossible({ kind, machine, scope }, model) {
-  if (scope?.territory) return [...model.territoryOf.values()].includes(scope.territory);
-  return kind === 'import' || machine === undefined || model.isInService(machine);
-}
-
 /** Leaves each stay's mark on a cleaning, a note and a problem, and lets an outage follow. */
 async function live(world, model) {
   await world.pass(MINUTE);
@@ -135,15 +130,9 @@ async function play(story) {
     world.owner = await world.addUser('owner@example.com', { all: true });
     world.devices = await Promise.all(USERS.map((n) => world.addUser(`${n}@example.com`, [])));
     const model = new FleetModel();
-    const first = (machine, n) => ({
-      kind: 'import',
-      machine,
-      store: STORES[n],
-      territory: 'North',
-    });
     const pasts = new Map();
-    for (const [index, step] of [...MACHINES.map(first), ...story].entries()) {
-      if (!isPossible(step, model)) continue;
+    for (const [index, step] of story.entries()) {
+      if (!model.allows(step)) continue;
       model[step.kind](step);
       await ACTIONS[step.kind](world, step, model);
       for (const user of USERS) await checkMachines(world.devices[user], model.staysSeenBy(user));

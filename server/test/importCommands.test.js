@@ -101,7 +101,7 @@ test('an import says what it does, and a dry run only says it', async (t) => {
       stderr,
       /C: from Fuel Stop #31 to Fuel Stop #7\n[^]*0 added, 2 updated, 1 unchanged/,
     );
-    assert.match(stderr, /Nobody watches 2 machines: A, C\./);
+    assert.match(stderr, /Nobody watches 2 machines: C, A\./);
   }
   assert.match(real.stdout, /^id,accessCode,reportToken\nB,[\w-]{14},$/);
   assert.match(await vmm('machines list --unwatched'), /^id.*\nA,.*\nC,.*$/);

@@ -95,7 +95,7 @@ test("format 1's intervals and removals become placements", async (t) => {
   assert.deepEqual(stretchesOf('SILENT'), [[0, null, 24]]);
 
   await world.addMachines([{ id: 'OTHER', storeNumber: '77', accountName: 'Other Mart' }]);
-  await world.report({ machineId: 'OTHER' });
+  await world.machine('OTHER').call('POST', '/reports', { machineId: 'OTHER' });
   const manager = await world.addUser('manager@example.com', {
     account: 'other-mart',
     store: '77',

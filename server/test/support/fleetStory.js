@@ -36,7 +36,7 @@ const step = (kind, weight, fields) => ({
   arbitrary: fc.record({ kind: fc.constant(kind), ...fields }),
 });
 
-export const stories = fc.array(
+const changes = fc.array(
   fc.oneof(
     step('import', 5, { machine, store, territory, interval: fc.constantFrom(8, 24) }),
     step('remove', 1, { machine }),
@@ -47,6 +47,14 @@ export const stories = fc.array(
   ),
   { minLength: 10, maxLength: 14 },
 );
+
+const opening = MACHINES.map((id, n) => ({
+  kind: 'import',
+  machine: id,
+  store: STORES[n],
+  territory: 'North',
+}));
+export const stories = changes.map((steps) => [...opening, ...steps]);
 
 const isSame = (a, b) =>
   a.account === b.account &&
@@ -66,8 +74,9 @@ export class FleetModel {
     return this.stays.findLast((stay) => stay.machine === machine);
   }
 
-  isInService(machine) {
-    return this.lastStay(machine)?.isOver === false;
+  allows({ kind, machine, scope }) {
+    if (scope?.territory) return [...this.territoryOf.values()].includes(scope.territory);
+    return kind === 'import' || machine === undefined || !this.lastStay(machine).isOver;
   }
 
   import({ machine, store, territory }) {
