@@ -10,6 +10,10 @@ export async function recordNotifications(page) {
         super(...args);
         window.rung.notifications.push(this);
       }
+      close() {
+        this.wasClosed = true;
+        super.close();
+      }
     };
     const { play } = HTMLMediaElement.prototype;
     HTMLMediaElement.prototype.play = async function () {
