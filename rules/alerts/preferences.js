@@ -53,7 +53,3 @@ export function nextQuietCheck({ quietEnd, timezone }, now) {
   const end = now - (now % MINUTE) + minutesLeft * MINUTE;
   return Math.min(end, now - (now % CLOCK_CHANGE_GRID) + CLOCK_CHANGE_GRID);
 }
-
-/** A grouped alert rings if any member's type is on. */
-export const isMuted = ({ conditions }, { watched, muted }, { typesEnabled }) =>
-  muted || !watched || !conditions.some(({ type }) => typesEnabled[type] !== false);

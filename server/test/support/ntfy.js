@@ -33,6 +33,8 @@ export async function startNtfy(t, { isLocked = false } = {}) {
       'listen-http': `127.0.0.1:${port}`,
       'cache-file': join(folder, 'cache.db'),
       'visitor-request-limit-exempt-hosts': '127.0.0.1',
+      // All subscribers have one address here.
+      'visitor-subscription-limit': 100_000,
       ...(isLocked && access),
     }),
   );
