@@ -4,6 +4,8 @@ import { toDay } from '../time/days.js';
 // The checks on a request for figures, shared by the server and the app. Each returns what is
 // wrong, or undefined.
 
+export const MOST_REMARK_LENGTH = 500;
+
 export const daysIn = ({ from, to }) => toDay(to) - toDay(from) + 1;
 
 export function rangeFault(range, mostDays) {
@@ -26,3 +28,21 @@ export function summaryRange({ date, from, to }) {
 }
 
 export const toDays = ({ from, to }) => ({ from: toDay(from), to: toDay(to) });
+
+/** How many machines a page of the log has. */
+export const logPageSize = (range) =>
+  Math.min(LOG_LIMITS.machines, Math.floor(LOG_LIMITS.machineDays / daysIn(range)));
+
+export const offencesFault = ({ machineId, accountId, storeNumber }) =>
+  machineId === undefined && (accountId === undefined || storeNumber === undefined)
+    ? 'Give a machineId, or an accountId and a storeNumber'
+    : undefined;
+
+/** Which of a user's machines a query asks about. */
+export const scopeOf = (userId, { search, accountId, storeNumber, machineId }) => ({
+  userId,
+  search,
+  accountId,
+  storeNumber,
+  machineIds: machineId && [machineId],
+});

@@ -1,88 +1,127 @@
-import { periodsUntil, toDate } from '../time/days.js';
 import { compare } from '../machines/priority.js';
+import { periodsUntil, toDate } from '../time/days.js';
 import { uptimePct } from './rates.js';
 
-// Each sum takes machines one at a time, as `add(machine, dailyFigures)`, so a fleet can be paged.
+// A sum has the `days` of its span. It takes one place at a time, as `add(place, tallies, days)`
+// with those days as they run in the place's zone, so that a fleet can be read in pages.
 
 /** What a store's bars show: `count` periods of `length` days. */
 export const PERIODS = { day: { length: 1, count: 7 }, week: { length: 7, count: 4 } };
 
-const newTotal = ({ day }) => ({
-  day,
+const progressOf = ({ done, expected }) => Math.min(done, expected);
+
+const newTotal = () => ({
   done: 0,
   credited: 0,
+  judged: 0,
   expected: 0,
-  onlineMs: 0,
+  progress: 0,
+  lapses: 0,
+  offlineMs: 0,
   observedMs: 0,
   expiredSlots: 0,
 });
 
-const toSummary = ({ accountId, accountName }, total) => ({
-  accountId,
-  accountName,
-  date: toDate(total.day),
-  cleaningsDone: total.done,
-  cleaningsCredited: total.credited,
-  cleaningsExpected: total.expected,
-  uptimePct: uptimePct(total.onlineMs, total.observedMs),
-  onlineMs: total.onlineMs,
-  observedMs: total.observedMs,
-  expiredSlots: total.expiredSlots,
-});
+function toSummary({ accountId, accountName, totals, from, firstRunning }, index) {
+  const total = totals[index];
+  const onlineMs = total.observedMs - total.offlineMs;
+  return {
+    accountId,
+    accountName,
+    date: toDate(from + index),
+    isRunning: index >= firstRunning,
+    cleaningsDone: total.done,
+    cleaningsCredited: total.credited,
+    cleaningsJudged: total.judged,
+    cleaningsExpected: total.expected,
+    cleaningsProgress: total.progress,
+    lapses: total.lapses,
+    uptimePct: uptimePct(onlineMs, total.observedMs),
+    onlineMs,
+    observedMs: total.observedMs,
+    expiredSlots: total.expiredSlots,
+  };
+}
 
 const ALL_ACCOUNTS = { accountId: null, accountName: null };
 
 /** One DailySummary for each account and day, or if `combined` one for each day. */
-export function sumByAccount({ combined }) {
+export function sumByAccount(days, { combined }) {
   const accounts = new Map();
   return {
-    add(machine, figures) {
-      const { accountId, accountName } = combined ? ALL_ACCOUNTS : machine;
+    days,
+    add(place, tallies, { from, to, today }) {
+      const { accountId, accountName } = combined ? ALL_ACCOUNTS : place;
       if (!accounts.has(accountId)) {
-        accounts.set(accountId, { accountId, accountName, totals: figures.map(newTotal) });
+        const totals = Array.from({ length: to - from + 1 }, newTotal);
+        accounts.set(accountId, { accountId, accountName, totals, from, firstRunning: Infinity });
       }
-      accounts.get(accountId).totals.forEach((total, index) => {
-        const day = figures[index];
-        // An account that spans zones can have two todays, and is dated by the later.
-        total.day = Math.max(total.day, day.day);
-        total.done += day.done;
-        total.credited += day.credited;
-        total.expected += day.expected;
-        total.onlineMs += day.onlineMs;
-        total.observedMs += day.observedMs;
-        total.expiredSlots += day.expiredSlots;
-      });
+      const account = accounts.get(accountId);
+      // An account that spans zones can have two todays, and is dated by the later.
+      account.from = Math.max(account.from, from);
+      account.firstRunning = Math.min(account.firstRunning, today - from);
+      for (const tally of tallies) {
+        const total = account.totals[tally.day - from];
+        total.done += tally.done;
+        total.credited += tally.credited;
+        total.judged += tally.judged;
+        total.expected += tally.expected;
+        total.progress += progressOf(tally);
+        total.lapses += tally.lapses;
+        total.offlineMs += tally.offlineMs;
+        total.observedMs += tally.observedMs;
+        total.expiredSlots += tally.expiredSlots;
+      }
     },
     /** Yields a list for each day, since thousands of accounts make a long reply. */
     *result() {
       const inOrder = [...accounts.values()].sort((a, b) => compare(a.accountId, b.accountId));
       for (const index of inOrder[0]?.totals.keys() ?? []) {
-        yield inOrder.map((account) => toSummary(account, account.totals[index]));
+        yield inOrder.map((account) => toSummary(account, index));
       }
     },
   };
 }
 
-/** Each store's counts over the periods that end on `lastDay`. Figures must cover `days`. */
+/** Each store's counts over the periods that end on `lastDay`. */
 export function sumByStore(period, lastDay) {
   const periods = periodsUntil(lastDay, PERIODS[period]);
+  const { length } = PERIODS[period];
+  const zeros = () => periods.map(() => 0);
+  const newStore = ({ accountId, accountName, storeNumber, siteName, territory }) => ({
+    accountId,
+    accountName,
+    storeNumber,
+    siteName,
+    territory,
+    machines: 0,
+    isRunning: false,
+    credited: zeros(),
+    judged: zeros(),
+    expected: zeros(),
+    progress: zeros(),
+  });
   const stores = new Map();
+  const lastCounted = new Map();
   return {
     days: { from: periods[0].from, to: lastDay },
-    add({ accountId, accountName, storeNumber, siteName }, figures) {
-      const key = `${accountId}\n${storeNumber}`;
-      if (!stores.has(key)) {
-        const [credited, expected] = [periods.map(() => 0), periods.map(() => 0)];
-        const names = { accountId, accountName, storeNumber, siteName };
-        stores.set(key, Object.assign(names, { machines: 0, credited, expected }));
+    add(place, tallies, { from, today }) {
+      const { storeId, machineId } = place;
+      if (!stores.has(storeId)) stores.set(storeId, newStore(place));
+      const store = stores.get(storeId);
+      const isRunning = lastDay >= today;
+      store.isRunning ||= isRunning;
+      if ((tallies.length > 0 || isRunning) && lastCounted.get(storeId) !== machineId) {
+        lastCounted.set(storeId, machineId);
+        store.machines++;
       }
-      const store = stores.get(key);
-      store.machines++;
-      figures.forEach(({ credited, expected }, index) => {
-        const place = Math.floor(index / PERIODS[period].length);
-        store.credited[place] += credited;
-        store.expected[place] += expected;
-      });
+      for (const tally of tallies) {
+        const index = Math.floor((tally.day - from) / length);
+        store.credited[index] += tally.credited;
+        store.judged[index] += tally.judged;
+        store.expected[index] += tally.expected;
+        store.progress[index] += progressOf(tally);
+      }
     },
     result: () => ({
       periods: periods.map(({ from, to }) => ({ from: toDate(from), to: toDate(to) })),

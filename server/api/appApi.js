@@ -7,8 +7,7 @@ import { findSession } from '../users/sessions.js';
 import deliveryRoutes from '../alerts/deliveryRoutes.js';
 import inboxRoutes from '../alerts/inboxRoutes.js';
 import channelRoutes from '../channels/channelRoutes.js';
-import figureRoutes from '../compliance/figureRoutes.js';
-import logRoutes from '../compliance/logRoutes.js';
+import complianceRoutes from '../compliance/complianceRoutes.js';
 import { sessionEnded, unauthorized } from '../errors.js';
 import eventRoutes from '../events/eventRoutes.js';
 import machineRoutes from '../machines/machineRoutes.js';
@@ -27,8 +26,7 @@ const ROUTES = [
   teamworkRoutes,
   inboxRoutes,
   deliveryRoutes,
-  figureRoutes,
-  logRoutes,
+  complianceRoutes,
   channelRoutes,
   eventRoutes,
   healthRoutes,

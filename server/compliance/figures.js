@@ -1,101 +1,95 @@
 import { sql } from 'kysely';
-import { dailyFigures, HOURS_A_DAY, spansOf } from '../../rules/compliance/rates.js';
-import { addSpell, tallyDays } from '../../rules/compliance/tallies.js';
-import { DAY } from '../../rules/time/units.js';
+import { daysAround, Span } from '../../rules/compliance/span.js';
+import { lengthOf, subtract } from '../../rules/compliance/stretches.js';
+import { tallyMachine } from '../../rules/compliance/tallies.js';
 import { groupBy } from '../groupBy.js';
-import { MACHINE_FIELDS } from '../fleet/machineTable.js';
-import { pagesOf } from '../storage/batches.js';
-import { prepared } from '../storage/prepared.js';
-import {
-  loadEvents,
-  nestedRows,
-  parseRows,
-  SCHEDULE_SELECTION,
-  scheduleOf,
-  selectDowntimes,
-  timesAround,
-} from './eventQueries.js';
-import { blockOf, IS_UNTALLIED, unpackTallies } from './tallyBlocks.js';
+import { preparedForList } from '../storage/prepared.js';
+import { takingTurns } from '../takingTurns.js';
+import { loadDowntimes, loadPasts } from './pasts.js';
+import { findPlaces } from './places.js';
+import { blockOf, firstStaleDay, unpackTallies } from './tallyBlocks.js';
 
-const PAGE_SIZE = 1024;
-const SPELL_COLUMNS = ['slot', 'startedAt', 'endedAt'];
+// What is read and added up between two turns of the event loop.
+const PLACES_A_STEP = 512;
+const STALE_MACHINE_DAYS_A_STEP = 4000;
 
-// With an interval over a day, what is expected depends on the cleaning before the first day.
-// That day starts between `earliest` and `latest`, by zone, so each candidate is read.
-function earlierCleanings(earliest, latest) {
-  const isLong = (column) => sql`${sql.ref(column)} > ${sql.lit(HOURS_A_DAY)}`;
-  const lastBefore = sql`(select at from cleanings where "machineId" = machines.id
-    and result = 'complete' and at < ${earliest} order by at desc limit 1)`;
-  const isCandidate = sql`result = 'complete'
-    and at >= coalesce(${lastBefore}, ${earliest}) and at < ${latest}`;
-  return sql`case when ${isLong('cleaningIntervalHours')} or exists (select 1 from "pastSchedules"
-      where "machineId" = machines.id and ${isLong('intervalHours')})
-    then ${nestedRows('cleanings', ['at'], isCandidate)} end`;
-}
-
-const selectPage = prepared((db, param) =>
+// One statement, so that the blocks and their state are of one moment.
+const selectStored = preparedForList((db, ids, param) =>
   db
-    .selectFrom('machineAccess as access')
-    .crossJoin('machines')
-    .select([...MACHINE_FIELDS, ...SCHEDULE_SELECTION])
-    .select([
-      sql`(select string_agg(tallies, ',') from "tallyBlocks" as blocks
-        where blocks."machineId" = machines.id
+    .selectFrom('placements')
+    .crossJoin('tallyStates as state')
+    .select(['id', 'goodUntil', 'talliedAt', 'growing'])
+    .select(
+      sql`(select string_agg(tallies, ',') from "tallyBlocks" where "placementId" = placements.id
         and block between ${param('firstBlock')} and ${param('lastBlock')})`.as('tallies'),
-      nestedRows('spells', SPELL_COLUMNS, IS_UNTALLIED).as('spells'),
-      earlierCleanings(param('earliest'), param('latest')).as('cleanings'),
-      sql`(select since from "staleTallies" as stale
-        where stale."machineId" = machines.id)`.as('staleSince'),
-    ])
-    .whereRef('machines.id', '=', 'access.machineId')
-    .where('access.userId', '=', param('userId'))
-    .where('access.machineId', '>', param('afterId'))
-    // Without this, PostgreSQL joins each page from the first machine on.
-    .where('machines.id', '>', param('afterId'))
-    .orderBy('access.machineId')
-    .limit(sql.lit(PAGE_SIZE)),
+    )
+    .whereRef('state.machineId', '=', 'placements.machineId')
+    .where('id', 'in', ids),
 );
 
-function storedTallies(row, span) {
-  const tallies = unpackTallies(row.tallies, span);
-  for (const spell of parseRows(row.spells, SPELL_COLUMNS)) addSpell(tallies, spell, span);
-  return tallies;
+/** Brings today's durations from when they were stored up to now. */
+function grow(today, { talliedAt, growing }, { now, down }) {
+  const elapsed = lengthOf(subtract([{ start: talliedAt, end: now }], down));
+  for (const figure of growing.split(',')) today[figure] += elapsed;
 }
 
-const lastCleaningBefore = (row, { start }) =>
-  parseRows(row.cleanings, ['at']).reduce(
-    (last, { at }) => (at < start ? Math.max(at, last ?? at) : last),
-    null,
-  );
+/** A place's stored `tallies`, as far as they hold, and the first day from which they do not. */
+function readStored(place, row, span) {
+  if (!row) return { place, tallies: [], staleFrom: Infinity };
+  const { from, to, today } = span.in(place.timezone);
+  const isGood = row.talliedAt <= span.now && span.now < row.goodUntil;
+  const staleFrom = isGood ? Infinity : firstStaleDay(Math.min(row.goodUntil, span.now));
+  const tallies = unpackTallies(row.tallies, from, Math.min(to, staleFrom - 1));
+  const running = row.growing && place.endedAt === null && tallies.find(({ day }) => day === today);
+  if (running) grow(running, row, span);
+  return { place, tallies, staleFrom: staleFrom > to ? Infinity : staleFrom };
+}
 
-async function addMachines(database, rows, span, sum) {
-  const isStale = ({ staleSince }) => staleSince !== null && staleSince < span.end;
-  const staleIds = rows.filter(isStale).map(({ id }) => id);
-  const eventsOf = await loadEvents(database, staleIds, span);
-  for (const row of rows) {
-    const history = scheduleOf(row);
-    history.cleanedBefore = lastCleaningBefore(row, span);
-    history.tallies = isStale(row) ? tallyDays(eventsOf(row.id), span) : storedTallies(row, span);
-    sum.add(row, dailyFigures(history, span));
+/** Adds the tallies of their stale days to some results of `readStored`, from the events. */
+async function tallyStale(database, stale, { span, downtimes, giveWay }) {
+  const { now } = span;
+  const around = daysAround(span.days, now);
+  for (const [from, own] of groupBy(stale, ({ staleFrom }) => Math.max(staleFrom, around.from))) {
+    const staleSpan = new Span({ from, to: around.to }, { now, downtimes });
+    const step = Math.ceil(STALE_MACHINE_DAYS_A_STEP / Math.max(1, around.to - from + 1));
+    for (let start = 0; start < own.length; start += step) {
+      if (start > 0) await giveWay();
+      const some = own.slice(start, start + step);
+      const machineIds = [...new Set(some.map(({ place }) => place.machineId))];
+      const pasts = await loadPasts(database, machineIds, staleSpan);
+      for (const { place, tallies } of some) {
+        const days = span.in(place.timezone);
+        const isWanted = ({ placement, day }) =>
+          placement.id === place.id && day >= days.from && day <= days.to;
+        tallies.push(
+          ...tallyMachine(pasts.get(place.machineId), staleSpan).tallies.filter(isWanted),
+        );
+      }
+    }
   }
 }
 
-/**
- * Feeds a sum of rules/summaries.js with the user's machines, and returns its result.
- * `days` is `{from, to}`, or undefined for each machine's own today.
- */
-export async function sumFigures(database, { userId, days, now }, sum) {
-  const todayInUtc = Math.floor(now / DAY);
-  const { from, to } = days ?? { from: todayInUtc - 1, to: todayInUtc + 1 };
-  const downtimes = await selectDowntimes(database, timesAround({ from, to }));
-  const spanIn = spansOf(days, { now, downtimes });
-  const { start: earliest, end: latest } = timesAround({ from, to: days ? from : to });
-  const scope = { userId, earliest, latest, firstBlock: blockOf(from), lastBlock: blockOf(to) };
-  const readPage = (last) => selectPage(database, { ...scope, afterId: last?.id ?? '' });
-  for await (const rows of pagesOf(readPage, PAGE_SIZE)) {
-    for (const [zone, own] of groupBy(rows, ({ timezone }) => timezone)) {
-      await addMachines(database, own, spanIn(zone), sum);
-    }
+/** Feeds a sum (see rules/compliance/summaries.js) with a scope's places, and returns its result. */
+export async function sumFigures(database, scope, now, sum) {
+  const downtimes = await loadDowntimes(database, sum.days, now);
+  const span = new Span(sum.days, { now, downtimes });
+  const places = await findPlaces(database, scope, span);
+  const { from, to } = daysAround(sum.days, now);
+  const blocks = { firstBlock: blockOf(from), lastBlock: blockOf(to) };
+  const giveWay = takingTurns();
+  for (let start = 0; start < places.length; start += PLACES_A_STEP) {
+    if (start > 0) await giveWay();
+    const some = places.slice(start, start + PLACES_A_STEP);
+    const rows = await selectStored(
+      database,
+      some.map(({ id }) => id),
+      blocks,
+    );
+    const rowOf = new Map(rows.map((row) => [row.id, row]));
+    const read = some.map((place) => readStored(place, rowOf.get(place.id), span));
+    const stale = read.filter(({ staleFrom }) => staleFrom < Infinity);
+    await tallyStale(database, stale, { span, downtimes, giveWay });
+    for (const { place, tallies } of read) sum.add(place, tallies, span.in(place.timezone));
   }
   return sum.result();
 }

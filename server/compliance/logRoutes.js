@@ -1,27 +1,48 @@
 import { Readable } from 'node:stream';
 import { GRID_PAGE, LOG_LIMITS, MOST_FIGURE_DAYS } from '../../rules/compliance/cleaningLog.js';
-import { logRequestFault, toDays } from '../../rules/compliance/figureRequests.js';
+import { logPageSize, logRequestFault, toDays } from '../../rules/compliance/figureRequests.js';
+import { inOrderOf, pageOfPlaces, wasThere } from '../../rules/compliance/places.js';
 import { toIso } from '../../rules/time/units.js';
 import { invalidInput } from '../errors.js';
-import { input, line, listOf, machineId, orNull, record, replies, time } from '../http/schemas.js';
-import { checkedDays } from './figureRoutes.js';
-import { listLogs, logsOf, machinePages, selectMachines, toCsv } from './logs.js';
-import { csvFile, date, log } from './schemas.js';
+import { input, listOf, machineId, record, replies, string, time } from '../http/schemas.js';
+import { csvStart, listLogs, logsAsCsv, logsOf, toCsv } from './logs.js';
+import { loadSpan } from './pasts.js';
+import { findPlaces } from './places.js';
+import { checkedDays, requestedScope, sendCsv } from './requests.js';
+import { csvFile, date, FILTERS, log, name, paging } from './schemas.js';
 
 const range = { from: date, to: date };
-const name = line(1000);
+const logScope = { ...range, ...FILTERS, storeNumber: name, machineId };
 const logRequest = input(
   { ...range, machineIds: { ...listOf(machineId, LOG_LIMITS.machines), minItems: 1 } },
   ['from', 'to', 'machineIds'],
 );
+const pageOfLogs = replies({ 200: record({ serverTime: time, machines: listOf(log), ...paging }) });
 
-function sendCsv(reply, { from, to }, lists) {
-  reply.type('text/csv; charset=utf-8');
-  reply.header('content-disposition', `attachment; filename="cleaning-log-${from}-to-${to}.csv"`);
-  return Readable.from(toCsv(lists), { objectMode: false });
+function sendLogs(reply, { from, to }, lists) {
+  const csv = Readable.from(toCsv(lists), { objectMode: false });
+  return sendCsv(reply, `cleaning-log-${from}-to-${to}`, csv);
 }
 
 export default function logRoutes(app, { database, engine }) {
+  async function find(scope, days) {
+    const span = await loadSpan(database, days, await engine.catchUp());
+    return { span, places: await findPlaces(database, scope, span, { forLog: true }) };
+  }
+
+  /** For an export, which leaves out machines that came later. */
+  async function findExported(request) {
+    const days = checkedDays(request.query, LOG_LIMITS.days);
+    const { span, places } = await find(requestedScope(request), days);
+    return { span, places: places.filter((place) => wasThere(place, span)) };
+  }
+
+  async function readPage({ span, places: inScope }, size, cursor) {
+    const { places, ...page } = pageOfPlaces(inScope, size, cursor);
+    const machines = await listLogs(database, places, span, { inScope });
+    return { serverTime: toIso(span.now), machines, ...page };
+  }
+
   const grid = {
     summary: "The logs of a store's machines, a page at a time",
     querystring: input({ accountId: name, storeNumber: name, ...range, cursor: machineId }, [
@@ -30,30 +51,51 @@ export default function logRoutes(app, { database, engine }) {
       'from',
       'to',
     ]),
-    response: replies({ 200: record({ machines: listOf(log), nextCursor: orNull(machineId) }) }),
+    response: pageOfLogs,
   };
   app.get('/compliance/grid', { schema: grid }, async ({ session: { userId }, query }) => {
     const { accountId, storeNumber, cursor } = query;
     const days = checkedDays(query, MOST_FIGURE_DAYS);
-    const now = await engine.catchUp();
-    const read = selectMachines(database, { userId, accountId, storeNumber });
-    const found = await read(GRID_PAGE + 1, cursor);
-    const machines = await listLogs(database, found.slice(0, GRID_PAGE), days, now);
-    return { machines, nextCursor: found.length > GRID_PAGE ? machines.at(-1).id : null };
+    return readPage(await find({ userId, accountId, storeNumber }, days), GRID_PAGE, cursor);
   });
 
-  async function requestedLogs({ session: { userId }, body }) {
+  const exportPage = async (request) =>
+    readPage(await findExported(request), logPageSize(request.query), request.query.cursor);
+
+  const page = {
+    summary: "The cleaning log of the user's machines, or some of them, a page at a time",
+    querystring: input({ ...logScope, cursor: machineId }, ['from', 'to']),
+    response: pageOfLogs,
+  };
+  app.get('/cleaning-log', { schema: page }, exportPage);
+
+  const part = {
+    summary: 'The same pages as parts of one CSV file, for a client that cannot stream',
+    querystring: page.querystring,
+    response: replies({ 200: record({ serverTime: time, csv: string, ...paging }) }),
+  };
+  app.get('/cleaning-log/csv-parts', { schema: part }, async (request) => {
+    const { machines, ...rest } = await exportPage(request);
+    return { csv: (request.query.cursor ? '' : csvStart()) + logsAsCsv(machines), ...rest };
+  });
+
+  const whole = {
+    summary: 'The same as one CSV file, streamed',
+    querystring: input(logScope, ['from', 'to']),
+    response: replies({ 200: csvFile }),
+  };
+  app.get('/cleaning-log.csv', { schema: whole }, async (request, reply) => {
+    const { span, places } = await findExported(request);
+    return sendLogs(reply, request.query, logsOf(database, places, span));
+  });
+
+  async function namedLogs({ session: { userId }, body }) {
     const fault = logRequestFault(body);
     if (fault) throw invalidInput(fault);
-    const now = await engine.catchUp();
     const { machineIds } = body;
-    const found = await selectMachines(database, { userId, machineIds })(machineIds.length);
-    const byId = new Map(found.map((machine) => [machine.id, machine]));
-    const inOrder = [...new Set(machineIds)].flatMap((id) => byId.get(id) ?? []);
-    return {
-      serverTime: toIso(now),
-      machines: await listLogs(database, inOrder, toDays(body), now),
-    };
+    const { span, places } = await find({ userId, machineIds }, toDays(body));
+    const machines = await listLogs(database, inOrderOf(machineIds, places), span);
+    return { serverTime: toIso(span.now), machines };
   }
 
   const asJson = {
@@ -61,21 +103,10 @@ export default function logRoutes(app, { database, engine }) {
     body: logRequest,
     response: replies({ 200: record({ serverTime: time, machines: listOf(log) }) }),
   };
-  app.post('/cleaning-log', { schema: asJson }, requestedLogs);
+  app.post('/cleaning-log', { schema: asJson }, namedLogs);
 
-  const asCsv = { ...asJson, response: replies({ 200: csvFile }) };
+  const asCsv = { ...asJson, response: whole.response };
   app.post('/cleaning-log.csv', { schema: asCsv }, async (request, reply) =>
-    sendCsv(reply, request.body, [(await requestedLogs(request)).machines]),
+    sendLogs(reply, request.body, [(await namedLogs(request)).machines]),
   );
-
-  const whole = {
-    summary: "The cleaning log of all the user's machines, or of one account's",
-    querystring: input({ ...range, accountId: name }, ['from', 'to']),
-    response: asCsv.response,
-  };
-  app.get('/cleaning-log.csv', { schema: whole }, async ({ session, query }, reply) => {
-    const days = checkedDays(query, LOG_LIMITS.days);
-    const pages = machinePages(database, { userId: session.userId, accountId: query.accountId });
-    return sendCsv(reply, query, logsOf(database, pages, days, await engine.catchUp()));
-  });
 }

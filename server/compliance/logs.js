@@ -1,105 +1,92 @@
 import { stringify } from 'csv-stringify/sync';
-import { machineLog } from '../../rules/compliance/cleaningLog.js';
-import {
-  BYTE_ORDER_MARK,
-  CSV_HEADER,
-  CSV_OPTIONS,
-  csvRows,
-} from '../../rules/compliance/cleaningLogCsv.js';
-import { spansOf } from '../../rules/compliance/rates.js';
+import { CSV_HEADER, csvRows } from '../../rules/compliance/cleaningLogCsv.js';
+import { BYTE_ORDER_MARK, CSV_OPTIONS } from '../../rules/compliance/csv.js';
+import { machineLogs, mergedDays, withCoverage } from '../../rules/compliance/machineLogs.js';
+import { countMachines } from '../../rules/compliance/places.js';
+import { daysAround } from '../../rules/compliance/span.js';
+import { lastWeek } from '../../rules/time/days.js';
+import { preparedForList } from '../storage/prepared.js';
 import { takingTurns } from '../takingTurns.js';
-import { groupBy } from '../groupBy.js';
-import { MACHINE_FIELDS } from '../fleet/machineTable.js';
-import { pagesOf } from '../storage/batches.js';
-import {
-  cleanedBefore,
-  loadEvents,
-  SCHEDULE_SELECTION,
-  scheduleOf,
-  selectDowntimes,
-  timesAround,
-} from './eventQueries.js';
+import { byMachine, loadPasts, loadSpan } from './pasts.js';
+import { countStoreMachines, listPlaces } from './places.js';
 
-const PAGE_SIZE = 256;
 // What is read and written between two turns of the event loop.
-const MACHINE_DAYS_A_STEP = 1000;
+const MACHINE_DAYS_A_STEP = 1024;
+
+const selectRemarks = preparedForList((db, ids, param) =>
+  db
+    .selectFrom('remarks')
+    .selectAll()
+    .where('machineId', 'in', ids)
+    .where('day', '>=', param('from'))
+    .where('day', '<=', param('to'))
+    .orderBy('at')
+    .orderBy('id'),
+);
+
+/** Yields a few machines at a time, each as `{past, places}`, with its remarks in its past. */
+export async function* pastsOf(database, places, span, daysOf = () => span.days) {
+  const giveWay = takingTurns();
+  const lengthOf = ({ from, to }) => to - from + 1;
+  const machines = [...byMachine(places)];
+  for (let start = 0, end = 0; start < machines.length; start = end) {
+    if (start > 0) await giveWay();
+    for (let days = 0; days < MACHINE_DAYS_A_STEP && end < machines.length; end++) {
+      days += Math.max(1, lengthOf(daysAround(daysOf(machines[end][1]), span.now)));
+    }
+    const some = machines.slice(start, end);
+    const ids = some.map(([id]) => id);
+    const pasts = await loadPasts(database, ids, span);
+    const remarks = byMachine(await selectRemarks(database, ids, daysAround(span.days, span.now)));
+    yield some.map(([id, own]) => ({
+      past: Object.assign(pasts.get(id), { remarks: remarks.get(id) ?? [] }),
+      places: own,
+    }));
+  }
+}
 
 /**
- * Machines in the form that `logsOf` takes. `scope` narrows them to a user's, an account's, a
- * store's or to `machineIds`. Without a user, removed machines are among them.
+ * Yields the logs of `places`, a few at a time. `inScope` are all the places that the reader is
+ * getting, if these are only a page. `daysOf(places)` may leave out a machine's empty days.
  */
-export function selectMachines({ db }, { userId, accountId, storeNumber, machineIds }) {
-  // SQLite keeps the order of a cross join, so the query starts from the table that narrows most.
-  const isNarrow = storeNumber !== undefined || machineIds !== undefined;
-  const tables = ['machines', 'machineAccess as access'];
-  const [first, second] = isNarrow ? tables : tables.reverse();
-  const machines =
-    userId === undefined
-      ? db.selectFrom('machines')
-      : db
-          .selectFrom(first)
-          .crossJoin(second)
-          .whereRef('access.machineId', '=', 'machines.id')
-          .where('access.userId', '=', userId);
-  const key = userId === undefined || isNarrow ? 'machines.id' : 'access.machineId';
-  const query = machines
-    .select([...MACHINE_FIELDS, ...SCHEDULE_SELECTION])
-    .$if(accountId !== undefined, (q) => q.where('accountId', '=', accountId))
-    .$if(storeNumber !== undefined, (q) => q.where('storeNumber', '=', storeNumber))
-    .$if(machineIds !== undefined, (q) => q.where('machines.id', 'in', machineIds))
-    .orderBy(key);
-  // The bound is given for both tables, or PostgreSQL joins each page from the first machine on.
-  return (limit, afterId = '') =>
-    query.where(key, '>', afterId).where('machines.id', '>', afterId).limit(limit).execute();
-}
-
-/** Every machine in the scope, a page at a time. */
-export function machinePages(database, scope) {
-  const read = selectMachines(database, scope);
-  return pagesOf((last) => read(PAGE_SIZE, last?.id), PAGE_SIZE);
-}
-
-async function logsIn(database, machines, spanIn) {
-  const logs = new Map();
-  for (const [zone, own] of groupBy(machines, ({ timezone }) => timezone)) {
-    const span = spanIn(zone);
-    const ids = own.map(({ id }) => id);
-    const eventsOf = await loadEvents(database, ids, span);
-    const lastCleanings = await cleanedBefore(database, ids, span);
-    for (const machine of own) {
-      const before = { cleanedBefore: lastCleanings.get(machine.id) };
-      const history = { ...scheduleOf(machine), ...eventsOf(machine.id), ...before };
-      logs.set(machine, machineLog(machine, history, span));
+export async function* logsOf(database, places, span, { inScope = places, daysOf } = {}) {
+  const covered = countMachines(inScope, span);
+  const inStore = new Map();
+  for await (const machines of pastsOf(database, places, span, daysOf)) {
+    const logs = machines.flatMap((each) =>
+      machineLogs(each.past, each.places, span, daysOf?.(each.places)),
+    );
+    const uncounted = new Set(logs.map(({ storeId }) => storeId).filter((id) => !inStore.has(id)));
+    for (const [id, count] of await countStoreMachines(database, [...uncounted], span)) {
+      inStore.set(id, count);
     }
-  }
-  return machines.map((machine) => logs.get(machine));
-}
-
-/** Yields the logs of `pages` of machines over the days `{from, to}`, a few at a time. */
-export async function* logsOf(database, pages, days, now) {
-  const spanIn = spansOf(days, {
-    now,
-    downtimes: await selectDowntimes(database, timesAround(days)),
-  });
-  const step = Math.ceil(MACHINE_DAYS_A_STEP / (days.to - days.from + 1));
-  const giveWay = takingTurns();
-  for await (const machines of pages) {
-    for (let start = 0; start < machines.length; start += step) {
-      if (start > 0) await giveWay();
-      yield logsIn(database, machines.slice(start, start + step), spanIn);
-    }
+    yield withCoverage(logs, { covered, inStore });
   }
 }
 
-/** The logs of a short list of machines, in its order. */
-export async function listLogs(database, machines, days, now) {
+/** As `logsOf`, for a short list. */
+export async function listLogs(...args) {
   const all = [];
-  for await (const logs of logsOf(database, [machines], days, now)) all.push(...logs);
+  for await (const logs of logsOf(...args)) all.push(...logs);
   return all;
 }
 
+/** A machine's last 7 days in its zone, at whichever of its stores the user may see. */
+export async function recentDays(database, userId, { id, timezone }, now) {
+  const span = await loadSpan(database, lastWeek(now, timezone), now);
+  const places = await listPlaces(database, { userId, machineIds: [id] });
+  for await (const [{ past }] of pastsOf(database, places, span)) {
+    return mergedDays(machineLogs(past, places, span));
+  }
+  return [];
+}
+
+/** The start of a CSV file, with its first `rows`. */
+export const csvStart = (rows = [CSV_HEADER]) => BYTE_ORDER_MARK + stringify(rows, CSV_OPTIONS);
+export const logsAsCsv = (logs) => stringify(logs.flatMap(csvRows), CSV_OPTIONS);
+
 /** Yields the text of a CSV file, from lists of logs. */
 export async function* toCsv(lists) {
-  yield BYTE_ORDER_MARK + stringify([CSV_HEADER], CSV_OPTIONS);
-  for await (const logs of lists) yield stringify(logs.flatMap(csvRows), CSV_OPTIONS);
+  yield csvStart();
+  for await (const logs of lists) yield logsAsCsv(logs);
 }

@@ -1,81 +1,111 @@
-import { tallyDays } from '../../rules/compliance/tallies.js';
-import { DAY } from '../../rules/time/units.js';
+import { sql } from 'kysely';
+import { tallyMachine } from '../../rules/compliance/tallies.js';
+import { DAY, MINUTE } from '../../rules/time/units.js';
 import { groupBy } from '../groupBy.js';
 import { writePolitely } from '../storage/batches.js';
-import { prepared, preparedForList, preparedForRows } from '../storage/prepared.js';
-import { FIRST_HEARTBEAT, loadEvents, selectDowntimes, timesAround } from './eventQueries.js';
-import { blockOf, firstDayOf, isTallied, packTallies } from './tallyBlocks.js';
+import { prepared, preparedForList, preparedForRows, preparedUpsert } from '../storage/prepared.js';
+import { loadPasts, loadSpan } from './pasts.js';
+import { blockOf, firstDayOf, firstStaleDay, packTallies, STORED_FIGURES } from './tallyBlocks.js';
 
 // Bounds on one transaction, so that reports never wait long.
 const MOST_MACHINES = 256;
-const MOST_MACHINE_DAYS = 2000;
+const MOST_MACHINE_DAYS = 2500;
 
-const NO_END = Number.MAX_SAFE_INTEGER;
+const NEVER = Number.MAX_SAFE_INTEGER;
 
-// SQLite keeps the order of a cross join, so this starts from the few machines that are stale.
 const selectStale = prepared((db, param) =>
   db
-    .selectFrom('staleTallies')
-    .crossJoin('machines')
-    .select(['id', 'timezone', 'since'])
-    .select(FIRST_HEARTBEAT)
-    .whereRef('machines.id', '=', 'staleTallies.machineId')
-    .where('staleTallies.machineId', '>', param('afterId'))
-    .where('removedAt', 'is', null)
-    .orderBy('staleTallies.machineId')
+    .selectFrom('tallyStates as tallies')
+    .select(['machineId', 'goodUntil'])
+    .select(
+      sql`(select "firstHeartbeat" from "machineStates" as state
+        where state."machineId" = tallies."machineId")`.as('firstHeartbeat'),
+    )
+    .where(
+      sql`("goodUntil", "machineId")`,
+      '>',
+      sql`(${param('goodUntil')}, ${param('machineId')})`,
+    )
+    .where('goodUntil', '<=', param('now'))
+    .orderBy('goodUntil')
+    .orderBy('machineId')
     .limit(param('limit')),
 );
 
 const deleteBlocks = preparedForList((db, ids, param) =>
-  db.deleteFrom('tallyBlocks').where('machineId', 'in', ids).where('block', '>=', param('block')),
+  db.deleteFrom('tallyBlocks').where('placementId', 'in', ids).where('block', '>=', param('block')),
 );
-const insertBlocks = preparedForRows(['machineId', 'block', 'tallies'], (db, rows) =>
+const insertBlocks = preparedForRows(['placementId', 'block', 'tallies'], (db, rows) =>
   db.insertInto('tallyBlocks').values(rows),
 );
-const deleteMarks = preparedForList((db, ids) =>
-  db.deleteFrom('staleTallies').where('machineId', 'in', ids),
-);
+const saveStates = preparedUpsert('tallyStates', {
+  key: ['machineId'],
+  changing: ['goodUntil', 'talliedAt', 'growing'],
+});
 
-const firstStaleBlock = ({ since }) => blockOf(Math.floor(since / DAY) - 1);
+const firstStaleBlock = ({ goodUntil }) => blockOf(firstStaleDay(goodUntil));
 
 /** As many of the machines as one transaction can take, and at least one. */
 function takeBatch(machines, now) {
   let days = 0;
-  return machines.filter(({ since, firstHeartbeat }) => {
+  return machines.filter((machine) => {
     const hasRoom = days < MOST_MACHINE_DAYS;
-    const start = Math.max(since, firstHeartbeat ?? now);
-    days += Math.max(0, now / DAY - firstDayOf(firstStaleBlock({ since: start })));
+    const firstDay = firstDayOf(firstStaleBlock(machine));
+    days += Math.max(0, now / DAY - Math.max(firstDay, (machine.firstHeartbeat ?? now) / DAY));
     return hasRoom;
   });
 }
 
-async function tallyFrom(tx, block, machines) {
-  const ids = machines.map(({ id }) => id);
-  const days = { from: firstDayOf(block), to: Infinity };
-  const times = { ...timesAround(days), end: NO_END };
-  const downtimes = await selectDowntimes(tx, times);
-  const eventsOf = await loadEvents(tx, ids, times);
-  const rows = machines.flatMap(({ id, timezone: zone }) => {
-    const { cleanings, spells } = eventsOf(id);
-    const events = { cleanings, spells: spells.filter(isTallied) };
-    return packTallies(id, tallyDays(events, { zone, ...days, downtimes }));
-  });
-  await deleteBlocks(tx, ids, { block });
-  await insertBlocks(tx, rows);
-  await deleteMarks(tx, ids);
+async function tallyFrom(tx, block, machineIds) {
+  const span = await loadSpan(tx, { from: firstDayOf(block), to: Infinity }, tx.now);
+  const [placementIds, blocks, states] = [[], [], []];
+  for (const [machineId, past] of await loadPasts(tx, machineIds, span)) {
+    const { tallies, growing, goodUntil } = tallyMachine(past, span);
+    placementIds.push(...past.placements.map(({ id }) => id));
+    blocks.push(...packTallies(tallies));
+    states.push({
+      machineId,
+      goodUntil: Math.min(goodUntil, NEVER),
+      talliedAt: tx.now,
+      growing: growing.filter((figure) => STORED_FIGURES.includes(figure)).join(),
+    });
+  }
+  await deleteBlocks(tx, placementIds, { block });
+  await insertBlocks(tx, blocks);
+  await saveStates(tx, states);
 }
 
-/** Returns the last ID that it got to. */
-async function refreshBatch(tx, afterId) {
-  const machines = takeBatch(await selectStale(tx, { afterId, limit: MOST_MACHINES }), tx.now);
-  for (const [block, own] of groupBy(machines, firstStaleBlock)) await tallyFrom(tx, block, own);
-  return machines.at(-1)?.id ?? afterId;
+/** Returns the last machine that it got to. */
+async function refreshBatch(tx, after) {
+  const stale = await selectStale(tx, { ...after, limit: MOST_MACHINES });
+  const machines = takeBatch(stale, tx.now);
+  for (const [block, own] of groupBy(machines, firstStaleBlock)) {
+    await tallyFrom(
+      tx,
+      block,
+      own.map(({ machineId }) => machineId),
+    );
+  }
+  return machines.at(-1);
 }
 
-/** The job that brings stored tallies up to date with the events, a few machines at a time. */
+/** Figures that were stored while the server's clock was ahead tell of time that has not passed. */
+async function distrustFuture(database, now) {
+  const isAhead = (query) => query.where('talliedAt', '>', now + MINUTE);
+  const ahead = isAhead(database.db.selectFrom('tallyStates')).select('machineId').limit(1);
+  if (!(await ahead.executeTakeFirst())) return;
+  const goodUntil = sql`case when "goodUntil" < ${now} then "goodUntil" else ${now} end`;
+  await database.write(({ db }) =>
+    isAhead(db.updateTable('tallyStates')).set({ goodUntil, talliedAt: 0 }).execute(),
+  );
+}
+
+/** The job that brings stored figures up to date with events and time, a few machines at once. */
 export async function refreshTallies(database, signal) {
-  let afterId = '';
-  while (!signal?.aborted && (await selectStale(database, { afterId, limit: 1 })).length > 0) {
-    afterId = await writePolitely(database, (tx) => refreshBatch(tx, afterId));
+  const now = database.clock.now();
+  await distrustFuture(database, now);
+  let after = { goodUntil: -NEVER, machineId: '', now };
+  while (!signal?.aborted && (await selectStale(database, { ...after, limit: 1 })).length > 0) {
+    after = { ...after, ...(await writePolitely(database, (tx) => refreshBatch(tx, after))) };
   }
 }

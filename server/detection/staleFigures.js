@@ -1,71 +1,34 @@
-import { sql } from 'kysely';
-import { preparedForList, preparedForRows } from '../storage/prepared.js';
+import { FAULT_TYPES } from '../../rules/compliance/tallies.js';
+import { OVERDUE_AFTER } from '../../rules/machines/cleaning.js';
+import { preparedForRows } from '../storage/prepared.js';
 
 // What the rest of the server tells the figures. It is kept this small because reports pay for it.
 
-const BEFORE_ANY_REPORT = Date.parse('0000-01-01T00:00:00Z');
-
-const upsertStale = preparedForRows(['machineId', 'since'], (db, rows) =>
+const shortenTrust = preparedForRows(['machineId', 'goodUntil'], (db, rows) =>
   db
-    .insertInto('staleTallies')
+    .insertInto('tallyStates')
     .values(rows)
     .onConflict((conflict) =>
       conflict
         .column('machineId')
-        .doUpdateSet((eb) => ({ since: eb.ref('excluded.since') }))
-        .whereRef('excluded.since', '<', 'staleTallies.since'),
+        .doUpdateSet((eb) => ({ goodUntil: eb.ref('excluded.goodUntil') }))
+        .whereRef('excluded.goodUntil', '<', 'tallyStates.goodUntil'),
     ),
 );
 
-/** Notes that these cleanings or spells changed. Until the tallies follow, readers go by events. */
+/**
+ * Notes that machines' figures changed from some time on. Each event is a problem, or has a
+ * `machineId` and an `at`. Until the stored figures follow, readers work from the events.
+ */
 export function markStale(tx, events) {
   const earliest = new Map();
-  for (const { machineId, at, startedAt: since = at } of events) {
-    if (!(earliest.get(machineId)?.since <= since)) earliest.set(machineId, { machineId, since });
+  for (const { machineId, type, at, startedAt: since = at } of events) {
+    if (type !== undefined && !FAULT_TYPES.includes(type)) continue;
+    // An event settles whether the cleaning that was due before it lapsed.
+    const goodUntil = Math.min(since, tx.now) - OVERDUE_AFTER;
+    if (!(earliest.get(machineId)?.goodUntil <= goodUntil)) {
+      earliest.set(machineId, { machineId, goodUntil });
+    }
   }
-  return upsertStale(tx, [...earliest.values()]);
-}
-
-const markAllStale = (tx, machineIds) =>
-  markStale(
-    tx,
-    machineIds.map((machineId) => ({ machineId, at: BEFORE_ANY_REPORT })),
-  );
-
-const endSchedules = (firstHeartbeat) =>
-  preparedForList((db, ids, param) =>
-    db
-      .insertInto('pastSchedules')
-      .columns(['machineId', 'version', 'endedAt', 'intervalHours', 'firstHeartbeat'])
-      .expression(
-        db
-          .selectFrom('machines')
-          .innerJoin('machineStates', 'machineId', 'id')
-          .select((eb) => [
-            'id',
-            eb.cast(eb.val(param('version')), 'bigint').as('version'),
-            eb.cast(eb.val(param('now')), 'bigint').as('endedAt'),
-            'cleaningIntervalHours',
-            firstHeartbeat.as('first'),
-          ])
-          .where('id', 'in', ids)
-          .where('firstHeartbeat', 'is not', null),
-      ),
-  );
-const endIntervals = endSchedules(sql`cast(null as bigint)`);
-const endService = endSchedules(sql.ref('firstHeartbeat'));
-
-/** Call before `machines` replace those that are `known`, a Map by ID. */
-export async function beforeUpdating(tx, machines, known) {
-  const withNew = (field) =>
-    machines.filter((machine) => machine[field] !== known.get(machine.id)[field]).map((m) => m.id);
-  await endIntervals(tx, withNew('cleaningIntervalHours'), { version: tx.version, now: tx.now });
-  await markAllStale(tx, withNew('timezone'));
-}
-
-/** Call while the machine still has its state. Should it come back, it is tallied afresh. */
-export async function beforeRemoving(tx, machineId) {
-  await endService(tx, [machineId], { version: tx.version, now: tx.now });
-  await tx.db.deleteFrom('tallyBlocks').where('machineId', '=', machineId).execute();
-  await markAllStale(tx, [machineId]);
+  return shortenTrust(tx, [...earliest.values()]);
 }

@@ -1,8 +1,7 @@
-import { lastWeek } from '../../rules/time/days.js';
 import { toCleaningRecord, toOutageRecord } from '../../rules/machines/machineRecords.js';
 import { toWarningRecords } from '../../rules/reports/warnings.js';
 import { DAY, toIso } from '../../rules/time/units.js';
-import { listLogs, selectMachines } from '../compliance/logs.js';
+import { recentDays } from '../compliance/logs.js';
 import { loadMachines } from '../detection/stateTable.js';
 import { notFound } from '../errors.js';
 import { REALLY_HAPPENED } from '../teamwork/timeline.js';
@@ -13,12 +12,6 @@ import { selectMachinesOf, toRecords } from './machineRecords.js';
 const CLEANINGS_SINCE = 8 * DAY;
 const MOST_CLEANINGS = 500;
 const MOST_OUTAGES = 10;
-
-async function recentDays(database, { id, timezone }, now) {
-  const machines = await selectMachines(database, { machineIds: [id] })(1);
-  const [log] = await listLogs(database, machines, lastWeek(now, timezone), now);
-  return log.days;
-}
 
 export async function machineDetail(database, userId, machineId, now) {
   const row = await selectMachinesOf(database.db, userId)
@@ -38,6 +31,6 @@ export async function machineDetail(database, userId, machineId, now) {
     warnings: toWarningRecords(loaded.state, now),
     cleanings: (await cleanings.limit(MOST_CLEANINGS).execute()).map(toCleaningRecord),
     outages: (await outages.limit(MOST_OUTAGES).execute()).map(toOutageRecord),
-    cleaningDays: await recentDays(database, row, now),
+    cleaningDays: await recentDays(database, userId, row, now),
   };
 }

@@ -7,27 +7,17 @@ const BATCH_SIZE = 500;
 
 const isResolved = sql`"resolvedAt" is not null`;
 
-// While an alert may still ring, its offers are the memory of which devices have shown it.
-const alertWillNotRing = sql`not exists
-  (select 1 from alerts where alerts.id = offers."alertId" and stage is not null)`;
-
 // An outage of 12 hours or more may be why a day reads "no data" and not "missed", so it is kept
 // with the cleanings. The index "problems_age" has the same condition.
 const notInCleaningLog = sql`("endedAt" is not null and ("endedAt" - "startedAt" < 43200000 or type <> 'offline'))`;
 
 /**
  * A row goes `keep` after the time in the first column of `order`, which is unique as a whole.
- * `among` repeats a partial index's condition, without which a delete reads the whole table,
- * and `onlyIf` is tried row by row.
+ * `among` repeats a partial index's condition, without which a delete reads the whole table.
  */
 const RULES = [
   { table: 'alerts', order: ['resolvedAt', 'id'], keep: 90 * DAY, among: isResolved },
-  {
-    table: 'offers',
-    order: ['offeredAt', 'alertId', 'deviceId'],
-    keep: 7 * DAY,
-    onlyIf: alertWillNotRing,
-  },
+  { table: 'offers', order: ['offeredAt', 'alertId', 'deviceId'], keep: 7 * DAY },
   {
     table: 'problems',
     order: ['endedAt', 'id'],
@@ -39,18 +29,14 @@ const RULES = [
   { table: 'attempts', order: ['expiresAt', 'counter', 'id'], keep: 0 },
 ];
 
-async function purge(
-  database,
-  { table, order, keep, among = sql`true`, onlyIf = sql`true` },
-  signal,
-) {
+async function purge(database, { table, order, keep, among = sql`true` }, signal) {
   const cutoff = database.clock.now() - keep;
   const position = sql`(${sql.join(order.map((column) => sql.ref(column)))})`;
   const positionOf = (row) => sql`(${sql.join(order.map((column) => row[column]))})`;
   const readPage = (last) =>
     order
       .reduce((query, column) => query.orderBy(column), database.db.selectFrom(table))
-      .select([...order, onlyIf.as('isSpent')])
+      .select(order)
       .where(order[0], '<', cutoff)
       .where(among)
       .$if(Boolean(last), (query) => query.where(position, '>', positionOf(last)))
@@ -60,15 +46,13 @@ async function purge(
   let removed = 0;
   for await (const rows of pagesOf(readPage, BATCH_SIZE)) {
     if (signal.aborted) break;
-    if (!rows.some(({ isSpent }) => isSpent)) continue;
-    // The conditions are judged again under the write lock, as a row may have come back to life.
+    // The condition is judged again under the write lock, as a row may have come back to life.
     const { numDeletedRows } = await writePolitely(database, ({ db }) =>
       db
         .deleteFrom(table)
         .where(position, '>=', positionOf(rows[0]))
         .where(position, '<=', positionOf(rows.at(-1)))
         .where(among)
-        .where(onlyIf)
         .executeTakeFirst(),
     );
     removed += Number(numDeletedRows);

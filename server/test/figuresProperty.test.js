@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { DAY, HOUR, MINUTE } from '../../rules/time/units.js';
+import { asLines, countByMinute, dateAt } from '../../rules/test/support/minuteByMinute.js';
+import { DAY, MINUTE } from '../../rules/time/units.js';
 import { refreshTallies } from '../compliance/refreshTallies.js';
-import { cleaning, summariesOf } from './support/figures.js';
+import { markStale } from '../detection/staleFigures.js';
+import { cleaning, figures } from './support/figures.js';
 import { startWorld } from './support/world.js';
 
 // Every time lies on this grid, so the model can look at each step in place of doing arithmetic.
@@ -23,7 +25,7 @@ const action = (kind, fields, weight = 1) => ({
 });
 const actions = fc.array(
   fc.oneof(
-    action('wait', { steps: fc.constantFrom(1, 2, 30, 100, 200, 1100) }, 3),
+    action('wait', { steps: fc.constantFrom(1, 2, 30, 100, 200, 400) }, 3),
     action('beat', { ago, count: fc.integer({ min: 1, max: 200 }) }, 3),
     action('clean', { ago, result: fc.constantFrom('complete', 'complete', 'aborted') }, 5),
     action(
@@ -31,14 +33,16 @@ const actions = fc.array(
       { ago, slot: fc.integer({ min: 1, max: 2 }), lasts: ago, full: fc.boolean() },
       2,
     ),
-    action('restart', { steps: fc.integer({ min: 1, max: 200 }) }),
-    action('edit', { timezone: zone, cleaningIntervalHours: interval }),
+    action('restart', { steps: fc.integer({ min: 1, max: 70 }) }),
+    action('pause', { steps: fc.integer({ min: 1, max: 300 }) }),
+    action('edit', { cleaningIntervalHours: interval }),
+    action('edit', { storeNumber: fc.constantFrom('1', '2') }),
     action('refresh', {}, 4),
   ),
   { minLength: 10, maxLength: 30, size: 'max' },
 );
 
-async function perform(world, step, edits) {
+async function perform(world, step) {
   const at = (steps) => world.at(-steps * STEP);
   const report = (fields) => world.report({ machineId: 'M', ...fields });
   const { kind, ago, steps, count, slot, lasts, full, result, ...details } = step;
@@ -55,81 +59,75 @@ async function perform(world, step, edits) {
     const stock = { slot, flavorName: 'Mocha', quantityPct: full ? 80 : 0 };
     await report({ at: at(ago), slots: [{ ...stock, expiresAt: at(ago - lasts) }] });
   }
+  if (kind === 'pause') {
+    await world.phone.call('PUT', '/machines/M/pause', { until: at(-steps), reason: 'Repair' });
+  }
   if (kind === 'edit') {
-    const { firstHeartbeat } = (await rowsOf(world, 'machineStates'))[0];
-    edits.push({ at: firstHeartbeat === null ? -Infinity : world.clock.now(), ...details });
-    await world.addMachines([{ id: 'M', ...details }]);
+    world.clock.advance(STEP);
+    await world.changeMachine('M', details);
   }
 }
 
-const rowsOf = (world, table) => world.database.db.selectFrom(table).selectAll().execute();
-
-/** Each local date's steps, found by asking Intl about every one. */
-function stepsByDate(timeZone, now) {
-  const dateOf = new Intl.DateTimeFormat('en-CA', { timeZone }).format;
-  const dates = new Map();
-  for (let time = now - 16 * DAY; time < now + 2 * DAY; time += STEP) {
-    const date = dateOf(time);
-    dates.set(date, [...(dates.get(date) ?? []), time]);
+/** The machine's past as it is stored. */
+async function readPast({ database: { db } }) {
+  const rowsOf = (table) => db.selectFrom(table).selectAll().execute();
+  const past = { firstHeartbeat: (await rowsOf('machineStates'))[0].firstHeartbeat };
+  for (const table of ['placements', 'pauses', 'cleanings', 'problems', 'downtimes']) {
+    past[table] = await rowsOf(table);
   }
-  return [...dates].filter(([, times]) => times[0] <= now).slice(1);
+  return past;
 }
 
-/** The figures as docs/compliance.md words them, from nothing but the stored events. */
-async function recompute(world, edits) {
-  const now = world.clock.now();
-  const [{ firstHeartbeat }] = await rowsOf(world, 'machineStates');
-  const first = firstHeartbeat ?? Infinity;
-  const [spells, downtimes] = [await rowsOf(world, 'spells'), await rowsOf(world, 'downtimes')];
-  const complete = (await rowsOf(world, 'cleanings')).filter((c) => c.result === 'complete');
-  const holds = (time) => (spell) => spell.startedAt <= time && time < (spell.endedAt ?? now + 1);
-
-  return stepsByDate(edits.at(-1).timezone, now).map(([date, times]) => {
-    const end = times.at(-1) + STEP;
-    const hours = edits.findLast(({ at }) => at < end).cleaningIntervalHours;
-    const done = complete.filter(({ at }) => times.includes(at)).length;
-    const earlier = complete.map(({ at }) => at).filter((at) => at < times[0]);
-    const dueAt = (earlier.length > 0 ? Math.max(...earlier) : first) + hours * HOUR;
-    let expected = hours <= 24 ? Math.floor(24 / hours) : Number(done > 0 || dueAt < end);
-    if (first >= end || (times.includes(first) && done === 0)) expected = 0;
-
-    const observed = times.filter((t) => t >= first && t < now && !downtimes.some(holds(t)));
-    const online = observed.filter((t) => !spells.filter(holds(t)).some(({ slot }) => slot === 0));
-    const slots = new Set(times.flatMap((t) => spells.filter(holds(t))).map(({ slot }) => slot));
-    slots.delete(0);
-    const credited = Math.min(done, expected);
-    return [date, done, credited, expected, observed.length, online.length, slots.size];
-  });
+/** The user sees both stores, so the summaries are of the two together. */
+function addStores(days) {
+  const byDate = new Map();
+  for (const { storeId, date, ...counts } of days) {
+    if (!byDate.has(date)) byDate.set(date, { date });
+    const total = byDate.get(date);
+    for (const [name, count] of Object.entries(counts)) total[name] = (total[name] ?? 0) + count;
+  }
+  return [...byDate.values()];
 }
 
-const toRow = (summary) => [
-  ...[summary.date, summary.cleaningsDone, summary.cleaningsCredited, summary.cleaningsExpected],
-  ...[summary.observedMs / STEP, summary.onlineMs / STEP, summary.expiredSlots],
-];
+const toDay = ({ cleaningsDone, cleaningsExpected, cleaningsCredited, ...summary }) => ({
+  ...{ done: cleaningsDone, expected: cleaningsExpected, credited: cleaningsCredited },
+  ...{ offlineMs: summary.observedMs - summary.onlineMs, ...summary },
+});
 
-test('the stored figures equal a plain recomputation from the events', async () => {
-  const holds = async (start, timezone, cleaningIntervalHours, steps) => {
+test('stored figures equal those from the events, and a count of every step', async () => {
+  const holds = async (start, timezone, cleaningIntervalHours, openHours, steps) => {
     const endings = [];
-    const details = { timezone, cleaningIntervalHours };
+    const details = { storeNumber: '1', timezone, cleaningIntervalHours, openHours };
     const options = { start, machines: [{ id: 'M', ...details }] };
     const world = await startWorld({ after: (end) => endings.push(end) }, options);
     try {
-      const edits = [{ at: -Infinity, ...details }];
       for (const step of steps) {
-        await perform(world, step, edits);
+        await perform(world, step);
         // A session ends after 30 days without use.
         if (step.kind === 'wait') await world.phone.get('/preferences');
       }
-      await world.service.engine.catchUp();
-      const wanted = await recompute(world, edits);
-      for (const days of [wanted, wanted.slice(-4, -2), wanted.slice(-1)]) {
-        const summaries = await summariesOf(world, days[0][0], days.at(-1)[0]);
-        assert.deepEqual(summaries.map(toRow), days);
-      }
+      // After a downtime, machines have 10 minutes to say what they did.
+      world.clock.advance(STEP);
+      const now = world.clock.now();
+      const [from, today] = [now - 25 * DAY, now].map((time) => dateAt(time, timezone));
+      const paths = [`/daily-summaries?from=${from}&to=${today}`, '/compliance/offenders?days=30'];
+      const read = () => Promise.all(paths.map((path) => figures(world, path)));
+      const stored = await read();
+      await world.database.write((tx) => markStale(tx, [{ machineId: 'M', at: 0 }]));
+      assert.deepEqual(await read(), stored);
+
+      const times = { from: Date.parse(start) - 6 * DAY, now, step: STEP };
+      const counted = countByMinute(await readPast(world), times).days;
+      const days = stored[0].summaries.filter(({ date }) => date < today).map(toDay);
+      assert.deepEqual(
+        asLines(days),
+        asLines(addStores(counted.filter(({ date }) => date >= from))),
+      );
     } finally {
       for (const end of endings) await end();
     }
   };
-  const property = fc.asyncProperty(fc.constantFrom(...STARTS), zone, interval, actions, holds);
+  const [start, hours] = [fc.constantFrom(...STARTS), fc.constantFrom(null, '06:00-23:00')];
+  const property = fc.asyncProperty(start, zone, interval, hours, actions, holds);
   await fc.assert(property, { seed: 5, numRuns: RUNS, endOnFailure: true });
 });

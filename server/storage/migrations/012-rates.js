@@ -1,8 +1,70 @@
 import { sql } from 'kysely';
+import { clustered, index, partOf, required, zero } from './columns.js';
 
-export async function up(db) {
-  await sql`create view spells as
-    select "machineId", coalesce(slot, 0) as slot, "startedAt", "endedAt" from problems
-    where type in ('offline', 'flavor_expired')
-      and ("endedAt" is null or "endedAt" > "startedAt")`.execute(db);
+const YEAR_2010 = Date.parse('2010-01-01T00:00:00Z');
+
+async function createTallies(db, dialect) {
+  // One placement's figures for 8 local days. They can be worked out again from its events.
+  await db.schema
+    .createTable('tallyBlocks')
+    .addColumn('placementId', 'bigint', partOf('placements.id'))
+    .addColumn('block', 'integer', required)
+    .addColumn('tallies', 'text', required)
+    .addPrimaryKeyConstraint('tallyBlocks_key', ['placementId', 'block'])
+    .$call(clustered(dialect))
+    .execute();
+
+  // How far a machine's blocks can be trusted, and which of today's figures grow with time.
+  await db.schema
+    .createTable('tallyStates')
+    .addColumn('machineId', 'text', (column) => partOf('machines.id')(column).primaryKey())
+    .addColumn('goodUntil', 'bigint', required)
+    .addColumn('talliedAt', 'bigint', zero)
+    .addColumn('growing', 'text')
+    .$call(clustered(dialect))
+    .execute();
+  await sql`insert into "tallyStates" ("machineId", "goodUntil")
+    select id, 0 from machines`.execute(db);
+  await index(db, 'tallyStates', 'stale', ['goodUntil', 'machineId']).execute();
+  await index(db, 'tallyStates', 'time', ['talliedAt']).execute();
+
+  // Finds a machine's recent faults without reading its earlier ones.
+  await sql`create index problems_faults
+    on problems ("machineId", coalesce("endedAt", 9007199254740991))
+    where type in ('offline', 'cleaning_overdue', 'flavor_empty', 'flavor_expired')`.execute(db);
+}
+
+const createRemarks = (db, dialect) =>
+  db.schema
+    .createTable('remarks')
+    .addColumn('machineId', 'text', partOf('machines.id'))
+    .addColumn('id', 'text', required)
+    .addColumn('placementId', 'bigint', partOf('placements.id'))
+    .addColumn('day', 'integer', required)
+    .addColumn('text', 'text', required)
+    .addColumn('at', 'bigint', required)
+    // The name outlives its user.
+    .addColumn('userId', 'text', required)
+    .addColumn('name', 'text', required)
+    .addPrimaryKeyConstraint('remarks_key', ['machineId', 'userId', 'id'])
+    .$call(clustered(dialect))
+    .execute();
+
+// Format 1 took a first report dated 1970 for the start of service, and the decades since for an
+// outage. Service began when that outage ended.
+const mendFirstHeartbeats = (db) =>
+  sql`update "machineStates" set "firstHeartbeat" = coalesce(
+      (select min("endedAt") from problems where problems."machineId" = "machineStates"."machineId"
+        and type = 'offline' and "endedAt" >= ${sql.lit(YEAR_2010)}),
+      "updatedAt", "firstHeartbeat")
+    where "firstHeartbeat" < ${sql.lit(YEAR_2010)}`.execute(db);
+
+export async function up(db, dialect) {
+  for (const table of ['tallyBlocks', 'staleTallies', 'pastSchedules']) {
+    await db.schema.dropTable(table).execute();
+  }
+  await mendFirstHeartbeats(db);
+  await createTallies(db, dialect);
+  await createRemarks(db, dialect);
+  await index(db, 'remarks', 'placement', ['placementId']).execute();
 }

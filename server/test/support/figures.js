@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
+import { parse } from 'csv-parse/sync';
 import { MINUTE, toIso } from '../../../rules/time/units.js';
 import { refreshTallies } from '../../compliance/refreshTallies.js';
+
+/** A time of January 2027 in Chicago, where the machines are unless a test says otherwise. */
+export const jan = (day, clock = '12:00') =>
+  `2027-01-${String(day).padStart(2, '0')}T${clock}:00-06:00`;
 
 export const cleaning = (at, result = 'complete') => ({ at, durationMin: 10, result });
 
@@ -16,6 +21,9 @@ export async function beat(world, machineId, from, to = world.at()) {
   while (reports.length > 0) await world.report(reports.splice(0, 1000));
 }
 
+/** Moves the clock on to an ISO time, without running the jobs. */
+export const passUntil = (world, time) => world.clock.advance(Date.parse(time) - world.clock.now());
+
 /** A reply, which must be the same from the events as from the stored tallies. */
 export async function figures(world, path, client = world.phone) {
   const fromEvents = await client.get(path);
@@ -27,12 +35,18 @@ export async function figures(world, path, client = world.phone) {
 export const summariesOf = async (world, from, to = from, client) =>
   (await figures(world, `/daily-summaries?from=${from}&to=${to}`, client)).summaries;
 
-/** Such as "1/1": credited of expected, for each summary. */
+/** Such as "1/1": credited of judged, for each summary. */
 export const scores = (summaries) =>
-  summaries.map((each) => `${each.cleaningsCredited}/${each.cleaningsExpected}`);
+  summaries.map((each) => `${each.cleaningsCredited}/${each.cleaningsJudged}`);
 
-export const logOf = async (world, machineId, from, to) =>
-  (await world.phone.call('POST', '/cleaning-log', { from, to, machineIds: [machineId] }))
-    .machines[0];
+export const logOf = async (world, machineId, from, to, client = world.phone) =>
+  (await client.call('POST', '/cleaning-log', { from, to, machineIds: [machineId] })).machines[0];
 
-export const outcomesOf = async (...args) => (await logOf(...args)).days.map((day) => day.outcome);
+export const statusesOf = async (...args) =>
+  (await logOf(...args)).days.map((day) => day.status).join(' ');
+
+export const rowsOf = (csv) => parse(csv, { bom: true, columns: true });
+
+/** The rows of the CSV file that a query asks for. */
+export const csvOf = async (client, query) =>
+  rowsOf(await client.get(`/cleaning-log.csv?${new URLSearchParams(query)}`));

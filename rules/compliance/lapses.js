@@ -1,0 +1,88 @@
+import { OFFLINE_AFTER } from '../detection/connectivity.js';
+import { OVERDUE_AFTER } from '../machines/cleaning.js';
+import { DAY, HOUR } from '../time/units.js';
+import { between, subtract, toStretch, union } from './stretches.js';
+
+/** Senders keep what they could not deliver, but they cannot be expected to for longer than this. */
+export const LONGEST_KEPT_BACKLOG = DAY;
+
+export const counts = ({ result, withdrawnAt }) => result === 'complete' && !withdrawnAt;
+
+/**
+ * A machine's time in service: stretches within one `placement` each. One `isFresh` unless it
+ * carries straight on from the one before, at the same store.
+ */
+export function serviceOf({ placements, pauses, firstHeartbeat }) {
+  if (firstHeartbeat === null) return [];
+  const paused = union(pauses);
+  const service = [];
+  let accountSince = -Infinity;
+  placements.forEach((placement, index) => {
+    const hasNewAccount = index > 0 && placements[index - 1].accountId !== placement.accountId;
+    if (hasNewAccount) accountSince = placement.startedAt;
+    const heard = between([toStretch(placement)], firstHeartbeat, Infinity);
+    for (const { start, end } of subtract(heard, paused)) {
+      const last = service.at(-1);
+      const isFresh = last?.end !== start || last.placement.storeId !== placement.storeId;
+      service.push({ start, end, placement, accountSince, isFresh });
+    }
+  });
+  return service;
+}
+
+/**
+ * Yields `{dueAt, storeId}` for each cleaning that stayed due for 4 hours in service, between the
+ * cleanings at `cleanedAt` and `nextAt`. What fell due out of service falls due on the return.
+ */
+function* lapsesBetween(cleanedAt, nextAt, service, firstHeartbeat) {
+  let countedFrom;
+  let stillDueFrom;
+  for (const { start, end, placement, accountSince, isFresh } of service) {
+    if (end <= cleanedAt) continue;
+    if (start > nextAt) return;
+    if (isFresh || countedFrom === undefined) {
+      countedFrom = cleanedAt > accountSince ? cleanedAt : Math.max(firstHeartbeat, accountSince);
+      stillDueFrom = Infinity;
+    }
+    const interval = placement.cleaningIntervalHours * HOUR;
+    let dueAt = Math.max(countedFrom + interval, Math.min(stillDueFrom, start));
+    for (; dueAt + OVERDUE_AFTER <= Math.min(nextAt, end - 1); dueAt += interval) {
+      yield { dueAt, storeId: placement.storeId };
+      countedFrom = dueAt;
+    }
+    stillDueFrom = dueAt;
+  }
+}
+
+/**
+ * The lapses that fall due from `since` until `until`, and the cleanings that ended one. Each has a
+ * `state`: it `lapsed`, it is `coming` unless the machine is cleaned, or its cleaning may have been
+ * done while the service was down, so that it is `awaited` or, after a long downtime, `unknown`.
+ */
+export function findLapses(past, service, { since, until }, { now, down }) {
+  const stateOf = ({ dueAt }, cleanedAt, next) => {
+    const overdueAt = dueAt + OVERDUE_AFTER;
+    if (overdueAt > now) return 'coming';
+    for (const { start, end } of down) {
+      if (cleanedAt > start || overdueAt < start) continue;
+      const wasDownThroughout = start <= dueAt && overdueAt <= end;
+      if (wasDownThroughout && end - start > LONGEST_KEPT_BACKLOG) return 'unknown';
+      if (!next && now < end + OFFLINE_AFTER) return 'awaited';
+    }
+    return 'lapsed';
+  };
+
+  const lapses = [];
+  const lapseEndedBy = new Map();
+  let cleanedAt = past.cleanedBefore ?? -Infinity;
+  for (const next of [...past.cleanings.filter(counts), null]) {
+    const nextAt = next?.at ?? until + OVERDUE_AFTER;
+    for (const lapse of lapsesBetween(cleanedAt, nextAt, service, past.firstHeartbeat)) {
+      lapse.state = stateOf(lapse, cleanedAt, next);
+      if (lapse.dueAt >= since) lapses.push(lapse);
+      if (lapse.state === 'lapsed') lapseEndedBy.set(next, lapse);
+    }
+    cleanedAt = nextAt;
+  }
+  return { lapses, lapseEndedBy };
+}

@@ -1,0 +1,135 @@
+// The figures as docs/compliance.md words them, found by looking at every minute in turn. It shares
+// no code with the rules. Every time must lie on a whole `step`, and intervals be 4 hours or more.
+
+const HOUR = 3_600_000;
+const GRACE = 4 * HOUR;
+const QUARTER = HOUR / 4;
+
+const formats = new Map();
+const readings = new Map();
+
+/** The local date and hour, by asking Intl once for each quarter of an hour. */
+function wallClock(time, timeZone) {
+  const key = `${timeZone} ${Math.floor(time / QUARTER)}`;
+  if (!readings.has(key)) {
+    const style = { timeZone, dateStyle: 'short', timeStyle: 'short' };
+    if (!formats.has(timeZone)) formats.set(timeZone, new Intl.DateTimeFormat('sv-SE', style));
+    const [date, clock] = formats.get(timeZone).format(time).split(' ');
+    readings.set(key, { date, hour: Number(clock.slice(0, 2)) });
+  }
+  return readings.get(key);
+}
+
+export const dateAt = (time, zone) => wallClock(time, zone).date;
+
+const holds = (time) => (each) => each.startedAt <= time && time < (each.endedAt ?? Infinity);
+
+function isOpen({ openHours, timezone }, time) {
+  if (!openHours) return true;
+  const [opens, closes] = openHours.split('-').map((clock) => Number(clock.slice(0, 2)));
+  const { hour } = wallClock(time, timezone);
+  return opens <= hour && hour < closes;
+}
+
+function stepsOfDay(time, zone, step) {
+  const key = `${zone} ${dateAt(time, zone)} ${step}`;
+  if (!readings.has(key)) {
+    let steps = 0;
+    for (let t = time - 26 * HOUR; t < time + 26 * HOUR; t += step) {
+      if (dateAt(t, zone) === dateAt(time, zone)) steps++;
+    }
+    readings.set(key, steps);
+  }
+  return readings.get(key);
+}
+
+const newDay = ({ storeId, timezone }, date) => ({
+  ...{ storeId, date, timezone, done: 0, lapses: 0, observedMs: 0, offlineMs: 0 },
+  ...{ intervals: 0, most: 0, firstWasOnTime: undefined, expired: new Set() },
+});
+
+/** Returns `{days, wasEverOverdue}`: the figures of each store's days that are over. */
+export function countByMinute(past, { from, now, step = 60_000 }) {
+  const { firstHeartbeat, placements, pauses, problems = [], downtimes = [] } = past;
+  const cleanings = past.cleanings.filter((c) => c.result === 'complete' && !c.withdrawnAt);
+  const placeAt = (time) => placements.find(holds(time));
+  const servesAt = (time) =>
+    time >= (firstHeartbeat ?? Infinity) && !pauses.some(holds(time)) ? placeAt(time) : undefined;
+  const has = (time, type, slot) =>
+    problems.some((each) => each.type === type && each.slot === slot && holds(time)(each));
+
+  const days = new Map();
+  function dayAt(time) {
+    const place = placeAt(time);
+    const date = dateAt(time, place.timezone);
+    const key = `${place.storeId} ${date}`;
+    if (!days.has(key)) days.set(key, newDay(place, date));
+    return Object.assign(days.get(key), { timezone: place.timezone });
+  }
+
+  let [cleanedAt, countedFrom, lapsedAt, account] = [firstHeartbeat, firstHeartbeat, null, null];
+  let wasEverOverdue = false;
+  function wasDueThroughout(time, { storeId, cleaningIntervalHours }) {
+    if (time < countedFrom + cleaningIntervalHours * HOUR + GRACE) return false;
+    for (let t = time - GRACE; t <= time; t += step) {
+      const place = servesAt(t);
+      if (place?.storeId !== storeId) return false;
+      if (t < countedFrom + place.cleaningIntervalHours * HOUR) return false;
+    }
+    return true;
+  }
+
+  for (let time = from; time <= now; time += step) {
+    const [place, serving] = [placeAt(time), servesAt(time)];
+    if (place && account && place.accountId !== account) cleanedAt = Math.max(time, firstHeartbeat);
+    account = place?.accountId ?? account;
+    if (serving) {
+      if (servesAt(time - step)?.storeId !== serving.storeId) countedFrom = cleanedAt;
+      wasEverOverdue ||= time >= cleanedAt + serving.cleaningIntervalHours * HOUR + GRACE;
+      if (wasDueThroughout(time, serving)) {
+        countedFrom = time - GRACE;
+        dayAt(countedFrom).lapses++;
+        lapsedAt = serving.storeId;
+      }
+      const day = dayAt(time);
+      const aDay = 24 / serving.cleaningIntervalHours;
+      day.intervals += aDay / stepsOfDay(time, serving.timezone, step);
+      day.most = Math.max(day.most, 1, Math.floor(aDay));
+      if (isOpen(serving, time) && !downtimes.some(holds(time))) {
+        day.observedMs += step;
+        if (has(time, 'offline', null)) day.offlineMs += step;
+      }
+      for (const slot of [1, 2]) {
+        if (has(time, 'flavor_expired', slot) && !has(time, 'flavor_empty', slot)) {
+          day.expired.add(slot);
+        }
+      }
+    }
+    for (let left = cleanings.filter(({ at }) => at === time).length; left > 0; left--) {
+      if (place) dayAt(time).done++;
+      if (place) dayAt(time).firstWasOnTime ??= lapsedAt !== place.storeId;
+      [cleanedAt, countedFrom, lapsedAt] = [time, time, null];
+    }
+  }
+
+  const isOver = ({ date, timezone }) => date < dateAt(now, timezone);
+  const figures = [...days.values()].filter(isOver).map((day) => {
+    const { storeId, date, done, lapses, observedMs, offlineMs } = day;
+    const whole = Math.floor(day.intervals + 1e-6);
+    const expected = Math.min(day.most, Math.max(whole, lapses + (day.firstWasOnTime ? 1 : 0)));
+    const credited = Math.max(0, expected - lapses);
+    const expiredSlots = day.expired.size;
+    return { storeId, date, done, expected, credited, lapses, observedMs, offlineMs, expiredSlots };
+  });
+  return { days: figures, wasEverOverdue };
+}
+
+const keyOf = ({ storeId, date }) => `${storeId} ${date}`;
+const FIGURES = 'done expected credited lapses observedMs offlineMs expiredSlots'.split(' ');
+
+/** Days as sorted lines of text, without those on which every figure is 0. */
+export const asLines = (days) =>
+  days
+    .filter((day) => FIGURES.some((figure) => day[figure] !== 0))
+    .map((day) => [keyOf(day), ...FIGURES.map((figure) => `${figure} ${day[figure]}`)].join(', '))
+    .sort();

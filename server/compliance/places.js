@@ -1,0 +1,79 @@
+import { sql } from 'kysely';
+import { countMachines, selectPlaces } from '../../rules/compliance/places.js';
+import { visiblePlacements } from '../access/visiblePlacements.js';
+import { preparedForList } from '../storage/prepared.js';
+import { takingTurns } from '../takingTurns.js';
+
+const PAGE_SIZE = 2500;
+
+const PLACEMENT_COLUMNS = ['id', 'machineId', 'storeId', 'startedAt', 'endedAt', 'timezone'].map(
+  (name) => `placements.${name}`,
+);
+const NAME_COLUMNS = ['accountId', 'accountName', 'storeNumber', 'siteName', 'territory'];
+
+// What `knownSince` in the rules reads.
+const FIRST_SIGNS = [
+  sql`(select "firstHeartbeat" from "machineStates" as state
+    where state."machineId" = placements."machineId")`.as('firstHeartbeat'),
+  sql`(select min(at) from cleanings
+    where cleanings."machineId" = placements."machineId")`.as('firstRunAt'),
+];
+
+function placesQuery({ db }, { userId, accountId, storeNumber, machineIds }) {
+  const key = userId === undefined ? 'placements.machineId' : 'seen.machineId';
+  const placements =
+    userId === undefined ? db.selectFrom('placements') : visiblePlacements(db, userId);
+  // One store's machines are found through the store, not by reading all that the user sees.
+  const inStore = db
+    .selectFrom('stores')
+    .innerJoin('placements', 'placements.storeId', 'stores.id')
+    .select('machineId')
+    .where('accountId', '=', accountId ?? '')
+    .where('storeNumber', '=', storeNumber ?? '');
+  const query = placements
+    .crossJoin('stores')
+    .whereRef('stores.id', '=', 'placements.storeId')
+    .select([...PLACEMENT_COLUMNS, ...NAME_COLUMNS])
+    .$if(accountId !== undefined, (q) => q.where('accountId', '=', accountId))
+    .$if(storeNumber !== undefined, (q) => q.where('storeNumber', '=', storeNumber))
+    .$if(accountId !== undefined && storeNumber !== undefined, (q) => q.where(key, 'in', inStore))
+    .$if(machineIds !== undefined, (q) => q.where(key, 'in', machineIds));
+  return { query, key, idKey: userId === undefined ? 'placements.id' : 'seen.placementId' };
+}
+
+/**
+ * The places (see rules/compliance/places.js) of a scope: those that `userId` may see, or without
+ * one all. It may be narrowed by `accountId`, `storeNumber` and `machineIds`.
+ */
+export async function listPlaces(database, scope, { forLog = false } = {}) {
+  const { query, key, idKey } = placesQuery(database, scope);
+  const ordered = query
+    .select(forLog ? FIRST_SIGNS : [])
+    .orderBy(key)
+    .orderBy(idKey);
+  const after = ({ machineId, id }) =>
+    ordered.where(sql`(${sql.ref(key)}, ${sql.ref(idKey)})`, '>', sql`(${machineId}, ${id})`);
+  const giveWay = takingTurns();
+  const places = [];
+  for (let page = ordered; ; page = after(places.at(-1))) {
+    const rows = await page.limit(PAGE_SIZE).execute();
+    places.push(...rows);
+    if (rows.length < PAGE_SIZE) return places;
+    await giveWay();
+  }
+}
+
+/** Those of them that lie in a span, and that the scope's `search` finds. */
+export const findPlaces = async (database, scope, span, options) =>
+  selectPlaces(await listPlaces(database, scope, options), span, scope.search);
+
+const selectInStores = preparedForList((db, ids) =>
+  db
+    .selectFrom('placements')
+    .select([...PLACEMENT_COLUMNS, ...FIRST_SIGNS])
+    .where('storeId', 'in', ids),
+);
+
+/** By store ID: how many machines it had in a span, whoever may see them. */
+export const countStoreMachines = async (database, storeIds, span) =>
+  countMachines(selectPlaces(await selectInStores(database, storeIds), span), span);
