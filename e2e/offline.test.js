@@ -59,3 +59,54 @@ browserTest(
     await banner(page).waitFor({ state: 'detached' });
   },
 );
+
+async function addNote(page, text) {
+  await button(page, 'Add note').first().click();
+  await page.getByRole('textbox', { name: 'Note' }).fill(text);
+  await button(page, 'Save note').dblclick();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
+browserTest(
+  'notes written in two tabs without the API outlive a reload, and arrive once',
+  {},
+  async ({ open }) => {
+    const [first, colleague] = [await open('/machines/BL-42'), await open('/machines/BL-42')];
+    const browser = first.context();
+    const second = await browser.newPage();
+    await second.goto('/machines/BL-42');
+    await button(second, 'Add note').first().waitFor();
+    await browser.route('**/api/**', (route) => route.abort());
+
+    await addNote(first, 'From the <b>first</b> tab');
+    await addNote(second, 'From the second tab');
+    await first.reload();
+    await shown(first, '2 changes waiting to be sent').waitFor();
+    const sent = [];
+    browser.on('response', (response) => response.url().endsWith('/notes') && sent.push(response));
+    await browser.unroute('**/api/**');
+
+    for (const page of [colleague, first, second]) {
+      await banner(page).waitFor({ state: 'detached' });
+      const timeline = page.getByTestId('timeline');
+      await shown(timeline, 'From the second tab').waitFor();
+      assert.equal(await shown(timeline, 'From the <b>first</b> tab').count(), 1);
+    }
+    assert.equal(sent.length, 2);
+  },
+);
+
+browserTest('Refresh starts afresh while requests hang', {}, async ({ server, open }) => {
+  const page = await open('/alerts');
+  await shown(page, 'No alerts').waitFor();
+  let isHanging = true;
+  await page.route('**/api/**', (route) => (isHanging ? undefined : route.fallback()));
+  await server.report(quantityReport('BL-42', 20));
+  await banner(page).waitFor();
+
+  isHanging = false;
+  await button(page, 'Refresh').click();
+
+  await shown(page, LOW).waitFor();
+  await banner(page).waitFor({ state: 'detached' });
+});

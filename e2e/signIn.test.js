@@ -72,7 +72,8 @@ browserTest(
     await other.getByText('Your session has ended').waitFor();
     await button(page, 'Sign out').click();
 
-    for (const each of [page, other]) await each.waitForFunction(() => localStorage.length === 0);
+    const isWiped = () => Object.keys(localStorage).join() === 'vmm.installation';
+    for (const each of [page, other]) await each.waitForFunction(isWiped);
     assert.deepEqual(page.problems, []);
   },
 );
@@ -96,5 +97,59 @@ browserTest(
     await waitForScreen(page, 'Dashboard');
     const other = await open('/', { user: { email, password: 'a new one, long enough' } });
     await waitForScreen(other, 'Dashboard');
+  },
+);
+
+const tokenOf = (page) =>
+  page.evaluate(() => JSON.parse(localStorage.getItem('vmm.session')).token);
+const askWith = (server, token, method) =>
+  fetch(`${server.url}/api/v1/sessions/current`, {
+    method,
+    headers: { authorization: `Bearer ${token}` },
+  });
+
+browserTest(
+  "a machine's link with an expired session leads through Sign-in to the machine",
+  {},
+  async ({ server, open }) => {
+    const page = await open();
+    const token = await tokenOf(page);
+    await page.goto('about:blank');
+    await askWith(server, token, 'DELETE');
+
+    await page.goto('/machines/BL-42');
+    await page.getByText('Your session has ended').waitFor();
+    await signIn(page, server.user);
+
+    await page.getByTestId('machine-detail').waitFor();
+    assert.equal(new URL(page.url()).pathname, '/machines/BL-42');
+    await button(page, 'Back').click();
+    await waitForScreen(page, 'Dashboard');
+  },
+);
+
+browserTest('a sign-out made offline ends the session later', {}, async ({ server, open }) => {
+  const page = await open('/settings');
+  const token = await tokenOf(page);
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await page.context().setOffline(true);
+  await button(page, 'Sign out').click();
+  await page.getByRole('textbox', { name: 'E-mail' }).waitFor();
+  assert.equal((await askWith(server, token, 'GET')).status, 200);
+
+  await page.context().setOffline(false);
+
+  await page.waitForFunction(() => !localStorage.getItem('vmm.ended'));
+  assert.equal((await askWith(server, token, 'GET')).status, 401);
+});
+
+browserTest(
+  'a broken link opens the app, and no code is offered without e-mail',
+  {},
+  async ({ open }) => {
+    const page = await open('/machines/%E0%A4%A', { user: null });
+    await button(page, 'Use a one-time code').click();
+    await page.getByText('This server sends no e-mail').waitFor();
+    assert.equal(await button(page, 'E-mail me a code').count(), 0);
   },
 );

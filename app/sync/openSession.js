@@ -92,6 +92,9 @@ export default async function openSession({ credentials, services, state, onExpi
     return saving;
   }
 
+  const saveIfDue = () =>
+    Math.abs(clock() - savedAt) >= saveInterval(state.getState().byId.size) && save();
+
   /** What the server accepted before a pull began is in its reply. */
   async function pull(name) {
     const held = outbox.edits().filter((e) => e.status === 'accepted' && copyOf(e) === name);
@@ -117,12 +120,14 @@ export default async function openSession({ credentials, services, state, onExpi
     },
     // A failure here only leaves an old notification until the next sync.
     tray: () => Promise.allSettled([tidyTray({ api, gateway })]),
-    inbox: () => pull('inbox'),
-    preferences: () => pull('preferences'),
+    inbox: () => pull('inbox').then(saveIfDue),
+    async preferences() {
+      const before = copies.preferences.snapshot();
+      await pull('preferences');
+      if (copies.preferences.snapshot() !== before) await save();
+    },
   };
-  const afterRun = () =>
-    Math.abs(clock() - savedAt) >= saveInterval(state.getState().byId.size) && save();
-  const routine = createSyncRoutine({ steps, afterRun, api, signal, publish, state });
+  const routine = createSyncRoutine({ steps, api, signal, publish, state });
 
   /** Shows at once. Resolves when it is stored and has had its first chance to be sent. */
   async function edit(kind, given) {

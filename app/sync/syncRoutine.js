@@ -18,7 +18,7 @@ const PULLS = ['fleet', 'inbox', 'preferences'];
  * name, which has nothing to notify, and `user` when someone is waiting and should hear of a
  * failure even if it is not the first.
  */
-export default function createSyncRoutine({ steps, afterRun, api, signal, publish, state }) {
+export default function createSyncRoutine({ steps, api, signal, publish, state }) {
   let current = null;
 
   async function run(reasons) {
@@ -54,7 +54,6 @@ export default function createSyncRoutine({ steps, afterRun, api, signal, publis
     const isNews = reasons.includes('user') || !before.error;
     if (error && isServerFault(error) && isNews) publish({ toast: { text: SERVER_FAULT } });
     publish({ error, isFailing: PULLS.some((name) => failures.has(name)), isSyncing: false });
-    await afterRun();
   }
 
   let last = Promise.resolve();
