@@ -1,7 +1,8 @@
 // A grant is `{userId, scope, isException, version}`. Its scope is a text that these spell.
 
 export const ALL = 'all';
-export const territoryKey = (territory) => territory?.toLowerCase() ?? null;
+export const territoryKey = (territory) =>
+  territory?.normalize('NFKC').toLowerCase().replace(/\.$/, '') ?? null;
 export const accountScope = (accountId) => `account ${accountId}`;
 // Neither an account ID nor a store number can hold a line break.
 export const storeScope = ({ accountId, storeNumber }) => `store ${accountId}\n${storeNumber}`;

@@ -12,7 +12,8 @@ const describeMove = ({ machine, before, changesHands }) =>
   `${machine.id}: from ${storeName(before)} to ${storeName(machine)}` +
   (changesHands ? ' (another account, so its access code is replaced)' : '');
 
-function tellTerritories({ regrouped, emptied }, verb) {
+function tellTerritories({ regrouped, territories: { founded, emptied } }, verb) {
+  if (founded.length > 0) tell(`New territories: ${few(founded)}.`);
   const routeOf = (store) =>
     `from ${store.formerTerritory ?? 'none'} to ${store.territory ?? 'none'}`;
   for (const [route, stores] of groupBy(regrouped, routeOf)) {

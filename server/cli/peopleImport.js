@@ -1,3 +1,4 @@
+import { readScope } from '../../rules/access/grants.js';
 import { unwatchedMachineIds } from '../access/accessLists.js';
 import { readDirectory } from '../fleet/directory.js';
 import { readPeopleFile } from '../fleet/peopleFile.js';
@@ -13,29 +14,26 @@ import {
 } from './importing.js';
 import { count, few, printSecrets, progress, tell } from './output.js';
 
+const isWide = (scope) => ['all', 'account'].includes(readScope(scope).kind);
+
 async function tellPeople(database, plan, options) {
   const directory = await readDirectory(database);
-  const linesOf = (people, list) =>
-    people
-      .filter((person) => person[list].length > 0)
-      .map(
-        (person) => `${person.email}: ${few(person[list].map((s) => describeScope(s, directory)))}`,
-      );
-  const [verb, known] = [
-    options.dryRun ? 'Would give' : 'Gave',
-    plan.filter(({ isNew }) => !isNew),
-  ];
-  tellList(`${verb} grants to`, 'user', linesOf(options.dryRun ? plan : known, 'gains'));
-  tellList(
-    `${options.dryRun ? 'Would take' : 'Took'} grants from`,
-    'user',
-    linesOf(known, 'losses'),
-  );
-  tellList(
-    'Grants that the file lacks stay, unless you add --replace, with',
-    'user',
-    linesOf(known, 'kept'),
-  );
+  const describe = (scopes) => few(scopes.map((scope) => describeScope(scope, directory)));
+  function tellScopes(heading, people, list) {
+    const own = people.filter((person) => person[list].length > 0);
+    const lines = own.map((person) => `${person.email}: ${describe(person[list])}`);
+    tellList(heading, 'user', lines);
+  }
+  const known = plan.filter(({ isNew }) => !isNew);
+  if (options.dryRun) tellScopes('Would give grants to', plan, 'gains');
+  else {
+    // An empty store cell gives a whole account, which should not go unseen.
+    const wide = plan.filter(({ isNew, gains }) => isNew && gains.some(isWide));
+    tellScopes('Gave whole accounts to', wide, 'gains');
+    tellScopes('Gave more grants to', known, 'gains');
+  }
+  tellScopes(`${options.dryRun ? 'Would take' : 'Took'} grants from`, known, 'losses');
+  tellScopes('Without --replace, grants that the file lacks stay with', known, 'kept');
   const without = plan.filter(({ scopes, kept }) => scopes.size + kept.length === 0);
   if (without.length > 0) {
     tell(

@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import { invalidInput } from '../errors.js';
-import { Fault, tidy } from './cells.js';
+import { Fault, readId, tidy } from './cells.js';
 
 // Reads a CSV file as spreadsheets save it. A column is `{field, read, required, blank, headers,
 // looseHeaders}`. `blank` is what an empty cell means, and without it a required column's is a fault.
@@ -65,6 +65,12 @@ function readRecords(text, { line, delimiter }) {
   }
 }
 
+// Some programs write every whole number as 12.0. Beside a 12.5, though, it is meant.
+function dropPointZeros(lines, index) {
+  if (lines.some((cells) => /^\d+[.,]\d*[1-9]\d*$/.test(cells[index]))) return;
+  for (const cells of lines) cells[index] &&= cells[index].replace(/^(\d+)[.,]00?$/, '$1');
+}
+
 /** `columns` are those that the file has, each with its `index`. */
 function readRow(cells, columns, { names }) {
   const row = {};
@@ -94,6 +100,7 @@ export function parseTable(text, allColumns) {
     .filter(({ index }) => index >= 0);
   const records = [];
   const lines = readRecords(text, header);
+  for (const { index, read } of columns) if (read === readId) dropPointZeros(lines, index);
   let nextLine = header.line + 1;
   for (const cells of lines) {
     const line = nextLine;

@@ -1,7 +1,7 @@
 import { territoryKey } from '../../rules/access/grants.js';
 import { invalidInput, notFound } from '../errors.js';
 import { groupBy } from '../groupBy.js';
-import { accountIdFor, storeName, withoutZeros } from './names.js';
+import { accountIdFor, bareNumber, storeName } from './names.js';
 import { listStores } from './storeTable.js';
 
 const HINTS_SHOWN = 20;
@@ -16,7 +16,7 @@ class Directory {
   constructor(stores) {
     this.accountNames = new Map(stores.map((store) => [store.accountId, store.accountName]));
     this.idsByName = groupBy(this.accountNames, ([, name]) => accountIdFor(name));
-    this.storesByNumber = groupBy(stores, ({ storeNumber }) => withoutZeros(storeNumber));
+    this.storesByNumber = groupBy(stores, ({ storeNumber }) => bareNumber(storeNumber));
     this.territories = new Map(stores.map(({ territory }) => [territoryKey(territory), territory]));
     this.territories.delete(null);
   }
@@ -42,11 +42,11 @@ class Directory {
     throw notFound(`No machine has the account ID ${text}.${known}`);
   }
 
-  /** The account and a number's leading zeros may be left out, as long as only one store fits. */
+  /** The account may be left out and the number reformatted, as long as only one store fits. */
   store(account, typed) {
     const accountId = account === undefined ? undefined : this.account(account);
     const numbered = (number) =>
-      (this.storesByNumber.get(withoutZeros(number)) ?? []).filter(
+      (this.storesByNumber.get(bareNumber(number)) ?? []).filter(
         (store) => store.accountId === (accountId ?? store.accountId),
       );
     const number = numbered(typed).length > 0 ? typed : typed.replace(/^(store)? ?#? ?/i, '');

@@ -5,10 +5,10 @@ import { groupBy } from '../groupBy.js';
 import { refuseFaults } from './faults.js';
 import { withAccounts } from './importAccounts.js';
 import { MACHINE_FIELDS } from './machineTable.js';
-import { storeName, withoutZeros } from './names.js';
+import { bareNumber, storeName } from './names.js';
 
 const NO_FLEET = { machines: [], stores: [] };
-const AS_TEXT = 'Format the column as text';
+const AS_TEXT = 'as a spreadsheet would reformat it. Format the column as text';
 
 function indexFleet({ machines, stores }, rows) {
   const listed = new Set(rows.map(({ id }) => id));
@@ -22,23 +22,22 @@ function indexFleet({ machines, stores }, rows) {
   };
 }
 
-/** A spreadsheet drops leading zeros on saving, which would make a twin of a known machine. */
+/** A spreadsheet reformats numbers on saving, which would make a twin of a known machine. */
 function findTwinMachines(rows, { unlisted, machineById }, faults) {
   const keyOf = ({ id, storeNumber, accountId }) =>
-    [withoutZeros(id), withoutZeros(storeNumber), accountId].join('\n');
-  const withZeros = unlisted.filter(({ id }) => id.startsWith('0'));
-  const padded = new Map(withZeros.map((machine) => [keyOf(machine), machine.id]));
-  for (const row of padded.size > 0 ? rows : []) {
-    if (row.id.startsWith('0') || machineById.has(row.id) || !padded.has(keyOf(row))) continue;
+    [bareNumber(id), bareNumber(storeNumber), accountId].join('\n');
+  const alike = new Map(unlisted.map((machine) => [keyOf(machine), machine.id]));
+  for (const row of alike.size > 0 ? rows : []) {
+    if (machineById.has(row.id) || !alike.has(keyOf(row))) continue;
     faults.add(
-      `${row.id} looks like machine ${padded.get(keyOf(row))} of the same store without its ` +
-        `leading zeros. ${AS_TEXT}, or list both if they are two machines.`,
+      `${row.id} looks like machine ${alike.get(keyOf(row))} of the same store, ${AS_TEXT}, ` +
+        'or list both if they are two machines.',
     );
   }
 }
 
 function findTwinStores(rowsAt, { machineById, storeAt }, faults) {
-  const keyOf = ({ accountId, storeNumber }) => `${accountId}\n${withoutZeros(storeNumber)}`;
+  const keyOf = ({ accountId, storeNumber }) => `${accountId}\n${bareNumber(storeNumber)}`;
   const alike = new Map([...storeAt.values()].map((store) => [keyOf(store), store]));
   for (const [scope, own] of rowsAt) {
     const twin = !storeAt.has(scope) && alike.get(keyOf(own[0]));
@@ -47,8 +46,8 @@ function findTwinStores(rowsAt, { machineById, storeAt }, faults) {
       machineById.has(id) && storeScope(machineById.get(id)) === storeScope(twin);
     if (rowsAt.has(storeScope(twin)) && !own.some(comesFromTwin)) continue;
     faults.add(
-      `Store ${own[0].storeNumber} looks like ${storeName(twin)} but for its leading zeros. ` +
-        `${AS_TEXT}, or add --correct if the new number is right.`,
+      `Store ${own[0].storeNumber} looks like ${storeName(twin)}, ${AS_TEXT}, ` +
+        'or add --correct if the new number is right.',
     );
   }
 }
@@ -106,7 +105,7 @@ function toChanges(machine, before, corrects) {
  *
  * `changes` are `{machine, before, isAdded, move, isCorrection, changesHands}`, store by store, with
  * machines that the file lacks but whose store changes. `regrouped` are stores with a
- * `formerTerritory`, and `emptied` are the territories that lose their last store.
+ * `formerTerritory`, and `territories` has the names of those `founded` and `emptied`.
  */
 export function planImport(fileRows, fleet = NO_FLEET, { corrects = false } = {}) {
   const faults = new Set();
@@ -136,11 +135,15 @@ export function planImport(fileRows, fleet = NO_FLEET, { corrects = false } = {}
     }
   }
   refuseFaults([...faults]);
-  const emptied = new Set(regrouped.map(({ formerTerritory }) => formerTerritory));
-  for (const territory of [null, ...territoryAt.values()]) emptied.delete(territory);
+  const before = new Set([null, ...fleet.stores.map(({ territory }) => territory)]);
+  const after = new Set([null, ...territoryAt.values()]);
+  const territories = {
+    founded: [...after].filter((territory) => !before.has(territory)),
+    emptied: [...before].filter((territory) => !after.has(territory)),
+  };
   const listedChanges = changes.filter(({ machine }) => known.listed.has(machine.id));
   const unchanged = rows.length - listedChanges.length;
-  return { changes, renamings, regrouped, emptied: [...emptied], unchanged };
+  return { changes, renamings, regrouped, territories, unchanged };
 }
 
 /** The whole machines that a fleet file's rows give, in their order, as a first import would. */

@@ -6,7 +6,12 @@ export const accountIdFor = (accountName) =>
     .match(/[\p{L}\p{M}\p{N}]+/gu)
     ?.join('-') ?? accountName;
 
-/** What is left of a number that a spreadsheet has saved. */
-export const withoutZeros = (text) => text.replace(/^0+(?=\d)/, '');
+/** An ID without what spreadsheets do to numbers: leading zeros, thousands marks and ".0". */
+export const bareNumber = (text) =>
+  text
+    .normalize('NFKC')
+    .replace(/^(\d+)[.,]00?$/, '$1')
+    .replace(/^\d{1,3}([ .,']\d{3})+$/, (digits) => digits.replace(/\D/g, ''))
+    .replace(/^0+(?=\d)/, '');
 
 export const storeName = ({ accountName, storeNumber }) => `${accountName} #${storeNumber}`;

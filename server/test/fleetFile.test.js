@@ -57,6 +57,7 @@ const SAME_FLEET = {
     'America/Chicago',
     '(UTC-06:00) America/Chicago (CST)',
   ),
+  'with whole numbers written as decimals': CLEAN.replace('\n10261', '\n10261.0'),
   'with short headers': CLEAN.replace(HEADER, 'Machine,Store,Account,Site,TZ'),
   'with decomposed accents': CLEAN.normalize('NFD'),
 };

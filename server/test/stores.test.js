@@ -208,6 +208,7 @@ test('rows that contradict each other or the fleet are refused, and nothing is i
   const refusals = [
     [/Store 77 looks like Corner Mart #0077/, { id: 'A', storeNumber: '77' }],
     [/Store 77 looks like/, { id: 'NEW', storeNumber: '77' }],
+    [/Store 0,077 looks like/, { id: 'A', storeNumber: '0,077' }],
     [/Store 77 looks like/, { id: 'A', storeNumber: '77' }, { id: 'B', storeNumber: '0077' }],
     [
       /one territory, but has "N" for machine C and "S"/,

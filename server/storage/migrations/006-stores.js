@@ -10,7 +10,7 @@ async function createStores(db, dialect) {
     .addColumn('accountName', 'text', required)
     .addColumn('storeNumber', 'text', required)
     .addColumn('territory', 'text')
-    // The territory in lower case, which the two databases would not work out alike.
+    // The territory as grants spell it, which the two databases would not work out alike.
     .addColumn('territoryKey', 'text')
     .addColumn('openHours', 'text')
     .addUniqueConstraint('stores_name', ['accountId', 'storeNumber'])
