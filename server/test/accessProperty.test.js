@@ -151,4 +151,4 @@ async function play(story) {
 }
 
 test('through any changes, no past log changes and nobody sees beyond their grants', () =>
-  holds(fc.asyncProperty(stories, play), STORIES));
+  holds(fc.asyncProperty(fc.noShrink(stories), play), STORIES));
