@@ -60,6 +60,7 @@ function MachineCard({ assessment, now, isSelected, isUnderStore, onOpen }) {
 
   return (
     <Card
+      testID={`card-${machine.id}`}
       tone={machineTone(assessment, isLive)}
       style={[styles.card, isSelected && styles.selected]}
     >
