@@ -1,10 +1,10 @@
 import { pastPlaceOf, toAlertRecord } from '../rules/alerts/alertRecord.js';
-import { markAlert, markRefused, markTold } from '../rules/alerts/alerts.js';
+import { markAlert, markAnswered } from '../rules/alerts/alerts.js';
 import { joinEvents } from '../rules/alerts/events.js';
 import { DEFAULT_PREFERENCES } from '../rules/alerts/preferences.js';
 import { completePlan, standingWaits } from '../rules/delivery/backlog.js';
 import {
-  answerOffer,
+  answerOffers,
   HOURLY_LIMIT,
   LEDGER_MEMORY,
   parseSummaryId,
@@ -52,6 +52,14 @@ class Inbox {
 
   dropOffer(offer) {
     for (const offers of [this.offers, this.ledger]) offers.delete(summaryIdOf(offer));
+  }
+
+  /** Records an answered offer on its alerts. */
+  settle(offer) {
+    for (const alert of offer.alertIds.flatMap((id) => this.alerts.get(id) ?? [])) {
+      this.save(markAnswered(alert, offer));
+      this.unansweredBy(offer.deviceId).delete(alert.id);
+    }
   }
 
   /** The alerts with these IDs that pass the test, `most` at most. The set loses those that fail. */
@@ -149,10 +157,8 @@ export class Inboxes {
     for (const offer of plan.lapsed) inbox.dropOffer(offer);
     for (const { offer } of plan.notifications) inbox.saveOffer(offer);
     for (const alert of plan.changed) inbox.save(alert);
-    for (const alert of plan.denied) {
-      inbox.save(markRefused(alert, device.deviceId));
-      unanswered.delete(alert.id);
-    }
+    const alertIds = plan.denied.map(({ id }) => id);
+    inbox.settle({ alertIds, deviceId: device.deviceId, refused: true });
     const alerts = plan.notifications.map((notification) => toEntry(notification, now));
     return { alerts, nextCheckAt: plan.nextCheckAt };
   }
@@ -160,15 +166,16 @@ export class Inboxes {
   /** As `PATCH /alerts`: returns the alerts that were found. IDs are numbers here. */
   updateAlerts(userId, deviceId, { ids, delivered, ...marks }, now) {
     const inbox = this.users.get(userId);
-    if (delivered !== undefined) this.#answer(inbox, ids, { deviceId, shown: delivered, now });
-    const alerts = [...new Set(ids)].flatMap((id) => inbox.alerts.get(id) ?? []);
-    for (const alert of alerts) inbox.save(markAlert(alert, marks));
-    return alerts;
-  }
-
-  /** Frees the place of a notification that the device could not show now. */
-  withdrawOffer(userId, deviceId, alertId) {
-    this.users.get(userId).dropOffer({ alertId, deviceId });
+    const found = () => [...new Set(ids)].flatMap((id) => inbox.alerts.get(id) ?? []);
+    if (delivered !== undefined) {
+      const offers = ids.flatMap((alertId) => inbox.offers.get(summaryIdOf({ alertId, deviceId })) ?? []);
+      for (const offer of answerOffers(offers, found(), { deviceId, shown: delivered, now })) {
+        inbox.saveOffer(offer);
+        inbox.settle(offer);
+      }
+    }
+    for (const alert of found()) inbox.save(markAlert(alert, marks));
+    return found();
   }
 
   #plan(alerts, request) {
@@ -181,26 +188,6 @@ export class Inboxes {
       stage === 'waiting' && waits.some((wait) => wait.type === type && wait.reason === reason);
     const others = alerts.filter((alert) => !isWaiting(alert));
     return completePlan(planFor(others), waits) ?? planFor(alerts);
-  }
-
-  #answer(inbox, ids, answer) {
-    const { deviceId, shown } = answer;
-    const unanswered = inbox.unansweredBy(deviceId);
-    const offerOf = (alertId) => inbox.offers.get(summaryIdOf({ alertId, deviceId }));
-    const carried = new Set(ids.flatMap((id) => offerOf(id)?.alertIds.slice(1) ?? []));
-    for (const id of ids) {
-      const alert = inbox.alerts.get(id);
-      if (!offerOf(id) && (carried.has(id) || alert?.toldAt !== null)) unanswered.delete(id);
-      else {
-        const offer = answerOffer(offerOf(id), alert, answer);
-        if (!offer) continue;
-        inbox.saveOffer(offer);
-        for (const member of offer.alertIds.flatMap((each) => inbox.alerts.get(each) ?? [])) {
-          inbox.save(shown ? markTold(member, offer) : markRefused(member, deviceId));
-          unanswered.delete(member.id);
-        }
-      }
-    }
   }
 
   #situationOf({ machineId, userId }) {

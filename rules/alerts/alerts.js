@@ -77,7 +77,7 @@ export function markAlert(alert, { read = alert.read, cleared = alert.cleared })
 }
 
 /** A device has shown the alert, in the notification that `offer` describes. */
-export function markTold(alert, { alertId, deviceId, shownAt }) {
+function markTold(alert, { alertId, deviceId, shownAt }) {
   if (alert.toldAt !== null) return alert;
   // While this answer was on its way, another device's round may have given up on a warning.
   const isDueElsewhere = stillMatters(alert) && REASONS[alert.reason] !== 'muted';
@@ -92,9 +92,13 @@ export function markTold(alert, { alertId, deviceId, shownAt }) {
 }
 
 /** A device could not show the alert. The others still may. */
-export function markRefused(alert, deviceId) {
+function markRefused(alert, deviceId) {
   if (CHANNELS.includes(deviceId)) return { ...alert, failedChannel: deviceId };
   return alert.stage === 'waiting'
     ? hold(alert, { reason: 'not_allowed', until: Infinity })
     : alert;
 }
+
+/** For an alert in an offer that its device has answered. */
+export const markAnswered = (alert, offer) =>
+  offer.refused ? markRefused(alert, offer.deviceId) : markTold(alert, offer);

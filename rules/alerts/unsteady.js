@@ -3,7 +3,7 @@ import { HOUR } from '../time/units.js';
 
 /** A problem is unsteady from this onset on, if it and those before it came within `STEADY_AFTER`. */
 const UNSTEADY_ONSET = 3;
-/** It is steady again once it has stayed away for this long. */
+/** It is steady again once it has stayed away, or stayed, for this long. */
 export const STEADY_AFTER = 2 * HOUR;
 
 export const isUnsteady = ({ onset }) => onset >= UNSTEADY_ONSET;
@@ -21,6 +21,7 @@ export function countOnset({ type, slot }, at, alerts) {
     problem.endedAt > at - STEADY_AFTER;
   const earlier = TYPES[type].keeps ? alerts.filter(({ members }) => members.some(cameBefore)) : [];
   const last = earlier.at(-1)?.members.find(cameBefore);
-  if (last && isUnsteady(last)) return { onset: last.onset + 1, follows: earlier.at(-1) };
+  const wasBrief = last && last.problem.endedAt - earlier.at(-1).createdAt < STEADY_AFTER;
+  if (wasBrief && isUnsteady(last)) return { onset: last.onset + 1, follows: earlier.at(-1) };
   return { onset: 1 + earlier.filter(({ createdAt }) => createdAt >= at - STEADY_AFTER).length };
 }

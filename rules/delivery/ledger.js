@@ -44,14 +44,22 @@ export const newOffer = (lead, alertIds, { deviceId, isNews, now }) => ({
 });
 
 /**
- * The offer with a device's answer, or null if the answer changes nothing. A confirmation is final.
- * A device may also answer for an `alert` that it was never offered.
+ * The offers to store when a device answers for some `alerts`. `offers` are those of its own that
+ * they lead. Answering again changes nothing, and a confirmation is final. An alert that was never
+ * offered to the device counts as a notification of its own.
  */
-export function answerOffer(offer, alert, { deviceId, shown, now }) {
-  if (offer && (offer.shownAt !== null || (offer.refused && !shown))) return null;
-  const open =
-    offer ?? newOffer(alert, [alert.id], { deviceId, isNews: alert.toldAt === null, now });
-  return { ...open, shownAt: shown ? Math.min(now, lapsesAt(open)) : null, refused: !shown };
+export function answerOffers(offers, alerts, { deviceId, shown, now }) {
+  const offered = new Set(offers.flatMap(({ alertIds }) => alertIds));
+  const unasked = alerts
+    .filter(({ id, toldAt }) => toldAt === null && !offered.has(id))
+    .map((alert) => newOffer(alert, [alert.id], { deviceId, isNews: true, now }));
+  return [...offers, ...unasked]
+    .filter(({ shownAt, refused }) => shownAt === null && (shown || !refused))
+    .map((offer) => ({
+      ...offer,
+      shownAt: shown ? Math.min(now, lapsesAt(offer)) : null,
+      refused: !shown,
+    }));
 }
 
 /**

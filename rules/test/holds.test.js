@@ -49,6 +49,15 @@ test('a repeat rings once it has lasted 30 minutes, and two steady hours end the
   assert.deepEqual(shift.titles.slice(4), ['Store #1: machine M1 went offline']);
 });
 
+test('an outage of two hours ends the run as well', () => {
+  const shift = new Shift(1);
+  flap(shift, 'M1', 3);
+  shift.unplug('M1');
+  shift.pass(130 * MINUTE);
+  flap(shift, 'M1', 1);
+  assert.deepEqual(shift.minutes.slice(3), [76, 176]);
+});
+
 test('three outages in more than two hours are not unsteady', () => {
   const shift = new Shift(1);
   for (let outage = 0; outage < 5; outage++) {

@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { markAlert, markRefused, markTold } from '../../rules/alerts/alerts.js';
+import { markAlert, markAnswered } from '../../rules/alerts/alerts.js';
 import { completePlan, standingWaits } from '../../rules/delivery/backlog.js';
-import { answerOffer } from '../../rules/delivery/ledger.js';
+import { answerOffers } from '../../rules/delivery/ledger.js';
 import { toEntry, toRingingRecord } from '../../rules/delivery/notification.js';
 import { planDeliveries } from '../../rules/delivery/plan.js';
+import { groupBy } from '../groupBy.js';
 import { writeInBatches } from '../storage/batches.js';
 import { loadPreferences } from '../users/preferences.js';
 import { changeAlerts, loadAlerts } from './alertTable.js';
@@ -59,13 +60,11 @@ const saveDecisions = (database, userId, changed) =>
     );
   });
 
-/** Records that the device showed these alerts in `offer`, or without one, that it refused them. */
-async function settleAlerts(tx, { userId, deviceId }, ids, offer) {
+/** Records an answered offer on some of its alerts. */
+async function settleAlerts(tx, userId, ids, offer) {
   const alerts = await loadAlerts(tx, userId, ids);
-  await saveAnswers(tx, deviceId, alerts);
-  await changeAlerts(tx, alerts, (alert) =>
-    offer?.refused === false ? markTold(alert, offer) : markRefused(alert, deviceId),
-  );
+  await saveAnswers(tx, offer.deviceId, alerts);
+  await changeAlerts(tx, alerts, (alert) => markAnswered(alert, offer));
 }
 
 /**
@@ -83,7 +82,8 @@ export async function claimDeliveries(database, device) {
     if (!(await takePlaces(database, userId, plan, request))) continue;
 
     await saveDecisions(database, userId, plan.changed);
-    await writeInBatches(database, idsOf(plan.denied), (tx, ids) => settleAlerts(tx, device, ids));
+    const refusal = { deviceId: device.deviceId, refused: true };
+    await writeInBatches(database, idsOf(plan.denied), (tx, ids) => settleAlerts(tx, userId, ids, refusal));
     const alerts = plan.notifications.map((notification) => ({
       ...toEntry(notification, now),
       members: notification.candidates
@@ -99,45 +99,36 @@ export async function claimDeliveries(database, device) {
 export const withdrawOffer = (database, { deviceId }, id) =>
   database.write((tx) => dropOffers(tx, [{ alertId: Number(id), deviceId }]));
 
-/** The device's answer for each notification that one of these alerts leads, or is alone in. */
-async function answersFor(source, device, ids, { shown, now }) {
-  const offers = await loadOffers(source, device, ids);
-  const answer = { deviceId: device.deviceId, shown, now };
-  const offered = new Set(offers.flatMap(({ alertIds }) => alertIds));
-  const others = await loadAlerts(
-    source,
-    device.userId,
-    ids.filter((id) => !offered.has(id)),
-  );
-  return [
-    ...offers.map((offer) => answerOffer(offer, null, answer)),
-    ...others.filter(({ toldAt }) => toldAt === null).map((a) => answerOffer(null, a, answer)),
-  ].filter(Boolean);
-}
-
 /**
  * A long summary takes several transactions. Its lead and its offer are in the last, so after a
  * failure the device's next try finishes the rest.
  */
-async function recordAnswers(database, device, ids, shown) {
-  const answers = await answersFor(database, device, ids, { shown, now: database.clock.now() });
-  for (const offer of answers) {
-    await writeInBatches(database, offer.alertIds.toReversed(), async (tx, batch) => {
-      await settleAlerts(tx, device, batch, offer);
-      if (batch.includes(offer.alertId)) await saveOffers(tx, device.userId, [offer]);
-    });
-  }
+async function recordAnswers(database, device, alerts, { ids, shown }) {
+  const { userId, deviceId } = device;
+  const answer = { deviceId, shown, now: database.clock.now() };
+  const members = answerOffers(await loadOffers(database, device, ids), alerts, answer).flatMap(
+    (offer) => offer.alertIds.toReversed().map((id) => ({ id, offer })),
+  );
+  await writeInBatches(database, members, async (tx, batch) => {
+    for (const [offer, own] of groupBy(batch, (member) => member.offer)) {
+      await settleAlerts(tx, userId, idsOf(own), offer);
+      if (own.at(-1).id === offer.alertId) await saveOffers(tx, userId, [offer]);
+    }
+  });
 }
 
 /** `PATCH /alerts`: a device's answers and the user's marks. Returns how many alerts it found. */
 export async function updateAlerts(database, device, { ids, delivered, ...marks }) {
   const alertIds = [...new Set(ids.filter((id) => /^\d{1,16}$/.test(id)).map(Number))];
-  if (delivered !== undefined) await recordAnswers(database, device, alertIds, delivered);
   const load = (source) => loadAlerts(source, device.userId, alertIds);
-  if (Object.keys(marks).length === 0) return (await load(database)).length;
-  return database.write(async (tx) => {
-    const alerts = await load(tx);
-    await changeAlerts(tx, alerts, (alert) => markAlert(alert, marks));
-    return alerts.length;
-  });
+  const found = await load(database);
+  if (delivered !== undefined) {
+    await recordAnswers(database, device, found, { ids: alertIds, shown: delivered });
+  }
+  if (found.length > 0 && Object.keys(marks).length > 0) {
+    await database.write(async (tx) =>
+      changeAlerts(tx, await load(tx), (alert) => markAlert(alert, marks)),
+    );
+  }
+  return found.length;
 }

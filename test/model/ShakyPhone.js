@@ -3,11 +3,12 @@ import createDevice from '../../app/standIn/createDevice.js';
 import { launch } from '../support/phone.js';
 
 const INJECTED = 'An injected fault';
+let showings = 0;
 const forever = () => new Promise(() => {});
 
 /** The app's real client on a phone whose requests, storage and gateway can fail at any call. */
 export default class ShakyPhone {
-  /** `{at, alert}` for each notification that the gateway accepted. */
+  /** `{at, turn, alert}` for each notification that the gateway accepted. Turns run over all phones. */
   shown = [];
   /** Each notification that was offered to this phone, with the time `at` which it was. */
   offers = [];
@@ -60,7 +61,7 @@ export default class ShakyPhone {
     const { clock } = this.backend;
     const run = (this.run = { isDead: false });
     const deliver = (alert, sound) => {
-      this.shown.push({ at: clock.now(), alert });
+      this.shown.push({ at: clock.now(), turn: ++showings, alert });
       return gateway.deliver(alert, sound);
     };
     const methodOf = ({ method }) => method.toUpperCase();

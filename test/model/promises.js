@@ -27,7 +27,7 @@ export function assertNotTooMany(phones) {
   const told = new Set();
   const firsts = phones
     .flatMap(({ shown }) => shown)
-    .sort((a, b) => a.at - b.at)
+    .sort((a, b) => a.turn - b.turn)
     .filter(({ alert }) => told.size < alert.alertIds.reduce((ids, id) => ids.add(id), told).size);
   assertAtMostFiveAnHour(firsts, 'the user');
   for (const { shown } of phones) assertAtMostFiveAnHour(shown, 'a device');
