@@ -168,7 +168,9 @@ export class Inboxes {
     const inbox = this.users.get(userId);
     const found = () => [...new Set(ids)].flatMap((id) => inbox.alerts.get(id) ?? []);
     if (delivered !== undefined) {
-      const offers = ids.flatMap((alertId) => inbox.offers.get(summaryIdOf({ alertId, deviceId })) ?? []);
+      const offers = ids.flatMap(
+        (alertId) => inbox.offers.get(summaryIdOf({ alertId, deviceId })) ?? [],
+      );
       for (const offer of answerOffers(offers, found(), { deviceId, shown: delivered, now })) {
         inbox.saveOffer(offer);
         inbox.settle(offer);

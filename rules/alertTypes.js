@@ -82,14 +82,6 @@ export const ALERT_TYPES = Object.keys(TYPES);
 export const isFlavorType = (type) => TYPES[type].subject === 'flavor';
 export const FLAVOR_TYPES = ALERT_TYPES.filter(isFlavorType);
 
-/** The alert types that each switch in Settings covers. */
-export const TYPE_TOGGLES = {
-  offline: ['offline'],
-  cleaning: ['cleaning_due', 'cleaning_overdue'],
-  flavor_expired: ['flavor_expiring', 'flavor_expired'],
-  flavor_low: ['flavor_low', 'flavor_empty'],
-};
-
 export const severityOf = (type) => TYPES[type].severity;
 export const isCritical = ({ severity }) => severity === 'critical';
 export const soundFor = (alert) => (isCritical(alert) ? 'critical' : 'routine');

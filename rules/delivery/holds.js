@@ -12,8 +12,6 @@ import { LONGEST_WAIT } from './pacing.js';
 // `{preferences, isGrantUnderWay, now}`. It returns nothing to let the alert pass, `{reason, until}`
 // to make it wait, or `{reason}` to end it. A pause needs no stage: it ends the problems.
 
-// Nothing tells a device that a claim was released, so it asks again this often.
-const CLAIM_RECHECK = 2 * MINUTE;
 const REPEAT_RINGS_AFTER = 30 * MINUTE;
 const GRANT_WAIT = { recheck: 2 * SECOND, longest: 5 * MINUTE };
 
@@ -44,7 +42,7 @@ function claimedByAnother(candidate, { now }) {
   // The alerts that come with a new grant are younger than their problems.
   const knownAt = ({ problem }) => (cameWithGrant(candidate) ? problem.startedAt : alert.createdAt);
   if (members.some((member) => knownAt(member) > claim.startedAt)) return;
-  return { reason: 'claimed', until: now + CLAIM_RECHECK };
+  return { reason: 'claimed', until: claim.startedAt + CLAIM_LASTS };
 }
 
 function unsteadyRepeat({ alert, members }, { now }) {

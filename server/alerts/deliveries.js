@@ -83,7 +83,9 @@ export async function claimDeliveries(database, device) {
 
     await saveDecisions(database, userId, plan.changed);
     const refusal = { deviceId: device.deviceId, refused: true };
-    await writeInBatches(database, idsOf(plan.denied), (tx, ids) => settleAlerts(tx, userId, ids, refusal));
+    await writeInBatches(database, idsOf(plan.denied), (tx, ids) =>
+      settleAlerts(tx, userId, ids, refusal),
+    );
     const alerts = plan.notifications.map((notification) => ({
       ...toEntry(notification, now),
       members: notification.candidates

@@ -9,7 +9,7 @@ import { MACHINE_COUNT, storyOf } from './story.js';
 const MOST_HOURS_TO_CATCH_UP = 40;
 
 /** One seed's user, machines and phones, on a back end that other seeds may have used before. */
-class Play {
+export class Play {
   silent = new Set();
   everMuted = new Set();
   throttled = new Set();
