@@ -8,8 +8,10 @@ const MOST_A_DAY = 100;
 const COST = DAY / MOST_A_DAY;
 const OVER_LIMIT = `A machine may store ${MOST_AT_ONCE} cleanings at once, then ${MOST_A_DAY} a day. Those beyond were not stored`;
 
-/** A sender that repeats a cleaning this often does so by habit, and not as a retry. */
+// A cleaning's `repeats` stop at HABIT, which no retries reach. OUTLIVES_RESTARTS marks one that
+// its machine went on sending after a restart.
 const HABIT = 3;
+const OUTLIVES_RESTARTS = HABIT + 1;
 
 /** What makes a cleaning the same one when it is sent again. */
 export const cleaningId = (statedAt, result) =>
@@ -20,11 +22,20 @@ export const cleaningKey = ({ machineId, id }) => `${id} ${machineId}`;
 const mayRecur = ({ statedAt, at }) => isRestarting(statedAt - at);
 
 // A clock that restarts gives each day's cleaning the same time. What happened after `first` was
-// last sent is another cleaning.
-function isAnother(cleaning, first) {
+// last sent is another cleaning. `age` is how old it was in its report, by the sender's clock.
+function isAnother(cleaning, first, age) {
   const lastSentAt = first.lastSentAt ?? first.receivedAt ?? first.at;
-  if (!cleaning.isGuess) return cleaning.at > lastSentAt + REPORTED_WITHIN;
-  return cleaning.at > lastSentAt + LONGEST_RETRY && (first.repeats ?? 0) < HABIT;
+  if (age < 0 || first.repeats === OUTLIVES_RESTARTS) return false;
+  if (first.repeats === HABIT && (cleaning.isGuess || age > REPORTED_WITHIN)) return false;
+  const isOldNews =
+    cleaning.timing === 'estimated' && cleaning.receivedAt - cleaning.at > REPORTED_WITHIN;
+  if (first.repeats > 0 && isOldNews) return false;
+  return cleaning.at > lastSentAt + (cleaning.isGuess ? LONGEST_RETRY : REPORTED_WITHIN);
+}
+
+function repeatsAfter({ repeats }, age) {
+  if (age < 0 || repeats === OUTLIVES_RESTARTS) return OUTLIVES_RESTARTS;
+  return Math.min(HABIT, (repeats ?? 0) + 1);
 }
 
 function takeRoom(state, now) {
@@ -42,12 +53,13 @@ export function admitCleanings(reading, stored, state) {
   const toWrite = [];
   let isOverLimit = false;
   reading.cleanings = reading.cleanings.filter((cleaning) => {
-    const { receivedAt } = cleaning;
+    const { statedAt, receivedAt } = cleaning;
+    const age = (reading.statedAt ?? statedAt) - statedAt;
     const first = stored.get(cleaningKey(cleaning));
-    const isNew = !first || (mayRecur(cleaning) && isAnother(cleaning, first));
+    const isNew = !first || (mayRecur(cleaning) && isAnother(cleaning, first, age));
     if (isNew && !takeRoom(state, receivedAt)) return !(isOverLimit = true);
     if (first && mayRecur(cleaning)) {
-      const repeats = isNew ? 0 : Math.min(HABIT, (first.repeats ?? 0) + 1);
+      const repeats = isNew ? 0 : repeatsAfter(first, age);
       toWrite.push(Object.assign(first, { lastSentAt: receivedAt, repeats }));
     }
     if (!isNew) return false;

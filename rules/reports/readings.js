@@ -4,6 +4,7 @@ import { cleaningId } from './cleanings.js';
 import {
   bestTime,
   FURTHEST_BACK,
+  hasStoodStill,
   isSimplyRight,
   noticeableError,
   observeClock,
@@ -122,7 +123,9 @@ export function toReadings(reports, request, state = { clock: null, lastHeartbea
   readings.forEach((reading, index) => {
     const { cleanings } = reports[index];
     if (fromRelay) reading.heartbeat = reading.at;
-    if (cleanings?.length > 0) reading.cleanings = toCleanings(cleanings, reading, clock, request);
+    if (!cleanings?.length) return;
+    reading.cleanings = toCleanings(cleanings, reading, clock, request);
+    for (const cleaning of reading.cleanings) cleaning.isGuess ||= hasStoodStill(old, clock);
   });
   if (isRevised && state.lastHeartbeat !== null) {
     // Until now, a relay that was wrong from its first report on has misdated every heartbeat.

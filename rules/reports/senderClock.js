@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '../time/units.js';
 // What is known of the clock that dates one machine's reports, be it the machine's or a relay's.
 //   known   {errorMs, since, seenAt}: how far ahead it is, and when that was first and last seen
 //   before  what was known until then, since a backlog may reach back past the change; or null
-//   doubt   {errorMs, since, seenAt, count, isLikely}: another error, not yet proved; or null
+//   doubt   {errorMs, since, seenAt, count, isLikely, hasGuessed}: an error not yet proved; or null
 // An old time alone is never likely to mean a wrong clock, because a backlog looks the same.
 
 /** Two clocks this close are the same. */
@@ -85,14 +85,17 @@ function isLikelyWrong(stated, known, now) {
   return isRestarting(known.errorMs) && time < known.seenAt + slack;
 }
 
-/** A backlog's lag shrinks and a retry's grows. Only a wrong clock's stays as it is. */
-function nextDoubt({ known, doubt }, stated, now) {
-  const errorMs = stated - now;
-  const isLikely = isLikelyWrong(stated, known, now);
+function newDoubt({ doubt }, errorMs, isLikely, now) {
   const hasGuessed = isLikely || Boolean(doubt?.hasGuessed);
+  return { errorMs, since: now, seenAt: now, count: 1, isLikely, hasGuessed };
+}
+
+/** A backlog's lag shrinks and a retry's grows. Only a wrong clock's stays as it is. */
+function nextDoubt(clock, stated, now) {
+  const { known, doubt } = clock;
   const leeway = doubt && Math.min(MINUTE, Math.max(SAME / 2, (now - doubt.since) / 4));
-  if (!doubt || Math.abs(errorMs - doubt.errorMs) > leeway) {
-    return { errorMs, since: now, seenAt: now, count: 1, isLikely, hasGuessed };
+  if (!doubt || Math.abs(stated - now - doubt.errorMs) > leeway) {
+    return newDoubt(clock, stated - now, isLikelyWrong(stated, known, now), now);
   }
   return now - doubt.seenAt < SAME / 3 ? doubt : { ...doubt, seenAt: now, count: doubt.count + 1 };
 }
@@ -101,6 +104,21 @@ function isSteady({ known, doubt }) {
   // A long lag that could be a backlog needs one more sighting, as a mistake would move it far.
   const mayBeBacklog = !doubt.isLikely && known.errorMs - doubt.errorMs > REPORTED_WITHIN;
   return doubt.seenAt - doubt.since >= STEADY_FOR && doubt.count >= (mayBeBacklog ? 3 : 2);
+}
+
+function observeAgreement(clock, stated, times, now) {
+  const { known, doubt } = clock;
+  const agreedBefore = doubt?.errorMs === known.errorMs;
+  const isFirstReport = known.seenAt === 0 && times.length === 1 && !doubt;
+  const isInTouch = now - known.seenAt <= REPORTED_WITHIN || isFirstReport;
+  if (isInTouch || (agreedBefore && now - doubt.since >= STEADY_FOR)) {
+    // Delay only ever makes a clock look slower.
+    const errorMs = rounded(stated - now) && rounded(Math.max(known.errorMs, stated - now));
+    return confirmed(clock, errorMs, now);
+  }
+  // After a silence, part of a backlog can look current by chance.
+  const fresh = agreedBefore ? doubt : newDoubt(clock, known.errorMs, false, now);
+  return { clock: { ...clock, doubt: fresh }, isRevised: false };
 }
 
 /**
@@ -113,11 +131,7 @@ export function observeClock(clock, { sentAt = null, times, isRelayRight = false
   if (times.length === 0) return { clock, isRevised: false };
   const { known } = clock;
   const stated = witnessOf(times, known, now);
-  if (isCurrent(stated - known.errorMs, now)) {
-    // Delay only ever makes a clock look slower.
-    const errorMs = rounded(stated - now) && rounded(Math.max(known.errorMs, stated - now));
-    return confirmed(clock, errorMs, now);
-  }
+  if (isCurrent(stated - known.errorMs, now)) return observeAgreement(clock, stated, times, now);
   const doubted = { ...clock, doubt: nextDoubt(clock, stated, now) };
   const { errorMs, since, isLikely } = doubted.doubt;
   if (isRelayRight && !isLikely && known.errorMs === 0) return { clock, isRevised: false };
@@ -125,6 +139,11 @@ export function observeClock(clock, { sentAt = null, times, isRelayRight = false
   const best = Math.max(errorMs, stated - now);
   return changed(clock, isCurrent(now + best, now) ? 0 : best, since, now);
 }
+
+/** Whether a request stated the very time of the one before, as a retry or a stopped clock does. */
+export const hasStoodStill = ({ doubt: earlier }, { doubt }) =>
+  Boolean(earlier && doubt?.isLikely) &&
+  earlier.since + earlier.errorMs === doubt.since + doubt.errorMs;
 
 /** Each error that the clock may have had, likeliest first, with the stretch in which it had it. */
 function erasOf({ known, before, doubt }, now) {

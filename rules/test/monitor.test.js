@@ -55,7 +55,7 @@ function play(steps, { checksBetween = 0, afterEach = () => {} } = {}) {
 
 test('the alerts do not depend on how often deadlines are checked', () => {
   const alertsOf = (timeline) =>
-    timeline.alertsOf('user').map((a) => [a.message, a.createdAt, a.resolvedAt, a.conditions]);
+    timeline.alertsOf('user').map((a) => [a.message, a.createdAt, a.resolvedAt, a.since]);
   holds(
     fc.property(history, fc.integer({ min: 1, max: 7 }), (steps, checksBetween) => {
       assert.deepEqual(alertsOf(play(steps, { checksBetween })), alertsOf(play(steps)));

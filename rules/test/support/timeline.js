@@ -14,11 +14,11 @@ export const MACHINE = {
 /** One machine and one user, on a clock that the test moves. */
 export class Timeline {
   fleet = new MemoryFleet();
-  now = START;
   changes = [];
 
-  constructor() {
-    this.fleet.addMachine(MACHINE);
+  constructor(fields, start = START) {
+    this.now = start;
+    this.fleet.addMachine({ ...MACHINE, ...fields });
     this.addUser('user');
   }
 
@@ -53,6 +53,10 @@ export class Timeline {
     const readings = this.fleet.machines.get(MACHINE.id).read(full, this.now);
     const outcome = this.fleet.monitor(MACHINE.id, readings, this.now);
     this.changes.push(...outcome.changes);
+  }
+
+  intervene(intervention) {
+    this.fleet.intervene(MACHINE.id, intervention, this.now);
   }
 
   /** Reports slot 1, then lets the grouping window close. */
