@@ -1,3 +1,4 @@
+import { HOUR } from '../time/units.js';
 import { evaluate, newMachineState, passDeadlines } from './monitor.js';
 import { emptyOutcome, ProblemBook } from './problems.js';
 
@@ -53,9 +54,12 @@ export const returnToService = (book, now) => {
   book.state.inServiceSince = now;
 };
 
-/** After the server's clock was put back: a deadline that only seemed to have passed never did. */
+/**
+ * After the server's clock was put back: a deadline that only seemed to have passed never did.
+ * One that is about to pass stands, or people would be told of it twice.
+ */
 export const retractTheFuture = (book, now) => {
-  for (const problem of book.state.problems.filter(({ startedAt }) => startedAt > now)) {
+  for (const problem of book.state.problems.filter(({ startedAt }) => startedAt > now + HOUR)) {
     book.end(problem.type, problem.slot, now);
   }
 };

@@ -143,7 +143,7 @@ test('on SIGTERM, streams end, a report in flight is stored, and the exit is cle
   await eventually(() => stream.isClosed, 'the stream to end');
 
   const [response] = await once(report.end('{"machineId": "BL-42"}'), 'response');
-  assert.deepEqual(JSON.parse(await text(response)), { accepted: 1, rejected: [] });
+  assert.deepEqual(JSON.parse(await text(response)), { accepted: 1, rejected: [], warnings: [] });
   assert.equal(await exit, 0);
   await world.start();
   assert.equal((await world.phone.get('/machines/BL-42')).status.online, true);

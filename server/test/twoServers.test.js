@@ -22,7 +22,6 @@ async function joinWorld(t, { scratch, clock }) {
   return { service, stop, as: ({ token }) => new Client(() => service.url, token) };
 }
 
-const heartbeats = (ids) => ids.map((machineId) => ({ machineId }));
 const alertedMachines = async (phone) => (await phone.alerts()).map(({ machineId }) => machineId);
 
 describe(
@@ -67,8 +66,9 @@ describe(
       const world = await startWorld(t, { machines: ids });
       const other = await joinWorld(t, world);
       const tablet = other.as(await world.addDevice(world.phone.user));
-      await world.report(heartbeats(ids));
-      await world.pass(11 * MINUTE);
+      const slots = [{ slot: 1, flavorName: 'Mocha', quantityPct: 20 }];
+      await world.report(ids.map((machineId) => ({ machineId, slots })));
+      await world.pass(MINUTE);
       const devices = [world.phone, other.as(world.phone), tablet];
       const shown = await Promise.all(devices.map((device) => device.ring()));
       assert.equal(new Set(shown.flat().map(({ id }) => id)).size, 5);
