@@ -1,22 +1,22 @@
-import { MINUTE } from '../../rules/time/units';
+import { cleaningCounts } from '../utils/compliance';
 import useConnection from './useConnection';
-import useServerQuery from './useServerQuery';
+import useFigures from './useFigures';
 
-const sum = (summaries, field) => summaries.reduce((total, summary) => total + summary[field], 0);
-
-/** Cleanings credited and expected on each machine's own today, or why they are missing. */
-export default function useTodaysCleaning(enabled) {
-  const { isOffline } = useConnection();
-  const { data, isError } = useServerQuery('/daily-summaries', undefined, {
-    enabled: enabled && !isOffline,
-    // Midnight in a store is not a change that any event tells of.
-    refetchInterval: 5 * MINUTE,
-  });
+/**
+ * The one figure for today, of each store's own today, or in `missing` why there is none. `params`
+ * narrow it to a search or an account.
+ */
+export default function useTodaysCleaning(isWanted, params) {
+  const { isStale } = useConnection();
+  const { data, error, isOutdated } = useFigures(
+    '/daily-summaries',
+    { combined: true, ...params },
+    isWanted,
+  );
+  // An old figure may stay only while the banner says that it is old.
+  const isShown = data && !isOutdated && (!error || isStale);
   return {
-    today: data && {
-      credited: sum(data.summaries, 'cleaningsCredited'),
-      expected: sum(data.summaries, 'cleaningsExpected'),
-    },
-    missing: isOffline || isError ? 'Shown when the server can be reached' : 'Loading…',
+    today: isShown ? cleaningCounts(data.summaries) : undefined,
+    missing: isStale || error ? 'Shown when the server answers' : 'Loading…',
   };
 }

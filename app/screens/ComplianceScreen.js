@@ -2,151 +2,149 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addDays } from '../../rules/time/days';
-import ExportRow from '../components/compliance/ExportRow';
+import Button from '../components/Button';
 import MachineTable from '../components/compliance/MachineTable';
 import ScopeBar from '../components/compliance/ScopeBar';
-import StateSummary from '../components/compliance/StateSummary';
 import StoreRates from '../components/compliance/StoreRates';
 import EmptyState from '../components/EmptyState';
 import ExportSheet from '../components/log/ExportSheet';
 import FleetGate from '../components/machines/FleetGate';
+import ExportOffenders from '../components/offenders/ExportOffenders';
+import OffenderTable from '../components/offenders/OffenderTable';
 import Screen from '../components/Screen';
 import SegmentedTabs from '../components/SegmentedTabs';
-import useFigures from '../hooks/useFigures';
 import useFleet from '../hooks/useFleet';
 import useHeldWhileTouched from '../hooks/useHeldWhileTouched';
 import useLayout from '../hooks/useLayout';
-import { currentDates, selectScope, sortTable } from '../utils/compliance';
-import { storeKeyOf, storeParams } from '../utils/machineList';
-import { CLEANING_LOOKS } from '../utils/machineStatus';
+import usePeriod from '../hooks/usePeriod';
+import useRefresh from '../hooks/useRefresh';
+import useSettled from '../hooks/useSettled';
+import useTodaysCleaning from '../hooks/useTodaysCleaning';
+import { currentDates, periodRange, scopeParams, selectScope } from '../utils/compliance';
+import { storeParams } from '../utils/machineList';
 
 const VIEWS = [
   { value: 'table', label: 'Machines' },
   { value: 'day', label: 'Daily' },
   { value: 'week', label: 'Weekly' },
+  { value: 'offenders', label: 'Repeat offenders' },
 ];
 
 const EVERYTHING = { search: '', account: null };
 
-function useToday(account) {
-  const summaries = useFigures('/daily-summaries').data?.summaries.filter(
-    ({ accountId }) => !account || accountId === account.accountId,
-  );
-  if (!summaries) return undefined;
-  const total = (field) => summaries.reduce((sum, summary) => sum + summary[field], 0);
-  return { credited: total('cleaningsCredited'), expected: total('cleaningsExpected') };
-}
-
-function subjectOf({ search, account }, state) {
-  const parts = [
-    account?.accountName,
-    search.trim() && `Matching “${search.trim()}”`,
-    state && `${CLEANING_LOOKS[state].label} now`,
-  ];
+function subjectOf({ search, account }) {
+  const parts = [account?.accountName, search.trim() && `Matching “${search.trim()}”`];
   return parts.filter(Boolean).join(' · ') || 'All machines';
 }
 
-/** A store's rate is of all its machines, so its log must be too, whichever of them matched. */
-function withWholeStores(matches, assessments) {
-  const keys = new Set(matches.map(({ machine }) => storeKeyOf(machine)));
-  return assessments.filter(({ machine }) => keys.has(storeKeyOf(machine)));
+function Compliance() {
+  const navigation = useNavigation();
+  const { isWide } = useLayout();
+  const [{ assessments, now }, touchHandlers] = useHeldWhileTouched(useFleet());
+  const [view, setView] = useState('table');
+  const [scope, setScope] = useState(EVERYTHING);
+  const [listing, setListing] = useState({ state: null, column: 'due', isReversed: false });
+  const [ranking, setRanking] = useState({ by: 'machine', days: 7, sort: 'outages' });
+  const [isExporting, setIsExporting] = useState(false);
+
+  const inScope = useMemo(() => selectScope(assessments, scope), [assessments, scope]);
+  const params = scopeParams({ ...scope, search: useSettled(scope.search) });
+  const dates = useMemo(() => currentDates(assessments, now), [assessments, now]);
+  const stepper = {
+    day: usePeriod('day', { home: dates.today, max: dates.latest }),
+    // The last week that is over in every store.
+    week: usePeriod('week', { home: addDays(dates.earliest, -1), max: dates.latest }),
+  }[view];
+  const showsToday = view === 'day' && stepper.isHome;
+  const { today } = useTodaysCleaning(view === 'table' || showsToday, params);
+
+  const controls = (
+    <>
+      <SegmentedTabs label="View" options={VIEWS} value={view} onChange={setView} />
+      <ScopeBar assessments={assessments} scope={scope} onChange={setScope}>
+        {view === 'offenders' ? (
+          <ExportOffenders
+            params={{ ...ranking, ...scopeParams(scope) }}
+            variant="plain"
+            label={isWide ? 'Export CSV' : 'CSV'}
+            aria-label="Export CSV"
+          />
+        ) : (
+          <Button
+            variant="plain"
+            icon="file-text"
+            label={isWide ? 'Cleaning log' : 'Log'}
+            aria-label="Cleaning log"
+            onPress={() => setIsExporting(true)}
+          />
+        )}
+      </ScopeBar>
+    </>
+  );
+  const showAll = {
+    label: 'Show all machines',
+    variant: 'secondary',
+    onPress() {
+      setScope(EVERYTHING);
+      setListing({ ...listing, state: null });
+    },
+  };
+  const noMatch = <EmptyState icon="search" title="No machines match" action={showAll} />;
+
+  return (
+    <View style={styles.body} {...touchHandlers}>
+      {view === 'table' && (
+        <MachineTable
+          assessments={inScope}
+          listing={listing}
+          onListing={setListing}
+          today={today}
+          now={now}
+          controls={controls}
+          showAll={showAll}
+          onOpen={(machineId) => navigation.navigate('MachineDetail', { machineId })}
+        />
+      )}
+      {stepper && (
+        <StoreRates
+          key={view}
+          params={params}
+          stepper={stepper}
+          today={showsToday ? today : undefined}
+          controls={controls}
+          empty={noMatch}
+          onOpen={(store) =>
+            navigation.navigate('StoreGrid', { ...storeParams(store), date: stepper.date })
+          }
+        />
+      )}
+      {view === 'offenders' && (
+        <OffenderTable
+          params={params}
+          ranking={ranking}
+          onRanking={setRanking}
+          controls={controls}
+          empty={inScope.length === 0 ? noMatch : undefined}
+        />
+      )}
+      {isExporting && (
+        <ExportSheet
+          scope={scopeParams(scope)}
+          subject={subjectOf(scope)}
+          initialRange={stepper && !showsToday ? periodRange(view, stepper.date) : undefined}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
+    </View>
+  );
 }
 
 export default function ComplianceScreen() {
-  const navigation = useNavigation();
-  const { isShort } = useLayout();
-  const [{ assessments, now, refresh }, touchHandlers] = useHeldWhileTouched(useFleet());
-  const [view, setView] = useState('table');
-  const [order, setOrder] = useState({ column: 'due', isReversed: false });
-  const [scope, setScope] = useState(EVERYTHING);
-  const [chosenState, setChosenState] = useState(null);
-  const [chosenDates, setChosenDates] = useState({});
-  const [toExport, setToExport] = useState(null);
-
-  const isTable = view === 'table';
-  const state = isTable ? chosenState : null;
-  const sorted = useMemo(() => sortTable(assessments, order), [assessments, order]);
-  const inScope = useMemo(() => selectScope(sorted, scope), [sorted, scope]);
-  const listed = useMemo(
-    () => (state ? inScope.filter(({ cleaning }) => cleaning === state) : inScope),
-    [inScope, state],
-  );
-  const { earliest, today, latest } = useMemo(
-    () => currentDates(assessments, now),
-    [assessments, now],
-  );
-  // A week that took in today would look worse every morning.
-  const date = chosenDates[view] ?? (view === 'week' ? earliest && addDays(earliest, -1) : today);
-  const setDate = (next) => setChosenDates({ ...chosenDates, [view]: next });
-
-  const todaysCounts = useToday(scope.account);
-  const summary = assessments.length > 0 && (
-    <StateSummary
-      assessments={inScope}
-      chosen={state}
-      onChoose={(next) => {
-        setChosenState(next);
-        setView('table');
-      }}
-      today={todaysCounts}
-      todayLabel={scope.account ? `Today at ${scope.account.accountName}` : 'Cleanings today'}
-    />
-  );
-  const openExport = () =>
-    setToExport({
-      assessments: isTable ? listed : withWholeStores(listed, assessments),
-      subject: subjectOf(scope, state),
-    });
-  const controls = (
-    <>
-      {isShort && summary}
-      <SegmentedTabs label="View" options={VIEWS} value={view} onChange={setView} />
-      <ScopeBar assessments={assessments} scope={scope} onChange={setScope} />
-      <ExportRow listed={listed.length} total={assessments.length} onExport={openExport} />
-    </>
-  );
-  const showAll = () => {
-    setScope(EVERYTHING);
-    setChosenState(null);
-  };
-  const isGoodNews = inScope.length > 0 && (state === 'due' || state === 'overdue');
-  const empty = (
-    <EmptyState
-      {...(isGoodNews
-        ? { icon: 'check-circle', tone: 'ok', title: `No machine is ${state}` }
-        : { icon: 'search', title: 'No machines match' })}
-      action={{ label: 'Show all machines', variant: 'secondary', onPress: showAll }}
-    />
-  );
-
   return (
-    <Screen title="Compliance" headerContent={!isShort && summary} onRefresh={refresh}>
+    <Screen title="Compliance" onRefresh={useRefresh()}>
       <FleetGate>
-        <View style={styles.body} {...touchHandlers}>
-          {isTable ? (
-            <MachineTable
-              rows={listed}
-              order={order}
-              onOrder={setOrder}
-              now={now}
-              controls={controls}
-              empty={empty}
-              onOpen={(machineId) => navigation.navigate('MachineDetail', { machineId })}
-            />
-          ) : (
-            <StoreRates
-              key={view}
-              assessments={inScope}
-              stepper={{ period: view, date, max: latest, onChange: setDate }}
-              isRunning={date >= earliest}
-              controls={controls}
-              empty={empty}
-              onOpen={(store) => navigation.navigate('StoreGrid', { ...storeParams(store), date })}
-            />
-          )}
-        </View>
+        <Compliance />
       </FleetGate>
-      {toExport && <ExportSheet {...toExport} now={now} onClose={() => setToExport(null)} />}
     </Screen>
   );
 }

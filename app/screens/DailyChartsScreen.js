@@ -1,20 +1,21 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { addDays } from '../../rules/time/days';
-import { cleaningRate } from '../../rules/compliance/rates';
 import Card from '../components/Card';
 import DailyChart from '../components/charts/DailyChart';
 import DateStepper from '../components/compliance/DateStepper';
 import FiguresMissing from '../components/compliance/FiguresMissing';
+import FiguresOld from '../components/compliance/FiguresOld';
 import Fact from '../components/detail/Fact';
 import FleetGate from '../components/machines/FleetGate';
 import Page from '../components/Page';
 import Screen from '../components/Screen';
 import useFigures from '../hooks/useFigures';
 import useFleet from '../hooks/useFleet';
+import usePeriod from '../hooks/usePeriod';
+import useTodaysCleaning from '../hooks/useTodaysCleaning';
 import TimeInput from '../platform/TimeInput';
 import { space } from '../theme';
-import { countsText, currentDates, rateText } from '../utils/compliance';
+import { countsText, currentDates, progressText, rateText } from '../utils/compliance';
 import { dayFigures } from '../utils/dailyCharts';
 import { formatCount } from '../utils/format';
 
@@ -33,11 +34,12 @@ function valueText(value, isPercent) {
 
 function DailyCharts() {
   const { assessments, now } = useFleet();
-  const { earliest, today, latest } = currentDates(assessments, now);
+  const { today, latest } = currentDates(assessments, now);
   const dates = Array.from({ length: DAYS }, (_, index) => addDays(latest, index + 1 - DAYS));
-  const [picked, setPicked] = useState(null);
-  const date = dates.includes(picked) ? picked : today;
+  const stepper = usePeriod('day', { home: today, min: dates[0], max: latest });
+  const { date } = stepper;
   const figures = useFigures('/daily-summaries', { from: dates[0], to: latest, combined: true });
+  const ownToday = useTodaysCleaning(true).today;
   if (!figures.data) {
     return (
       <Page>
@@ -46,22 +48,39 @@ function DailyCharts() {
     );
   }
 
-  const days = dates.map((each) => dayFigures(figures.data.summaries, each));
+  const { summaries } = figures.data;
+  const days = dates.map((each) =>
+    dayFigures(summaries.filter((summary) => summary.date === each)),
+  );
   const day = days[dates.indexOf(date)];
-  const limits = { min: dates[0], max: latest, onChange: setPicked };
+  // Stores can be on different dates. Today's rate is of each one's own, as on the Dashboard.
+  const cleaning = date === today ? ownToday : day;
   return (
     <Page>
+      <FiguresOld figures={figures} />
       <Card style={styles.day}>
-        <DateStepper period="day" date={date} {...limits}>
-          <TimeInput mode="date" label="Day" value={date} {...limits} />
+        <DateStepper {...stepper}>
+          <TimeInput
+            mode="date"
+            label="Day"
+            value={date}
+            min={dates[0]}
+            max={latest}
+            onChange={stepper.goTo}
+          />
         </DateStepper>
         <Fact
           label="Cleaning rate"
-          value={rateText(cleaningRate(day.credited, day.expected))}
-          note={countsText(day, date >= earliest)}
+          value={rateText(cleaning?.rate ?? null)}
+          note={cleaning && (date === today ? progressText(cleaning) : countsText(cleaning))}
         />
         {CHARTS.map(({ field, title, isPercent }) => (
-          <Fact key={field} label={title} value={valueText(day[field], isPercent)} />
+          <Fact
+            key={field}
+            label={title}
+            value={valueText(day[field], isPercent)}
+            note={day.isRunning ? 'so far' : undefined}
+          />
         ))}
       </Card>
       {CHARTS.map(({ field, ...chart }) => (
@@ -69,6 +88,7 @@ function DailyCharts() {
           key={field}
           dates={dates}
           values={days.map((each) => each[field])}
+          running={days.filter(({ isRunning }) => isRunning).length}
           chosenDate={date}
           {...chart}
         />

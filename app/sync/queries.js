@@ -1,5 +1,5 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
-import { SECOND } from '../../rules/time/units';
+import { MINUTE, SECOND } from '../../rules/time/units';
 import { isServerFault, SERVER_FAULT } from '../api/errors';
 import { copyOf } from './edits/kinds';
 
@@ -7,6 +7,8 @@ import { copyOf } from './edits/kinds';
 
 // Figures cost the server far more than a sync does, and a live fleet changes every second.
 const REFRESH_EVERY = 5 * SECOND;
+// Uptime and the date move on with no change for a sync to find. Every midnight is on this grid.
+const CLOCK_STEP = 5 * MINUTE;
 
 export const serverQueryKey = (path, params) => ['server', path, params];
 export const SERVER_QUERIES = { queryKey: ['server'] };
@@ -29,6 +31,7 @@ export const createQueryClient = (state) =>
     }),
   });
 
+const clockStep = ({ now }) => Math.floor(now / CLOCK_STEP);
 const lastAccepted = ({ edits }) =>
   edits.findLast((e) => e.acceptedAt && copyOf(e) === 'fleet')?.id;
 
@@ -46,7 +49,8 @@ export function refreshQueriesOnChange(state, queryClient) {
 
   const unsubscribe = state.subscribe((now, before) => {
     const hasRecovered = before.error && !now.error;
-    if (hasRecovered || lastAccepted(now) !== lastAccepted(before)) refresh();
+    const isLater = before.now && clockStep(now) !== clockStep(before);
+    if (hasRecovered || isLater || lastAccepted(now) !== lastAccepted(before)) refresh();
     if (now.changedIds === before.changedIds) return;
     refresh((query) => now.changedIds.has(machineIdOf(query)));
     isDue = true;

@@ -1,7 +1,11 @@
+import { problemSince } from '../../rules/machines/assessment';
+import { OVERDUE_AFTER } from '../../rules/machines/cleaning';
 import { compare, compareByLastCleaned } from '../../rules/machines/priority';
 import { cleaningRate } from '../../rules/compliance/rates';
+import { PERIODS } from '../../rules/compliance/summaries';
+import { addDays } from '../../rules/time/days';
 import { foldForSearch } from '../../rules/machines/search';
-import { dayOf, formatCount, formatDay, formatDuration, plural } from './format';
+import { dayOf, formatAge, formatCount, formatDay, plural } from './format';
 import { selectMachines, SORTS, storeKeyOf } from './machineList';
 
 const compareByDue = (a, b) => compare(a.dueAt, b.dueAt) || compareByLastCleaned(a, b);
@@ -13,9 +17,9 @@ export const COLUMNS = {
   due: { label: 'Due', sort: (fleet) => [...fleet].sort(compareByDue) },
 };
 
-/** A machine without data has no times to sort by, so it comes last either way. */
+/** A machine that is paused or has no data is due at no time, so it comes last either way. */
 export function sortTable(assessments, { column, isReversed }) {
-  const hasValue = ({ reported }) => reported || column === 'machine';
+  const hasValue = ({ reported, paused }) => (reported && !paused) || column === 'machine';
   const sorted = COLUMNS[column].sort(assessments.filter(hasValue));
   return [...(isReversed ? sorted.reverse() : sorted), ...assessments.filter((a) => !hasValue(a))];
 }
@@ -25,6 +29,12 @@ export const selectScope = (assessments, { search, account }) =>
   selectMachines(assessments, { search }).filter(
     ({ machine }) => !account || machine.accountId === account.accountId,
   );
+
+/** The same scope as the server takes it. */
+export const scopeParams = ({ search, account }) => ({
+  ...(search.trim() && { search: search.trim() }),
+  ...(account && { accountId: account.accountId }),
+});
 
 /** `{accountId, accountName, machines}` for each account that matches, by name. */
 export function listAccounts(assessments, search = '') {
@@ -40,9 +50,12 @@ export function listAccounts(assessments, search = '') {
     .sort((a, b) => compare(nameOf(a), nameOf(b)));
 }
 
-export function dueText({ cleaning, dueAt }, now) {
-  if (cleaning === 'ok') return `due in ${formatDuration(dueAt - now)}`;
-  return `${cleaning === 'due' ? 'due for' : 'overdue by'} ${formatDuration(now - dueAt)}`;
+/** An overdue machine's age counts from when it became overdue, as the state does. */
+export function dueText({ machine, cleaning, dueAt }, now) {
+  if (cleaning === 'ok') return `due in ${formatAge(dueAt - now)}`;
+  if (cleaning === 'due') return `due for ${formatAge(now - dueAt)}`;
+  const since = problemSince(machine, 'cleaning_overdue') ?? dueAt + OVERDUE_AFTER;
+  return `overdue for ${formatAge(now - since)}`;
 }
 
 /**
@@ -56,15 +69,45 @@ export function currentDates(assessments, now) {
   return { earliest, latest, today: [earliest, dayOf(now), latest].sort()[1] };
 }
 
+export const periodRange = (period, to) => ({ from: addDays(to, 1 - PERIODS[period].length), to });
+
 export const rangeText = ({ from, to }) =>
   from === to ? formatDay(to, 'longDate') : `${formatDay(from)} – ${formatDay(to)}`;
 
 export const rateText = (rate) => (rate === null ? '–' : `${rate}%`);
 
-export function countsText({ credited, expected }, isRunning) {
-  if (expected === 0) return 'None expected';
-  return `${formatCount(credited)} of ${formatCount(expected)}${isRunning ? ' so far' : ''}`;
+const outOf = (part, whole) => `${formatCount(part)} of ${formatCount(whole)}`;
+
+/** What stands behind a rate. */
+export function countsText({ credited, judged, expected, isRunning }) {
+  if (judged === 0) return expected > 0 ? 'None done or late yet' : 'None expected';
+  return `${outOf(credited, judged)} on schedule${isRunning ? ' so far' : ''}`;
 }
+
+/** How far an unfinished day has come, which is no part of its rate. */
+export const progressText = ({ progress, expected }) =>
+  expected === 0 ? 'None expected' : `${outOf(progress, expected)} done`;
+
+export const sumOf = (items, field) => items.reduce((sum, item) => sum + item[field], 0);
+
+/** The cleaning counts of some daily summaries, added up, and their rate. */
+export function cleaningCounts(summaries) {
+  const [credited, judged] = [
+    sumOf(summaries, 'cleaningsCredited'),
+    sumOf(summaries, 'cleaningsJudged'),
+  ];
+  return {
+    ...{ credited, judged, rate: cleaningRate(credited, judged) },
+    expected: sumOf(summaries, 'cleaningsExpected'),
+    progress: sumOf(summaries, 'cleaningsProgress'),
+    isRunning: summaries.some(({ isRunning }) => isRunning),
+  };
+}
+
+export const todayText = (today) =>
+  [today.rate !== null && `${today.rate}% on schedule`, progressText(today)]
+    .filter(Boolean)
+    .join(' · ');
 
 // One miss in a week is a slip, and two are a habit.
 const SLIPPING_BELOW = 100;
@@ -76,23 +119,29 @@ export function rateTone(rate) {
   return rate < SLIPPING_BELOW ? 'warning' : 'ok';
 }
 
-/** The last period's counts, its rate, and its `change` in points, from a count for each period. */
-export function trendOf({ credited, expected }) {
-  const rates = credited.map((count, index) => cleaningRate(count, expected[index]));
+const COUNTS = ['credited', 'judged', 'expected', 'progress'];
+
+/** A store's last period: its counts, its rate, and its `change` in points. `rates` has every period's. */
+export function trendOf(store) {
+  const rates = store.credited.map((count, index) => cleaningRate(count, store.judged[index]));
   const [before, rate] = rates.slice(-2);
   const change = before === null || rate === null ? null : rate - before;
-  return { rates, rate, change, credited: credited.at(-1), expected: expected.at(-1) };
+  const counts = Object.fromEntries(COUNTS.map((field) => [field, store[field].at(-1)]));
+  return { ...counts, rates, rate, change, isRunning: store.isRunning };
 }
 
 const addUp = (stores, field) =>
   stores[0][field].map((_, index) => stores.reduce((sum, store) => sum + store[field][index], 0));
 
 export const overallTrend = (stores) =>
-  trendOf({ credited: addUp(stores, 'credited'), expected: addUp(stores, 'expected') });
+  trendOf({
+    ...Object.fromEntries(COUNTS.map((field) => [field, addUp(stores, field)])),
+    isRunning: stores.some(({ isRunning }) => isRunning),
+  });
 
-const shortfall = ({ credited, expected }) => expected - credited;
+const shortfall = ({ credited, judged }) => judged - credited;
 
-// Each morning every store is at 0%, so ties go to the one that did worse before.
+// Ties go to the store that did worse before.
 const compareWorstFirst = ({ trend: a }, { trend: b }) =>
   compare(a.rate ?? Infinity, b.rate ?? Infinity) ||
   compare(a.rates.at(-2) ?? Infinity, b.rates.at(-2) ?? Infinity) ||
@@ -104,17 +153,15 @@ export const rankStores = (stores) =>
     .map((store) => ({ ...store, key: storeKeyOf(store), trend: trendOf(store) }))
     .sort((a, b) => compareWorstFirst(a, b) || compare(a.key, b.key));
 
-/** Every day starts at 0%, so one that is still running is not judged until all is done. */
-export const isUndecided = ({ credited, expected }, period, isRunning) =>
-  period === 'day' && isRunning && credited < expected;
+/** Half a day is not set against a whole one. */
+export const hasChange = ({ change, isRunning }, period) =>
+  change !== null && !(period === 'day' && isRunning);
 
-export function changeText(trend, period, isRunning) {
+export function changeText(trend, period) {
   const { rates, change } = trend;
   const before = rates.at(-2);
   if (before === null) return `None expected the ${period} before`;
-  if (change === null || isUndecided(trend, period, isRunning)) {
-    return `${before}% the ${period} before`;
-  }
+  if (!hasChange(trend, period)) return `${before}% the ${period} before`;
   if (change === 0) return `Same as the ${period} before`;
   return `${change > 0 ? 'Up' : 'Down'} ${plural(Math.abs(change), 'pt')} on the ${period} before`;
 }

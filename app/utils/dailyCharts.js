@@ -1,17 +1,20 @@
-const NO_FIGURES = { done: null, credited: 0, expected: 0, uptime: null, expiredSlots: null };
+import { uptimePct } from '../../rules/compliance/rates';
+import { cleaningCounts, sumOf } from './compliance';
 
-/** A day's figures from the combined summaries. What is not known is null, never 0. */
-export function dayFigures(summaries, date) {
-  const summary = summaries.find((each) => each.date === date);
-  if (!summary) return NO_FIGURES;
-  const { cleaningsDone, onlineMs, observedMs } = summary;
+/** A day's figures from its summaries. What is not known is null, never 0. */
+export function dayFigures(summaries) {
+  const [done, onlineMs, observedMs, expiredSlots] = [
+    'cleaningsDone',
+    'onlineMs',
+    'observedMs',
+    'expiredSlots',
+  ].map((field) => sumOf(summaries, field));
   return {
+    ...cleaningCounts(summaries),
     // While every machine is silent, nobody knows whether they were cleaned.
-    done: cleaningsDone > 0 || onlineMs > 0 ? cleaningsDone : null,
-    credited: summary.cleaningsCredited,
-    expected: summary.cleaningsExpected,
-    uptime: summary.uptimePct,
-    expiredSlots: observedMs > 0 ? summary.expiredSlots : null,
+    done: done > 0 || onlineMs > 0 ? done : null,
+    uptime: uptimePct(onlineMs, observedMs),
+    expiredSlots: observedMs > 0 ? expiredSlots : null,
   };
 }
 

@@ -12,8 +12,11 @@ const HEIGHT = 120;
 const AXIS_WIDTH = 48;
 const MARGIN = 8;
 
-/** One value for each of the `dates`. A null is a gap in the line. */
-export default function DailyChart({ title, dates, values, chosenDate, isPercent }) {
+/**
+ * One value for each of the `dates`. A null is a gap in the line. The line stops before the last
+ * `running` days: they are not over, and half a day's count would look like a fall.
+ */
+export default function DailyChart({ title, dates, values, running, chosenDate, isPercent }) {
   const { colors, tones } = useTheme();
   const [width, onLayout] = useWidth(280);
   const { lowest, step, sections } = axisFor(values, isPercent);
@@ -22,15 +25,29 @@ export default function DailyChart({ title, dates, values, chosenDate, isPercent
     value: value === null ? undefined : value - lowest,
     ...(dates[index] === chosenDate && { dataPointRadius: 6, dataPointColor: tones.ok.text }),
   }));
+  const finished = dates.length - running;
+  const only = (test) => points.map((point, index) => (test(index) ? point : {}));
   const known = values.filter((value) => value !== null);
   const spread =
     known.length > 0 ? `${text(Math.min(...known))} to ${text(Math.max(...known))}` : 'no data';
   const plotWidth = width - AXIS_WIDTH;
+  const spacing = (plotWidth - 2 * MARGIN) / (dates.length - 1);
+  const band = {
+    left: AXIS_WIDTH + MARGIN + (finished - 0.5) * spacing,
+    backgroundColor: tones.neutral.soft,
+  };
   return (
     <Card style={styles.card}>
-      <Text variant="strong" level={2}>
-        {title}
-      </Text>
+      <View style={styles.head}>
+        <Text variant="strong" level={2}>
+          {title}
+        </Text>
+        {running > 0 && (
+          <Text variant="caption" color="muted">
+            Shaded: not over yet
+          </Text>
+        )}
+      </View>
       <View
         accessible
         role="img"
@@ -38,14 +55,18 @@ export default function DailyChart({ title, dates, values, chosenDate, isPercent
         onLayout={onLayout}
         style={styles.chart}
       >
+        {running > 0 && <View style={[styles.band, band]} />}
         <LineChart
-          data={points}
+          data={only((index) => index < finished)}
+          data2={only((index) => index >= finished)}
+          color2="transparent"
+          dataPointsColor2={colors.outline}
           interpolateMissingValues={false}
           width={plotWidth}
           height={HEIGHT}
           initialSpacing={MARGIN}
           endSpacing={0}
-          spacing={(plotWidth - 2 * MARGIN) / (dates.length - 1)}
+          spacing={spacing}
           noOfSections={sections}
           maxValue={step * sections}
           yAxisLabelTexts={Array.from({ length: sections + 1 }, (_, n) => text(lowest + n * step))}
@@ -57,9 +78,13 @@ export default function DailyChart({ title, dates, values, chosenDate, isPercent
           overflowBottom={MARGIN}
           rulesType="solid"
           rulesColor={colors.hairline}
-          color={known.length > 0 ? colors.primary : 'transparent'}
+          color1={
+            values.slice(0, finished).some((value) => value !== null)
+              ? colors.primary
+              : 'transparent'
+          }
           thickness={2}
-          dataPointsColor={colors.primary}
+          dataPointsColor1={colors.primary}
           dataPointsRadius={2.5}
           disableScroll
         />
@@ -79,12 +104,20 @@ DailyChart.propTypes = {
   title: PropTypes.string.isRequired,
   dates: PropTypes.arrayOf(PropTypes.string).isRequired,
   values: PropTypes.arrayOf(PropTypes.number).isRequired,
+  running: PropTypes.number.isRequired,
   chosenDate: PropTypes.string.isRequired,
   isPercent: PropTypes.bool,
 };
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  band: { position: 'absolute', top: space.sm, right: 0, bottom: MARGIN },
   chart: { paddingTop: space.sm, overflow: 'hidden', pointerEvents: 'none' },
   dates: { flexDirection: 'row', justifyContent: 'space-between', marginLeft: AXIS_WIDTH },
 });

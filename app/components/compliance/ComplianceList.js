@@ -24,4 +24,4 @@ export default function ComplianceList({ controls, children, ...list }) {
 
 ComplianceList.propTypes = { controls: PropTypes.node, children: PropTypes.node };
 
-const styles = StyleSheet.create({ header: { gap: space.md, paddingTop: space.xs } });
+const styles = StyleSheet.create({ header: { gap: space.sm, paddingTop: space.xs } });

@@ -4,7 +4,7 @@ import ErrorState from '../ErrorState';
 import LoadingState from '../LoadingState';
 
 /** Says why `useFigures` has no data. */
-export default function FiguresMissing({ figures: { isOffline, isError, retry } }) {
+export default function FiguresMissing({ figures: { isOffline, error, retry } }) {
   if (isOffline) {
     return (
       <EmptyState
@@ -14,14 +14,15 @@ export default function FiguresMissing({ figures: { isOffline, isError, retry } 
       />
     );
   }
-  if (isError) return <ErrorState title="The figures could not be loaded" onRetry={retry} />;
+  if (error)
+    return <ErrorState title="The figures could not be loaded" error={error} onRetry={retry} />;
   return <LoadingState label="Loading the figures" />;
 }
 
 FiguresMissing.propTypes = {
   figures: PropTypes.shape({
     isOffline: PropTypes.bool,
-    isError: PropTypes.bool,
+    error: PropTypes.object,
     retry: PropTypes.func,
   }).isRequired,
 };

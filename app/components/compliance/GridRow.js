@@ -1,62 +1,37 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { logTotals } from '../../../rules/compliance/cleaningLog';
+import { logRows, logTotals } from '../../../rules/compliance/cleaningLog';
+import useEditedLog from '../../hooks/useEditedLog';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
-import { dayText, runText } from '../../utils/cleaningDays';
+import { dayText } from '../../utils/cleaningDays';
 import { countsText } from '../../utils/compliance';
-import { formatTime } from '../../utils/format';
 import Card from '../Card';
-import Fact from '../detail/Fact';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Text from '../Text';
 import Touchable from '../Touchable';
+import DayDetail from './DayDetail';
 import DayMark from './DayMark';
 
-const SILENT =
-  'Nothing was heard from the machine. If it was cleaned, that shows here once it reports it.';
-
-function DayDetail({ log, day }) {
-  const runs = log.entries.filter(({ date, at }) => date === day.date && at !== null);
-  return (
-    <View aria-live="polite" style={useStyles().detail}>
-      <Text variant="label">{dayText(day)}</Text>
-      {day.outcome === 'no_data' && (
-        <Text variant="detail" color="muted">
-          {SILENT}
-        </Text>
-      )}
-      {runs.map((run, index) => (
-        <Fact
-          key={index}
-          label={formatTime(run.at, log.timezone)}
-          value={runText(run)}
-          note={run.note || undefined}
-          color={run.result === 'complete' ? 'text' : 'critical'}
-        />
-      ))}
-    </View>
-  );
-}
-
-DayDetail.propTypes = { log: PropTypes.object.isRequired, day: PropTypes.object.isRequired };
-
 /** One machine's days. A tap on a day lists its runs. */
-export default function GridRow({ log, chosenDate, onChoose, onOpen, onExport }) {
+export default function GridRow({ log: stored, figures, chosenDate, onChoose, onOpen, onExport }) {
   const styles = useStyles();
+  const log = useEditedLog({ ...stored, rows: logRows(stored) }, figures);
   const chosen = log.days.find(({ date }) => date === chosenDate);
-  const counts = `${countsText(logTotals([log]))} · every ${log.cleaningIntervalHours} h`;
+  const standing = log.isCurrent ? `every ${log.cleaningIntervalHours} h` : 'no longer here';
+  const counts = `${countsText(logTotals([log]))} · ${standing}`;
+  const Name = log.isCurrent ? Touchable : View;
   return (
     <Card style={styles.card}>
       <View style={styles.head}>
-        <Touchable aria-label={`${log.id}, ${counts}`} onPress={onOpen} style={styles.machine}>
+        <Name onPress={log.isCurrent ? onOpen : undefined} style={styles.machine}>
           <Text variant="strong">
-            {log.id} <Icon name="chevron-right" size={14} color="primary" />
+            {log.id} {log.isCurrent && <Icon name="chevron-right" size={14} color="primary" />}
           </Text>
           <Text variant="detail" color="muted">
             {counts}
           </Text>
-        </Touchable>
+        </Name>
         <IconButton icon="file-text" label={`Cleaning log of ${log.id}`} onPress={onExport} />
       </View>
       <View style={styles.days}>
@@ -68,17 +43,22 @@ export default function GridRow({ log, chosenDate, onChoose, onOpen, onExport })
             onPress={() => onChoose(day === chosen ? null : day.date)}
             style={[styles.day, day === chosen && styles.chosen]}
           >
-            <DayMark outcome={day.outcome} aborted={day.aborted} size={34} />
+            <DayMark day={day} size={34} />
           </Touchable>
         ))}
       </View>
-      {chosen && <DayDetail log={log} day={chosen} />}
+      {chosen && (
+        <View style={styles.detail}>
+          <DayDetail log={log} day={chosen} />
+        </View>
+      )}
     </Card>
   );
 }
 
 GridRow.propTypes = {
   log: PropTypes.object.isRequired,
+  figures: PropTypes.object.isRequired,
   chosenDate: PropTypes.string,
   onChoose: PropTypes.func.isRequired,
   onOpen: PropTypes.func.isRequired,
@@ -111,6 +91,6 @@ const useStyles = themedStyles(({ colors }) =>
       borderColor: 'transparent',
     },
     chosen: { borderColor: colors.primary },
-    detail: { gap: space.xs, padding: 6, paddingTop: space.sm },
+    detail: { padding: 6, paddingTop: space.sm },
   }),
 );

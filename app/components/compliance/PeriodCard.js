@@ -1,9 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
-import { addDays } from '../../../rules/time/days';
-import { PERIODS } from '../../../rules/compliance/summaries';
 import { space } from '../../theme';
-import { rangeText } from '../../utils/compliance';
+import { periodRange, rangeText } from '../../utils/compliance';
 import Card from '../Card';
 import Text from '../Text';
 import DateStepper from './DateStepper';
@@ -15,7 +13,7 @@ export default function PeriodCard({ lines, raised, ...stepper }) {
     <Card raised={raised} style={styles.card}>
       <DateStepper {...stepper}>
         <Text variant="strong" level={2} style={styles.text}>
-          {rangeText({ from: addDays(date, 1 - PERIODS[period].length), to: date })}
+          {rangeText(periodRange(period, date))}
         </Text>
         <Text variant="detail" color="muted" style={styles.text}>
           {lines.join('\n')}
@@ -31,6 +29,6 @@ PeriodCard.propTypes = {
 };
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: space.xs, paddingVertical: space.sm },
+  card: { paddingHorizontal: space.xs, paddingVertical: space.xs },
   text: { textAlign: 'center' },
 });

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
-import { TONES, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
 import { rateText, rateTone } from '../../utils/compliance';
 import Text from '../Text';
 
@@ -10,14 +10,16 @@ const HEIGHT = 44;
 const GAP = 4;
 // A rate of 0 keeps a sliver, to tell it from a period in which nothing was expected.
 const LOWEST_BAR = 6;
+// An alpha, for the end of a colour.
+const FAINT = '80';
 
 /** A store's rate in each period, the chosen one last. The card's text is what is read aloud. */
-export default function RateBars({ rates, labels, lastTone }) {
+export default function RateBars({ rates, labels, isRunning }) {
   const { colors, tones } = useTheme();
   const step = WIDTH / rates.length;
   const bars = rates.map((rate, index) => ({
     value: rate === null ? 0 : Math.max(rate, LOWEST_BAR),
-    frontColor: tones[index === rates.length - 1 ? lastTone : rateTone(rate)].fill,
+    frontColor: tones[rateTone(rate)].fill + (isRunning && index === rates.length - 1 ? FAINT : ''),
   }));
   return (
     <View aria-hidden style={styles.frame}>
@@ -72,7 +74,8 @@ RateBars.propTypes = {
   rates: PropTypes.arrayOf(PropTypes.number).isRequired,
   /** One for each bar. Where it is null, the bar's rate is shown. */
   labels: PropTypes.arrayOf(PropTypes.string).isRequired,
-  lastTone: PropTypes.oneOf(TONES).isRequired,
+  /** The last period is not over. */
+  isRunning: PropTypes.bool.isRequired,
 };
 
 const styles = StyleSheet.create({

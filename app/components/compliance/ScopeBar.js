@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLayout from '../../hooks/useLayout';
 import { radius, space, themedStyles } from '../../theme';
 import { listAccounts } from '../../utils/compliance';
 import Chip from '../Chip';
@@ -8,8 +9,8 @@ import IconButton from '../IconButton';
 import SearchBox from '../SearchBox';
 import AccountSheet from './AccountSheet';
 
-/** The search box and, for a user with several accounts, the choice of one. */
-export default function ScopeBar({ assessments, scope, onChange }) {
+/** The search box and, for a user with several accounts, the choice of one. `children` end the row. */
+export default function ScopeBar({ assessments, scope, onChange, children }) {
   const styles = useStyles();
   const [isChoosing, setIsChoosing] = useState(false);
   const hasAccounts = useMemo(() => listAccounts(assessments).length > 1, [assessments]);
@@ -22,7 +23,7 @@ export default function ScopeBar({ assessments, scope, onChange }) {
       <View style={styles.bar}>
         <SearchBox
           label="Search by machine, store or account"
-          placeholder="Machine, store or account"
+          placeholder={useLayout().isWide ? 'Machine, store or account' : 'Search'}
           value={scope.search}
           onChange={(search) => onChange({ ...scope, search })}
           style={styles.search}
@@ -35,6 +36,7 @@ export default function ScopeBar({ assessments, scope, onChange }) {
             style={styles.filter}
           />
         )}
+        {children}
       </View>
       {scope.account && (
         <View style={styles.chip}>
@@ -57,6 +59,7 @@ ScopeBar.propTypes = {
   assessments: PropTypes.array.isRequired,
   scope: PropTypes.shape({ search: PropTypes.string, account: PropTypes.object }).isRequired,
   onChange: PropTypes.func.isRequired,
+  children: PropTypes.node,
 };
 
 const useStyles = themedStyles(({ colors, shadows }) =>
@@ -70,6 +73,6 @@ const useStyles = themedStyles(({ colors, shadows }) =>
       backgroundColor: colors.card,
       boxShadow: shadows.card,
     },
-    chip: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.xs, marginBottom: -6 },
+    chip: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.xs, marginBottom: -4 },
   }),
 );

@@ -1,7 +1,14 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import { changeText, countsText, isUndecided, rateText, rateTone } from '../../utils/compliance';
+import {
+  changeText,
+  countsText,
+  hasChange,
+  progressText,
+  rateText,
+  rateTone,
+} from '../../utils/compliance';
 import { storeName } from '../../utils/machineStatus';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -15,13 +22,11 @@ const CHANGE_LOOKS = {
 };
 const UNDECIDED = { icon: 'clock', color: 'muted' };
 
-/** `isRunning` says that the period is not over. */
-export default function StoreCard({ store, period, labels, isRunning, onOpen }) {
+export default function StoreCard({ store, period, labels, onOpen }) {
   const { trend } = store;
   const { rates, rate, change } = trend;
-  const isOpen = isUndecided(trend, period, isRunning);
-  const tone = isOpen ? 'info' : rateTone(rate);
-  const { icon, color } = isOpen ? UNDECIDED : CHANGE_LOOKS[Math.sign(change)];
+  const tone = rateTone(rate);
+  const { icon, color } = hasChange(trend, period) ? CHANGE_LOOKS[Math.sign(change)] : UNDECIDED;
   return (
     <Card testID="store-card" tone={tone} onPress={() => onOpen(store)} style={styles.card}>
       <Text variant="strong">{storeName(store)}</Text>
@@ -30,14 +35,19 @@ export default function StoreCard({ store, period, labels, isRunning, onOpen }) 
           <Text variant="figure" color={tone} maxFontSizeMultiplier={1.3}>
             {rateText(rate)}
           </Text>
-          <Text variant="detail">{countsText(trend, isRunning)}</Text>
+          <Text variant="detail">{countsText(trend)}</Text>
+          {period === 'day' && trend.isRunning && trend.expected > 0 && (
+            <Text variant="detail" color="muted">
+              {progressText(trend)}
+            </Text>
+          )}
         </View>
-        <RateBars rates={rates} labels={labels} lastTone={tone} />
+        <RateBars rates={rates} labels={labels} isRunning={trend.isRunning} />
       </View>
       <View style={styles.change}>
         <Icon name={icon} size={14} color={color} />
         <Text variant="detail" color={color} style={styles.words}>
-          {changeText(trend, period, isRunning)}
+          {changeText(trend, period)}
         </Text>
       </View>
     </Card>
@@ -48,7 +58,6 @@ StoreCard.propTypes = {
   store: PropTypes.shape({ trend: PropTypes.object }).isRequired,
   period: PropTypes.string.isRequired,
   labels: PropTypes.array.isRequired,
-  isRunning: PropTypes.bool.isRequired,
   onOpen: PropTypes.func.isRequired,
 };
 

@@ -4,11 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import useFigures from '../../hooks/useFigures';
 import useLayout from '../../hooks/useLayout';
 import { space } from '../../theme';
-import { changeText, countsText, overallTrend, rankStores, rateText } from '../../utils/compliance';
+import {
+  changeText,
+  countsText,
+  overallTrend,
+  rankStores,
+  todayText,
+} from '../../utils/compliance';
 import { formatDay, plural } from '../../utils/format';
-import { storeKeyOf } from '../../utils/machineList';
 import ComplianceList from './ComplianceList';
 import FiguresMissing from './FiguresMissing';
+import FiguresOld from './FiguresOld';
 import PeriodCard from './PeriodCard';
 import StoreCard from './StoreCard';
 
@@ -17,32 +23,29 @@ const inRowsOf = (size, items) =>
     items.slice(row * size, (row + 1) * size),
   );
 
-function overallLines(stores, period, isRunning) {
-  if (stores.length === 0) return ['–', ' '];
+function overallLines(stores, period, today) {
+  if (stores.length === 0) return ['–'];
   const trend = overallTrend(stores);
-  const parts = [
-    plural(stores.length, 'store'),
-    rateText(trend.rate),
-    countsText(trend, isRunning),
-  ];
-  return [parts.filter((part) => part !== '–').join(' · '), changeText(trend, period, isRunning)];
+  const count = plural(stores.length, 'store');
+  if (today) return [`Today: ${todayText(today)}`, `${count} · ${changeText(trend, period)}`];
+  const rate = trend.rate === null ? '' : `${trend.rate}% · `;
+  return [rate + countsText(trend), `${count} · ${changeText(trend, period)}`];
 }
 
-/** The stores that the `assessments` are in, worst first, over the period that ends on `date`. */
-export default function StoreRates({ assessments, stepper, isRunning, controls, empty, onOpen }) {
+/**
+ * The stores in the scope, worst first, over the stepper's period. `today` is given when that is
+ * today, so that the whole is the one figure that every screen shows.
+ */
+export default function StoreRates({ params, stepper, today, controls, empty, onOpen }) {
   const { period, date } = stepper;
   const columns = useLayout().isWide ? 2 : 1;
-  const figures = useFigures('/compliance/stores', { period, date });
+  const figures = useFigures('/compliance/stores', { period, date, ...params });
   const { data, isOutdated } = figures;
-  const ranked = useMemo(() => rankStores(data?.stores ?? []), [data]);
-  const stores = useMemo(() => {
-    const keys = new Set(assessments.map(({ machine }) => storeKeyOf(machine)));
-    return ranked.filter(({ key }) => keys.has(key));
-  }, [ranked, assessments]);
+  const stores = useMemo(() => rankStores(data?.stores ?? []), [data]);
   const rows = useMemo(() => inRowsOf(columns, stores), [columns, stores]);
 
   const labelOf = ({ to }) => (period === 'day' ? formatDay(to, 'weekday')[0] : null);
-  const shared = { period, isRunning, onOpen, labels: data?.periods.map(labelOf) };
+  const shared = { period, onOpen, labels: data?.periods.map(labelOf) };
   return (
     <ComplianceList
       data={rows}
@@ -60,28 +63,26 @@ export default function StoreRates({ assessments, stepper, isRunning, controls, 
       ListEmptyComponent={data ? empty : <FiguresMissing figures={figures} />}
       controls={controls}
     >
+      <FiguresOld figures={figures} />
       <View style={styles.period}>
-        <PeriodCard
-          {...stepper}
-          lines={overallLines(isOutdated ? [] : stores, period, isRunning)}
-        />
+        <PeriodCard {...stepper} lines={overallLines(isOutdated ? [] : stores, period, today)} />
       </View>
     </ComplianceList>
   );
 }
 
 StoreRates.propTypes = {
-  assessments: PropTypes.array.isRequired,
+  params: PropTypes.object.isRequired,
   /** DateStepper's props. */
   stepper: PropTypes.shape({ period: PropTypes.string, date: PropTypes.string }).isRequired,
-  isRunning: PropTypes.bool.isRequired,
+  today: PropTypes.object,
   controls: PropTypes.node,
   empty: PropTypes.element,
   onOpen: PropTypes.func.isRequired,
 };
 
 const styles = StyleSheet.create({
-  period: { marginBottom: space.md },
+  period: { marginBottom: space.sm },
   row: { flexDirection: 'row', gap: space.md },
   cell: { flex: 1, flexDirection: 'row' },
   outdated: { opacity: 0.4 },

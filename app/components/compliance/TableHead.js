@@ -10,7 +10,7 @@ import useTableStyles from './tableStyles';
 export default function TableHead({ order, onOrder, hasStateColumn }) {
   const styles = useTableStyles();
   return (
-    <View style={styles.head}>
+    <View style={[styles.head, styles.besideButton]}>
       {Object.entries(COLUMNS).map(([column, { label }]) => {
         const isOn = column === order.column;
         const direction = order.isReversed ? 'descending' : 'ascending';

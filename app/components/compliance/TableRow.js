@@ -1,9 +1,11 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
+import { MACHINE_FILTERS } from '../../../rules/machines/assessment';
 import { useTheme } from '../../theme';
 import { dueText } from '../../utils/compliance';
-import { formatAgo, formatDateTime } from '../../utils/format';
+import { formatAgo, formatDate, formatDateTime } from '../../utils/format';
 import { CLEANING_LOOKS } from '../../utils/machineStatus';
+import IconButton from '../IconButton';
 import Pill from '../Pill';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -14,7 +16,7 @@ const BEFORE_THE_CLOCK = /, (?=[^,]*$)/;
 
 /** The `[when, note]` of the Last cleaned and Due columns. */
 function cellsOf(assessment, now) {
-  const { machine, reported, offline, lastCleanedAt, dueAt } = assessment;
+  const { machine, reported, paused, offline, lastCleanedAt, dueAt } = assessment;
   if (!reported) return { cleaned: ['–'], due: ['–'] };
   const when = (time) => formatDateTime(time, machine.timezone, now);
   const age = lastCleanedAt === null ? null : formatAgo(lastCleanedAt, now);
@@ -22,15 +24,18 @@ function cellsOf(assessment, now) {
   const note = [age, offline && 'offline'].filter(Boolean).join(' · ');
   return {
     cleaned: [lastCleanedAt === null ? 'Never cleaned' : when(lastCleanedAt), note],
-    due: [when(dueAt), dueText(assessment, now)],
+    due: paused
+      ? ['–', `paused until ${formatDate(machine.pause.until, machine.timezone, now)}`]
+      : [when(dueAt), dueText(assessment, now)],
   };
 }
 
-export default function TableRow({ assessment, now, hasStateColumn, onOpen }) {
+export default function TableRow({ assessment, now, hasStateColumn, onOpen, onRecord }) {
   const styles = useTableStyles();
   const { tones } = useTheme();
   const { machine, cleaning } = assessment;
   const look = CLEANING_LOOKS[cleaning] ?? NO_DATA;
+  const needsCleaning = MACHINE_FILTERS.cleaning(assessment);
   const { cleaned, due } = cellsOf(assessment, now);
 
   const cell = ([when, note], style, color) => (
@@ -45,16 +50,12 @@ export default function TableRow({ assessment, now, hasStateColumn, onOpen }) {
   );
   const state = (
     <View style={hasStateColumn ? styles.state : styles.pill}>
-      <Pill {...look} variant={cleaning === 'ok' ? 'soft' : 'filled'} />
+      <Pill {...look} variant={needsCleaning ? 'filled' : 'soft'} />
     </View>
   );
   return (
-    <View style={styles.rule}>
-      <Touchable
-        testID="compliance-row"
-        onPress={() => onOpen(machine.id)}
-        style={[styles.row, { borderLeftColor: tones[look.tone].fill }]}
-      >
+    <View style={[styles.rule, { borderLeftColor: tones[look.tone].fill }]}>
+      <Touchable testID="compliance-row" onPress={() => onOpen(machine.id)} style={styles.row}>
         <View style={styles.machine}>
           <Text variant="label">{machine.id}</Text>
           <Text variant="caption" color="muted" numberOfLines={2}>
@@ -63,9 +64,14 @@ export default function TableRow({ assessment, now, hasStateColumn, onOpen }) {
           {!hasStateColumn && state}
         </View>
         {cell(cleaned, styles.cleaned)}
-        {cell(due, styles.due, cleaning === 'ok' ? undefined : look.tone)}
+        {cell(due, styles.due, needsCleaning ? look.tone : undefined)}
         {hasStateColumn && state}
       </Touchable>
+      <IconButton
+        icon="plus-circle"
+        label={`Record a cleaning of ${machine.id}`}
+        onPress={() => onRecord(machine)}
+      />
     </View>
   );
 }
@@ -75,4 +81,5 @@ TableRow.propTypes = {
   now: PropTypes.number.isRequired,
   hasStateColumn: PropTypes.bool.isRequired,
   onOpen: PropTypes.func.isRequired,
+  onRecord: PropTypes.func.isRequired,
 };

@@ -1,39 +1,48 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { cleaningRate } from '../../../rules/compliance/rates';
 import { space } from '../../theme';
-import { formatCount } from '../../utils/format';
+import { progressText, rateText } from '../../utils/compliance';
 import Card from '../Card';
 import LevelBar from '../LevelBar';
 import Text from '../Text';
 
-/** `today` is `{credited, expected}`. Without it, `missing` says why. */
+/** Takes what `useTodaysCleaning` gives. The rate judges only what is done or late so far. */
 export default function CleaningRateCard({ today, missing, onPress }) {
-  const percent = today ? cleaningRate(today.credited, today.expected) : null;
-  const progress =
-    percent === null
-      ? 'No cleanings expected today'
-      : `${formatCount(today.credited)} of ${formatCount(today.expected)} so far`;
+  const rate = today?.rate ?? null;
   return (
     <Card raised onPress={onPress} style={styles.card}>
       <View style={styles.line}>
         <View style={styles.words}>
           <Text variant="strong">Today’s cleaning rate</Text>
           <Text variant="detail" color="muted">
-            {today ? progress : missing}
+            {today ? `${progressText(today)} today` : missing}
           </Text>
         </View>
-        <Text variant="figure" color="primary">
-          {percent === null ? '–' : `${percent}%`}
-        </Text>
+        <View style={styles.rate}>
+          <Text variant="figure" color="primary">
+            {rateText(rate)}
+          </Text>
+          {rate !== null && (
+            <Text variant="caption" color="muted">
+              on schedule
+            </Text>
+          )}
+        </View>
       </View>
-      <LevelBar percent={percent ?? 0} />
+      <LevelBar
+        tone="info"
+        percent={today?.expected ? (100 * today.progress) / today.expected : 0}
+      />
     </Card>
   );
 }
 
 CleaningRateCard.propTypes = {
-  today: PropTypes.shape({ credited: PropTypes.number, expected: PropTypes.number }),
+  today: PropTypes.shape({
+    rate: PropTypes.number,
+    progress: PropTypes.number,
+    expected: PropTypes.number,
+  }),
   missing: PropTypes.string.isRequired,
   onPress: PropTypes.func.isRequired,
 };
@@ -41,5 +50,6 @@ CleaningRateCard.propTypes = {
 const styles = StyleSheet.create({
   card: { gap: 6, paddingVertical: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  rate: { alignItems: 'flex-end' },
   words: { flex: 1 },
 });

@@ -1,21 +1,46 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { lastWeek, toDate } from '../../../rules/time/days';
+import useEditedLog from '../../hooks/useEditedLog';
+import useMachineDetail from '../../hooks/useMachineDetail';
+import useServerNow from '../../hooks/useServerNow';
 import { radius, space, themedStyles } from '../../theme';
-import { dayText, runText } from '../../utils/cleaningDays';
-import { dayOf, formatDay, formatTime } from '../../utils/format';
+import { dayText, toLogRow } from '../../utils/cleaningDays';
+import { formatDay } from '../../utils/format';
+import DayDetail from '../compliance/DayDetail';
 import DayMark from '../compliance/DayMark';
 import Text from '../Text';
 import Touchable from '../Touchable';
-import Fact from './Fact';
 
-/** Seven local days. A tap on one lists its runs. */
-export default function CleaningWeek({ days, cleanings, zone }) {
+// Without the server, the days are still there to hold a remark or a cleaning recorded by hand.
+function unknownWeek(now, zone) {
+  const { from } = lastWeek(now, zone);
+  return Array.from({ length: 7 }, (_, n) => ({
+    date: toDate(from + n),
+    status: 'unknown',
+    remarks: [],
+  }));
+}
+
+/** A machine's last seven local days. A tap on one lists its runs and remarks. */
+export default function CleaningWeek({ machine }) {
   const styles = useStyles();
+  const { id, accountId, storeNumber, timezone } = machine;
+  const serverNow = useServerNow();
+  const detail = useMachineDetail(id);
   const [chosen, setChosen] = useState(null);
+  const log = useEditedLog(
+    {
+      ...{ id, accountId, storeNumber, timezone },
+      days: detail.data?.cleaningDays ?? unknownWeek(serverNow(), timezone),
+      rows: detail.data?.cleanings.map((cleaning) => toLogRow(cleaning, timezone)).reverse() ?? [],
+    },
+    detail,
+  );
+  const { days } = log;
   const day = days.find(({ date }) => date === chosen) ?? days.at(-1);
   if (!day) return null;
-  const runs = cleanings.filter(({ at }) => dayOf(at, zone) === day.date);
   return (
     <>
       <View role="tablist" aria-label="Last 7 days" style={styles.week}>
@@ -31,28 +56,16 @@ export default function CleaningWeek({ days, cleanings, zone }) {
             <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
               {formatDay(each.date, 'weekday')}
             </Text>
-            <DayMark outcome={each.outcome} aborted={each.aborted} />
+            <DayMark day={each} />
           </Touchable>
         ))}
       </View>
-      <Text variant="detail">{dayText(day)}</Text>
-      {runs.map((run) => (
-        <Fact
-          key={run.at}
-          label={`${formatTime(run.at, zone)}${run.timeCorrected ? ' (corrected)' : ''}`}
-          value={runText(run)}
-          color={run.result === 'complete' ? 'text' : 'critical'}
-        />
-      ))}
+      {!detail.isLoading && <DayDetail log={log} day={day} />}
     </>
   );
 }
 
-CleaningWeek.propTypes = {
-  days: PropTypes.array.isRequired,
-  cleanings: PropTypes.array.isRequired,
-  zone: PropTypes.string.isRequired,
-};
+CleaningWeek.propTypes = { machine: PropTypes.object.isRequired };
 
 const useStyles = themedStyles(({ colors }) =>
   StyleSheet.create({

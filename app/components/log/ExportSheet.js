@@ -2,16 +2,18 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LOG_LIMITS } from '../../../rules/compliance/cleaningLog';
-import { addDays } from '../../../rules/time/days';
 import { daysIn, rangeFault } from '../../../rules/compliance/figureRequests';
+import { addDays } from '../../../rules/time/days';
+import useClosing from '../../hooks/useClosing';
 import useConnection from '../../hooks/useConnection';
-import useLogExport from '../../hooks/useLogExport';
+import useExport from '../../hooks/useExport';
+import useFleet from '../../hooks/useFleet';
+import useSession from '../../hooks/useSession';
 import { EXPORT_ACTIONS } from '../../platform/logFiles';
-import { space } from '../../theme';
+import { space, TOUCH_TARGET } from '../../theme';
 import { currentDates } from '../../utils/compliance';
-import { MOST_PDF_LINES, TOO_LONG_FOR_PDF } from '../../utils/exportLog';
+import { EXPORTS } from '../../utils/exportLog';
 import { formatCount, plural } from '../../utils/format';
-import { SORTS } from '../../utils/machineList';
 import Button from '../Button';
 import FormError from '../forms/FormError';
 import LevelBar from '../LevelBar';
@@ -21,77 +23,88 @@ import Text from '../Text';
 import RangePicker from './RangePicker';
 
 function Progress({ done, total, onCancel }) {
-  const text = `${formatCount(done)} of ${plural(total, 'machine')}`;
-  const value = { 'aria-valuemin': 0, 'aria-valuemax': total, 'aria-valuenow': done };
+  const count = total ? `${formatCount(done)} of ${plural(total, 'machine')}` : 'the log';
+  const value = { 'aria-valuemin': 0, 'aria-valuemax': total ?? 1, 'aria-valuenow': done };
   return (
-    <View style={styles.form}>
-      <View accessible role="progressbar" aria-label="Exporting" {...value}>
-        <Text variant="detail">{done < total ? `Reading ${text}…` : 'Making the file…'}</Text>
-        <LevelBar percent={(100 * done) / total} tone="info" />
+    <>
+      <View accessible role="progressbar" aria-label="Exporting" style={styles.words} {...value}>
+        <Text variant="detail">{done === total ? 'Making the file…' : `Reading ${count}…`}</Text>
+        <LevelBar percent={total ? (100 * done) / total : 0} tone="info" />
       </View>
-      <Button variant="secondary" label="Cancel" disabled={done === total} onPress={onCancel} />
-    </View>
+      <Button variant="plain" label="Cancel" disabled={done === total} onPress={onCancel} />
+    </>
   );
 }
 
 Progress.propTypes = {
   done: PropTypes.number.isRequired,
-  total: PropTypes.number.isRequired,
+  total: PropTypes.number,
   onCancel: PropTypes.func.isRequired,
 };
 
 /**
- * Exports the cleaning log of the `assessments`' machines as they were when it opened. `subject`
- * names them. The range starts as the 30 days until today, or as `initialRange`.
+ * Exports the cleaning log of a `scope`, `{accountId?, storeNumber?, machineId?, search?}`, which
+ * `subject` names. The range starts as `initialRange`, or else as the 30 days until today.
  */
-export default function ExportSheet({ assessments, now, subject, initialRange, onClose }) {
+export default function ExportSheet({ scope, subject, initialRange, onClose }) {
+  const { assessments, now } = useFleet();
+  const { user } = useSession();
   const { isOffline } = useConnection();
-  const { start, cancel, progress, error } = useLogExport();
-  const [machineIds] = useState(() => SORTS.store.apply(assessments).map((a) => a.machine.id));
+  const { start, cancel, progress, error } = useExport();
+  const [isClosing, close] = useClosing(onClose);
   const [{ latest }] = useState(() => currentDates(assessments, now));
   const [range, setRange] = useState(initialRange ?? { from: addDays(latest, -29), to: latest });
 
   const fault = rangeFault(range, LOG_LIMITS.days);
-  const isTooLong = !fault && machineIds.length * daysIn(range) > MOST_PDF_LINES;
+  const job = { scope, subject, ...range, producedBy: user.email };
+  // The buttons stay where they are, so that a second tap cannot land on Cancel.
   const action = (format, props) => (
     <Button
       {...EXPORT_ACTIONS[format]}
-      disabled={isOffline || Boolean(fault) || (isTooLong && format === 'pdf')}
-      onPress={async () => (await start(format, { machineIds, subject, ...range })) && onClose()}
+      disabled={isOffline || isClosing || Boolean(fault || progress)}
+      onPress={async () => (await start((run) => EXPORTS[format](job, run))) && close()}
       {...props}
     />
   );
   return (
     <Sheet title="Cleaning log" onClose={onClose}>
-      <View>
-        <Text variant="strong">{subject}</Text>
-        <Text variant="detail" color="muted">
-          {plural(machineIds.length, 'machine')}
-          {!fault && ` · ${plural(daysIn(range), 'day')}`} · local times
-        </Text>
+      <View style={styles.status}>
+        {progress ? (
+          <Progress {...progress} onCancel={cancel} />
+        ) : (
+          <View style={styles.words}>
+            <Text variant="strong">{subject}</Text>
+            <Text variant="detail" color="muted">
+              {fault ? 'Local times' : `${plural(daysIn(range), 'day')} · local times`}
+            </Text>
+          </View>
+        )}
       </View>
-      {progress ? (
-        <Progress done={progress.done} total={machineIds.length} onCancel={cancel} />
-      ) : (
-        <View style={styles.form}>
-          <RangePicker range={range} latest={latest} onChange={setRange} />
-          <FormError text={fault ?? error ?? undefined} />
-          {isOffline && <Notice icon="cloud-off" text="The log needs a connection." />}
-          {isTooLong && <Notice text={TOO_LONG_FOR_PDF} />}
-          {action('pdf')}
-          {action('csv', { variant: 'secondary' })}
-        </View>
-      )}
+      <View style={styles.form}>
+        <RangePicker range={range} latest={latest} onChange={setRange} />
+        <FormError text={fault ?? error ?? undefined} />
+        {isOffline && <Notice icon="cloud-off" text="The log needs a connection." />}
+        {action('pdf')}
+        {action('csv', { variant: 'secondary' })}
+      </View>
     </Sheet>
   );
 }
 
 ExportSheet.propTypes = {
-  assessments: PropTypes.array.isRequired,
-  now: PropTypes.number.isRequired,
+  scope: PropTypes.object.isRequired,
   subject: PropTypes.string.isRequired,
   initialRange: PropTypes.shape({ from: PropTypes.string, to: PropTypes.string }),
   onClose: PropTypes.func.isRequired,
 };
 
-const styles = StyleSheet.create({ form: { gap: space.md, marginTop: space.xs } });
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: TOUCH_TARGET + space.xs,
+  },
+  words: { flex: 1 },
+  form: { gap: space.md },
+});

@@ -1,24 +1,33 @@
-import { toCleaningRecord } from '../../../rules/machines/machineRecords.js';
-import { compare } from '../../../rules/machines/priority.js';
-import { toIso, toMs } from '../../../rules/time/units.js';
+import { toIso } from '../../../rules/time/units.js';
 import { machinePath } from '../../api/createApi.js';
+import { toLogRow } from '../../utils/cleaningDays.js';
 
 const withLastCleaned = (machine, lastCleanedAt) => ({
   ...machine,
   status: { ...machine.status, lastCleanedAt },
 });
 
-const toRecord = ({ id, machineId, cleanedAt, durationMin = null, note, user, at }) => ({
-  ...toCleaningRecord({
-    ...{ id, machineId, at: toMs(cleanedAt), durationMin, result: 'complete', timing: 'stated' },
-    ...{ userId: user.id, name: user.name, receivedAt: at, note },
-  }),
-  isPending: true,
-});
+function withCleaning(log, { id, cleanedAt, durationMin, note, user, status }) {
+  if (log.rows.some(({ cleaningId }) => cleaningId === id)) return log;
+  const recordedBy = { userId: user.id, name: user.name };
+  const cleaning = { id, at: cleanedAt, durationMin, note, result: 'complete', recordedBy };
+  const row = { ...toLogRow(cleaning, log.timezone), isPending: status === 'waiting' };
+  return { ...log, rows: [...log.rows, row] };
+}
+
+function withRemark(day, { id, date, text, at, user, status }) {
+  if (day.date !== date || day.remarks.some((remark) => remark.id === id)) return day;
+  const remark = { id, text, at: toIso(at), name: user.name, isPending: status === 'waiting' };
+  return { ...day, remarks: [...day.remarks, remark] };
+}
 
 export default {
   /** `{machineId, cleanedAt, durationMin?, note?}` */
   cleaning: {
+    prepare: (fields, { byId }) => ({
+      ...fields,
+      cleanedBefore: byId.get(fields.machineId)?.machine.status?.lastCleanedAt,
+    }),
     name: ({ machineId }) => `Your cleaning of ${machineId}`,
     typedText: ({ note }) => note,
     send: (api, { machineId, id, cleanedAt, durationMin, note }) =>
@@ -28,10 +37,7 @@ export default {
       const problems = machine.problems.filter(({ type }) => !type.startsWith('cleaning_'));
       return withLastCleaned({ ...machine, problems }, cleanedAt);
     },
-    cleanings: (cleanings, edit) =>
-      cleanings.some(({ id }) => id === edit.id)
-        ? cleanings
-        : [...cleanings, toRecord(edit)].sort((a, b) => compare(b.at, a.at)),
+    log: withCleaning,
     timelineEntry: ({ cleanedAt, note = null }) => ({
       kind: 'cleaning',
       at: cleanedAt,
@@ -41,6 +47,14 @@ export default {
 
   /** `{machineId, cleaningId, cleanedAt, cleanedBefore}`: the last is the cleaning that then counts. */
   withdrawal: {
+    // Offline, the log may not be there to say what came before, but the edit that is undone does.
+    prepare: (fields, { edits }) => ({
+      ...fields,
+      cleanedBefore:
+        fields.cleanedBefore ??
+        edits.find(({ id }) => id === fields.cleaningId)?.cleanedBefore ??
+        null,
+    }),
     name: ({ machineId }) => `Withdrawing your cleaning of ${machineId}`,
     send: (api, { machineId, cleaningId }) =>
       api.delete(machinePath(machineId, `/cleanings/${encodeURIComponent(cleaningId)}`)),
@@ -48,9 +62,20 @@ export default {
       machine.status?.lastCleanedAt === cleanedAt
         ? withLastCleaned(machine, cleanedBefore)
         : machine,
-    cleanings: (cleanings, { cleaningId, at }) =>
-      cleanings.map((cleaning) =>
-        cleaning.id === cleaningId ? { ...cleaning, withdrawnAt: toIso(at) } : cleaning,
+    log: (log, { cleaningId }) => ({
+      ...log,
+      rows: log.rows.map((row) =>
+        row.cleaningId === cleaningId ? { ...row, result: 'withdrawn' } : row,
       ),
+    }),
+  },
+
+  /** `{machineId, accountId, storeNumber, date, text}` */
+  remark: {
+    name: ({ machineId }) => `Your remark on ${machineId}`,
+    typedText: ({ text }) => text,
+    send: (api, { machineId, id, date, text, accountId, storeNumber }) =>
+      api.post(machinePath(machineId, '/remarks'), { id, date, text, accountId, storeNumber }),
+    log: (log, edit) => ({ ...log, days: log.days.map((day) => withRemark(day, edit)) }),
   },
 };

@@ -16,7 +16,7 @@ import teamworkEdits from './teamworkEdits.js';
  * @property {(view, edit) => object} [inbox]
  * @property {(preferences, edit) => object} [preferences]
  * @property {(edit) => object} [timelineEntry]
- * @property {(cleanings, edit) => object[]} [cleanings]
+ * @property {(log, edit) => object} [log] A machine's `{timezone, days, rows}`.
  */
 
 /** @type {Object<string, EditKind>} */

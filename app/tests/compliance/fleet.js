@@ -58,3 +58,8 @@ export function expectRows(testId, patterns) {
   patterns.forEach((pattern, index) => expect(rows[index]).toHaveTextContent(pattern));
   return rows;
 }
+
+export async function openGrid(tab, store) {
+  await pressTab(tab);
+  await press(screen.getByText(store));
+}
