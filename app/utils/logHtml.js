@@ -7,7 +7,7 @@ import { storeName } from './machineStatus';
 
 // The pages are laid out here, because iOS does not repeat a table's header when it breaks one.
 // Every line has one height, and a page of them fits both A4 and Letter.
-const LINES_A_PAGE = 26;
+const LINES_A_PAGE = 27;
 const SUMMARY_LINES = 5;
 const CHARACTERS_A_LINE = { heading: 120, note: 68 };
 // A longer note goes on in another row, which may be on the next page.
@@ -50,7 +50,7 @@ const STYLE = `
 
 const METHOD =
   'A cleaning is on schedule if it is done within 4 hours of falling due. The last two columns ' +
-  'count each day once, on its first row. A day that is not over counts what was done or overdue so far.';
+  'count each day once. A day that is not over counts what was done or overdue so far.';
 
 const escape = (text) => String(text).replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
 const linesOf = (text, kind) => Math.max(1, Math.ceil(text.length / CHARACTERS_A_LINE[kind]));
@@ -152,7 +152,7 @@ function summaryHtml(logs) {
     `${formatCount(count('complete'))} complete${byHand > 0 ? ` (${formatCount(byHand)} recorded by hand)` : ''}`,
     `${formatCount(count('aborted'))} aborted`,
     `${plural(count('missed'), 'day')} with a miss`,
-    `${plural(count('overdue'), 'other day')} overdue`,
+    ...(count('overdue') > 0 ? [`${plural(count('overdue'), 'other day')} overdue`] : []),
     `${plural(count('no_data'), 'day')} without data`,
   ];
   return `<p class="summary"><b>${scoreText(logs)}</b><br>${counts.join(' · ')}<br>

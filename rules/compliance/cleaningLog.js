@@ -50,25 +50,26 @@ export const GRID_PAGE = 100;
 const rank = ({ result, at }) => (result === 'remark' ? '~~' : (at ?? '~'));
 const compareInDay = (a, b) => (rank(a) < rank(b) ? -1 : Number(rank(a) > rank(b)));
 
+const isVerdict = ({ result, at }) => at === null && result !== 'remark';
+
 /**
- * Every row of a log, in order, with its day's `timezone` and `intervalHours`. A day's first row has
- * its `judged` and `credited`, and the others null, so that these add up to the log's totals.
+ * Every row of a log, in order, with its day's `timezone` and `intervalHours`. One row of each day
+ * has the day's `judged` and `credited`, and the others null, so that they add up to the log's totals.
  */
 export function logRows({ days, entries, annotations }) {
   const rowsOn = new Map(days.map(({ date }) => [date, []]));
   for (const row of [...annotations, ...entries]) rowsOn.get(row.date).push(row);
-  return days.flatMap(({ date, timezone, intervalHours, judged, credited }) =>
-    rowsOn
-      .get(date)
-      .sort(compareInDay)
-      .map((row, index) => ({
-        timezone,
-        intervalHours,
-        judged: index === 0 ? judged : null,
-        credited: index === 0 ? credited : null,
-        ...row,
-      })),
-  );
+  return days.flatMap(({ date, timezone, intervalHours, judged, credited }) => {
+    const rows = rowsOn.get(date).sort(compareInDay);
+    const counted = rows.find(isVerdict) ?? rows.find(({ result }) => result === 'complete');
+    return rows.map((row) => ({
+      timezone,
+      intervalHours,
+      judged: row === counted ? judged : null,
+      credited: row === counted ? credited : null,
+      ...row,
+    }));
+  });
 }
 
 /** Adds up the days of some logs, as the store bars do. */

@@ -1,4 +1,5 @@
 import { OFFLINE_AFTER } from '../detection/connectivity.js';
+import { OVERDUE_AFTER } from '../machines/cleaning.js';
 import { toCleaningRecord } from '../machines/machineRecords.js';
 import { dayAt, offsetAt, startOfDay, toDate } from '../time/days.js';
 import { DAY, HOUR, MINUTE, toIso } from '../time/units.js';
@@ -29,6 +30,9 @@ function dateAndTime(at, zone) {
 }
 
 const sentences = (...parts) => parts.filter(Boolean).join('. ');
+
+// A restart that is too short for a machine to go offline in hides nothing.
+const isLong = ({ start, end }) => end - start >= OFFLINE_AFTER;
 
 const dayRow = (date, result, note) => ({
   date,
@@ -74,7 +78,7 @@ export function runRow({ cleaning, placement: { timezone }, isLate }) {
 }
 
 /** The verdict on a day, unless its runs say it all. */
-export function verdictRow({ date, status, done, expected, isRunning }, tally) {
+export function verdictRow({ date, status, done, expected, isRunning }, tally, { down }) {
   const { dueTimes, placement, unknown } = tally;
   const times = dueTimes.map((dueAt) => localTime(dueAt, placement.timezone).time);
   const lapses = times.length > 0 && `Due at ${times.join(', ')} and not cleaned within 4 hours`;
@@ -83,7 +87,13 @@ export function verdictRow({ date, status, done, expected, isRunning }, tally) {
   }
   if (lapses) {
     const isMissed = !isRunning && done < expected;
-    const note = sentences(isMissed && `${done} of ${expected} done`, lapses);
+    const wasDown = (dueAt) =>
+      between(down.filter(isLong), dueAt, dueAt + OVERDUE_AFTER).length > 0;
+    const note = sentences(
+      isMissed && `${done} of ${expected} done`,
+      lapses,
+      dueTimes.some(wasDown) && 'The monitoring service was down then, and could remind nobody',
+    );
     return dayRow(date, isMissed ? 'missed' : 'overdue', note);
   }
   if (tally.isOverdue) return dayRow(date, 'overdue', 'Still to be cleaned');
@@ -116,9 +126,8 @@ export function absenceRows({ pauses, firstHeartbeat }, placement, span) {
     const rows = stretchRows(toStretch(pause), placement, span, 'paused', describe);
     return rows.map((row) => Object.assign(row, { recordedBy: pause.name }));
   });
-  // A restart that is too short for a machine to go offline in hides nothing.
   const down = between(span.down, firstHeartbeat ?? Infinity, Infinity)
-    .filter(({ start, end }) => end - start >= OFFLINE_AFTER)
+    .filter(isLong)
     .flatMap((stretch) => {
       const describe = (when) => `The monitoring service was down ${when}`;
       return stretchRows(stretch, placement, span, 'service_down', describe);

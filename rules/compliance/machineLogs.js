@@ -68,7 +68,7 @@ function storeLog(past, placements, tallies, span, { from, to }) {
     };
     days.push(record);
     for (const run of runs) rows.push(runRow(run));
-    const verdict = tally.serviceMs > 0 && verdictRow(record, tally);
+    const verdict = tally.serviceMs > 0 && verdictRow(record, tally, span);
     if (verdict) rows.push(verdict);
     for (const remark of said) rows.push(remarkRow(remark, timezone));
   }

@@ -96,8 +96,8 @@ contract(
     assert.deepEqual(rowsOf(await api.raw.post('/cleaning-log.csv', request, asText)), [
       "Machine|Date|Time|Time zone|UTC offset|Result|Minutes|Note|Recorded by|Interval (h)|Expected|On schedule|Store's machines in this log",
       'BL-43|2027-01-06|11:00|America/Chicago|UTC-06:00|Complete|12|||24|1|1|1 of 1',
-      'BL-43|2027-01-07|12:00|America/Chicago|UTC-06:00|Aborted|9|||24|1|0|1 of 1',
-      'BL-43|2027-01-07||America/Chicago||Missed||0 of 1 done. Due at 11:00 and not cleaned within 4 hours||24|||1 of 1',
+      'BL-43|2027-01-07|12:00|America/Chicago|UTC-06:00|Aborted|9|||24|||1 of 1',
+      'BL-43|2027-01-07||America/Chicago||Missed||0 of 1 done. Due at 11:00 and not cleaned within 4 hours||24|1|0|1 of 1',
       'BL-43|2027-01-08|12:00|America/Chicago|UTC-06:00|Complete|9|Late||24|1|1|1 of 1',
     ]);
     const params = { ...RANGE, accountId: 'quick-stop' };
