@@ -20,10 +20,9 @@ export function selectPlaces(places, span, search) {
 
 /**
  * A first placement reaches back without end, so a machine joins its first store's logs only from
- * its `firstHeartbeat` or `firstRunAt`. Until it has either, it is in those that reach today.
+ * `firstKnownAt`, its first report or run. Until it has one, it is in those that reach today.
  */
-export const knownSince = ({ startedAt, firstHeartbeat, firstRunAt }, now) =>
-  startedAt || Math.min(firstHeartbeat ?? now, firstRunAt ?? now);
+export const knownSince = ({ startedAt, firstKnownAt }, now) => startedAt || (firstKnownAt ?? now);
 
 export const wasThere = (place, span) => knownSince(place, span.now) < span.in(place.timezone).end;
 

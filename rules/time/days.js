@@ -4,14 +4,21 @@ import { DAY, MINUTE, toIso } from './units.js';
 // A `day` is a calendar date as a number, counted from 1970-01-01. A `date` is its YYYY-MM-DD.
 
 export const toDay = (date) => Date.parse(date) / DAY;
-export const toDate = (day) => toIso(day * DAY).slice(0, 10);
+
+// Writing a date and asking for a zone's offset are slow, and a whole fleet asks about the same days.
+const MOST_REMEMBERED = 4000;
+const dates = new Map();
+const startsByZone = new Map();
+
+export function toDate(day) {
+  if (dates.size >= MOST_REMEMBERED) dates.clear();
+  if (!dates.has(day)) dates.set(day, toIso(day * DAY).slice(0, 10));
+  return dates.get(day);
+}
+
 export const addDays = (date, count) => toDate(toDay(date) + count);
 
 export const offsetAt = (time, zone) => Math.round(tzOffset(zone, new Date(time)) * MINUTE);
-
-// Asking for a zone's offset is slow, and a whole fleet asks about the same few days.
-const MOST_REMEMBERED = 4000;
-const startsByZone = new Map();
 
 // Some zones change their clocks at midnight, which then comes twice or not at all.
 function findStart(day, zone) {

@@ -18,7 +18,7 @@ const selectStored = preparedForList((db, ids, param) =>
   db
     .selectFrom('placements')
     .crossJoin('tallyStates as state')
-    .select(['id', 'goodUntil', 'talliedAt', 'growing'])
+    .select(['id', 'state.machineId', 'goodUntil', 'talliedAt', 'growing'])
     .select(
       sql`(select string_agg(tallies, ',') from "tallyBlocks" where "placementId" = placements.id
         and block between ${param('firstBlock')} and ${param('lastBlock')})`.as('tallies'),
@@ -27,46 +27,38 @@ const selectStored = preparedForList((db, ids, param) =>
     .where('id', 'in', ids),
 );
 
-/** Brings today's durations from when they were stored up to now. */
-function grow(today, { talliedAt, growing }, { now, down }) {
-  const elapsed = lengthOf(subtract([{ start: talliedAt, end: now }], down));
-  for (const figure of growing.split(',')) today[figure] += elapsed;
+/** The first day from which a machine's stored figures cannot be trusted. */
+function staleFrom({ talliedAt, goodUntil }, now) {
+  const isGood = talliedAt <= now && now < goodUntil;
+  return isGood ? Infinity : firstStaleDay(Math.min(goodUntil, now));
 }
 
-/** A place's stored `tallies`, as far as they hold, and the first day from which they do not. */
-function readStored(place, row, span) {
-  if (!row) return { place, tallies: [], staleFrom: Infinity };
-  const { from, to, today } = span.in(place.timezone);
-  const isGood = row.talliedAt <= span.now && span.now < row.goodUntil;
-  const staleFrom = isGood ? Infinity : firstStaleDay(Math.min(row.goodUntil, span.now));
-  const tallies = unpackTallies(row.tallies, from, Math.min(to, staleFrom - 1));
+/** A place's stored tallies, as far as they hold, with today's durations brought up to now. */
+function storedTallies(place, row, { from, to, today }, { now, down }) {
+  const tallies = unpackTallies(row.tallies, from, Math.min(to, staleFrom(row, now) - 1));
   const running = row.growing && place.endedAt === null && tallies.find(({ day }) => day === today);
-  if (running) grow(running, row, span);
-  return { place, tallies, staleFrom: staleFrom > to ? Infinity : staleFrom };
+  if (running) {
+    const elapsed = lengthOf(subtract([{ start: row.talliedAt, end: now }], down));
+    for (const figure of row.growing.split(',')) running[figure] += elapsed;
+  }
+  return tallies;
 }
 
-/** Adds the tallies of their stale days to some results of `readStored`, from the events. */
-async function tallyStale(database, stale, { span, downtimes, giveWay }) {
-  const { now } = span;
-  const around = daysAround(span.days, now);
-  for (const [from, own] of groupBy(stale, ({ staleFrom }) => Math.max(staleFrom, around.from))) {
-    const staleSpan = new Span({ from, to: around.to }, { now, downtimes });
+/** By machine ID: the tallies of its stale days, from the events. `rows` are from `selectStored`. */
+async function freshTallies(database, rows, { around, now, downtimes, giveWay }) {
+  const fresh = new Map();
+  const stale = rows.filter((row) => staleFrom(row, now) <= around.to);
+  for (const [from, own] of groupBy(stale, (row) => Math.max(staleFrom(row, now), around.from))) {
+    const span = new Span({ from, to: around.to }, { now, downtimes });
+    const machineIds = [...new Set(own.map(({ machineId }) => machineId))];
     const step = Math.ceil(STALE_MACHINE_DAYS_A_STEP / Math.max(1, around.to - from + 1));
-    for (let start = 0; start < own.length; start += step) {
+    for (let start = 0; start < machineIds.length; start += step) {
       if (start > 0) await giveWay();
-      const some = own.slice(start, start + step);
-      const machineIds = [...new Set(some.map(({ place }) => place.machineId))];
-      const pasts = await loadPasts(database, machineIds, staleSpan);
-      for (const { place, tallies } of some) {
-        const days = span.in(place.timezone);
-        const isWanted = ({ placement, day }) =>
-          placement.id === place.id && day >= days.from && day <= days.to;
-        tallies.push(
-          ...tallyMachine(pasts.get(place.machineId), staleSpan).tallies.filter(isWanted),
-        );
-      }
+      const pasts = await loadPasts(database, machineIds.slice(start, start + step), span);
+      for (const [id, past] of pasts) fresh.set(id, tallyMachine(past, span).tallies);
     }
   }
+  return fresh;
 }
 
 /** Feeds a sum (see rules/compliance/summaries.js) with a scope's places, and returns its result. */
@@ -74,22 +66,26 @@ export async function sumFigures(database, scope, now, sum) {
   const downtimes = await loadDowntimes(database, sum.days, now);
   const span = new Span(sum.days, { now, downtimes });
   const places = await findPlaces(database, scope, span);
-  const { from, to } = daysAround(sum.days, now);
-  const blocks = { firstBlock: blockOf(from), lastBlock: blockOf(to) };
+  const around = daysAround(sum.days, now);
+  const blocks = { firstBlock: blockOf(around.from), lastBlock: blockOf(around.to) };
   const giveWay = takingTurns();
   for (let start = 0; start < places.length; start += PLACES_A_STEP) {
     if (start > 0) await giveWay();
     const some = places.slice(start, start + PLACES_A_STEP);
-    const rows = await selectStored(
-      database,
-      some.map(({ id }) => id),
-      blocks,
-    );
+    const ids = some.map(({ id }) => id);
+    const rows = await selectStored(database, ids, blocks);
+    const fresh = await freshTallies(database, rows, { around, now, downtimes, giveWay });
     const rowOf = new Map(rows.map((row) => [row.id, row]));
-    const read = some.map((place) => readStored(place, rowOf.get(place.id), span));
-    const stale = read.filter(({ staleFrom }) => staleFrom < Infinity);
-    await tallyStale(database, stale, { span, downtimes, giveWay });
-    for (const { place, tallies } of read) sum.add(place, tallies, span.in(place.timezone));
+    for (const place of some) {
+      const days = span.in(place.timezone);
+      const row = rowOf.get(place.id);
+      const tallies = row ? storedTallies(place, row, days, span) : [];
+      for (const tally of fresh.get(place.machineId) ?? []) {
+        const isWanted = tally.day >= days.from && tally.day <= days.to;
+        if (isWanted && tally.placement.id === place.id) tallies.push(tally);
+      }
+      sum.add(place, tallies, days);
+    }
   }
   return sum.result();
 }

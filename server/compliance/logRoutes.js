@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { GRID_PAGE, LOG_LIMITS, MOST_FIGURE_DAYS } from '../../rules/compliance/cleaningLog.js';
 import { logPageSize, logRequestFault, toDays } from '../../rules/compliance/figureRequests.js';
 import { inOrderOf, pageOfPlaces, wasThere } from '../../rules/compliance/places.js';
+import { timesAround } from '../../rules/compliance/span.js';
 import { toIso } from '../../rules/time/units.js';
 import { invalidInput } from '../errors.js';
 import { input, listOf, machineId, record, replies, string, time } from '../http/schemas.js';
@@ -27,7 +28,7 @@ function sendLogs(reply, { from, to }, lists) {
 export default function logRoutes(app, { database, engine }) {
   async function find(scope, days) {
     const span = await loadSpan(database, days, await engine.catchUp());
-    return { span, places: await findPlaces(database, scope, span, { forLog: true }) };
+    return { span, places: await findPlaces(database, scope, span, timesAround(days, span.now)) };
   }
 
   /** For an export, which leaves out machines that came later. */

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { countMachines, selectPlaces } from '../../rules/compliance/places.js';
+import { timesAround } from '../../rules/compliance/span.js';
 import { visiblePlacements } from '../access/visiblePlacements.js';
 import { preparedForList } from '../storage/prepared.js';
 import { takingTurns } from '../takingTurns.js';
@@ -11,13 +12,14 @@ const PLACEMENT_COLUMNS = ['id', 'machineId', 'storeId', 'startedAt', 'endedAt',
 );
 const NAME_COLUMNS = ['accountId', 'accountName', 'storeNumber', 'siteName', 'territory'];
 
-// What `knownSince` in the rules reads.
-const FIRST_SIGNS = [
-  sql`(select "firstHeartbeat" from "machineStates" as state
-    where state."machineId" = placements."machineId")`.as('firstHeartbeat'),
-  sql`(select min(at) from cleanings
-    where cleanings."machineId" = placements."machineId")`.as('firstRunAt'),
-];
+// When a machine first reported or ran. A first report before `since` is early enough to know.
+const firstKnownAt = (since) =>
+  sql`(select case when "firstHeartbeat" < ${since} then "firstHeartbeat" else coalesce(
+      (select min(at) from cleanings where cleanings."machineId" = state."machineId"
+        and at < coalesce("firstHeartbeat", at + 1)),
+      "firstHeartbeat") end
+    from "machineStates" as state
+    where state."machineId" = placements."machineId")`.as('firstKnownAt');
 
 function placesQuery({ db }, { userId, accountId, storeNumber, machineIds }) {
   const key = userId === undefined ? 'placements.machineId' : 'seen.machineId';
@@ -43,12 +45,13 @@ function placesQuery({ db }, { userId, accountId, storeNumber, machineIds }) {
 
 /**
  * The places (see rules/compliance/places.js) of a scope: those that `userId` may see, or without
- * one all. It may be narrowed by `accountId`, `storeNumber` and `machineIds`.
+ * one all. It may be narrowed by `accountId`, `storeNumber` and `machineIds`. With `since`,
+ * a time, each also has the `firstKnownAt` that logs from then on need.
  */
-export async function listPlaces(database, scope, { forLog = false } = {}) {
+export async function listPlaces(database, scope, { since } = {}) {
   const { query, key, idKey } = placesQuery(database, scope);
   const ordered = query
-    .select(forLog ? FIRST_SIGNS : [])
+    .select(since === undefined ? [] : firstKnownAt(since))
     .orderBy(key)
     .orderBy(idKey);
   const after = ({ machineId, id }) =>
@@ -67,13 +70,16 @@ export async function listPlaces(database, scope, { forLog = false } = {}) {
 export const findPlaces = async (database, scope, span, options) =>
   selectPlaces(await listPlaces(database, scope, options), span, scope.search);
 
-const selectInStores = preparedForList((db, ids) =>
+const selectInStores = preparedForList((db, ids, param) =>
   db
     .selectFrom('placements')
-    .select([...PLACEMENT_COLUMNS, ...FIRST_SIGNS])
+    .select([...PLACEMENT_COLUMNS, firstKnownAt(param('since'))])
     .where('storeId', 'in', ids),
 );
 
 /** By store ID: how many machines it had in a span, whoever may see them. */
 export const countStoreMachines = async (database, storeIds, span) =>
-  countMachines(selectPlaces(await selectInStores(database, storeIds), span), span);
+  countMachines(
+    selectPlaces(await selectInStores(database, storeIds, timesAround(span.days, span.now)), span),
+    span,
+  );

@@ -11,6 +11,10 @@ import { blockOf, firstDayOf, firstStaleDay, packTallies, STORED_FIGURES } from 
 const MOST_MACHINES = 256;
 const MOST_MACHINE_DAYS = 2500;
 
+// Requests are slow while many machines are stale, so a server with little else to do rests less.
+const IDLE_BELOW = 0.25;
+const REST_WHEN_IDLE = 0.5;
+
 const NEVER = Number.MAX_SAFE_INTEGER;
 
 const selectStale = prepared((db, param) =>
@@ -105,7 +109,14 @@ export async function refreshTallies(database, signal) {
   const now = database.clock.now();
   await distrustFuture(database, now);
   let after = { goodUntil: -NEVER, machineId: '', now };
+  let wasIdle = false;
   while (!signal?.aborted && (await selectStale(database, { ...after, limit: 1 })).length > 0) {
-    after = { ...after, ...(await writePolitely(database, (tx) => refreshBatch(tx, after))) };
+    let loadBefore;
+    const work = async (tx) => {
+      after = { ...after, ...(await refreshBatch(tx, after)) };
+      loadBefore = performance.eventLoopUtilization();
+    };
+    await writePolitely(database, work, wasIdle ? REST_WHEN_IDLE : undefined);
+    wasIdle = performance.eventLoopUtilization(loadBefore).utilization < IDLE_BELOW;
   }
 }

@@ -1,8 +1,8 @@
 import { DAY } from '../../rules/time/units.js';
 import { groupBy } from '../groupBy.js';
 
-// Reading a row costs far more than reading a number, so a row holds 8 days: a JSON list of numbers
-// for each, with commas between the lists. Rows can be joined with commas too.
+// Reading a row costs far more than reading a number, so a row holds 8 days as one list of
+// numbers: for each day, how many follow, then those. Rows can be joined with commas in any order.
 
 const DAYS_A_BLOCK = 8;
 
@@ -12,29 +12,29 @@ export const firstDayOf = (block) => block * DAYS_A_BLOCK;
 /** The first day, in any zone, that can have changed since `goodUntil`. */
 export const firstStaleDay = (goodUntil) => Math.floor(goodUntil / DAY) - 1;
 
-// The order of the numbers. Those that are mostly 0 come last, and zeros at the end are left off.
-const toTally = (numbers) => ({
-  day: numbers[0],
-  done: numbers[1] ?? 0,
-  expected: numbers[2] ?? 0,
-  credited: numbers[3] ?? 0,
-  judged: numbers[4] ?? 0,
-  observedMs: numbers[5] ?? 0,
-  lapses: numbers[6] ?? 0,
-  fixes: numbers[7] ?? 0,
-  fixMs: numbers[8] ?? 0,
-  offlineMs: numbers[9] ?? 0,
-  outages: numbers[10] ?? 0,
-  flavorOutMs: numbers[11] ?? 0,
-  expiredSlots: numbers[12] ?? 0,
-  outagesCarriedIn: numbers[13] ?? 0,
+// The order of a day's numbers. Those that are mostly 0 come last, and zeros at the end are left off.
+const toTally = (next) => ({
+  day: next(),
+  done: next(),
+  expected: next(),
+  credited: next(),
+  judged: next(),
+  observedMs: next(),
+  lapses: next(),
+  fixes: next(),
+  fixMs: next(),
+  offlineMs: next(),
+  outages: next(),
+  flavorOutMs: next(),
+  expiredSlots: next(),
+  outagesCarriedIn: next(),
 });
-export const STORED_FIGURES = Object.keys(toTally([]));
+export const STORED_FIGURES = Object.keys(toTally(() => 0));
 
 function toNumbers(tally) {
   const numbers = STORED_FIGURES.map((name) => tally[name]);
   while (numbers.length > 1 && numbers.at(-1) === 0) numbers.pop();
-  return `[${numbers}]`;
+  return `${numbers.length},${numbers}`;
 }
 
 /** The rows of "tallyBlocks" for a machine's tallies. */
@@ -49,9 +49,14 @@ export const packTallies = (tallies) =>
 
 /** The tallies of the days `from` to `to`, out of joined rows. */
 export function unpackTallies(joined, from, to) {
+  const numbers = JSON.parse(`[${joined ?? ''}]`);
   const tallies = [];
-  for (const numbers of JSON.parse(`[${joined ?? ''}]`)) {
-    if (numbers[0] >= from && numbers[0] <= to) tallies.push(toTally(numbers));
+  let [at, end] = [0, 0];
+  const next = () => (at < end ? numbers[at++] : 0);
+  while (end < numbers.length) {
+    at = end + 1;
+    end = at + numbers[end];
+    if (numbers[at] >= from && numbers[at] <= to) tallies.push(toTally(next));
   }
   return tallies;
 }

@@ -35,7 +35,8 @@ export async function wholeLog(database, { account, machine, from, to }, onProgr
   const fault = from && to && rangeFault({ from, to }, Infinity);
   if (fault) throw invalidInput(fault);
   const scope = { accountId: account, machineIds: machine === undefined ? undefined : [machine] };
-  const all = await listPlaces(database, scope, { forLog: true });
+  const since = from ? (toDay(from) - 1) * DAY : Number.MIN_SAFE_INTEGER;
+  const all = await listPlaces(database, scope, { since });
   const named = machine ?? account;
   if (named !== undefined && all.length === 0) {
     const kind = machine === undefined ? 'account ID' : 'ID';
