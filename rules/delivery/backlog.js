@@ -6,16 +6,18 @@ import { paceCritical, paceOverdue } from './pacing.js';
 // In a storm a device asks at every change, while thousands of alerts wait for the same moment.
 // A round may leave those out, for as long as nothing rings.
 
+/** Alerts with the same key wait for the same thing. */
+export const waitKey = ({ stage, type, reason }) => `${stage} ${type} ${reason ?? ''}`;
+
 /**
- * `{type, reason, until}` for each critical type that cannot ring yet, whatever its alerts are.
- * An untold alert of that type has nothing to gain from a round once it has that reason.
+ * A Map from a `waitKey` to the time before which its alerts cannot ring, whatever they are.
+ * They have their reason already, so a round has nothing to decide for them.
  */
 export function standingWaits({ offers, device, preferences, now, limit = HOURLY_LIMIT }) {
-  if (device.permission !== 'granted' || !offers.every(isAnswered)) return [];
-  const rings = ringsOf(
-    offers.filter(({ isNews, refused }) => isNews && !refused),
-    now,
-  );
+  const waits = new Map();
+  if (device.permission !== 'granted' || !offers.every(isAnswered)) return waits;
+  const news = offers.filter(({ isNews, refused }) => isNews && !refused);
+  const rings = ringsOf(news, now);
   const quiet = isQuiet(preferences, now) && {
     reason: 'quiet_hours',
     until: nextQuietCheck(preferences, now),
@@ -24,20 +26,19 @@ export function standingWaits({ offers, device, preferences, now, limit = HOURLY
     overdue: quiet || paceOverdue(rings, { limit, now }),
     critical: quiet || paceCritical(rings, { limit, now }, -Infinity),
   };
-  return ALERT_TYPES.flatMap((type) => {
-    const wait = waitByKind[kindOf({ type, severity: severityOf(type) })];
-    if (!wait) return [];
+  for (const type of ALERT_TYPES) {
+    const { reason, until } = waitByKind[kindOf({ type, severity: severityOf(type) })] ?? {};
+    if (!until) continue;
+    waits.set(waitKey({ stage: 'waiting', type, reason }), until);
     // A device with a delay gives no reason of its own for the limit.
-    const reasons =
-      device.delay && wait.reason === 'throttled' ? [wait.reason, null] : [wait.reason];
-    return reasons.map((reason) => ({ type, reason, until: wait.until }));
-  });
+    if (device.delay && !quiet) waits.set(waitKey({ stage: 'waiting', type }), until);
+  }
+  return waits;
 }
 
-/** Completes a plan that left out alerts under `waits`. Null means that it must be made with them. */
+/** Completes a plan that left out the alerts of `waits`. Null means that it must be made with them. */
 export function completePlan(plan, waits) {
-  if (waits.length === 0) return plan;
+  if (waits.size === 0) return plan;
   if (plan.notifications.length > 0) return null;
-  const nextCheckAt = Math.min(plan.nextCheckAt ?? Infinity, ...waits.map(({ until }) => until));
-  return { ...plan, nextCheckAt };
+  return { ...plan, nextCheckAt: Math.min(plan.nextCheckAt ?? Infinity, ...waits.values()) };
 }

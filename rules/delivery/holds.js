@@ -50,11 +50,22 @@ function unsteadyRepeat({ alert, members }, { now }) {
   if (now < until && members.every(isRepeat)) return { reason: 'unsteady', until };
 }
 
-function closedStore(candidate, { now }) {
+// A chain's stores share their hours, and a round may look at thousands of them.
+const openingsByMoment = new WeakMap();
+function openingAt(moment, machine) {
+  const known = openingsByMoment.get(moment) ?? new Map();
+  const key = `${machine.timezone} ${machine.openHours}`;
+  if (!known.has(key))
+    openingsByMoment.set(moment, known.set(key, openingAround(machine, moment.now)));
+  return known.get(key);
+}
+
+function closedStore(candidate, moment) {
+  const { now } = moment;
   const { machine } = candidate.situation;
   // A machine goes offline only while its store is open.
   if (!machine.openHours || candidate.type === 'offline') return;
-  const until = openingAround(machine, now);
+  const until = openingAt(moment, machine);
   if (until <= now) return;
   // One that arose just before closing is not left overnight for having waited its turn.
   const { createdAt } = candidate.alert;

@@ -34,9 +34,9 @@ async function loadRequest(database, device) {
 }
 
 async function makePlan(database, request, waits = standingWaits(request)) {
-  const { pending, isPartial } = await loadPending(database, request.device, waits);
-  const plan = completePlan(planDeliveries(pending, request), isPartial ? waits : []);
-  return plan ?? makePlan(database, request, []);
+  const { pending, leftOut } = await loadPending(database, request.device, waits);
+  const plan = completePlan(planDeliveries(pending, request), leftOut);
+  return plan ?? makePlan(database, request, new Map());
 }
 
 /** Takes the plan's places, unless another round has changed the `ledger` that it was made from. */

@@ -6,8 +6,25 @@ import { selectPlacedAlerts, silentRelaysOf, toAlerts } from './alertTable.js';
 
 const PAGE_SIZE = 256;
 
-// Partial indexes match only literal conditions, hence the plain SQL.
-const unanswered = (db, param) =>
+// Partial indexes match only literal conditions, hence the plain SQL. This needs only the index.
+const unansweredIds = (db, param) =>
+  db
+    .selectFrom('alerts')
+    .select('id')
+    .where('userId', '=', param('userId'))
+    .where(sql`stage is not null`)
+    .where('id', '>', param('afterId'))
+    // These two only spare a channel the reading of what the rules would leave out.
+    .where('stage', 'in', ['waiting', param('otherStage')])
+    .where('severity', 'in', ['critical', param('otherSeverity')])
+    .where(
+      sql`not exists (select 1 from answers
+        where answers."alertId" = alerts.id and "deviceId" = ${param('deviceId')})`,
+    )
+    .orderBy('id')
+    .limit(sql.lit(PAGE_SIZE));
+
+const selectSituated = preparedForList((db, ids) =>
   selectPlacedAlerts(db)
     .crossJoin('machineStates')
     .crossJoin('machineAccess')
@@ -15,18 +32,8 @@ const unanswered = (db, param) =>
     .whereRef('machineAccess.machineId', '=', 'alerts.machineId')
     .whereRef('machineAccess.userId', '=', 'alerts.userId')
     .select(['territory', 'openHours', 'score', 'watched', 'muted', 'mutedUntil', 'addedAt'])
-    .where('alerts.userId', '=', param('userId'))
-    .where(sql`stage is not null`)
-    .where('alerts.id', '>', param('afterId'))
-    .where(
-      sql`not exists (select 1 from answers
-        where answers."alertId" = alerts.id and "deviceId" = ${param('deviceId')})`,
-    )
-    // These two only spare a channel the reading of what the rules would leave out.
-    .where('stage', 'in', ['waiting', param('otherStage')])
-    .where('severity', 'in', ['critical', param('otherSeverity')])
-    .orderBy('alerts.id')
-    .limit(sql.lit(PAGE_SIZE));
+    .where('alerts.id', 'in', ids),
+);
 
 const valuesOf = ({ userId, deviceId, onlyUntold, onlyCritical }, last) => ({
   userId,
@@ -36,17 +43,16 @@ const valuesOf = ({ userId, deviceId, onlyUntold, onlyCritical }, last) => ({
   afterId: last?.id ?? 0,
 });
 
-const selectUnanswered = prepared(unanswered);
-const selectAnyUnanswered = prepared((db, param) =>
-  unanswered(db, param).clearSelect().select('alerts.id').limit(sql.lit(1)),
-);
+const selectUnanswered = prepared(unansweredIds);
+const selectAnyUnanswered = prepared((db, param) => unansweredIds(db, param).limit(sql.lit(1)));
 
-function selectUnansweredBut({ db }, values, waits) {
-  const waiting = waits.map(({ type, reason }) => `waiting ${type} ${reason ?? ''}`);
-  return unanswered(db, (name) => values[name])
-    .where(sql`stage || ' ' || type || ' ' || coalesce(reason, '')`, 'not in', waiting)
+// As `waitKey` in backlog.js.
+const WAIT_KEY = sql`stage || ' ' || type || ' ' || coalesce(reason, '')`;
+
+const selectUnansweredBut = ({ db }, values, waits) =>
+  unansweredIds(db, (name) => values[name])
+    .where(WAIT_KEY, 'not in', [...waits.keys()])
     .execute();
-}
 
 const selectClaims = preparedForList((db, machineIds) =>
   db
@@ -70,7 +76,9 @@ const selectSweep = prepared((db, param) =>
   db.selectFrom('accessSweeps').select('userId').where('userId', '=', param('userId')).limit(1),
 );
 
-async function withSituations(source, rows) {
+async function withSituations(source, ids) {
+  // An alert may have lost its stage since its ID was read.
+  const rows = (await selectSituated(source, ids)).filter(({ stage }) => stage !== null);
   const alerts = await toAlerts(source, rows);
   const relays = await silentRelaysOf(source, alerts);
   const claims = await selectClaims(source, [...new Set(rows.map((row) => row.machineId))]);
@@ -90,22 +98,27 @@ async function withSituations(source, rows) {
 }
 
 /**
- * What `planDeliveries` decides on: `{pending, isPartial}`. It is read in pages, outside any
+ * What `planDeliveries` decides on: `{pending, leftOut}`. It is read in pages, outside any
  * transaction. After the first page, it leaves out the alerts under `waits` (see backlog.js).
  */
-export async function loadPending(database, device, waits = []) {
-  let isPartial = false;
+export async function loadPending(database, device, waits) {
+  let leftOut = new Map();
   function readPage(last) {
-    isPartial = Boolean(last) && waits.length > 0;
-    return isPartial
+    if (last) leftOut = waits;
+    return leftOut.size > 0
       ? selectUnansweredBut(database, valuesOf(device, last), waits)
       : selectUnanswered(database, valuesOf(device, last));
   }
   const pending = [];
   for await (const rows of pagesOf(readPage, PAGE_SIZE)) {
-    pending.push(...(await withSituations(database, rows)));
+    pending.push(
+      ...(await withSituations(
+        database,
+        rows.map(({ id }) => id),
+      )),
+    );
   }
-  return { pending, isPartial };
+  return { pending, leftOut };
 }
 
 /** It stops counting once the number is past the limit. */

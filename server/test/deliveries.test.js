@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { waitKey } from '../../rules/delivery/backlog.js';
 import { HOUR, MINUTE, SECOND } from '../../rules/time/units.js';
 import { claimDeliveries, updateAlerts } from '../alerts/deliveries.js';
 import { summaryAlertIds } from '../alerts/offerTable.js';
-import { hasGrantUnderWay } from '../alerts/pendingAlerts.js';
+import { hasGrantUnderWay, loadPending } from '../alerts/pendingAlerts.js';
 import { machineIds, PASSWORD, startWorld } from './support/world.js';
 
 const machinesOf = (alerts) => alerts.map(({ machineId }) => machineId);
@@ -324,6 +325,10 @@ test('a backlog that is only waiting is left unread, and rings whole when its tu
   await world.phone.ring();
   await world.makeOffline(ids.slice(1, 600));
   assert.equal((await ask()).nextCheckAt, world.at(2 * MINUTE));
+  const device = { userId: world.phone.user.id, deviceId: 'tablet' };
+  const key = waitKey({ stage: 'waiting', type: 'offline', reason: null });
+  const { pending } = await loadPending(world.database, device, new Map([[key, Infinity]]));
+  assert.ok(pending.length < 300);
   await world.makeOverdue(['M700']);
   assert.deepEqual(sizesOf((await ask()).alerts), [600]);
 });
