@@ -6,41 +6,51 @@ const MINUTE = 60_000;
 // Format 1 kept these as spells, which are problems by now. A second record would count twice.
 const HAD_SPELLS = ['offline', 'flavor_expired'];
 
-/** One machine's problems, to which are added those that only its alerts remember. */
+const kindOf = ({ machineId, type, slot }, isOpen) => `${type} ${slot} ${isOpen} ${machineId}`;
+
+/** Finds the problem that a condition tells of, and makes one where only alerts remember it. */
 class Matcher {
   made = [];
-  #usersOf = new Map();
+  /** By ID, the flavors of problems that were spells, which had none. */
+  named = new Map();
+  /** By kind, oldest first: `{problem, userIds}`, with the users whose alerts point at it. */
+  #known = new Map();
 
-  constructor(machineId, problems, nextId) {
-    Object.assign(this, { machineId, problems, nextId });
+  constructor(problems, nextId) {
+    this.nextId = nextId;
+    for (const problem of problems) this.#add(problem);
   }
 
   /** Alerts must come oldest first. */
-  problemOf({ type, slot, flavorName, open }, { userId, createdAt, resolvedAt }) {
+  problemOf({ type, slot, flavorName, open }, { machineId, userId, createdAt, resolvedAt }) {
+    const about = { machineId, type, slot, flavorName };
+    const known = this.#known.get(kindOf(about, open)) ?? [];
+    if (open && known.length > 0) return known[0].problem;
+
+    // Format 1 did not keep when one member of an open alert had ended.
     const endedAt = resolvedAt ?? createdAt + MINUTE;
-    const isIt = (problem) => {
-      if (problem.type !== type || problem.slot !== slot) return false;
-      if (problem.endedAt === null) return open;
-      if (open || problem.startedAt > endedAt || problem.endedAt < createdAt) return false;
-      return !this.#usersOf.get(problem)?.has(userId);
-    };
-    const problem =
-      this.problems.find(isIt) ?? this.#make(type, slot, flavorName, createdAt, endedAt);
-    if (problem.endedAt !== null) {
-      this.#usersOf.set(problem, (this.#usersOf.get(problem) ?? new Set()).add(userId));
-    }
+    while (known[0]?.problem.endedAt < createdAt) known.shift();
+    const isIt = ({ problem, userIds }) =>
+      problem.startedAt <= endedAt && problem.endedAt >= createdAt && !userIds.has(userId);
+    const { problem, userIds } = known.find(isIt) ?? this.#make(about, createdAt, endedAt);
+    userIds.add(userId);
+    if (flavorName && !problem.flavorName) this.named.set(problem.id, flavorName);
     return problem;
   }
 
-  #make(type, slot, flavorName, startedAt, endedAt) {
-    const ending = HAD_SPELLS.includes(type)
+  #add(problem) {
+    const kind = kindOf(problem, problem.endedAt === null);
+    const entry = { problem, userIds: new Set() };
+    if (!this.#known.get(kind)?.push(entry)) this.#known.set(kind, [entry]);
+    return entry;
+  }
+
+  #make(about, startedAt, endedAt) {
+    const ending = HAD_SPELLS.includes(about.type)
       ? { endedAt: startedAt, endedBy: 'retracted' }
       : { endedAt, endedBy: 'fixed' };
-    const { machineId } = this;
-    const problem = { id: this.nextId(), machineId, type, slot, flavorName, startedAt, ...ending };
-    this.problems.unshift(problem);
-    this.made.push(problem);
-    return problem;
+    this.made.push({ id: this.nextId(), ...about, startedAt, ...ending });
+    return this.#add(this.made.at(-1));
   }
 }
 
@@ -81,17 +91,18 @@ async function pointAtProblems(db) {
       .select(['deliveredAt', 'suppressedReason', 'inAppOnly', 'read', 'cleared'])
       .execute();
     if (alerts.length === 0) continue;
-    const matchers = new Map(page.map(({ id }) => [id, new Matcher(id, [], nextId)]));
     const problems = await inPage('problems')
-      .select(['id', 'machineId', 'type', 'slot', 'startedAt', 'endedAt'])
+      .select(['id', 'machineId', 'type', 'slot', 'flavorName', 'startedAt', 'endedAt'])
       .orderBy('startedAt')
       .execute();
-    for (const problem of problems) matchers.get(problem.machineId).problems.push(problem);
+    const matcher = new Matcher(problems, nextId);
     const converted = alerts
       .sort((a, b) => a.createdAt - b.createdAt || a.id - b.id)
-      .map((alert) => convert(alert, matchers.get(alert.machineId)));
-    const made = [...matchers.values()].flatMap((matcher) => matcher.made);
-    await insertAll(db, 'problems', made);
+      .map((alert) => convert(alert, matcher));
+    await insertAll(db, 'problems', matcher.made);
+    for (const [id, flavorName] of matcher.named) {
+      await db.updateTable('problems').set({ flavorName }).where('id', '=', id).execute();
+    }
     await insertAll(db, 'convertedAlerts', converted);
   }
   await db.updateTable('service').set({ lastProblemId }).execute();
