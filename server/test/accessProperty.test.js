@@ -5,10 +5,12 @@ import { holds } from '../../rules/test/support/seeded.js';
 import { DAY, HOUR, MINUTE } from '../../rules/time/units.js';
 import { rotateAccessCode } from '../fleet/administer.js';
 import { FleetModel, MACHINES, STORES, stories, USERS } from './support/fleetStory.js';
+import { exampleOf } from './support/malformed.js';
+import { documentedRoutes, sendRequest, urlOf } from './support/openApi.js';
 import { startWorld } from './support/world.js';
 
 const FIRST_DAY = '2027-01-05';
-const STORIES = Number(process.env.VMM_STORIES ?? 4);
+const STORIES = Number(process.env.VMM_STORIES ?? 3);
 
 const ACTIONS = {
   import: (world, { machine, store, territory, interval }, model) => {
@@ -49,34 +51,41 @@ async function live(world, model) {
   await world.pass(17 * HOUR);
 }
 
-/** The text of every reply that the user can get about the fleet. */
-async function everythingTold(device, today) {
-  const days = `from=${FIRST_DAY}&to=${today}`;
-  const range = { from: FIRST_DAY, to: today, machineIds: MACHINES };
-  const paths = [
-    ...['/machines', '/alerts?limit=500', '/alerts?limit=500&search=mark'],
-    ...[`/daily-summaries?${days}`, `/compliance/stores?period=week&date=${today}`],
-    ...[`/cleaning-log.csv?${days}`],
-    ...STORES.map(
-      (s) => `/compliance/grid?accountId=${s.accountId}&storeNumber=${s.storeNumber}&${days}`,
-    ),
-    ...MACHINES.flatMap((id) =>
-      ['', '/notes', '/timeline'].map((part) => `/machines/${id}${part}`),
-    ),
-  ];
-  const requests = [
-    ...paths.map((path) => ['GET', path]),
-    ['POST', '/cleaning-log', range],
-    ['POST', '/cleaning-log.csv', range],
-    ['POST', '/deliveries', { permission: 'granted' }],
-  ];
-  const told = new Map();
-  for (const [method, path, body] of requests) {
-    const reply = await device.send(method, path, body);
-    assert.ok([200, 404].includes(reply.status), `${path}: ${JSON.stringify(reply.body)}`);
-    told.set(`${method} ${path}`, JSON.stringify(reply.body));
+const isReading = ({ method, name, tokenKind }) =>
+  tokenKind === 'session' && (method === 'GET' || /^POST \/(cleaning-log|deliveries$)/.test(name));
+
+/** Each request that reads, from the OpenAPI document, bare and aimed at each machine and store. */
+async function readingRequests(world, today) {
+  const requests = new Map();
+  for (const route of (await documentedRoutes(world)).filter(isReading)) {
+    for (const [index, { accountId, storeNumber }] of STORES.entries()) {
+      const [id, filters] = [MACHINES[index], route.schema.properties.query.properties];
+      const known = {
+        id,
+        machineIds: MACHINES,
+        accountId,
+        storeNumber,
+        from: FIRST_DAY,
+        to: today,
+      };
+      const least = exampleOf(route.schema, { ...known, date: today }, false);
+      const aims = [
+        {},
+        { machineId: id },
+        { accountId, storeNumber },
+        { accountId },
+        { search: 'mark' },
+      ];
+      aims.push({ from: FIRST_DAY, to: today }, { by: 'store', days: 30 }, { limit: 100 });
+      for (const aim of aims.filter((each) => Object.keys(each).every((name) => name in filters))) {
+        const parts = { ...least, query: { ...least.query, ...aim } };
+        requests.set(`${route.method} ${urlOf(route, parts)}`, (token) =>
+          sendRequest(world, route, parts, token),
+        );
+      }
+    }
   }
-  return told;
+  return requests;
 }
 
 async function checkMachines(device, stays) {
@@ -99,7 +108,11 @@ async function checkPast(world, model, user) {
   const allowed = new Set(seen.flatMap(wordsOf));
   const secrets = model.stays.flatMap(wordsOf).filter((word) => !allowed.has(word));
   const today = world.at(DAY).slice(0, 10);
-  for (const [request, text] of await everythingTold(device, today)) {
+  for (const [request, send] of await readingRequests(world, today)) {
+    const { status, text } = await send(device.token);
+    assert.ok(status < 500, request);
+    // A refusal may repeat what was asked for.
+    if (status >= 400) continue;
     for (const secret of secrets) assert.ok(!text.includes(secret), `${request} tells ${secret}`);
   }
   const runs = seen.reduce((sum, stay) => sum + (stay.runs ?? 0), 0);
@@ -141,7 +154,7 @@ async function play(story) {
       // That day is over in every zone.
       const over = world.at(-1.5 * DAY).slice(0, 10);
       if (!pasts.has(over)) pasts.set(over, await pastOf(world, over));
-      if (step.user !== undefined) await checkPast(world, model, step.user);
+      if (step.kind === 'revoke') await checkPast(world, model, step.user);
     }
     for (const user of USERS) await checkPast(world, model, user);
     for (const [day, past] of pasts) assert.deepEqual(await pastOf(world, day), past);

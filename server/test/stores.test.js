@@ -67,7 +67,7 @@ test("a move, a removal and a new interval change nothing in a store's past", as
       device.get('/daily-summaries?from=2026-12-01&to=2026-12-31').then((r) => r.summaries),
       device
         .call('POST', '/cleaning-log', { from: '2026-12-01', to: '2026-12-31', machineIds: ids })
-        .then((reply) => reply.machines.map(({ endedAt, ...log }) => log)),
+        .then((reply) => reply.machines.map(({ isCurrent, today, ...log }) => log)),
     ]);
   const before = await december(manager);
 
