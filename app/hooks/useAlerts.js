@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { alertFilter, alertSearchText } from '../../rules/alerts/alertSearch';
 import { compareNewestFirst, listKey } from '../sync/inboxCopy';
+import { isLaidOver } from '../sync/outbox';
 import useClientState from './useClientState';
 import useConnection from './useConnection';
 import useSettled from './useSettled';
@@ -22,11 +23,12 @@ function useParams(filters) {
 export default function useAlerts(filters) {
   const [key, params] = useParams(filters);
   const { isOffline, isLive } = useConnection();
-  const { session, copy, list, hasCopy, syncError } = useClientState((state) => ({
+  const { session, copy, list, hasCopy, isClearing, syncError } = useClientState((state) => ({
     session: state.session,
     copy: state.alerts,
     list: state.alertLists?.[key],
     hasCopy: state.hasAlerts,
+    isClearing: state.edits.some((edit) => edit.kind === 'clearAlerts' && isLaidOver(edit)),
     syncError: state.error,
   }));
   const error = hasCopy ? list?.error : syncError;
@@ -43,7 +45,8 @@ export default function useAlerts(filters) {
 
   // The device's copy answers each keystroke. The server is asked when the typing pauses.
   const isTyping = useSettled(params.search) !== params.search;
-  const mayLoad = hasCopy && !isOffline && !isComplete && !isTyping;
+  // While a clearing is on its way, each further page would be hidden as soon as it came.
+  const mayLoad = hasCopy && !isOffline && !isComplete && !isTyping && !isClearing;
   // An empty page, or one whose alerts have all been cleared, gives the list no end to scroll to.
   const isWaiting = !error && (!list || list.isStalled || alerts.length === 0);
   useEffect(() => {
