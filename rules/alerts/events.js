@@ -22,11 +22,13 @@ const belongsTo = (burst, { createdAt }) =>
 function joinBurst(alert, latest) {
   const { id: eventId, userId, type, createdAt: at, repeatsId } = alert;
   const key = eventKey(alert);
+  const lastId = Math.max(latest.get(key)?.lastId ?? 0, alert.id);
   if (!latest.has(key) || !belongsTo(latest.get(key), alert)) {
     latest.set(key, { userId, type, eventId, startedAt: at, lastAt: at, repeats: 0 });
   }
   const burst = latest.get(key);
   burst.lastAt = Math.max(burst.lastAt, at);
+  burst.lastId = lastId;
   if (repeatsId) burst.repeats++;
   return burst;
 }

@@ -27,12 +27,21 @@ const selectChanges = prepared((db, param) =>
     .limit(MOST_ALERTS + 1),
 );
 
+const selectLastId = prepared((db, param) =>
+  db
+    .selectFrom('latestEvents')
+    .select(sql`coalesce(max("lastId"), 0)`.as('lastId'))
+    .where('userId', '=', param('userId')),
+);
+
 const selectRevokedVersion = prepared((db, param) =>
   db.selectFrom('users').select('revokedVersion').where('id', '=', param('userId')),
 );
 
 /** `GET /alerts/changes`. */
 export async function alertChanges(database, userId, cursor) {
+  // First, so that it covers no alert that this reply leaves out.
+  const [{ lastId }] = await selectLastId(database, { userId });
   const service = await database.service();
   const since = versionSince(cursor, service);
   const [user] = await selectRevokedVersion(database, { userId });
@@ -46,7 +55,7 @@ export async function alertChanges(database, userId, cursor) {
     reset,
     alerts,
     events: await eventsOf(database, userId, alerts),
-    upTo: String(service.lastAlertId),
+    upTo: String(lastId),
     ...counts,
   };
 }

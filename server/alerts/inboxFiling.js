@@ -8,7 +8,7 @@ const selectLatestEvents = preparedForList((db, userIds) =>
 
 const upsertLatestEvents = preparedUpsert('latestEvents', {
   key: ['userId', 'type'],
-  changing: ['eventId', 'startedAt', 'lastAt', 'repeats'],
+  changing: ['eventId', 'startedAt', 'lastAt', 'lastId', 'repeats'],
 });
 
 const insertPhrases = preparedForRows(['phrase'], (db, rows) =>

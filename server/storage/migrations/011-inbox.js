@@ -18,19 +18,25 @@ async function createPhrases(db, dialect) {
     union select cast(${FORMAT_1_WORDS} as text) where exists (select 1 from alerts)`.execute(db);
 }
 
-// For each user and type, the burst that a new alert may join.
-const createLatestEvents = (db, dialect) =>
-  db.schema
+// For each user and type, the burst that a new alert may join, and the highest alert ID so far.
+async function createLatestEvents(db, dialect) {
+  await db.schema
     .createTable('latestEvents')
     .addColumn('userId', 'text', partOf('users.id'))
     .addColumn('type', 'text', required)
     .addColumn('eventId', 'bigint', required)
     .addColumn('startedAt', 'bigint', required)
     .addColumn('lastAt', 'bigint', required)
+    .addColumn('lastId', 'bigint', required)
     .addColumn('repeats', 'integer', required)
     .addPrimaryKeyConstraint('latestEvents_key', ['userId', 'type'])
     .$call(clustered(dialect))
     .execute();
+  await sql`insert into "latestEvents"
+    select "userId", type, max(id), 0, 0, max(id), 0 from alerts group by "userId", type`.execute(
+    db,
+  );
+}
 
 // Format 1 knew no events. Its open alerts get one for each type and quarter of an hour.
 const groupOpenAlerts = (db) =>
