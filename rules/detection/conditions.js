@@ -62,7 +62,7 @@ function checkFreshness(book, type, slot, { expiry, isEmptied, since, heldFrom }
 export function checkSlot(book, slot, at, options = {}) {
   const { expiry = expiryOf(slot), loadedAt = -Infinity, heldFrom = Infinity } = options;
   const isFine = !isLow(slot) && at < expiry - EXPIRING_WITHIN;
-  if (isFine && book.state.problems.length === 0) return;
+  if (isFine && !book.state.problems.some((problem) => problem.slot === slot.slot)) return;
 
   const since = book.find('flavor_empty', slot.slot) ? at : loadedAt;
   const isEmptied = stockHolds(book, 'flavor_empty', slot, isEmpty(slot), 0, at);

@@ -1,5 +1,6 @@
 import { HOUR } from '../time/units.js';
-import { evaluate, newMachineState, passDeadlines } from './monitor.js';
+import { evaluate, passDeadlines } from './evaluate.js';
+import { newMachineState } from './monitor.js';
 import { emptyOutcome, ProblemBook } from './problems.js';
 
 // What people do to a machine, as opposed to what it reports. Each is `(book, now) => void`.

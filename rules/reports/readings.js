@@ -84,6 +84,24 @@ function toCleanings(sent, reading, clock, { arrivedAt, timezone }) {
   });
 }
 
+/** A report's time on the server's clock, or null if no error of the sender's clock explains it. */
+function dateReport(statedAt, clock, state, now) {
+  if (statedAt === null) return now;
+  if (state.clock === null && statedAt <= now && statedAt > now - DAY) return statedAt;
+  const best = bestTime(clock, statedAt, now);
+  if (best?.timing !== 'estimated' || !clock.doubt?.isLikely) return best?.at ?? null;
+  // Each part of a backlog is guessed to end now, and must still come after the part before.
+  return Math.min(now, Math.max(best.at, state.lastHeartbeat));
+}
+
+/** What to date again, now that the clock that was taken for `old` is known to be `clock`. */
+function revisionOf(old, clock, fromRelay) {
+  // A relay that was slow from its first report on has misdated every heartbeat so far.
+  const wasAlwaysSlow = fromRelay && old.known.seenAt === 0 && old.doubt?.hasGuessed === false;
+  const heartbeatsEarlyBy = wasAlwaysSlow ? Math.max(0, -clock.known.errorMs) : 0;
+  return { clock, since: old.known.seenAt, heartbeatsEarlyBy };
+}
+
 /**
  * Turns one machine's valid reports in one request into readings on the server's clock, in order.
  *
@@ -93,25 +111,14 @@ function toCleanings(sent, reading, clock, { arrivedAt, timezone }) {
  */
 export function toReadings(reports, request, state = { clock: null, lastHeartbeat: null }) {
   const { arrivedAt: now, fromRelay, timezone, isRelayRight } = request;
-  const statedTimes = reports.map(({ at }) => toInstant(at, timezone, now));
-  const times = statedTimes.filter((time) => time !== null);
-  const sentAt = toInstant(request.sentAt, timezone, now);
-  const old = state.clock ?? rightClock(state.lastHeartbeat ?? 0);
-  const { clock, isRevised } = observeClock(old, { sentAt, times, isRelayRight }, now);
-  state.clock = isSimplyRight(clock, now) ? null : clock;
-  if (sentAt !== null || times.length > 0) state.clockErrorMs = noticeableError(clock);
-
-  const isPlain = state.clock === null;
-  const readings = reports.map(({ machineId, slots }, index) => {
-    const statedAt = statedTimes[index];
-    const isAsStated = statedAt === null || (isPlain && statedAt <= now && statedAt > now - DAY);
-    const dated = isAsStated ? { at: statedAt ?? now } : bestTime(clock, statedAt, now);
-    // Each part of a backlog is guessed to end now, and must still come after the part before.
-    const isGuess = dated?.timing === 'estimated' && clock.doubt?.isLikely;
+  const times = [];
+  const readings = reports.map(({ machineId, at, slots }) => {
+    const statedAt = toInstant(at, timezone, now);
+    if (statedAt !== null) times.push(statedAt);
     return {
       machineId,
       statedAt,
-      at: isGuess ? Math.min(now, Math.max(dated.at, state.lastHeartbeat)) : (dated?.at ?? null),
+      at: now,
       heartbeat: now,
       slots: slots ? slots.map((slot) => toSlotReading(slot, timezone)) : NONE,
       cleanings: NONE,
@@ -119,6 +126,17 @@ export function toReadings(reports, request, state = { clock: null, lastHeartbea
       revision: null,
     };
   });
+
+  const sentAt = toInstant(request.sentAt, timezone, now);
+  const old = state.clock ?? rightClock(state.lastHeartbeat ?? 0);
+  const { clock, isRevised } = observeClock(old, { sentAt, times, isRelayRight }, now);
+  state.clock = isSimplyRight(clock, now) ? null : clock;
+  if (sentAt !== null || times.length > 0) state.clockErrorMs = noticeableError(clock);
+  if (isRevised && state.lastHeartbeat !== null) {
+    readings.at(-1).revision = revisionOf(old, clock, fromRelay);
+  }
+
+  for (const reading of readings) reading.at = dateReport(reading.statedAt, clock, state, now);
   if (readings.some(({ at }) => at === null)) dateStrays(readings, now);
   readings.forEach((reading, index) => {
     const { cleanings } = reports[index];
@@ -127,11 +145,5 @@ export function toReadings(reports, request, state = { clock: null, lastHeartbea
     reading.cleanings = toCleanings(cleanings, reading, clock, request);
     for (const cleaning of reading.cleanings) cleaning.isGuess ||= hasStoodStill(old, clock);
   });
-  if (isRevised && state.lastHeartbeat !== null) {
-    // Until now, a relay that was wrong from its first report on has misdated every heartbeat.
-    const wasAlwaysWrong = fromRelay && old.known.seenAt === 0 && old.doubt?.hasGuessed === false;
-    const heartbeatsEarlyBy = wasAlwaysWrong ? Math.max(0, -clock.known.errorMs) : 0;
-    readings.at(-1).revision = { clock, since: old.known.seenAt, heartbeatsEarlyBy };
-  }
   return readings;
 }

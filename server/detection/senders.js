@@ -1,7 +1,6 @@
 import { toInstant, toReadings } from '../../rules/reports/readings.js';
 import { isCurrent } from '../../rules/reports/senderClock.js';
 import { noteWarnings } from '../../rules/reports/warnings.js';
-import { groupBy } from '../groupBy.js';
 
 // A sender is `{machineId, hash}` for a machine's own token, or a relay's row, whose `accountId` is
 // null if it serves every account.
@@ -15,7 +14,7 @@ function mayReportFor(sender, machine) {
   return sender.accountId === null || sender.accountId === machine.accountId;
 }
 
-/** Tells on the page of the machine whose reports go astray, and returns it, if there is one. */
+/** Tells of a refusal on the page of the machine whose report it was, and returns that, if known. */
 function warnOfRefusal(sender, { report, fault }, loaded, now) {
   const each = loaded.get(isRelay(sender) ? report?.machineId : sender.machineId);
   if (!each || !(isRelay(sender) || mayReportFor(sender, each.machine))) return undefined;
@@ -24,41 +23,47 @@ function warnOfRefusal(sender, { report, fault }, loaded, now) {
   return each;
 }
 
+/** A Map from each loaded machine that a request concerns to the reports of it that are allowed. */
+function sortByMachine(sender, received, loaded, now) {
+  const byMachine = new Map();
+  for (const one of received) {
+    const named = loaded.get(one.report?.machineId);
+    const isAllowed = named !== undefined && mayReportFor(sender, named.machine);
+    // The same words for a machine that does not exist, so a token cannot probe for IDs.
+    if (!isAllowed) {
+      one.fault ??= `This token may not report for a machine with the ID ${one.report.machineId}`;
+    }
+    const each = isAllowed ? named : warnOfRefusal(sender, one, loaded, now);
+    if (each && !byMachine.has(each)) byMachine.set(each, []);
+    if (isAllowed) byMachine.get(each).push(one);
+  }
+  return byMachine;
+}
+
 /**
  * Turns a submission into `{each, received, readings}` for each of the `loaded` machines that it
  * concerns. A report that its sender may not give gets a `fault`.
  */
 export function readSubmission({ sender, received }, loaded, now) {
-  const [allowed, warned] = [[], new Set()];
-  for (const one of received) {
-    const machine = loaded.get(one.report?.machineId)?.machine;
-    if (machine && mayReportFor(sender, machine)) allowed.push(one);
-    else {
-      // The same words for a machine that does not exist, so a token cannot probe for IDs.
-      one.fault ??= `This token may not report for a machine with the ID ${one.report.machineId}`;
-      warned.add(warnOfRefusal(sender, one, loaded, now));
-    }
-  }
-  warned.delete(undefined);
-
+  const byMachine = sortByMachine(sender, received, loaded, now);
   const fromRelay = isRelay(sender);
   const relay = fromRelay ? sender.name : null;
-  const sentAt = allowed.findLast(({ report }) => report.sentAt)?.report.sentAt;
-  const zoneOf = ({ machineId }) => loaded.get(machineId).machine.timezone;
-  const isRelayRight =
-    fromRelay &&
-    allowed.some(({ report }) => isCurrent(toInstant(report.at, zoneOf(report), now), now));
+  const sentAt = received.findLast(({ report }) => report?.sentAt)?.report.sentAt;
+  const showsNow = ({ report, fault }) =>
+    !fault &&
+    isCurrent(toInstant(report.at, loaded.get(report.machineId).machine.timezone, now), now);
+  const isRelayRight = fromRelay && received.some(showsNow);
 
-  const requests = [...warned].map((each) => ({ each, received: [], readings: [] }));
-  for (const [machineId, own] of groupBy(allowed, ({ report }) => report.machineId)) {
-    const each = loaded.get(machineId);
+  const requests = [];
+  byMachine.forEach((own, each) => {
     const { machine, state } = each;
+    if (own.length === 0) return requests.push({ each, received: own, readings: [] });
     // Another sender has another clock.
     if (state.relay !== relay) Object.assign(state, { relay, clock: null, clockErrorMs: 0 });
     const request = { arrivedAt: now, fromRelay, timezone: machine.timezone, sentAt, isRelayRight };
     const reports = own.map(({ report }) => report);
     requests.push({ each, received: own, readings: toReadings(reports, request, state) });
-  }
+  });
   return requests;
 }
 

@@ -27,8 +27,9 @@ function readLine(text, zones, previousAt) {
   let given;
   try {
     given = JSON.parse(text);
-  } catch {
-    return { fault: 'it is not JSON; a recording is UTF-8 text with one report on each line' };
+  } catch ({ message }) {
+    const wanted = 'a recording is UTF-8 text with one report on each line';
+    return { fault: `it is not JSON; ${wanted} (${message.replace(/\p{Cc}/gu, ' ')})` };
   }
   const { report, warnings, fault } = readReport(given);
   if (fault) return { fault };

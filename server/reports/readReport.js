@@ -54,6 +54,19 @@ function readPercent(given) {
   return { value: read.value < 0 ? 0 : 100, fault: 'is outside 0-100 and was clamped' };
 }
 
+const { maxLength: LONGEST_FLAVOR } = slotSchema.properties.flavorName;
+const readText = bySchema({ type: 'string', nullable: true }, (text) =>
+  text.replace(/\p{Cc}+/gu, ' ').trim(),
+);
+
+// A slot without a name raises no alert, so a name is mended where it can be. Firmware pads it with NULs.
+function readFlavor(given) {
+  const read = readText(given);
+  if (!(read.value?.length > LONGEST_FLAVOR)) return read;
+  const value = read.value.slice(0, LONGEST_FLAVOR).toWellFormed();
+  return { value, fault: `was cut to ${LONGEST_FLAVOR} characters` };
+}
+
 const byTime =
   ({ nullable }, options) =>
   (given) => {
@@ -77,7 +90,7 @@ const REPORT = {
 };
 const SLOT = {
   slot: bySchema(slotSchema.properties.slot),
-  flavorName: bySchema(slotSchema.properties.flavorName),
+  flavorName: readFlavor,
   quantityPct: readPercent,
   expiresAt: readExpiry,
   parLevelPct: readPercent,

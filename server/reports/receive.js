@@ -10,15 +10,14 @@ const MOST_CLEANINGS_IN_ALL = 10_000;
 const cleaningsIn = (report) =>
   Array.isArray(report?.cleanings) ? Math.min(report.cleanings.length, MOST_CLEANINGS) : 0;
 
-function checkSize(reports) {
+function sizeRefusal(reports) {
   if (reports.length > MOST_REPORTS) {
-    throw invalidInput(`A request holds at most ${MOST_REPORTS} reports, not ${reports.length}`);
+    return invalidInput(`A request holds at most ${MOST_REPORTS} reports, not ${reports.length}`);
   }
   const count = reports.reduce((sum, report) => sum + cleaningsIn(report), 0);
-  if (count > MOST_CLEANINGS_IN_ALL) {
-    const message = `A request holds at most ${MOST_CLEANINGS_IN_ALL} cleanings, not ${count}`;
-    throw new Refusal('too_large', `${message}. Send them in smaller parts.`, { status: 413 });
-  }
+  if (count <= MOST_CLEANINGS_IN_ALL) return undefined;
+  const message = `A request holds at most ${MOST_CLEANINGS_IN_ALL} cleanings, not ${count}`;
+  return new Refusal('too_large', `${message}. Send them in smaller parts.`, { status: 413 });
 }
 
 function toReply(received) {
@@ -30,13 +29,9 @@ function toReply(received) {
   return { accepted: received.length - rejected.length, rejected, warnings };
 }
 
-/** Stores one report or a list, and resolves with the reply once the change is durable. */
-export async function receiveReports({ engine, reporters, logFaults }, sender, body) {
-  const isList = Array.isArray(body);
-  const reports = isList ? body : [body];
-  checkSize(reports);
-  const received = reports.map(readReport);
-  const machineIds = received.flatMap(({ report }) => report?.machineId ?? []);
+async function store({ engine, reporters, logFaults }, sender, received) {
+  const machineIds = [];
+  for (const { report } of received) if (report) machineIds.push(report.machineId);
   // A machine is told of on its own page even when it misspells its ID.
   if (!isRelay(sender) && !machineIds.includes(sender.machineId)) machineIds.push(sender.machineId);
   if (machineIds.length > 0) await engine.submit({ machineIds, sender, received });
@@ -44,7 +39,20 @@ export async function receiveReports({ engine, reporters, logFaults }, sender, b
   const reply = toReply(received);
   if (reply.accepted === 0 || reply.rejected.length > 0) await reporters.recheck(sender);
   if (reply.rejected.length + reply.warnings.length > 0) logFaults(sender, received, reply);
-  const [{ report, fault } = {}] = received;
-  if (!isList && fault) throw (report ? forbidden : invalidInput)(fault);
   return reply;
+}
+
+/** A sender that cannot be read will not read its reply either, so the fault is told to people. */
+export const noteUnreadable = (reception, sender, fault) => store(reception, sender, [{ fault }]);
+
+/** Stores one report or a list, and resolves with the reply once the change is durable. */
+export async function receiveReports(reception, sender, body) {
+  const isList = Array.isArray(body);
+  const reports = isList ? body : [body];
+  const refusal = sizeRefusal(reports);
+  const received = refusal ? [{ fault: refusal.message }] : reports.map(readReport);
+  const reply = await store(reception, sender, received);
+  if (refusal) throw refusal;
+  if (isList || reply.accepted > 0) return reply;
+  throw (received[0].report ? forbidden : invalidInput)(received[0].fault);
 }

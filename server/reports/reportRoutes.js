@@ -1,11 +1,16 @@
 import { bearerToken } from '../http/bearer.js';
 import { integer, listOf, record, replies, string } from '../http/schemas.js';
 import { faultLog } from './faultLog.js';
-import { MOST_REPORTS, receiveReports } from './receive.js';
+import { MOST_REPORTS, noteUnreadable, receiveReports } from './receive.js';
 import { Reporters } from './reporters.js';
 import { reportSchema } from './reportSchema.js';
 
 const BODY_LIMIT = 5 * 2 ** 20;
+
+const UNREADABLE = {
+  FST_ERR_CTP_INVALID_JSON_BODY: 'The body is not valid JSON',
+  FST_ERR_CTP_BODY_TOO_LARGE: 'The body is over 5 MB',
+};
 
 const faults = listOf(record({ index: integer, message: string }));
 
@@ -36,6 +41,9 @@ export default async function reportRoutes(app, { services }) {
     onRequest: async (request, reply) => {
       reply.header('x-content-type-options', 'nosniff');
       request.reporter = await reporters.find(bearerToken(request));
+    },
+    onError: async ({ reporter }, reply, { code }) => {
+      if (code in UNREADABLE) await noteUnreadable(reception, reporter, UNREADABLE[code]);
     },
     handler: ({ reporter, body }) => receiveReports(reception, reporter, body),
   });

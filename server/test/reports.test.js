@@ -109,7 +109,15 @@ test('each unambiguous spelling gives the same result as the clean one', async (
     const reply = await world.report({
       machineId: 42,
       cleanings: { at, durationMin: '12', result: ' Complete' },
-      slots: [{ slot: '1', flavorName: 7, quantityPct: '25', expiresAt: at, parLevelPct: '10 %' }],
+      slots: [
+        {
+          slot: '1',
+          flavorName: '7 Up\0\0',
+          quantityPct: '25',
+          expiresAt: at,
+          parLevelPct: '10 %',
+        },
+      ],
     });
     assert.deepEqual(reply, { accepted: 1, rejected: [], warnings: [] }, String(at));
     const { cleanings, slots } = await world.phone.get('/machines/42');
@@ -119,7 +127,7 @@ test('each unambiguous spelling gives the same result as the clean one', async (
     );
     assert.deepEqual(slots[0], {
       slot: 1,
-      flavorName: '7',
+      flavorName: '7 Up',
       quantityPct: 25,
       expiresAt: cleanedAt,
       parLevelPct: 10,
@@ -174,7 +182,8 @@ test('a part that cannot be read is a warning, and the rest of the report is tak
       /expiresAt/,
     ]),
     [slot({ expiresAt: '1970-01-01T00:00:00Z' }), /expiresAt was taken for unknown/],
-    [slot({ flavorName: 'Mo\u0000cha' }), /flavorName must be text without control/],
+    [slot({ flavorName: {} }), /flavorName must be of type string/],
+    [slot({ flavorName: 'M'.repeat(101) }), /flavorName was cut to 100 characters/],
     [{ slots: 'none' }, /slots\[0\] must be an object/],
     [{ at: '2027-01-06' }, /^at must be a time/],
     [{ sentAt: {} }, /^sentAt must be a time/],
@@ -228,6 +237,9 @@ test('refused reports show on the page of the machine that they are lost to, and
   const { warnings, status } = await world.phone.get('/machines/X');
   assert.deepEqual([warnings.length, status], [1, null]);
   assert.match(warnings[0].message, /may not report for a machine with the ID x/);
+
+  await world.machine('X').send('POST', '/reports', '{"machineId": "X", "at": NaN}');
+  assert.match((await world.phone.get('/machines/X')).warnings[0].message, /not valid JSON/);
 });
 
 test('a machine stores 2,000 cleanings at once and 100 a day, and a request holds 10,000', async (t) => {

@@ -1,0 +1,115 @@
+import { cleaningDueAt, OVERDUE_AFTER } from '../machines/cleaning.js';
+import { isLow } from '../machines/slots.js';
+import { applySlotReading } from '../reports/slotReadings.js';
+import { DAY } from '../time/units.js';
+import { checkCleaning, checkSlot } from './conditions.js';
+import { offlineFrom, OFFLINE_AFTER, onlineUntil } from './connectivity.js';
+import { correct, followLateSlots, forgetOldBacklog } from './corrections.js';
+import { dueAtOf } from './evaluate.js';
+import { holdingGrace } from './graces.js';
+
+// What a machine's readings do to it, each at its own time.
+
+// A heartbeat further back than this is likelier a reset clock than the machine's true first day.
+const LONGEST_BACKLOG = 90 * DAY;
+
+function applyHeartbeat(book, heartbeat, context) {
+  const { state, outcome } = book;
+  if (state.lastHeartbeat === null) {
+    state.firstHeartbeat ??= heartbeat;
+    state.lastHeartbeat = heartbeat;
+    outcome.changed = true;
+  } else if (heartbeat > state.lastHeartbeat) {
+    const until = onlineUntil(state, context);
+    const from = heartbeat > until ? offlineFrom(state, until, context) : until;
+    if (heartbeat > from) book.open('offline', null, from);
+    book.end('offline', null, heartbeat);
+    state.lastHeartbeat = heartbeat;
+  } else if (heartbeat >= state.firstHeartbeat) {
+    if (heartbeat === state.lastHeartbeat) return;
+    correct(outcome, 'absent', 'offline', heartbeat, heartbeat + OFFLINE_AFTER);
+  } else if (heartbeat > context.now - LONGEST_BACKLOG) {
+    book.addPast('offline', heartbeat + OFFLINE_AFTER, state.firstHeartbeat);
+    state.firstHeartbeat = heartbeat;
+    outcome.changed = true;
+  }
+}
+
+function applySlot(book, reading, at, context) {
+  const { state, outcome } = book;
+  const slot = state.slots[reading.slot - 1];
+  const { flavorName, quantityPct, expiresAt, parLevelPct } = slot;
+  if (!applySlotReading(state, reading, at)) return;
+  outcome.changed = true;
+  const isSameDate = slot.expiresAt === expiresAt;
+  const isUneventful = isSameDate && !isLow(slot) && state.problems.length === 0;
+  if (isUneventful || at < state.inServiceSince) return;
+  const before = { slot: slot.slot, flavorName, quantityPct, expiresAt, parLevelPct };
+  const heldFrom = isSameDate ? holdingGrace(state, context.now, context)?.from : Infinity;
+  // In a backlog, what the slot held may have expired since the reading before.
+  if (!isSameDate || slot.quantityPct === 0) checkSlot(book, before, at, { heldFrom });
+  const loadedAt = expiresAt !== null && !isSameDate ? at : -Infinity;
+  checkSlot(book, slot, at, { loadedAt, heldFrom });
+}
+
+/** A cleaning that is not the last one still ends the problems of its own time. */
+function correctForCleaning(outcome, at, { cleaningIntervalHours }) {
+  const dueAt = cleaningDueAt(at, null, cleaningIntervalHours);
+  correct(outcome, 'absent', 'cleaning_due', at, dueAt);
+  correct(outcome, 'absent', 'cleaning_overdue', at, dueAt + OVERDUE_AFTER);
+}
+
+function applyCleaning(book, { at, result }, { machine, now }) {
+  const { state, outcome } = book;
+  outcome.changed = true;
+  if (result !== 'complete' || at < (machine.accountSince ?? 0)) return;
+  // A last cleaning that is still to come was dated by a server whose clock was fast.
+  if (at <= state.lastCleanedAt && state.lastCleanedAt <= now) {
+    return correctForCleaning(outcome, at, machine);
+  }
+  if (at >= state.inServiceSince) checkCleaning(book, dueAtOf(state, machine), at);
+  state.lastCleanedAt = at;
+  if (at >= state.inServiceSince) checkCleaning(book, dueAtOf(state, machine), at);
+}
+
+const byTime = (list) => (list.length > 1 ? [...list].sort((a, b) => a.at - b.at) : list);
+
+function applyReading(book, reading, context) {
+  const { at, heartbeat } = reading;
+  if (at < book.state.lastHeartbeat) followLateSlots(book, reading, context.now);
+  applyHeartbeat(book, heartbeat, context);
+  if (at < heartbeat - OFFLINE_AFTER) {
+    correct(book.outcome, 'accounted', 'offline', at, at + OFFLINE_AFTER);
+  }
+  for (const slot of reading.slots) applySlot(book, slot, at, context);
+  for (const cleaning of byTime(reading.cleanings)) applyCleaning(book, cleaning, context);
+}
+
+/** Undoes the outage that a relay's slow clock made up before it was understood. */
+function redateHeartbeats(book, earlyBy, now) {
+  const { state } = book;
+  book.end('offline', null, -Infinity);
+  state.firstHeartbeat = Math.min(now, state.firstHeartbeat + earlyBy);
+  state.lastHeartbeat = Math.min(now, state.lastHeartbeat + earlyBy);
+}
+
+/** `moved` are the cleanings that were dated again, and `lastCleanedAt` is the last one now. */
+function applyRedating(book, { moved, lastCleanedAt }, { machine }) {
+  book.outcome.changed = true;
+  book.state.lastCleanedAt = lastCleanedAt;
+  if (lastCleanedAt !== null && lastCleanedAt >= book.state.inServiceSince) {
+    checkCleaning(book, dueAtOf(book.state, machine), lastCleanedAt);
+  }
+  for (const { at, result } of moved) {
+    if (result === 'complete') correctForCleaning(book.outcome, at, machine);
+  }
+}
+
+/** Applies the readings of one request. */
+export function applyReadings(book, readings, context) {
+  const { revision } = readings.at(-1);
+  if (revision?.heartbeatsEarlyBy) redateHeartbeats(book, revision.heartbeatsEarlyBy, context.now);
+  forgetOldBacklog(book.state, context.now);
+  for (const reading of byTime(readings)) applyReading(book, reading, context);
+  if (revision?.moved?.length > 0) applyRedating(book, revision, context);
+}
