@@ -25,7 +25,12 @@ export function toInstant(time, zone, notAfter) {
 }
 
 // Most machines already send this form, and formatting a date is the dearest step of a report.
-const isCanonical = (iso) => iso.length === 24 && iso[19] === '.' && iso[23] === 'Z';
+const isCanonical = (iso) =>
+  iso.length === 24 && iso[10] === 'T' && iso[19] === '.' && iso[23] === 'Z';
+
+// "Never" is often written as the last day of 9999. Any later year would not sort as text.
+const LAST_EXPIRY = Date.UTC(9999, 11, 31);
+const toExpiry = (time, zone) => toIso(Math.min(toInstant(time, zone), LAST_EXPIRY));
 
 const toPercent = (value) =>
   typeof value === 'number' ? Math.round(Math.min(100, Math.max(0, value))) : value;
@@ -34,7 +39,7 @@ const toSlotReading = ({ slot, flavorName, quantityPct, expiresAt, parLevelPct }
   slot,
   flavorName: flavorName === undefined ? undefined : flavorName?.trim() || null,
   quantityPct: toPercent(quantityPct),
-  expiresAt: expiresAt && !isCanonical(expiresAt) ? toIso(toInstant(expiresAt, zone)) : expiresAt,
+  expiresAt: expiresAt && !isCanonical(expiresAt) ? toExpiry(expiresAt, zone) : expiresAt,
   parLevelPct: toPercent(parLevelPct),
 });
 

@@ -65,6 +65,8 @@ export async function detect(tx, submissions, dueIds) {
   for (const request of requests) {
     gatherWarnings(request, now);
     monitor(request.each, request.readings);
+    // Only refusals came, which changes what Machine detail says.
+    if (request.readings.length === 0) request.each.outcome.changed = true;
   }
   for (const machineId of dueIds) monitor(loaded.get(machineId), []);
   await saveOutcomes(tx, monitored);
