@@ -1,7 +1,7 @@
 import { markAnswered } from '../rules/alerts/alerts.js';
 import { DEFAULT_PREFERENCES } from '../rules/alerts/preferences.js';
 import { waitKey } from '../rules/delivery/backlog.js';
-import { HOURLY_LIMIT, LEDGER_MEMORY, summaryIdOf } from '../rules/delivery/ledger.js';
+import { LEDGER_MEMORY, summaryIdOf, THROTTLE_WINDOW } from '../rules/delivery/ledger.js';
 import { RAISING_MEMORY } from '../rules/delivery/raising.js';
 
 const setIn = (map, key) => map.get(key) ?? map.set(key, new Set()).get(key);
@@ -62,10 +62,10 @@ export class Inbox {
     return this.#sift(setIn(this.#idsByMachine, machineId), isRecent);
   }
 
-  countThrottledLately(now) {
-    const counts = ({ reason, createdAt }) =>
-      reason === 'throttled' && createdAt > now - LEDGER_MEMORY;
-    return this.#sift(this.#throttledIds, counts, HOURLY_LIMIT + 1).length;
+  hasThrottledLately(now) {
+    const counts = ({ reason, ringAt }) =>
+      reason === 'throttled' && ringAt >= now - THROTTLE_WINDOW;
+    return this.#sift(this.#throttledIds, counts, 1).length > 0;
   }
 
   /** The `alerts` that the device has yet to answer, less those of `waits`: the ones `leftOut`. */

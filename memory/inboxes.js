@@ -70,7 +70,7 @@ export class Inboxes {
       now,
       preferences: inbox.preferences,
       offers: inbox.ledger(now),
-      throttledLately: inbox.countThrottledLately(now),
+      hasThrottledLately: inbox.hasThrottledLately(now),
     });
     for (const offer of plan.lapsed) inbox.dropOffer(offer);
     for (const { offer } of plan.notifications) inbox.saveOffer(offer);

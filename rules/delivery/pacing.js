@@ -47,14 +47,10 @@ export function paceCritical(rings, { limit, now }, since) {
 }
 
 /**
- * Warnings may take every place of a calm hour. They keep to the spacing while critical alerts are
- * about, and while more alerts ask for a place than the limit allows.
+ * Warnings may take every place of a calm hour. They keep to the spacing once a critical alert has a
+ * place, or while the user `isBusy`: one is about to need a place, or an alert has just found none.
  */
-export function paceWarning(rings, { limit, now }, { throttledLately, criticalIsComing }) {
-  const places = placesOf(rings);
-  const isCalm =
-    !criticalIsComing &&
-    places.every(({ kind }) => kind === 'warning') &&
-    places.length + throttledLately <= limit;
+export function paceWarning(rings, { limit, now }, isBusy) {
+  const isCalm = !isBusy && placesOf(rings).every(({ kind }) => kind === 'warning');
   return waitUntil(roomAt(rings, limit, isCalm ? 0 : SPACED_PLACES), now, 'throttled');
 }

@@ -105,6 +105,15 @@ test('after an hour that warnings took, they leave room for as long as they outr
   assert.equal(shift.shown.length, 5);
 });
 
+test('warnings that come in a burst each hour take only the first hour', () => {
+  const shift = new Shift(21);
+  for (const first of [1, 8, 15]) {
+    shift.setLevel(range(first, first + 6), 20);
+    shift.pass(HOUR);
+  }
+  assert.deepEqual(shift.minutes, [...times(5, 1), ...times(3, 61), ...times(3, 121)]);
+});
+
 test('a critical alert behind four warnings has the last place within 20 minutes', () => {
   const shift = new Shift(6);
   shift.neglect(range(1, 4));
@@ -131,11 +140,10 @@ test('a warning waits behind a burst that is being gathered', () => {
 test('the limit is an argument', () => {
   const rings = [10, 5].map((minute) => ({ kind: 'warning', at: minute * MINUTE }));
   const at = (limit) => ({ limit, now: 30 * MINUTE });
-  const calm = { throttledLately: 0, criticalIsComing: false };
   const full = { reason: 'throttled', until: 65 * MINUTE };
-  assert.deepEqual(paceWarning(rings, at(2), calm), full);
+  assert.deepEqual(paceWarning(rings, at(2), false), full);
   assert.deepEqual(paceCritical(rings, at(2), 30 * MINUTE), full);
-  assert.equal(paceWarning(rings, at(3), calm), undefined);
+  assert.equal(paceWarning(rings, at(3), false), undefined);
 });
 
 const gaps = fc.oneof(

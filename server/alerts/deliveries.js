@@ -9,12 +9,7 @@ import { writeInBatches } from '../storage/batches.js';
 import { loadPreferences } from '../users/preferences.js';
 import { changeAlerts, loadAlerts } from './alertTable.js';
 import { dropOffers, loadLedger, loadOffers, saveAnswers, saveOffers } from './offerTable.js';
-import {
-  countThrottledLately,
-  hasGrantUnderWay,
-  hasPending,
-  loadPending,
-} from './pendingAlerts.js';
+import { hasGrantUnderWay, hasPending, hasThrottledLately, loadPending } from './pendingAlerts.js';
 
 const MOST_MEMBERS_LISTED = 50;
 
@@ -28,7 +23,7 @@ async function loadRequest(database, device) {
     now,
     offers: await loadLedger(database, userId, now),
     preferences: (await loadPreferences(database, [userId])).get(userId),
-    throttledLately: await countThrottledLately(database, userId, now),
+    hasThrottledLately: await hasThrottledLately(database, userId, now),
     isGrantUnderWay: await hasGrantUnderWay(database, userId),
   };
 }

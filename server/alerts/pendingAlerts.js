@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { HOURLY_LIMIT, LEDGER_MEMORY } from '../../rules/delivery/ledger.js';
+import { THROTTLE_WINDOW } from '../../rules/delivery/ledger.js';
 import { pagesOf } from '../storage/batches.js';
 import { prepared, preparedForList } from '../storage/prepared.js';
 import { selectPlacedAlerts, silentRelaysOf, toAlerts } from './alertTable.js';
@@ -65,11 +65,11 @@ const selectClaims = preparedForList((db, machineIds) =>
 const selectThrottled = prepared((db, param) =>
   db
     .selectFrom('alerts')
-    .select('createdAt')
+    .select('ringAt')
     .where('userId', '=', param('userId'))
     .where(sql`reason = 'throttled'`)
-    .where('createdAt', '>', param('since'))
-    .limit(sql.lit(HOURLY_LIMIT + 1)),
+    .where('ringAt', '>=', param('since'))
+    .limit(sql.lit(1)),
 );
 
 const selectSweep = prepared((db, param) =>
@@ -121,9 +121,8 @@ export async function loadPending(database, device, waits) {
   return { pending, leftOut };
 }
 
-/** It stops counting once the number is past the limit. */
-export const countThrottledLately = async (source, userId, now) =>
-  (await selectThrottled(source, { userId, since: now - LEDGER_MEMORY })).length;
+export const hasThrottledLately = async (source, userId, now) =>
+  (await selectThrottled(source, { userId, since: now - THROTTLE_WINDOW })).length > 0;
 
 export const hasGrantUnderWay = async (source, userId) =>
   (await selectSweep(source, { userId })).length > 0;

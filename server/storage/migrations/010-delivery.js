@@ -183,7 +183,7 @@ async function rebuildAlerts(db, dialect) {
     ['stage', ['userId', 'id', 'stage', 'severity', 'type', 'reason'], sql`stage is not null`],
     ['ring', ['ringAt'], sql`stage is not null`],
     ['held', ['userId'], sql`"heldBack" = 1`],
-    ['throttled', ['userId', 'createdAt'], sql`reason = 'throttled'`],
+    ['throttled', ['userId', 'ringAt'], sql`reason = 'throttled'`],
   ]) {
     await index(db, 'alerts', purpose, columns).where(condition).execute();
   }
