@@ -43,12 +43,8 @@ export function tellUnwatched(machineIds) {
 
 /** Adds to a failure whether the import stands, which says whether its secrets must be kept. */
 export function explainOutcome(error) {
-  const cause =
-    error.syscall === 'write' || error.syscall === 'fsync'
-      ? `Cannot write the output (${error.code})`
-      : error.message;
-  const outcome = error.isImportAccepted
-    ? 'The import is saved, so keep what it printed. "vmm serve" or the next import finishes it.'
+  const outcome = error.mayBeAccepted
+    ? 'The import may have taken effect, so keep what it printed. Running it again finishes it.'
     : 'Nothing was imported.';
-  throw new Error(`${outcome}\n${cause}`, { cause: error });
+  throw new Error(`${outcome}\n${error.message}`, { cause: error });
 }

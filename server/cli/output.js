@@ -1,5 +1,6 @@
 import { fstatSync, fsyncSync, writeFileSync } from 'node:fs';
 import { stringify } from 'csv-stringify/sync';
+import { invalidInput } from '../errors.js';
 
 const PROGRESS_EVERY_MS = 1000;
 const NAMES_SHOWN = 20;
@@ -20,10 +21,8 @@ const formatRecords = (records, columns, { json }) =>
 
 export const printRecords = (...table) => process.stdout.write(formatRecords(...table));
 
-/** As `printRecords`, for what exists nowhere else: fails unless all of it was written. */
-export async function printSecrets(...table) {
+async function writeWhole(text) {
   const { stdout } = process;
-  const text = formatRecords(...table);
   if (fstatSync(stdout.fd).isFile()) {
     // The stream would take a write that a full disk cut short for a whole one.
     writeFileSync(stdout.fd, text);
@@ -35,6 +34,12 @@ export async function printSecrets(...table) {
     stdout.write(text, (error) => (error ? reject(error) : resolve()));
   });
 }
+
+/** As `printRecords`, for what exists nowhere else: fails unless all of it was written. */
+export const printSecrets = (...table) =>
+  writeWhole(formatRecords(...table)).catch(({ code }) => {
+    throw invalidInput(`Cannot write the output (${code})`);
+  });
 
 /** The first of many names, and how many more there are. */
 export function few(names) {

@@ -109,12 +109,17 @@ export async function beginImport(database) {
     });
     refuseIfOvertaken(await database.service());
     await beforeAccepting?.();
-    await database.write(async (tx) => {
-      refuseIfOvertaken(tx.service);
-      await tx.db.updateTable('service').set({ acceptedImportId: importId }).execute();
-    });
-    await finishChanges(database, { onProgress }).catch((cause) => {
-      throw Object.assign(cause, { isImportAccepted: true });
-    });
+    try {
+      await database.write(async (tx) => {
+        refuseIfOvertaken(tx.service);
+        await tx.db.updateTable('service').set({ acceptedImportId: importId }).execute();
+      });
+      await finishChanges(database, { onProgress });
+    } catch (error) {
+      // Even a commit that reports a failure may have gone through.
+      throw Object.assign(database.explain(error), {
+        mayBeAccepted: error.code !== 'invalid_input',
+      });
+    }
   };
 }

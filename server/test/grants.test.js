@@ -121,7 +121,7 @@ test('an import that is cut short happens whole or not at all', async (t) => {
   assert.deepEqual(await territories(), new Set(['North']));
 
   const onProgress = (done) => done > 200 && crash();
-  await assert.rejects(world.addMachines(south, { onProgress }), { isImportAccepted: true });
+  await assert.rejects(world.addMachines(south, { onProgress }), { mayBeAccepted: true });
   await world.service.runJobs();
   assert.deepEqual(await territories(), new Set(['South']));
   assert.equal(await seenBy(north), '');
