@@ -97,7 +97,10 @@ test('warnings are not e-mailed, and names stay text in every part', async (t) =
 test('a burst is one e-mail, whose link opens exactly its alerts', async (t) => {
   const world = await startOutage(t, { machines: machineIds(7) });
   await world.pass(2 * MINUTE);
-  assert.deepEqual(world.smtp.subjects, ['7 machines offline: all at Store #1234']);
+  assert.deepEqual(world.smtp.subjects, [
+    '7 machines offline (relay test is silent): all at Store #1234',
+  ]);
+  assert.match(world.smtp.messages[0].text, /^Relay: test is silent/m);
   assert.deepEqual(new Set(await fates(world)), new Set(['delivered', 'in_summary']));
 
   const [, path] = /^https:\/\/monitor\.example\.com(\/alerts\S+)$/m.exec(

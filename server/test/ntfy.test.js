@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { HOUR, MINUTE, SECOND } from '../../rules/time/units.js';
+import { openOffers } from '../alerts/offerTable.js';
 import { readNtfySettings } from '../channels/ntfy/settings.js';
 import { removeUser } from '../users/users.js';
 import { eventually } from './support/client.js';
@@ -23,7 +24,9 @@ async function subscribe(t, { server = shared, ntfy = server, ...options } = {})
   world.topic = (await prefer(world, { ntfy: true })).ntfyTopic;
   world.published = async (field) =>
     (await server.messages(world.topic)).map((message) => (field ? message[field] : message));
-  await world.report(Object.keys(world.secrets).map((machineId) => ({ machineId })));
+  for (const machineId of Object.keys(world.secrets)) {
+    await world.machine(machineId).call('POST', '/reports', { machineId });
+  }
   return world;
 }
 
@@ -138,6 +141,19 @@ describe('with a real ntfy server', { skip: NTFY_MISSING }, () => {
       assert.deepEqual(await world.published('priority'), [priority]);
     });
   }
+
+  test('it waits for a phone that is in the middle of showing it', async (t) => {
+    const world = await subscribe(t);
+    const app = await signInAs(world, 'okhttp/4.12.0');
+    world.clock.advance(11 * MINUTE);
+    const offered = await app.ask();
+    await world.service.channels.sendAlerts();
+    const device = { userId: world.phone.user.id, deviceId: 'ntfy' };
+    await eventually(async () => (await openOffers(world.database, device))[0], "ntfy's turn");
+    await app.answer(offered, true);
+    await world.service.channels.idle();
+    assert.deepEqual(await world.published('priority'), [2]);
+  });
 
   test('a phone that could not show it does not silence ntfy, even with its app open', async (t) => {
     const world = await subscribe(t);

@@ -4,6 +4,8 @@ import useServerQuery from '../../hooks/useServerQuery';
 import ChannelCard from './ChannelCard';
 import NtfySubscription from './NtfySubscription';
 
+const BEHIND_NTFY = 'While ntfy is on, sent only when neither it nor a device has taken one';
+
 /** The ways in which the server reaches a user whose app is closed. */
 export default function Channels({ preferences, onChange }) {
   const { data, refetch } = useServerQuery('/channels', undefined, {
@@ -29,7 +31,9 @@ export default function Channels({ preferences, onChange }) {
         channel="email"
         name="e-mail"
         label="E-mail critical alerts"
-        description="Sent when no device of yours has shown one within 2 minutes"
+        description={
+          ntfy ? BEHIND_NTFY : 'Sent when no device of yours has shown one within 2 minutes'
+        }
         state={data?.email}
         isOn={emailCritical}
         onChange={(isOn) => onChange({ emailCritical: isOn })}

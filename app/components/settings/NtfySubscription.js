@@ -81,7 +81,8 @@ export default function NtfySubscription({ url, topic }) {
     <>
       <Text>
         Install ntfy from Google Play or F-Droid. Subscribe to this topic with “Use another server”,
-        and let ntfy run in the background.
+        and let ntfy run in the background. If you stop using it, switch this off: the Android app
+        does not ring again for what was sent there.
       </Text>
       <Copyable name="Server" value={url} />
       <Copyable name="Topic" value={topic} />

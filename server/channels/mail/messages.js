@@ -21,6 +21,9 @@ function detailsOf(alert, now) {
   return [
     `Where: ${alertPlace(alert)}`,
     ...(flavors ? [`Flavors: ${flavors}`] : []),
+    ...(alert.silentRelay
+      ? [`Relay: ${alert.silentRelay} is silent, so the fault may lie there`]
+      : []),
     `Since: ${time} (${ageInWords(now - since)})`,
   ];
 }

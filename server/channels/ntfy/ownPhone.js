@@ -1,18 +1,26 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-// An open app hears of an alert when ntfy's channel does, and needs a few requests to show it.
-const HEAD_START_MS = 2000;
+// An open app hears of an alert when the outbox does. It gets a moment to ask for it, short enough
+// to publish within a second if it does not, and once it has asked, longer to say that it showed it.
+const TO_ASK_MS = 600;
+const TO_ANSWER_MS = 3000;
 const LOOK_EVERY_MS = 100;
 
-async function alertsShownBy({ db }, userId, deviceIds) {
+/** `shown` if these devices have shown all the alerts, `offered` if they may be about to, or null. */
+async function progressOf({ db }, userId, deviceIds, alertIds) {
   const offers = await db
     .selectFrom('offers')
-    .select('alertIds')
+    .select(['alertIds', 'shownAt'])
     .where('userId', '=', userId)
+    .where('refused', '=', 0)
     .where('deviceId', 'in', deviceIds)
-    .where('shownAt', 'is not', null)
     .execute();
-  return new Set(offers.flatMap(({ alertIds }) => JSON.parse(alertIds)));
+  function cover(some) {
+    const ids = new Set(some.flatMap((offer) => JSON.parse(offer.alertIds)));
+    return alertIds.every((id) => ids.has(Number(id)));
+  }
+  if (!cover(offers)) return null;
+  return cover(offers.filter(({ shownAt }) => shownAt !== null)) ? 'shown' : 'offered';
 }
 
 /**
@@ -29,10 +37,10 @@ export async function phoneHasShown({ database, hub }, userId, { alertIds }) {
   if (phones.length === 0) return false;
   const deviceIds = phones.map(({ deviceId }) => deviceId);
   const isOpen = hub.streams.some(({ sessionId }) => phones.some(({ id }) => id === sessionId));
-  for (let leftMs = isOpen ? HEAD_START_MS : 0; ; leftMs -= LOOK_EVERY_MS) {
-    const shown = await alertsShownBy(database, userId, deviceIds);
-    if (alertIds.every((id) => shown.has(Number(id)))) return true;
-    if (leftMs <= 0) return false;
+  for (let waitedMs = 0; ; waitedMs += LOOK_EVERY_MS) {
+    const progress = await progressOf(database, userId, deviceIds, alertIds);
+    if (progress === 'shown') return true;
+    if (waitedMs >= (progress ? TO_ANSWER_MS : isOpen ? TO_ASK_MS : 0)) return false;
     await sleep(LOOK_EVERY_MS);
   }
 }
