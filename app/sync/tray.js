@@ -36,6 +36,7 @@ export async function tidyTray({ api, gateway }) {
     .filter(({ machineId }) => machineId)
     .map(({ id, summaryId }) => ({ id, summaryId }));
   if (notifications.length === 0) return;
-  const { data } = await api.post('/deliveries/outdated', { notifications });
-  await Promise.all(data.ids.map(gateway.dismiss));
+  const { data } = await api.post('/deliveries/current', { notifications });
+  const outdated = notifications.filter(({ id }) => !data.ids.includes(id));
+  await Promise.all(outdated.map(({ id }) => gateway.dismiss(id)));
 }

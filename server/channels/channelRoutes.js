@@ -11,7 +11,7 @@ import {
   time,
 } from '../http/schemas.js';
 import { readFailure } from './failureTable.js';
-import { outdatedIds } from './tray.js';
+import { currentIds } from './tray.js';
 
 // More than any system lets an app have on screen.
 const MOST_NOTIFICATIONS = 100;
@@ -51,12 +51,12 @@ export default function channelRoutes(app, { database, channels, limits }) {
   });
 
   const notification = input({ id: line(64), summaryId: orNull(line(200)) }, ['id']);
-  const outdated = {
-    summary: 'Which of the notifications on screen are about nothing that is still open and unread',
+  const current = {
+    summary: 'Which of the notifications on screen tell of something that is still open and unread',
     body: input({ notifications: listOf(notification, MOST_NOTIFICATIONS) }, ['notifications']),
     response: replies({ 200: record({ ids: listOf(string) }) }),
   };
-  app.post('/deliveries/outdated', { schema: outdated }, async ({ session, body }) => ({
-    ids: await outdatedIds(database, session.userId, body.notifications),
+  app.post('/deliveries/current', { schema: current }, async ({ session, body }) => ({
+    ids: await currentIds(database, session.userId, body.notifications),
   }));
 }

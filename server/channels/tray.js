@@ -11,13 +11,13 @@ const selectLive = preparedForList((db, ids, param) =>
     .limit(1),
 );
 
-/** Of a device's `{id, summaryId}`, the IDs of those whose alerts have all been fixed or read. */
-export async function outdatedIds(database, userId, notifications) {
-  const outdated = [];
+/** Of a device's `{id, summaryId}`, the IDs of those with an alert that is still open and unread. */
+export async function currentIds(database, userId, notifications) {
+  const current = [];
   for (const { id, summaryId } of notifications) {
     const members = summaryId ? await summaryAlertIds(database, userId, summaryId) : [];
     const alertIds = /^\d{1,15}$/.test(id) ? [Number(id), ...members] : members;
-    if ((await selectLive(database, alertIds, { userId })).length === 0) outdated.push(id);
+    if ((await selectLive(database, alertIds, { userId })).length > 0) current.push(id);
   }
-  return outdated;
+  return current;
 }

@@ -19,19 +19,19 @@ contract('ntfy is off until the operator sets it up', async ({ api }) => {
   });
 });
 
-contract('a summary is outdated once each of its alerts is fixed or read', async (given) => {
+contract('a summary is current until each of its alerts is fixed or read', async (given) => {
   const { backend, api } = given;
   await goOffline(backend, SMALL_FLEET.slice(0, 2));
   const [{ id, summaryId, alertIds, machineId }] = await ask(api);
   await api.patch('/alerts', { ids: [id], delivered: true });
   const notifications = [{ id, summaryId }, { id: 'unknown' }];
-  const outdated = async () => (await api.post('/deliveries/outdated', { notifications })).ids;
-  assert.deepEqual(await outdated(), ['unknown']);
+  const current = async () => (await api.post('/deliveries/current', { notifications })).ids;
+  assert.deepEqual(await current(), [id]);
 
   await backend.report({ machineId });
-  assert.deepEqual(await outdated(), ['unknown']);
+  assert.deepEqual(await current(), [id]);
   await api.patch('/alerts', { ids: [alertIds[1]], read: true });
-  assert.deepEqual(await outdated(), [id, 'unknown']);
+  assert.deepEqual(await current(), []);
 });
 
 contract('signing out and in on one installation rings nothing again', async (given) => {
