@@ -74,7 +74,8 @@ test(
       const { cursor } = await phone.get('/machines');
       await restore(world, file);
       // The restored database passes the phone's version, so only the epoch can tell them apart.
-      for (let n = 0; n < 10; n++) await world.report({ machineId: 'OTHER' });
+      for (let n = 0; n < 10; n++)
+        await world.machine('OTHER').call('POST', '/reports', { machineId: 'OTHER' });
       assert.equal((await phone.get(`/machines?since=${cursor}`)).full, true);
       assert.equal((await phone.get(`/alerts/changes?since=${cursor}`)).reset, true);
       assert.deepEqual(await view(), saved);

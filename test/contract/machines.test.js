@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { FLAVORS, quantityReport, START } from '../../app/standIn/fixtures.js';
-import { packMachines, unpackMachines } from '../../app/sync/packMachines.js';
+import { packAssessments, unpackAssessments } from '../../app/sync/packMachines.js';
+import { assessMachine } from '../../rules/machines/assessment.js';
 import { DAY, HOUR, MINUTE, toIso } from '../../rules/time/units.js';
 import { assertRefused, contract } from './contract.js';
 
@@ -48,7 +49,9 @@ contract("a machine has these fields, and the phone's cache keeps them all", asy
       })),
     },
   );
-  assert.deepEqual(unpackMachines(packMachines(machines)), machines);
+  const packed = packAssessments(machines.map((machine) => assessMachine(machine, START)));
+  const cached = unpackAssessments(packed).map(({ machine }) => machine);
+  assert.deepEqual(JSON.parse(JSON.stringify(cached)), machines);
 });
 
 contract('a cursor gives what changed, and a heartbeat is no change', async ({ backend, api }) => {
