@@ -37,6 +37,11 @@ class Database extends EventEmitter {
     Object.assign(this, { backend, dialect: backend.name, clock, lockWaitMs });
   }
 
+  /** Lets a prepared read skip the queue for SQLite's connection while that is free. */
+  get runAtOnce() {
+    return this.backend.isIdle?.() ? this.backend.runAtOnce : undefined;
+  }
+
   /** The one row of facts about the whole service, its `version` and `epoch` among them. */
   async service() {
     return (await readService(this))[0];

@@ -11,7 +11,7 @@ const param = (name) => new Placeholder((values) => values[name]);
 
 /**
  * `build(db, size)` may use placeholders as values. The result runs it on a database or transaction.
- * In a SQLite transaction that needs no promise, and it returns the rows themselves.
+ * With SQLite's connection at hand that needs no promise, and it returns the rows themselves.
  */
 function compileOnce(build) {
   const compiled = { sqlite: new Map(), postgres: new Map() };
@@ -48,7 +48,7 @@ function preparedInChunks(build, placeholderAt, { singly = false } = {}) {
     for (let start = 0; start < list.length; start += size) {
       while (size > list.length - start) size /= 2;
       const found = run(source, values, size, list, start);
-      for (const row of source.runAtOnce ? found : await found) rows.push(row);
+      for (const row of Array.isArray(found) ? found : await found) rows.push(row);
     }
     return rows;
   };

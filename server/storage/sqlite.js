@@ -76,7 +76,8 @@ export function sqliteBackend(path) {
     dialect: new SqliteDialect({ database }),
     isLocked: (error) => mainCode(error) === 'SQLITE_BUSY',
     outageReason: (error) => OUTAGES[mainCode(error)],
-    /** Only for a transaction, which has the one connection to itself. */
+    isIdle: () => !file.inTransaction,
+    /** For a transaction, which has the one connection to itself, or for a read between two. */
     runAtOnce(sql, parameters) {
       const statement = statements.memo(sql);
       if (statement.reader) return statement.all(parameters);
