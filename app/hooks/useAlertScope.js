@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { eventName } from '../utils/eventText';
 import useClientState from './useClientState';
 
@@ -25,6 +25,17 @@ export default function useAlertScope() {
   const [chosen, setChosen] = useState({ ...UNFILTERED, params });
   const filters = chosen.params === params ? chosen : { ...UNFILTERED, params };
   const setScope = (scope) => navigation.setParams({ ...NO_SCOPE, ...scope });
+
+  // Whoever comes back from another section expects the whole list, not an old link's part of it.
+  const isScoped = Boolean(summary || event || machine);
+  useEffect(() => {
+    if (!isScoped) return undefined;
+    return navigation.addListener('blur', () => {
+      const { routes, index } = navigation.getState();
+      if (routes[index].name !== 'Alerts') navigation.setParams(NO_SCOPE);
+    });
+  }, [navigation, isScoped]);
+
   return {
     scope: { summaryId: summary, eventId: event, machineId: machine },
     scopeName: nameOf({ summary, event, machine }, record),

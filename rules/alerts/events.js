@@ -13,7 +13,11 @@ const SHARED_REPEATS = 10;
 export const eventKey = ({ userId, type }) => `${userId} ${type}`;
 
 /** The event of an unsteady machine's `alert`, which `follows` an earlier repeat or none. */
-export const repeatsIdOf = (alert, follows) => (follows?.eventId < 0 ? follows.eventId : -alert.id);
+export function repeatsIdOf(alert, follows) {
+  // One that was raised in the same transaction has not joined its event yet.
+  const earlier = follows?.eventId ?? follows?.repeatsId;
+  return earlier < 0 ? earlier : -alert.id;
+}
 
 const belongsTo = (burst, { createdAt }) =>
   createdAt >= burst.startedAt - LONGEST_GAP &&

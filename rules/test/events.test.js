@@ -32,6 +32,11 @@ test("an unsteady machine's repeats stay out of a burst", () => {
   assert.deepEqual(eventsOf([0, { repeatsId: -1 }], [1], [2, { repeatsId: -1 }]), [-1, 1, -1]);
 });
 
+test('repeats that are raised in one go share their event', () => {
+  const third = { id: 3, eventId: null, repeatsId: repeatsIdOf({ id: 3 }) };
+  assert.equal(repeatsIdOf({ id: 4 }, third), -3);
+});
+
 test('machines that repeat together, as behind an unsteady relay, are one burst', () => {
   const alerts = Array.from({ length: 10 }, (_, index) => {
     const id = index + 1;

@@ -78,6 +78,23 @@ test('events stay whole in a folded page, and a long clearing is undone whole', 
   assert.equal((await readAll(phone, 'limit=500')).length, 2500);
 });
 
+test("an unsteady machine's repeats are one event", async (t) => {
+  const world = await startWorld(t);
+  await world.report({ machineId: 'BL-42' });
+  for (let onset = 0; onset < 6; onset++) {
+    await world.pass(12 * MINUTE);
+    await world.report({ machineId: 'BL-42' });
+  }
+
+  const { events } = await world.phone.get('/alerts');
+
+  assert.deepEqual(
+    events.map(({ repeats, alerts }) => [repeats, alerts]),
+    [[true, 4]],
+  );
+  assert.equal((await world.phone.get(`/alerts?eventId=${events[0].id}`)).alerts.length, 4);
+});
+
 test('a paused machine is not counted as back', async (t) => {
   const world = await startWorld(t, { machines: machineIds(3) });
   await world.report(machineIds(3).map((machineId) => ({ machineId })));

@@ -81,7 +81,11 @@ test('a tapped summary opens on exactly its alerts, whatever was searched before
 
   const machines = alertRows().map((row) => /M-\d/.exec(row.props.accessibilityLabel)[0]);
   expect(machines.sort()).toEqual(app.cutOff);
-  await pressButton('Remove filter From a notification');
+  await press(alertRows()[0]);
+  await pressButton('Back');
+  expect(alertRows()).toHaveLength(4);
+  await openSection('Settings');
+  await openSection('Alerts');
   isShown(/M-2 went offline/);
 });
 
