@@ -30,11 +30,27 @@ const newRow = (machineId) => ({
   fixes: 0,
   fixMs: 0,
   meanFixMs: null,
+  ranks: null,
 });
 
-function toRecord({ place, fixMs, ...figures }) {
-  const { accountId, accountName, storeNumber, siteName } = place;
-  return { accountId, accountName, storeNumber, siteName, ...figures };
+function toRecord(row) {
+  const { machineId, machines, isCurrent, outages, offlineMs, flavorOutMs, lapses, fixes } = row;
+  const { accountId, accountName, storeNumber, siteName } = row.place;
+  return {
+    machineId,
+    accountId,
+    accountName,
+    storeNumber,
+    siteName,
+    machines,
+    isCurrent,
+    outages,
+    offlineMs,
+    flavorOutMs,
+    lapses,
+    fixes,
+    meanFixMs: row.meanFixMs,
+  };
 }
 
 /** A sum (see summaries.js) whose result is `{rows, total}`: the worst `limit`, worst first. */
@@ -43,8 +59,10 @@ export function sumOffenders(query, limit = MOST_ROWS) {
   const rows = new Map();
   const order = [sort, ...Object.keys(MEASURES)];
   function compareWorstFirst(a, b) {
-    for (const measure of order) if (a[measure] !== b[measure]) return b[measure] - a[measure];
-    return compare(a.place.machineId, b.place.machineId);
+    const differs = a.ranks.findIndex((value, index) => value !== b.ranks[index]);
+    return differs < 0
+      ? compare(a.place.machineId, b.place.machineId)
+      : b.ranks[differs] - a.ranks[differs];
   }
   return {
     days: offenderDays(query),
@@ -66,7 +84,8 @@ export function sumOffenders(query, limit = MOST_ROWS) {
       if (row.fixes > 0) row.meanFixMs = Math.round(row.fixMs / row.fixes);
     },
     result() {
-      const offenders = [...rows.values()].filter((row) => order.some((name) => row[name] > 0));
+      for (const row of rows.values()) row.ranks = order.map((measure) => row[measure] ?? 0);
+      const offenders = [...rows.values()].filter(({ ranks }) => ranks.some(Boolean));
       const worst = offenders.sort(compareWorstFirst).slice(0, limit);
       return { rows: worst.map(toRecord), total: offenders.length };
     },
@@ -82,9 +101,17 @@ export const offenderCsvRows = (rows) => [
     ...['Hours with a flavor empty or expired', 'Lapses', 'Problems fixed', 'Mean hours to fix'],
   ],
   ...rows.map((row) => [
-    ...[row.accountName, row.storeNumber, row.siteName, row.machineId].map(asText),
-    ...[row.machines, row.outages, inHours(row.offlineMs), inHours(row.flavorOutMs)],
-    ...[row.lapses, row.fixes, inHours(row.meanFixMs)],
+    asText(row.accountName),
+    asText(row.storeNumber),
+    asText(row.siteName),
+    asText(row.machineId),
+    row.machines,
+    row.outages,
+    inHours(row.offlineMs),
+    inHours(row.flavorOutMs),
+    row.lapses,
+    row.fixes,
+    inHours(row.meanFixMs),
   ]),
 ];
 

@@ -12,6 +12,7 @@ import { blockOf, firstStaleDay, unpackTallies } from './tallyBlocks.js';
 // What is read and added up between two turns of the event loop.
 const PLACES_A_STEP = 512;
 const STALE_MACHINE_DAYS_A_STEP = 4000;
+const READS_AHEAD = 1;
 
 // One statement, so that the blocks and their state are of one moment.
 const selectStored = preparedForList((db, ids, param) =>
@@ -61,19 +62,30 @@ async function freshTallies(database, rows, { around, now, downtimes, giveWay })
   return fresh;
 }
 
+/** Yields `[somePlaces, theirRows]`. PostgreSQL reads the next while these are added up. */
+async function* withStored(database, places, { from, to }, giveWay) {
+  const blocks = { firstBlock: blockOf(from), lastBlock: blockOf(to) };
+  const reading = [];
+  for (let start = 0; start < places.length; start += PLACES_A_STEP) {
+    if (start > 0) await giveWay();
+    const some = places.slice(start, start + PLACES_A_STEP);
+    const ids = some.map(({ id }) => id);
+    const read = selectStored(database, ids, blocks).then((rows) => [some, rows]);
+    // A failure is thrown when its turn comes.
+    read.catch(() => {});
+    if (reading.push(read) > READS_AHEAD) yield reading.shift();
+  }
+  yield* reading;
+}
+
 /** Feeds a sum (see rules/compliance/summaries.js) with a scope's places, and returns its result. */
 export async function sumFigures(database, scope, now, sum) {
   const downtimes = await loadDowntimes(database, sum.days, now);
   const span = new Span(sum.days, { now, downtimes });
   const places = await findPlaces(database, scope, span);
   const around = daysAround(sum.days, now);
-  const blocks = { firstBlock: blockOf(around.from), lastBlock: blockOf(around.to) };
   const giveWay = takingTurns();
-  for (let start = 0; start < places.length; start += PLACES_A_STEP) {
-    if (start > 0) await giveWay();
-    const some = places.slice(start, start + PLACES_A_STEP);
-    const ids = some.map(({ id }) => id);
-    const rows = await selectStored(database, ids, blocks);
+  for await (const [some, rows] of withStored(database, places, around, giveWay)) {
     const fresh = await freshTallies(database, rows, { around, now, downtimes, giveWay });
     const rowOf = new Map(rows.map((row) => [row.id, row]));
     for (const place of some) {

@@ -1,12 +1,13 @@
-import { Readable } from 'node:stream';
 import { GRID_PAGE, LOG_LIMITS, MOST_FIGURE_DAYS } from '../../rules/compliance/cleaningLog.js';
+import { csvRows } from '../../rules/compliance/cleaningLogCsv.js';
 import { logPageSize, logRequestFault, toDays } from '../../rules/compliance/figureRequests.js';
 import { inOrderOf, pageOfPlaces, wasThere } from '../../rules/compliance/places.js';
 import { timesAround } from '../../rules/compliance/span.js';
 import { toIso } from '../../rules/time/units.js';
 import { invalidInput } from '../errors.js';
 import { input, listOf, machineId, record, replies, string, time } from '../http/schemas.js';
-import { csvStart, listLogs, logsAsCsv, logsOf, toCsv } from './logs.js';
+import { csvLines, LOG_CSV_START, logCsv } from './csvFiles.js';
+import { listLogs, logsOf } from './logs.js';
 import { loadSpan } from './pasts.js';
 import { findPlaces } from './places.js';
 import { checkedDays, requestedScope, sendCsv } from './requests.js';
@@ -20,10 +21,8 @@ const logRequest = input(
 );
 const pageOfLogs = replies({ 200: record({ serverTime: time, machines: listOf(log), ...paging }) });
 
-function sendLogs(reply, { from, to }, lists) {
-  const csv = Readable.from(toCsv(lists), { objectMode: false });
-  return sendCsv(reply, `cleaning-log-${from}-to-${to}`, csv);
-}
+const sendLogs = (reply, { from, to }, lists) =>
+  sendCsv(reply, `cleaning-log-${from}-to-${to}`, logCsv(lists));
 
 export default function logRoutes(app, { database, engine }) {
   async function find(scope, days) {
@@ -77,7 +76,8 @@ export default function logRoutes(app, { database, engine }) {
   };
   app.get('/cleaning-log/csv-parts', { schema: part }, async (request) => {
     const { machines, ...rest } = await exportPage(request);
-    return { csv: (request.query.cursor ? '' : csvStart()) + logsAsCsv(machines), ...rest };
+    const start = request.query.cursor ? '' : LOG_CSV_START;
+    return { csv: start + csvLines(machines.flatMap(csvRows)), ...rest };
   });
 
   const whole = {

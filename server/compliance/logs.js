@@ -1,6 +1,3 @@
-import { stringify } from 'csv-stringify/sync';
-import { CSV_HEADER, csvRows } from '../../rules/compliance/cleaningLogCsv.js';
-import { BYTE_ORDER_MARK, CSV_OPTIONS } from '../../rules/compliance/csv.js';
 import { machineLogs, mergedDays, withCoverage } from '../../rules/compliance/machineLogs.js';
 import { countMachines } from '../../rules/compliance/places.js';
 import { daysAround } from '../../rules/compliance/span.js';
@@ -79,14 +76,4 @@ export async function recentDays(database, userId, { id, timezone }, now) {
     return mergedDays(machineLogs(past, places, span));
   }
   return [];
-}
-
-/** The start of a CSV file, with its first `rows`. */
-export const csvStart = (rows = [CSV_HEADER]) => BYTE_ORDER_MARK + stringify(rows, CSV_OPTIONS);
-export const logsAsCsv = (logs) => stringify(logs.flatMap(csvRows), CSV_OPTIONS);
-
-/** Yields the text of a CSV file, from lists of logs. */
-export async function* toCsv(lists) {
-  yield csvStart();
-  for await (const logs of lists) yield logsAsCsv(logs);
 }

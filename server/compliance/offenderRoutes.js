@@ -10,8 +10,9 @@ import {
 } from '../../rules/compliance/offenders.js';
 import { invalidInput } from '../errors.js';
 import { input, integer, listOf, machineId, oneOf, record, replies } from '../http/schemas.js';
+import { csvOfRows } from './csvFiles.js';
 import { sumFigures } from './figures.js';
-import { csvStart, pastsOf } from './logs.js';
+import { pastsOf } from './logs.js';
 import { loadSpan } from './pasts.js';
 import { findPlaces } from './places.js';
 import { requestedScope, sendCsv } from './requests.js';
@@ -44,7 +45,7 @@ export default function offenderRoutes(app, { database, engine }) {
   const all = { ...worst, summary: 'All of them, as CSV', response: replies({ 200: csvFile }) };
   app.get('/compliance/offenders.csv', { schema: all }, async (request, reply) => {
     const { rows } = await rank(request, Infinity);
-    return sendCsv(reply, 'repeat-offenders', csvStart(offenderCsvRows(rows)));
+    return sendCsv(reply, 'repeat-offenders', csvOfRows(offenderCsvRows(rows)));
   });
 
   const events = {

@@ -5,7 +5,7 @@ import { visiblePlacements } from '../access/visiblePlacements.js';
 import { preparedForList } from '../storage/prepared.js';
 import { takingTurns } from '../takingTurns.js';
 
-const PAGE_SIZE = 2500;
+const PAGE_SIZE = 12_000;
 
 const PLACEMENT_COLUMNS = ['id', 'machineId', 'storeId', 'startedAt', 'endedAt', 'timezone'].map(
   (name) => `placements.${name}`,

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { tallyMachine } from '../../rules/compliance/tallies.js';
 import { DAY, MINUTE } from '../../rules/time/units.js';
@@ -12,6 +13,7 @@ const MOST_MACHINES = 256;
 const MOST_MACHINE_DAYS = 2500;
 
 // Requests are slow while many machines are stale, so a server with little else to do rests less.
+const IDLE_TEST_MS = 10;
 const IDLE_BELOW = 0.25;
 const REST_WHEN_IDLE = 0.5;
 
@@ -104,19 +106,19 @@ async function distrustFuture(database, now) {
   );
 }
 
+async function isIdle() {
+  const before = performance.eventLoopUtilization();
+  await sleep(IDLE_TEST_MS);
+  return performance.eventLoopUtilization(before).utilization < IDLE_BELOW;
+}
+
 /** The job that brings stored figures up to date with events and time, a few machines at once. */
 export async function refreshTallies(database, signal) {
   const now = database.clock.now();
   await distrustFuture(database, now);
   let after = { goodUntil: -NEVER, machineId: '', now };
-  let wasIdle = false;
   while (!signal?.aborted && (await selectStale(database, { ...after, limit: 1 })).length > 0) {
-    let loadBefore;
-    const work = async (tx) => {
-      after = { ...after, ...(await refreshBatch(tx, after)) };
-      loadBefore = performance.eventLoopUtilization();
-    };
-    await writePolitely(database, work, wasIdle ? REST_WHEN_IDLE : undefined);
-    wasIdle = performance.eventLoopUtilization(loadBefore).utilization < IDLE_BELOW;
+    const rest = (await isIdle()) ? REST_WHEN_IDLE : undefined;
+    after = { ...after, ...(await writePolitely(database, (tx) => refreshBatch(tx, after), rest)) };
   }
 }

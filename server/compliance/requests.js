@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { rangeFault, scopeOf, toDays } from '../../rules/compliance/figureRequests.js';
 import { invalidInput } from '../errors.js';
 
@@ -12,8 +13,9 @@ export function checkedDays(range, mostDays) {
 
 export const requestedScope = ({ session, query }) => scopeOf(session.userId, query);
 
-export function sendCsv(reply, fileName, csv) {
+/** `parts` yields the file's text. */
+export function sendCsv(reply, fileName, parts) {
   reply.type('text/csv; charset=utf-8');
   reply.header('content-disposition', `attachment; filename="${fileName}.csv"`);
-  return csv;
+  return Readable.from(parts, { objectMode: false });
 }

@@ -5,7 +5,8 @@ import { toDay } from '../../rules/time/days.js';
 import { DAY } from '../../rules/time/units.js';
 import { LAPSE } from '../detection/downtime.js';
 import { invalidInput, notFound } from '../errors.js';
-import { logsOf, toCsv } from './logs.js';
+import { logCsv } from './csvFiles.js';
+import { logsOf } from './logs.js';
 import { loadDowntimes } from './pasts.js';
 import { listPlaces } from './places.js';
 
@@ -56,5 +57,5 @@ export async function wholeLog(database, { account, machine, from, to }, onProgr
     from: Math.max(days.from, firstDayOf(own)),
     to: Math.min(days.to, dayAfter(own.at(-1).endedAt ?? now)),
   });
-  return toCsv(withProgress(logsOf(database, places, span, { daysOf }), onProgress));
+  return logCsv(withProgress(logsOf(database, places, span, { daysOf }), onProgress));
 }
