@@ -48,8 +48,10 @@ function applySlot(book, reading, at, context) {
   const heldFrom = isSameDate ? holdingGrace(state, context.now, context)?.from : Infinity;
   // In a backlog, what the slot held may have expired since the reading before.
   if (!isSameDate || slot.quantityPct === 0) checkSlot(book, before, at, { heldFrom });
-  const loadedAt = expiresAt !== null && !isSameDate ? at : -Infinity;
-  checkSlot(book, slot, at, { loadedAt, heldFrom });
+  const isReplaced = (was, is) => was !== null && was !== is;
+  const isNewStock =
+    isReplaced(expiresAt, slot.expiresAt) || isReplaced(flavorName, slot.flavorName);
+  checkSlot(book, slot, at, { loadedAt: isNewStock ? at : -Infinity, heldFrom });
 }
 
 /** A cleaning that is not the last one still ends the problems of its own time. */

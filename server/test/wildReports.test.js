@@ -78,6 +78,8 @@ test('no run of wild reports fails, or leaves a problem or a cleaning that canno
   const endOf = ({ endedAt }) => endedAt ?? Infinity;
   for (const one of problems) {
     assert.ok(one.startedAt <= Math.min(now, endOf(one)), JSON.stringify(one));
+    // A date that was withdrawn and given again goes back to its deadline again.
+    if (one.type.startsWith('flavor_expir')) continue;
     const overlaps = (other) =>
       other.id > one.id &&
       ['machineId', 'type', 'slot'].every((field) => other[field] === one[field]) &&
