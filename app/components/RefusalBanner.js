@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import useClientState from '../hooks/useClientState';
+import useToast from '../hooks/useToast';
 import KINDS from '../sync/edits/kinds';
 import { space } from '../theme';
 import { formatCount } from '../utils/format';
@@ -12,6 +14,11 @@ export default function RefusalBanner() {
   const session = useClientState((state) => state.session);
   const refused = useClientState(({ edits }) => edits.filter(({ status }) => status === 'refused'));
   const [edit] = refused;
+  const { dismiss } = useToast();
+  // A toast may just have said that it was done.
+  useEffect(() => {
+    if (edit) dismiss();
+  }, [edit, dismiss]);
   if (!edit) return null;
   const kind = KINDS[edit.kind];
   const typed = kind.typedText?.(edit);

@@ -3,12 +3,11 @@ import useRefresh from './useRefresh';
 
 /** `now` is null until there is a cache or a reply. */
 export default function useFleet() {
-  const fleet = useClientState(({ assessments, byId, now, isSyncing, error }) => ({
+  const fleet = useClientState(({ assessments, byId, now, error }) => ({
     assessments,
     byId,
     now,
     isLoading: now === null && !error,
-    isSyncing,
     error,
   }));
   return { ...fleet, refresh: useRefresh() };

@@ -1,7 +1,5 @@
-import { RESULT_LABELS, STATUS_LABELS } from '../../rules/compliance/cleaningLog.js';
-import { dayAt, toDate } from '../../rules/time/days.js';
-import { toMs } from '../../rules/time/units.js';
-import { formatDay, plural } from './format.js';
+import { RESULT_LABELS, STATUS_LABELS } from '../../rules/compliance/cleaningLog';
+import { dayOf, formatDateTime, formatDay, plural } from './format';
 
 // The words and marks for a machine's days, so that every screen says the same.
 
@@ -42,18 +40,16 @@ export const needsExplaining = ({ status, lapses }) =>
 export const rowText = ({ result, durationMin }) =>
   durationMin == null ? RESULT_LABELS[result] : `${RESULT_LABELS[result]} · ${durationMin} min`;
 
-export const dateAt = (time, zone) => toDate(dayAt(time, zone));
-
 /** A cleaning record as a line of the log. */
 export function toLogRow(cleaning, zone) {
   const { id, at, durationMin, recordedBy, withdrawnAt, timeCorrected, timeEstimated } = cleaning;
   const notes = [
-    recordedBy && `By hand, by ${recordedBy.name}`,
+    recordedBy && `Recorded by hand by ${recordedBy.name}, ${formatDateTime(recordedBy.at, zone)}`,
     timeCorrected && (timeEstimated ? 'Time estimated' : 'Time corrected'),
     cleaning.note,
   ];
   return {
-    ...{ date: dateAt(toMs(at), zone), at, durationMin },
+    ...{ date: dayOf(at, zone), at, durationMin },
     result: withdrawnAt ? 'withdrawn' : cleaning.result,
     note: notes.filter(Boolean).join('. '),
     ...(recordedBy && { cleaningId: id, userId: recordedBy.userId }),

@@ -1,5 +1,5 @@
-import { offsetAt } from '../../rules/time/days.js';
-import { DAY, MINUTE, toIso } from '../../rules/time/units.js';
+import { offsetAt } from '../../rules/time/days';
+import { DAY, MINUTE, toIso } from '../../rules/time/units';
 
 /** What a zone's clocks show at an instant, as `HH:mm`. */
 export const clockAt = (time, zone) => toIso(time + offsetAt(time, zone)).slice(11, 16);

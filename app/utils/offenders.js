@@ -1,7 +1,13 @@
-import { toMs } from '../../rules/time/units';
-import { formatAge, formatCount, formatDateTime, formatDuration } from './format';
+import { HOUR, toMs } from '../../rules/time/units';
+import { formatCount, formatDateTime, formatDuration } from './format';
 
-const timeText = (ms) => (ms ? formatAge(ms) : '–');
+/** In hours however long, so that a column can be compared at a glance. */
+function timeText(ms) {
+  if (!ms) return '–';
+  if (ms < HOUR) return formatDuration(ms).replace('under ', '< ');
+  return `${ms < 10 * HOUR ? Number((ms / HOUR).toFixed(1)) : formatCount(Math.round(ms / HOUR))} h`;
+}
+
 const countText = (count) => (count ? formatCount(count) : '–');
 
 /** The table's columns, by the server's name for each measure. */

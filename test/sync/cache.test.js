@@ -3,8 +3,13 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import createDevice from '../../app/standIn/createDevice.js';
 import createStandIn from '../../app/standIn/createStandIn.js';
-import { healthyReport, machineFixture, quantityReport } from '../../app/standIn/fixtures.js';
-import { badgeCount, MACHINE_FILTERS } from '../../rules/machines/assessment.js';
+import {
+  healthyReport,
+  machineFixture,
+  numberedFleet,
+  quantityReport,
+} from '../../app/standIn/fixtures.js';
+import { assessMachine, badgeCount, MACHINE_FILTERS } from '../../rules/machines/assessment.js';
 import { compare } from '../../rules/machines/priority.js';
 import { HOUR, MINUTE, toIso } from '../../rules/time/units.js';
 import { launch } from '../support/phone.js';
@@ -184,4 +189,27 @@ test('machines that were cached in format 1 get the newer fields at the next syn
 
   assert.equal(standIn.requests.find(({ line }) => line === 'GET /machines').params, undefined);
   assert.equal(machinesOf(app)[0].territory, 'North');
+});
+
+test('a phone that was saved in format 2 opens whole, and sends what it had not', async () => {
+  const { app, saved, standIn } = await openFixture(2, numberedFleet(4));
+  const { assessments, alerts, preferences, edits, now } = app.state();
+  const machines = assessments.map(({ machine }) => machine);
+
+  assert.deepEqual(shapedLike(saved.machines, machines), saved.machines);
+  assert.deepEqual(
+    [alerts.map(({ message }) => message), preferences],
+    [saved.messages, saved.preferences],
+  );
+  assert.equal(edits.find(({ status }) => status === 'refused').text, 'Refused');
+  assert.deepEqual(
+    assessments,
+    machines.map((machine) => assessMachine(machine, now)),
+    'assessMachine has changed, so raise RULES in app/sync/cache.js',
+  );
+  await app.sync();
+  assert.deepEqual(
+    standIn.requests.slice(0, 2).map(({ line }) => line),
+    ['POST /machines/M-1/notes', 'POST /machines/M-4/cleanings'],
+  );
 });

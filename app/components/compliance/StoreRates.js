@@ -11,7 +11,7 @@ import {
   rankStores,
   todayText,
 } from '../../utils/compliance';
-import { formatDay, plural } from '../../utils/format';
+import { formatDay } from '../../utils/format';
 import ComplianceList from './ComplianceList';
 import FiguresMissing from './FiguresMissing';
 import FiguresOld from './FiguresOld';
@@ -26,10 +26,8 @@ const inRowsOf = (size, items) =>
 function overallLines(stores, period, today) {
   if (stores.length === 0) return ['–'];
   const trend = overallTrend(stores);
-  const count = plural(stores.length, 'store');
-  if (today) return [`Today: ${todayText(today)}`, `${count} · ${changeText(trend, period)}`];
   const rate = trend.rate === null ? '' : `${trend.rate}% · `;
-  return [rate + countsText(trend), `${count} · ${changeText(trend, period)}`];
+  return [today ? todayText(today) : rate + countsText(trend), changeText(trend, period)];
 }
 
 /**

@@ -42,7 +42,7 @@ export default themedStyles(({ colors, tones }) => {
       paddingLeft: 0,
       borderLeftWidth: 0,
     },
-    measure: { flex: 1, justifyContent: 'center' },
+    measure: { flex: 1, paddingHorizontal: 6, justifyContent: 'center' },
     ranked: { borderRadius: radius.card, backgroundColor: colors.selected },
     name: { width: '36%', paddingLeft: space.md },
     nameAbove: { paddingHorizontal: space.md },

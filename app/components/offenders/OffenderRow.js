@@ -17,10 +17,6 @@ export default function OffenderRow({ row, sort, isOutdated, onOpen }) {
     row.siteName,
     row.machineId && !row.isCurrent && 'no longer there',
   ].filter(Boolean);
-  const columns = Object.entries(OFFENDER_COLUMNS);
-  const spoken = columns
-    .filter(([measure]) => row[measure])
-    .map(([measure, { label, text }]) => `${label} ${text(row[measure])}`);
   const name = (
     <View style={isWide ? styles.name : styles.nameAbove}>
       <Text variant="label">{title}</Text>
@@ -32,7 +28,6 @@ export default function OffenderRow({ row, sort, isOutdated, onOpen }) {
   return (
     <Touchable
       testID="offender-row"
-      aria-label={[title, ...about, ...spoken].join(', ')}
       aria-busy={isOutdated}
       onPress={() => onOpen(row)}
       style={[styles.offender, isOutdated && styles.outdated]}
@@ -40,15 +35,21 @@ export default function OffenderRow({ row, sort, isOutdated, onOpen }) {
       {!isWide && name}
       <View style={styles.measures}>
         {isWide && name}
-        {columns.map(([measure, { text }]) => (
-          <Text
+        {Object.entries(OFFENDER_COLUMNS).map(([measure, { label, text }]) => (
+          <View
             key={measure}
-            variant={measure === sort ? 'label' : 'detail'}
-            color={measure === sort && row[measure] ? 'critical' : 'text'}
-            style={[styles.measure, styles.centred]}
+            role="img"
+            aria-label={`${label} ${row[measure] ? text(row[measure]) : 'none'}`}
+            style={styles.measure}
           >
-            {text(row[measure])}
-          </Text>
+            <Text
+              variant={measure === sort ? 'label' : 'detail'}
+              color={measure === sort && row[measure] ? 'critical' : 'text'}
+              style={styles.centred}
+            >
+              {text(row[measure])}
+            </Text>
+          </View>
         ))}
       </View>
     </Touchable>

@@ -1,6 +1,6 @@
-import { toIso } from '../../../rules/time/units.js';
+import { dayAt, toDate } from '../../../rules/time/days.js';
+import { toIso, toMs } from '../../../rules/time/units.js';
 import { machinePath } from '../../api/createApi.js';
-import { toLogRow } from '../../utils/cleaningDays.js';
 
 const withLastCleaned = (machine, lastCleanedAt) => ({
   ...machine,
@@ -9,9 +9,16 @@ const withLastCleaned = (machine, lastCleanedAt) => ({
 
 function withCleaning(log, { id, cleanedAt, durationMin, note, user, status }) {
   if (log.rows.some(({ cleaningId }) => cleaningId === id)) return log;
-  const recordedBy = { userId: user.id, name: user.name };
-  const cleaning = { id, at: cleanedAt, durationMin, note, result: 'complete', recordedBy };
-  const row = { ...toLogRow(cleaning, log.timezone), isPending: status === 'waiting' };
+  const row = {
+    ...{
+      date: toDate(dayAt(toMs(cleanedAt), log.timezone)),
+      at: cleanedAt,
+      result: 'complete',
+      durationMin,
+    },
+    note: [`Recorded by hand by ${user.name}`, note].filter(Boolean).join('. '),
+    ...{ cleaningId: id, userId: user.id, isPending: status === 'waiting' },
+  };
   return { ...log, rows: [...log.rows, row] };
 }
 

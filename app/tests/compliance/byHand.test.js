@@ -39,7 +39,7 @@ test('its author withdraws a cleaning, offline too, and it stays struck out', as
   await press(screen.getByText('SLIPS'));
   await pressButton('Record a cleaning');
   await pressButton('Record cleaning');
-  expect(screen.getByText(/By hand.*Not sent yet/)).toBeOnTheScreen();
+  expect(screen.getByText(/by hand.*Not sent yet/)).toBeOnTheScreen();
   expect(stateOf()).toBe('ok');
 
   await pressButton('Withdraw');

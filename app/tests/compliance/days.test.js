@@ -47,7 +47,7 @@ test('at 03:15, every screen has one figure for today, and the charts draw it as
 test("a store's finished day is final, although it is not over in Hawaii", async () => {
   await openCompliance(beforeDawn());
   await pressTab('Daily');
-  if (screen.queryByText('Friday, January 8')) await pressButton('Previous day');
+  await pressButton('Previous day');
 
   const final = /1 of 1 on schedule(?! so far)/;
   expectRows('store-card', [final, final, /#3.*1 of 1 on schedule so far/]);

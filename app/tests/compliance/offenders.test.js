@@ -30,10 +30,10 @@ test('machines and stores are ranked by the chosen measure, within the search', 
 });
 
 test('a row opens what lies behind it, and leads to its machine', async () => {
-  const [silent] = await openOffenders().then(() => expectTable(/^SILENT/, /^SLIPS/));
-  await press(silent);
+  await openOffenders();
+  await press(expectTable(/^SILENT/, /^SLIPS/)[0]);
 
-  expect(screen.getByText(/still open after 3 days/)).toBeOnTheScreen();
+  expect(screen.getByText(/12:10.PM CST · still open after 71 h 50 min/)).toBeOnTheScreen();
   expect(screen.getAllByText('Lapse')).toHaveLength(2);
   await pressButton('Open machine');
   expect(screen.getByTestId('machine-detail')).toBeOnTheScreen();

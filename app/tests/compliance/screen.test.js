@@ -33,7 +33,7 @@ test('a paused machine is not overdue, comes last, and has a filter of its own',
   const { standIn, client } = await openCompliance();
   const pause = { machineId: 'SLIPS', until: toIso(standIn.now() + 72 * HOUR), reason: 'Remodel' };
   await act(() => client.state.getState().session.edit('pause', pause));
-  expectTable(/^SILENT/, /^DUE/, /^GOOD/, /^SLIPS.*Paused.*paused until Jan 12/s, /^NEW/);
+  expectTable(/^SILENT/, /^DUE/, /^GOOD/, /^NEW/, /^SLIPS.*Paused.*paused until Jan 12/s);
   expect(tile('Overdue, 1')).toBeOnTheScreen();
   await press(tile('Paused, 1'));
   expectTable(/^SLIPS/);
@@ -80,7 +80,12 @@ test('stores go worst first, with counts and change, by day and by week', async 
 
   await pressTab('Daily');
   expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
-  expectStores(/Quick Stop/, /#9 .*0 of 1 so far.*100% the day before/, /1 of 2 so far/, /#77/);
+  expectStores(
+    /Quick Stop/,
+    /50%1 of 2 on schedule so far1 of 2 done/,
+    /#9 .*–None done or late yet0 of 1 done.*100% the day before/,
+    /#77/,
+  );
   await pressButton('Previous day');
   await pressButton('Previous day');
   expect(screen.getByText('Thursday, January 7')).toBeOnTheScreen();
