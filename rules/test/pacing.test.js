@@ -192,7 +192,9 @@ test('a critical alert waits longer only behind an hour that began with warnings
   };
   const check = (stream) => {
     const { counted, critical } = play(stream);
-    const late = critical.filter((alert) => !(waitOf(alert) <= 20 * MINUTE + 1));
+    // Three places spent in one instant leave nothing over for a flavor alert's minute of grouping.
+    const longest = ({ type }) => (type === 'offline' ? 20 : 21) * MINUTE + 1;
+    const late = critical.filter((alert) => !(waitOf(alert) <= longest(alert)));
     return late.every(isExcused(counted));
   };
   holds(fc.property(streamOf('offline', 'empty', 'low', 'low'), check), 60);
