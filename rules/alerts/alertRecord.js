@@ -30,8 +30,8 @@ export const pastPlaceOf = ({ resolvedAt }, placements) =>
     ? undefined
     : placements.find(({ endedAt }) => endedAt !== null && endedAt >= resolvedAt);
 
-/** `place` is the machine, or where it was. `silentRelay` is its relay's name, if that is silent. */
-export function toAlertRecord(alert, place, silentRelay = null) {
+/** `place` is the machine, or where it was. */
+export function toAlertRecord(alert, place) {
   const delivery = deliveryOf(alert);
   return {
     id: String(alert.id),
@@ -46,7 +46,7 @@ export function toAlertRecord(alert, place, silentRelay = null) {
     accountName: place.accountName,
     siteName: place.siteName,
     timezone: place.timezone,
-    silentRelay: alert.type === 'offline' && alert.resolvedAt === null ? silentRelay : null,
+    silentRelay: alert.silentRelay,
     eventId: alert.eventId === null ? null : String(alert.eventId),
     unsteady: alert.members.some(isUnsteady),
     since: toIso(alert.members[0]?.problem.startedAt ?? alert.createdAt),

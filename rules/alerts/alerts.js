@@ -10,6 +10,7 @@
  * @property {number} createdAt
  * @property {number} ringAt When it has gathered its members.
  * @property {?number} resolvedAt When its last problem ended, and `endedBy` how.
+ * @property {?string} silentRelay The relay whose silence a machine went offline with.
  * @property {?number} eventId See events.js.
  * @property {?('waiting'|'told')} stage Null once it can ring on no device.
  * @property {?string} reason One of REASONS: why it has not rung. It is final once `stage` is null.

@@ -90,7 +90,7 @@ function summaryWords(candidates) {
           'store',
         );
   return {
-    message: `${problemsOf(candidates)}${cause.filter(Boolean).join('')}: ${where}`,
+    message: `${problemsOf(candidates)}: ${where}${cause.filter(Boolean).join('')}`,
     lines: [summaryRelayNote(candidates), places],
   };
 }
@@ -109,11 +109,12 @@ function ageNote(candidates, now) {
 }
 
 /** A candidate's Alert record, with only what is true and switched on at `now`. */
-export function toRingingRecord({ alert, members, situation }, now) {
-  const { machine, silentRelay } = situation;
+export function toRingingRecord(candidate, now) {
+  const { alert, members } = candidate;
+  const [machine, silentRelay] = [machineOf(candidate), silentRelayOf(candidate)];
   const newsFor = alert.reason === 'quiet_hours' ? 0 : NEWS_FOR;
   const words = describe(machine, members, now, newsFor);
-  return toAlertRecord({ ...alert, ...words, members }, machine, silentRelay);
+  return toAlertRecord({ ...alert, ...words, members, silentRelay }, machine);
 }
 
 /** One of `planDeliveries`' notifications, as an entry of `POST /deliveries`. */

@@ -19,6 +19,7 @@ const newAlert = (id, { userId, machine }, { type, at }) => ({
   members: [],
   createdAt: at,
   ringAt: isFlavorType(type) ? at + GROUPING_WINDOW : at,
+  silentRelay: (type === 'offline' && machine.silentRelay) || null,
   eventId: null,
   toldAt: null,
   toldBy: null,

@@ -28,7 +28,7 @@ test('a summary says when its machines share a store or a territory', () => {
   const inTheNorth = outageOf(4, (index) => ({ territory: 'North', storeNumber: '1233'[index] }));
   assert.equal(
     inTheNorth.message,
-    '4 machines offline in North: Store #3, Store #1 and 1 more store',
+    '4 machines offline: Store #3, Store #1 and 1 more store in North',
   );
 });
 
@@ -60,7 +60,7 @@ test('a silent relay is named, and planning changes nothing that it is given', (
     const [notification] = planDeliveries(deepFreeze(pending), deepFreeze(request)).notifications;
     return toEntry(notification, shift.now);
   };
-  assert.match(entryWith('hub', 'hub').message, /^2 machines offline \(relay hub is silent\): /);
+  assert.match(entryWith('hub', 'hub').message, /^2 machines offline: .* \(relay hub is silent\)$/);
   assert.match(
     entryWith('hub', null, 'hub').body,
     /^2 of them report through one relay\. Relay hub/,

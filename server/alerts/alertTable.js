@@ -5,7 +5,7 @@ import { preparedForList, preparedUpsert } from '../storage/prepared.js';
 
 const upsertAlerts = preparedUpsert('alerts', {
   key: ['id'],
-  fixed: ['userId', 'machineId', 'createdAt', 'ringAt'],
+  fixed: ['userId', 'machineId', 'createdAt', 'ringAt', 'silentRelay'],
   changing: [
     ...['version', 'type', 'severity', 'message', 'conditionKey', 'members', 'eventId'],
     ...['resolvedAt', 'endedBy', 'read', 'cleared'],
@@ -42,18 +42,7 @@ const selectPastPlacements = preparedForList((db, machineIds) =>
     .orderBy('placements.id'),
 );
 
-const selectSilentRelays = preparedForList((db, machineIds) =>
-  db
-    .selectFrom('machineStates')
-    .crossJoin('relays')
-    .whereRef('relays.name', '=', 'relay')
-    .select(['machineId', 'relay'])
-    .where('machineId', 'in', machineIds)
-    .where('silentSince', 'is not', null),
-);
-
 const distinct = (list) => [...new Set(list)];
-const machineIdsOf = (alerts) => distinct(alerts.map(({ machineId }) => machineId));
 
 // The `members` column is a JSON list of `[problemId, outranked, onset]`.
 const toMembersColumn = (members) =>
@@ -96,25 +85,18 @@ export const selectPlacedAlerts = (db) =>
     .selectAll('alerts')
     .select(['storeNumber', 'accountName', 'siteName', 'timezone']);
 
-/** A Map from machine ID to the name of its silent relay, for the open offline alerts. */
-export async function silentRelaysOf(source, alerts) {
-  const offline = alerts.filter(
-    ({ type, resolvedAt }) => type === 'offline' && resolvedAt === null,
-  );
-  const rows = await selectSilentRelays(source, machineIdsOf(offline));
-  return new Map(rows.map(({ machineId, relay }) => [machineId, relay]));
-}
-
 /** The API's records for rows of `selectPlacedAlerts`, which it uses up. */
 export async function toAlertRecords(source, rows) {
   const alerts = await toAlerts(source, rows);
-  const relays = await silentRelaysOf(source, alerts);
   const ended = alerts.filter(({ resolvedAt }) => resolvedAt !== null);
-  const past = await selectPastPlacements(source, machineIdsOf(ended));
+  const past = await selectPastPlacements(
+    source,
+    distinct(ended.map(({ machineId }) => machineId)),
+  );
   const pastOf = groupBy(past, ({ machineId }) => machineId);
   return alerts.map((alert) => {
     const place = pastPlaceOf(alert, pastOf.get(alert.machineId) ?? []) ?? alert;
-    return toAlertRecord(alert, place, relays.get(alert.machineId));
+    return toAlertRecord(alert, place);
   });
 }
 

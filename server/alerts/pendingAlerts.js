@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { THROTTLE_WINDOW } from '../../rules/delivery/ledger.js';
 import { pagesOf } from '../storage/batches.js';
 import { prepared, preparedForList } from '../storage/prepared.js';
-import { selectPlacedAlerts, silentRelaysOf, toAlerts } from './alertTable.js';
+import { selectPlacedAlerts, toAlerts } from './alertTable.js';
 
 const PAGE_SIZE = 256;
 
@@ -32,6 +32,11 @@ const selectSituated = preparedForList((db, ids) =>
     .whereRef('machineAccess.machineId', '=', 'alerts.machineId')
     .whereRef('machineAccess.userId', '=', 'alerts.userId')
     .select(['territory', 'openHours', 'score', 'watched', 'muted', 'mutedUntil', 'addedAt'])
+    .select(
+      sql`(select name from relays where name = relay and "silentSince" is not null)`.as(
+        'relaySilentNow',
+      ),
+    )
     .where('alerts.id', 'in', ids),
 );
 
@@ -80,7 +85,6 @@ async function withSituations(source, ids) {
   // An alert may have lost its stage since its ID was read.
   const rows = (await selectSituated(source, ids)).filter(({ stage }) => stage !== null);
   const alerts = await toAlerts(source, rows);
-  const relays = await silentRelaysOf(source, alerts);
   const claims = await selectClaims(source, [...new Set(rows.map((row) => row.machineId))]);
   const claimOf = new Map(claims.map((claim) => [claim.machineId, claim]));
   return alerts.map((alert) => {
@@ -91,7 +95,7 @@ async function withSituations(source, ids) {
       access: { watched, muted, mutedUntil, addedAt },
       claim: claimOf.get(id),
       score,
-      silentRelay: relays.get(id) ?? null,
+      silentRelay: alert.relaySilentNow,
     };
     return { alert, situation };
   });

@@ -332,3 +332,17 @@ test('a backlog that is only waiting is left unread, and rings whole when its tu
   await world.makeOverdue(['M700']);
   assert.deepEqual(sizesOf((await ask()).alerts), [600]);
 });
+
+test('an offline alert names its silent relay, and so does its notification while that is true', async (t) => {
+  const world = await startFleet(t);
+  const tablet = await world.addDevice(world.phone.user);
+  await world.report(machineIds(3).map((machineId) => ({ machineId })));
+  await world.pass(11 * MINUTE);
+  assert.match((await world.phone.ring())[0].message, /\(relay test is silent\)$/);
+  await world.report({ machineId: 'M1' });
+  assert.equal((await tablet.ring())[0].message, '2 machines offline: all at Store #1234');
+  assert.deepEqual(
+    (await tablet.alerts()).map(({ silentRelay }) => silentRelay),
+    times(3, 'test'),
+  );
+});

@@ -119,6 +119,7 @@ const createAlerts = (db, dialect) =>
     .addColumn('ringAt', 'bigint', required)
     .addColumn('resolvedAt', 'bigint')
     .addColumn('endedBy', 'text')
+    .addColumn('silentRelay', 'text')
     .addColumn('stage', 'text')
     .addColumn('reason', 'text')
     .addColumn('heldBack', 'integer', required)
