@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { LAPSE } from '../detection/downtime.js';
 
 /** How many machines or people one piece of queued work takes. */
-export const PIECE_SIZE = 128;
+export const PIECE_SIZE = 64;
 const WRITE_FOR_MS = { besideServer: 15, alone: 1000 };
 // Longer than another process waits between two tries for the write lock.
 const REST_MS = 15;
