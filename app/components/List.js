@@ -10,7 +10,10 @@ const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 const Gap = () => <View style={styles.gap} />;
 
-/** FlashList's props, with the page's margins, gaps between rows and the Screen's refresh. */
+/**
+ * FlashList's props, with the page's margins, gaps between rows and the Screen's refresh. A list
+ * that is searched gives a `resultKey` that changes with each search: see VirtualList.web.js.
+ */
 export default function List({ contentContainerStyle, ...rest }) {
   const { bottom } = useSafeAreaInsets();
   const margins = { ...styles.content, paddingBottom: bottom + space.xl };

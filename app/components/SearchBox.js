@@ -4,7 +4,7 @@ import { fonts, radius, space, themedStyles, TOUCH_TARGET, useTheme } from '../t
 import Icon from './Icon';
 import IconButton from './IconButton';
 
-export default function SearchBox({ label, placeholder = label, value, onChange, style }) {
+export default function SearchBox({ label, placeholder = label, value, onChange, onFocus, style }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -16,6 +16,7 @@ export default function SearchBox({ label, placeholder = label, value, onChange,
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         maxLength={100}
         autoCapitalize="none"
         autoCorrect={false}
@@ -41,6 +42,7 @@ SearchBox.propTypes = {
   placeholder: PropTypes.string,
   value: PropTypes.string.isRequired,
   onChange: PropTypes.func.isRequired,
+  onFocus: PropTypes.func,
   style: PropTypes.any,
 };
 

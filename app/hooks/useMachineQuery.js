@@ -23,23 +23,26 @@ export default function useMachineQuery() {
     if (isHandingOver) navigation.setParams({ search: undefined, added: undefined });
   }, [isHandingOver, navigation]);
 
-  const setFilters = (names) => navigation.setParams({ filter: names.join(',') || undefined });
   const isPlain = search === '' && filters.length === 0;
   if (arrival.addedId && !isPlain && !isHandingOver) setArrival({ ...arrival, addedId: undefined });
-  return {
-    /** Changes whenever the list is asked for anew, also by the same tile. */
-    key: JSON.stringify([search, filters, order, arrival.count]),
-    addedId: arrival.addedId,
-    search,
-    setSearch,
-    filters,
-    toggleFilter: (name) =>
-      setFilters(filters.includes(name) ? filters.filter((n) => n !== name) : [...filters, name]),
-    order,
-    setOrder,
-    clear() {
-      setSearch('');
-      setFilters([]);
-    },
-  };
+
+  return useMemo(() => {
+    const setFilters = (names) => navigation.setParams({ filter: names.join(',') || undefined });
+    return {
+      /** Changes whenever the list is asked for anew, also by the same tile. */
+      key: JSON.stringify([search, filters, order, arrival.count]),
+      addedId: arrival.addedId,
+      search,
+      setSearch,
+      filters,
+      toggleFilter: (name) =>
+        setFilters(filters.includes(name) ? filters.filter((n) => n !== name) : [...filters, name]),
+      order,
+      setOrder,
+      clear() {
+        setSearch('');
+        setFilters([]);
+      },
+    };
+  }, [search, filters, order, arrival, navigation]);
 }

@@ -21,7 +21,10 @@ export default function useSteadyOrder(live, queryKey) {
   const pinned = pin?.queryKey === queryKey ? pin.assessments : null;
   const listed = useMemo(() => (pinned ? inHeldOrder(live, pinned) : live), [pinned, live]);
 
-  const scrollToTop = () => listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  // Scrolling makes a browser lay out the page, which a keystroke should not wait for in vain.
+  const offset = useRef(0);
+  const scrollToTop = () =>
+    offset.current !== 0 && listRef.current?.scrollToOffset({ offset: 0, animated: false });
   useEffect(() => {
     scrollToTop();
   }, [queryKey]);
@@ -33,6 +36,7 @@ export default function useSteadyOrder(live, queryKey) {
     onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
       // A browser reports a list behind another screen as scrolled to the top.
       if (layoutMeasurement.height === 0) return;
+      offset.current = contentOffset.y;
       if (contentOffset.y < TOP_ZONE) setPin(null);
       else if (!pinned) setPin({ queryKey, assessments: live });
     },

@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Button from '../components/Button';
 import MachineDetail from '../components/detail/MachineDetail';
 import EmptyState from '../components/EmptyState';
-import FilterChips from '../components/machines/FilterChips';
 import FleetGate from '../components/machines/FleetGate';
+import ListHeader from '../components/machines/ListHeader';
 import MachineList from '../components/machines/MachineList';
-import RoundButton from '../components/machines/RoundButton';
-import SilentRelays from '../components/machines/SilentRelays';
-import SortButton from '../components/machines/SortButton';
 import Screen from '../components/Screen';
 import SearchBox from '../components/SearchBox';
 import useConnection from '../hooks/useConnection';
@@ -19,9 +15,9 @@ import useHeldWhileTouched from '../hooks/useHeldWhileTouched';
 import useLayout from '../hooks/useLayout';
 import useMachineQuery from '../hooks/useMachineQuery';
 import useSession from '../hooks/useSession';
-import { space, themedStyles, TOUCH_TARGET } from '../theme';
+import { space, themedStyles } from '../theme';
 import { formatCount, plural } from '../utils/format';
-import { selectMachines, SORTS } from '../utils/machineList';
+import { searchIndexOf, selectMachines, SORTS } from '../utils/machineList';
 
 const NO_MATCHES = [];
 
@@ -47,16 +43,12 @@ function useSelection(matches, query, byId) {
 }
 
 /** A machine that was just added comes first, as it would be out of sight in a long list. */
-function useMatches({ assessments, byId }, { search, filters, order, addedId }, userId) {
-  const sorted = useMemo(() => {
+function useSorted({ assessments, byId }, { order, addedId }) {
+  return useMemo(() => {
     const all = SORTS[order.sort].apply(assessments);
     const added = byId.get(addedId);
     return added ? [added, ...all.filter((each) => each !== added)] : all;
   }, [assessments, byId, order.sort, addedId]);
-  return useMemo(
-    () => selectMachines(sorted, { search, filters, userId }),
-    [sorted, search, filters, userId],
-  );
 }
 
 export default function MachinesScreen() {
@@ -69,7 +61,11 @@ export default function MachinesScreen() {
   const { assessments } = fleet;
   const query = useMachineQuery();
   const { search, setSearch, filters, order } = query;
-  const matches = useMatches(fleet, query, userId);
+  const sorted = useSorted(fleet, query);
+  const matches = useMemo(
+    () => selectMachines(sorted, { search, filters, userId }),
+    [sorted, search, filters, userId],
+  );
   const [selectedId, select] = useSelection(isWide ? matches : NO_MATCHES, query, fleet.byId);
   // The detail is slow to draw, and must not hold up typing.
   const detailId = useDeferredValue(selectedId);
@@ -82,11 +78,6 @@ export default function MachinesScreen() {
     },
     [isWide, select, focusDetail, navigation],
   );
-  const openRestock = () =>
-    navigation.navigate('Restock', {
-      filter: filters.join(',') || undefined,
-      search: search || undefined,
-    });
 
   const searchBox = (
     <SearchBox
@@ -94,30 +85,12 @@ export default function MachinesScreen() {
       placeholder="Store, town, machine or account"
       value={search}
       onChange={setSearch}
+      onFocus={() => searchIndexOf(sorted)}
     />
   );
-  const header = (
-    <View style={styles.header}>
-      <FilterChips
-        matches={matches}
-        filters={filters}
-        userId={userId}
-        onToggle={query.toggleFilter}
-      >
-        <SortButton order={order} onOrder={query.setOrder} />
-      </FilterChips>
-      <View style={styles.lists}>
-        <RoundButton style={styles.list} />
-        <Button
-          variant="secondary"
-          icon="package"
-          label="Restock list"
-          onPress={openRestock}
-          style={styles.list}
-        />
-      </View>
-      <SilentRelays assessments={assessments} style={styles.notice} />
-    </View>
+  // Its counts follow a keystroke once the cards have.
+  const headerProps = useDeferredValue(
+    useMemo(() => ({ assessments, matches, query }), [assessments, matches, query]),
   );
   const hasSearchInHeader = !isWide && assessments.length > 0;
 
@@ -149,7 +122,7 @@ export default function MachinesScreen() {
               selectedId={isWide ? selectedId : undefined}
               onOpen={open}
               touchHandlers={touchHandlers}
-              header={header}
+              header={<ListHeader {...headerProps} />}
               empty={
                 <EmptyState
                   icon="search"
@@ -181,9 +154,5 @@ const useStyles = themedStyles(({ colors }) =>
     pane: { flex: 1 },
     listPane: { width: 368, borderRightWidth: 1, borderRightColor: colors.hairline },
     search: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
-    header: { gap: space.xs, paddingVertical: space.sm },
-    lists: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingHorizontal: space.lg },
-    list: { flexGrow: 1, minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
-    notice: { marginHorizontal: space.lg, marginTop: space.sm },
   }),
 );

@@ -25,19 +25,19 @@ export const FILTER_LABELS = {
 export const parseFilters = (param) =>
   Object.keys(FILTER_LABELS).filter((name) => String(param).split(',').includes(name));
 
-// A machine record is replaced, never changed, so what is derived from it can be kept with it.
-function perMachine(derive) {
+// Records and lists are replaced, never changed, so what is derived from one can be kept with it.
+function remembered(derive) {
   const derived = new WeakMap();
-  return (machine) => {
-    if (!derived.has(machine)) derived.set(machine, derive(machine));
-    return derived.get(machine);
-  };
+  return (source) => derived.get(source) ?? derived.set(source, derive(source)).get(source);
 }
 
-const fieldsOf = perMachine(searchFieldsOf);
+const fieldsOf = remembered(searchFieldsOf);
+
+/** What a search of these assessments looks at. Calling it early makes the first keystroke quick. */
+export const searchIndexOf = remembered((list) => list.map(({ machine }) => fieldsOf(machine)));
 
 /** Names a store, and sorts by account, then with store 9 before store 10. */
-export const storeKeyOf = perMachine(({ accountName, accountId, storeNumber }) =>
+export const storeKeyOf = remembered(({ accountName, accountId, storeNumber }) =>
   [accountName.toLowerCase(), accountId, storeNumber.padStart(20, ' ')].join('\n'),
 );
 
@@ -55,17 +55,23 @@ export const SORTS = {
 };
 
 /** The assessments that match the search and every filter, in their order. */
-export const selectMachines = (assessments, { search = '', filters = [], userId }) =>
-  filters.reduce(
+export function selectMachines(assessments, { search = '', filters = [], userId }) {
+  const index = search === '' ? [] : searchIndexOf(assessments);
+  return filters.reduce(
     (left, name) => left.filter((each) => MACHINE_FILTERS[name](each, userId)),
-    searchMachines(assessments, search, ({ machine }) => fieldsOf(machine)),
+    searchMachines(assessments, search, (each, place) => index[place]),
   );
+}
 
 /** How many of the assessments each named filter lets through. */
-export const countByFilter = (assessments, names, userId) =>
-  Object.fromEntries(
-    names.map((name) => [name, selectMachines(assessments, { filters: [name], userId }).length]),
-  );
+export function countByFilter(assessments, names, userId) {
+  const tests = names.map((name) => MACHINE_FILTERS[name]);
+  const counts = names.map(() => 0);
+  for (const each of assessments) {
+    for (let i = 0; i < tests.length; i++) if (tests[i](each, userId)) counts[i]++;
+  }
+  return Object.fromEntries(names.map((name, i) => [name, counts[i]]));
+}
 
 /** Lists of items that have a `machine`, one for each store, in the order of their first items. */
 export function groupByStore(items) {

@@ -87,6 +87,7 @@ export default function StorePicker({ assessments, now, storeIds, count, onChang
       </ChipRow>
       <List
         data={stores}
+        resultKey={`${filter} ${search}`}
         renderItem={renderItem}
         keyExtractor={idOf}
         ListEmptyComponent={<EmptyState icon="search" title="No stores match" />}

@@ -17,8 +17,7 @@ import CleaningWeek from './CleaningWeek';
 import Fact from './Fact';
 import StaleNotice from './StaleNotice';
 
-/** `days` is missing until the server has answered, and `missing` then says why. */
-export default function CleaningSection({ assessment, days, cleanings, missing, now }) {
+export default function CleaningSection({ assessment, cleanings, now }) {
   const { machine, cleaning, lastCleanedAt, dueAt } = assessment;
   const [isExporting, setIsExporting] = useState(false);
   const look = CLEANING_LOOKS[cleaning];
@@ -54,18 +53,7 @@ export default function CleaningSection({ assessment, days, cleanings, missing, 
         />
         <Divider />
         <Text variant="label">Last 7 days</Text>
-        {days ? (
-          <CleaningWeek
-            machine={machine}
-            days={days}
-            cleanings={cleanings}
-            zone={machine.timezone}
-          />
-        ) : (
-          <Text variant="detail" color="muted">
-            {missing}
-          </Text>
-        )}
+        <CleaningWeek machine={machine} />
         <RecordCleaning machine={machine} />
         <Button
           variant="plain"
@@ -76,8 +64,6 @@ export default function CleaningSection({ assessment, days, cleanings, missing, 
       </Card>
       {isExporting && (
         <ExportSheet
-          assessments={[assessment]}
-          now={now}
           scope={{ machineId: machine.id }}
           subject={`Machine ${machine.id}`}
           onClose={() => setIsExporting(false)}
@@ -89,9 +75,7 @@ export default function CleaningSection({ assessment, days, cleanings, missing, 
 
 CleaningSection.propTypes = {
   assessment: PropTypes.object.isRequired,
-  days: PropTypes.array,
   cleanings: PropTypes.array.isRequired,
-  missing: PropTypes.string.isRequired,
   now: PropTypes.number.isRequired,
 };
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import useConnection from '../../hooks/useConnection';
 import useFleet from '../../hooks/useFleet';
 import useMachineDetail from '../../hooks/useMachineDetail';
 import useTimeline from '../../hooks/useTimeline';
@@ -25,15 +24,12 @@ import TodoCard from './TodoCard';
 function KnownMachine({ assessment, assessments, now, hasTitle }) {
   const navigation = useNavigation();
   const { machine, reported, paused } = assessment;
-  const { isOffline } = useConnection();
-  const { data: detail, cleanings, error } = useMachineDetail(machine.id);
+  const { data: detail, cleanings } = useMachineDetail(machine.id);
   const timeline = useTimeline(machine.id);
   const store = useMemo(
     () => assessments.filter(isInStore(storeParams(machine))),
     [assessments, machine],
   );
-  const missingText = (failure) =>
-    isOffline || failure ? 'Shown when the server can be reached.' : 'Loading…';
   const latestNote = timeline.entries.find(({ kind }) => kind === 'note');
   const shown = { assessment, now };
 
@@ -63,21 +59,11 @@ function KnownMachine({ assessment, assessments, now, hasTitle }) {
       {reported && (
         <>
           <ConnectivitySection {...shown} detail={detail} />
-          <CleaningSection
-            {...shown}
-            days={detail?.cleaningDays}
-            cleanings={cleanings}
-            missing={missingText(error)}
-          />
+          <CleaningSection {...shown} cleanings={cleanings} />
           <FlavorsSection {...shown} />
         </>
       )}
-      <TimelineSection
-        machine={machine}
-        timeline={timeline}
-        missing={missingText(timeline.error)}
-        now={now}
-      />
+      <TimelineSection machine={machine} timeline={timeline} now={now} />
       <AccessSection machine={machine} now={now} />
     </Page>
   );

@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useConnection from '../../hooks/useConnection';
 import { space } from '../../theme';
 import { isKnownEntry } from '../../utils/timelineText';
 import Button from '../Button';
@@ -14,10 +15,13 @@ const FIRST = 8;
 const MORE = 25;
 
 /** Problems, who took them, notes and fixes, newest first. `timeline` is from useTimeline. */
-export default function TimelineSection({ machine, timeline, missing, now }) {
+export default function TimelineSection({ machine, timeline, now }) {
+  const { isOffline } = useConnection();
   const [limit, setLimit] = useState(FIRST);
   const entries = timeline.entries.filter(isKnownEntry);
   const shown = entries.slice(0, limit);
+  const missing =
+    isOffline || timeline.error ? 'Shown when the server can be reached.' : 'Loading…';
   const showMore = () => {
     setLimit(shown.length + MORE);
     if (timeline.hasMore && entries.length < shown.length + MORE) timeline.loadMore();
@@ -54,7 +58,6 @@ export default function TimelineSection({ machine, timeline, missing, now }) {
 TimelineSection.propTypes = {
   machine: PropTypes.object.isRequired,
   timeline: PropTypes.object.isRequired,
-  missing: PropTypes.string.isRequired,
   now: PropTypes.number.isRequired,
 };
 

@@ -53,13 +53,14 @@ export default function MachineList({
         ref={listRef}
         testID="machine-list"
         data={rows}
+        resultKey={queryKey}
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
         onScroll={onScroll}
         scrollEventThrottle={50}
         maintainVisibleContentPosition={NO_ANCHOR}
-        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListHeaderComponent={header}
         ListEmptyComponent={empty}
         contentContainerStyle={styles.content}
       />
@@ -77,7 +78,7 @@ MachineList.propTypes = {
   byStore: PropTypes.bool.isRequired,
   selectedId: PropTypes.string,
   onOpen: PropTypes.func.isRequired,
-  header: PropTypes.node,
+  header: PropTypes.element,
   empty: PropTypes.element,
   touchHandlers: PropTypes.object,
 };
@@ -86,7 +87,6 @@ const useStyles = themedStyles(({ shadows }) =>
   StyleSheet.create({
     frame: { flex: 1 },
     content: { paddingTop: 0 },
-    header: { marginHorizontal: -space.lg, paddingBottom: 2 },
     update: {
       position: 'absolute',
       top: space.sm,

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import useRound from '../../hooks/useRound';
 import { formatCount } from '../../utils/format';
 import Button from '../Button';
 
 /** Opens today's round, and says how many stores are on it. Takes a Button's other props. */
-function RoundButton(props) {
+export default function RoundButton(props) {
   const navigation = useNavigation();
   const { size } = useRound().storeIds;
   return (
@@ -17,5 +16,3 @@ function RoundButton(props) {
     />
   );
 }
-
-export default memo(RoundButton);

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '../../theme';
 import { SORTS } from '../../utils/machineList';
@@ -10,7 +10,7 @@ import ToggleRow from '../ToggleRow';
 
 const SORT_OPTIONS = Object.entries(SORTS).map(([value, { label }]) => ({ value, label }));
 
-function SortButton({ order, onOrder }) {
+export default function SortButton({ order, onOrder }) {
   const [isChoosing, setIsChoosing] = useState(false);
   const label = `${SORTS[order.sort].label}${order.byStore ? ', grouped' : ''}`;
   return (
@@ -48,7 +48,5 @@ SortButton.propTypes = {
   order: PropTypes.shape({ sort: PropTypes.string, byStore: PropTypes.bool }).isRequired,
   onOrder: PropTypes.func.isRequired,
 };
-
-export default memo(SortButton);
 
 const styles = StyleSheet.create({ button: { minHeight: TOUCH_TARGET, marginLeft: 'auto' } });
