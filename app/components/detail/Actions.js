@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useRound from '../../hooks/useRound';
-import { space, TOUCH_TARGET } from '../../theme';
+import { space } from '../../theme';
 import { storeIdOf } from '../../utils/machineList';
 import MuteControl from '../alerts/MuteControl';
 import Button from '../Button';
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     rowGap: space.sm,
   },
   cell: { width: '48.5%' },
-  button: { minHeight: TOUCH_TARGET, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  button: { paddingHorizontal: space.sm },
 });

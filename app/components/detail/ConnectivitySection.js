@@ -21,8 +21,8 @@ function heartbeatOf({ status, timezone }, detail, now) {
 }
 
 const clockText = (errorMs) =>
-  `This machine’s clock is about ${formatAge(Math.abs(errorMs))} ` +
-  `${errorMs > 0 ? 'ahead' : 'behind'}. Its times are corrected here. Set its clock on your next visit.`;
+  `The clock of this machine or its relay is about ${formatAge(Math.abs(errorMs))} ` +
+  `${errorMs > 0 ? 'ahead' : 'behind'}. The times here are corrected, but it should be set.`;
 
 /** `detail` is the reply of `GET /machines/:id`, once there is one. */
 export default function ConnectivitySection({ assessment, detail, now }) {
@@ -58,7 +58,11 @@ export default function ConnectivitySection({ assessment, detail, now }) {
           <Notice tone="warning" icon="clock" text={clockText(detail.clockErrorMs)} />
         )}
         {detail?.warnings?.length > 0 && (
-          <Notice tone="warning" icon="alert-triangle" text="Parts of its reports cannot be used:">
+          <Notice
+            tone="warning"
+            icon="alert-triangle"
+            text="Parts of its reports cannot be used, so some figures may be missing or old. Whoever maintains it needs this:"
+          >
             {detail.warnings.map(({ message, lastAt }) => (
               <Text key={message} variant="detail" selectable>
                 {message} (last {formatAgo(lastAt, now)})

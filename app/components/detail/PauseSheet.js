@@ -17,7 +17,7 @@ import Sheet from '../Sheet';
 import Text from '../Text';
 import ToggleRow from '../ToggleRow';
 
-const REASONS = ['Repair', 'Remodel', 'Closed for the season'];
+const REASONS = ['Repair', 'Remodel', 'Off season'];
 const LENGTHS = { '4 hours': 4 * HOUR, '1 day': DAY, '1 week': 7 * DAY, '30 days': 30 * DAY };
 const BY_DATE = 'Until a date';
 

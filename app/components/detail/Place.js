@@ -7,7 +7,7 @@ import Text from '../Text';
 /** Where a machine stands. Beside a list there is no header to name it, hence `hasTitle`. */
 export default function Place({ machine, hasTitle }) {
   const { territory, openHours } = machine;
-  const facts = dotted(territory && `Territory ${territory}`, openHours && `Open ${openHours}`);
+  const facts = dotted(territory && `Territory: ${territory}`, openHours && `Open ${openHours}`);
   return (
     <View style={styles.place}>
       <View style={styles.words}>

@@ -97,6 +97,22 @@ test('a silent machine in a closed store is off, not offline', async () => {
   expect(gateway.badges.at(-1)).toBe(0);
 });
 
+test('a silent relay is said once above the list, and on each of its machines', async () => {
+  const standIn = troubledFleet();
+  const { adapter } = standIn;
+  // The stand-in has no relays.
+  standIn.adapter = async (config) => {
+    const reply = await adapter(config);
+    const data = reply.data.replace(/("online":false,[^}]*"silentRelay":)null/, '$1"North"');
+    return { ...reply, data };
+  };
+  await openMachines({ standIn });
+  expect(screen.getByText(/^Relay North is silent. 1 offline machine may be/)).toBeOnTheScreen();
+  expect(within(cardOf('QS-7')).getByText('Relay silent')).toBeOnTheScreen();
+  await press(cardOf('QS-7'));
+  expect(screen.getByText('Check relay North first')).toBeOnTheScreen();
+});
+
 test('a machine that was just added is in view, whatever was searched', async () => {
   const standIn = createStandIn({ machines: numberedFleet(40) });
   const code = standIn.addMachine({ id: 'NEW-1' });

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { DAY, MINUTE } from '../../../rules/time/units';
+import { DAY, MINUTE, toIso } from '../../../rules/time/units';
 import createStandIn from '../../standIn/createStandIn';
 import { openSection, press, pressButton, settle, type } from '../support/renderApp';
 import {
@@ -102,6 +102,21 @@ test('a note is not lost by closing its sheet, waits for the connection, and arr
   expect((await colleague.get('/machines/A/notes')).data.notes).toHaveLength(1);
 });
 
+test('a cleaning recorded by hand names its author, and is struck out once withdrawn', async () => {
+  const { standIn, colleague, advance } = await openTeam();
+  await colleague.post('/machines/A/cleanings', { id: 'c1', at: toIso(standIn.now()) });
+  await advance(MINUTE);
+  await press(cardOf('A'));
+  expect(screen.getByText('1 min ago · recorded by Night technician')).toBeOnTheScreen();
+
+  await colleague.delete('/machines/A/cleanings/c1');
+  await advance(MINUTE);
+  expect(timeline().getByText('Night technician recorded a cleaning by hand')).toHaveStyle({
+    textDecorationLine: 'line-through',
+  });
+  expect(screen.queryByText(/recorded by Night/)).toBeNull();
+});
+
 test('a paused store leaves the Dashboard and the badge, and comes back at the end', async () => {
   const { gateway, advance } = await openTeam();
   await press(cardOf('A'));
@@ -123,7 +138,7 @@ test('a paused store leaves the Dashboard and the badge, and comes back at the e
 
 test('a pause can be ended early', async () => {
   const { standIn, colleague, sync } = await openTeam();
-  const until = new Date(standIn.now() + DAY).toISOString();
+  const until = toIso(standIn.now() + DAY);
   await colleague.put('/machines/A/pause', { until, reason: 'Repair', wholeStore: true });
   await sync();
   await pressChip('Paused');
