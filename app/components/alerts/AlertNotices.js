@@ -36,7 +36,7 @@ export default function AlertNotices() {
       {heldBack > 0 && (
         <Notice
           icon="pause-circle"
-          text={`The limit of ${HOURLY_LIMIT} an hour is holding back ${plural(heldBack, 'open alert')}.`}
+          text={`${plural(heldBack, 'alert')} held back by the limit of ${HOURLY_LIMIT} an hour`}
         />
       )}
     </>

@@ -4,7 +4,7 @@ import { isOpen } from '../../../rules/alerts/alertSearch';
 import useAlertMachine from '../../hooks/useAlertMachine';
 import { eventDeliveryTags, problemTag } from '../../utils/alertTags';
 import { eventStores, eventTitle } from '../../utils/eventText';
-import { formatDateTime, formatTime } from '../../utils/format';
+import { formatTime } from '../../utils/format';
 import Card from '../Card';
 import Icon from '../Icon';
 import RowFace, { toneOf } from './RowFace';
@@ -16,7 +16,7 @@ export default function EventRow({ event, members, now, onPress, children }) {
   const delivery = eventDeliveryTags(event, members);
   const look = event.repeats
     ? {
-        details: [newest.siteName, `since ${formatDateTime(event.startedAt)}`],
+        details: [newest.siteName, newest.accountName],
         tags: [problemTag(newest, now), ...delivery, relayTag, claimTag],
       }
     : {

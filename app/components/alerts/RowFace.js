@@ -18,8 +18,8 @@ export default function RowFace(props) {
   const { severity, isOpen, isUnread, title, time, details, tags, children, ...button } = props;
   const styles = useStyles();
   const { label, icon } = SEVERITIES[severity];
-  const facts = details.filter(Boolean);
-  const shown = [{ label: time }, ...tags].filter(Boolean);
+  const facts = [time, ...details].filter(Boolean);
+  const shown = tags.filter(Boolean);
   const spoken = [isUnread && 'Unread', label, title, ...facts, ...shown.map((tag) => tag.label)];
   return (
     <Touchable aria-label={spoken.filter(Boolean).join('. ')} style={styles.face} {...button}>
@@ -29,7 +29,7 @@ export default function RowFace(props) {
       </View>
       <View style={styles.words}>
         <Text variant={isUnread ? 'label' : 'detail'}>{title}</Text>
-        <Text variant="caption" color="muted" numberOfLines={facts.length > 2 ? 2 : 1}>
+        <Text variant="caption" color="muted" numberOfLines={facts.length > 3 ? 2 : 1}>
           {facts.join(' · ')}
         </Text>
         <Tags tags={shown} />
