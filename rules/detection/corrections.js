@@ -82,17 +82,20 @@ const KINDS = {
 
 /** Applies corrections to a machine's problems that are over, and returns those to store. */
 export function correctPast(past, corrections) {
-  const [all, touched] = [new Set(past), new Set()];
+  const [byKind, touched] = [new Map(), new Set()];
+  function alike({ type, slot }) {
+    const key = `${type} ${slot}`;
+    return byKind.get(key) ?? byKind.set(key, []).get(key);
+  }
+  for (const problem of past) alike(problem).push(problem);
   for (const correction of corrections) {
-    const { kind, type, slot, from, until } = correction;
-    const meets = (problem) =>
-      problem.type === type &&
-      problem.slot === slot &&
-      problem.startedAt <= until &&
-      problem.endedAt >= from &&
-      !isRetracted(problem);
-    for (const problem of KINDS[kind]([...all].filter(meets), correction)) {
-      all.add(problem);
+    const { kind, from, until } = correction;
+    const problems = alike(correction);
+    const met = problems.filter(
+      (problem) => problem.startedAt <= until && problem.endedAt >= from && !isRetracted(problem),
+    );
+    for (const problem of KINDS[kind](met, correction)) {
+      if (!met.includes(problem)) problems.push(problem);
       touched.add(problem);
     }
   }

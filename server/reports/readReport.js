@@ -129,7 +129,7 @@ function readList(given, part, { readers, schema, most }, warn) {
 }
 
 // With room to spare, so that a stray entry does not push out slot 8.
-const SLOTS = { readers: SLOT, schema: slotSchema, most: 4 * SLOT_COUNT };
+const SLOTS = { readers: SLOT, schema: slotSchema, most: 2 * SLOT_COUNT };
 const CLEANINGS = { readers: CLEANING, schema: cleaningSchema, most: MOST_CLEANINGS };
 
 function readSlots(given, warn) {

@@ -34,7 +34,12 @@ async function store({ engine, reporters, logFaults }, sender, received) {
   for (const { report } of received) if (report) machineIds.push(report.machineId);
   // A machine is told of on its own page even when it misspells its ID.
   if (!isRelay(sender) && !machineIds.includes(sender.machineId)) machineIds.push(sender.machineId);
-  if (machineIds.length > 0) await engine.submit({ machineIds, sender, received });
+  // Ten cleanings are about the work of one report.
+  const size = received.reduce(
+    (sum, { report }) => sum + 1 + Math.floor(cleaningsIn(report) / 10),
+    0,
+  );
+  if (machineIds.length > 0) await engine.submit({ machineIds, sender, received, size });
 
   const reply = toReply(received);
   if (reply.accepted === 0 || reply.rejected.length > 0) await reporters.recheck(sender);
