@@ -16,6 +16,9 @@ const LONGEST_BACKLOG = 90 * DAY;
 function applyHeartbeat(book, heartbeat, context) {
   const { state, outcome } = book;
   if (state.lastHeartbeat === null) {
+    // One that is back after a removal has been silent since its return.
+    const silentFrom = state.inServiceSince + OFFLINE_AFTER;
+    if (state.firstHeartbeat !== null) book.addPast('offline', silentFrom, heartbeat);
     state.firstHeartbeat ??= heartbeat;
     state.lastHeartbeat = heartbeat;
     outcome.changed = true;

@@ -123,6 +123,8 @@ export async function saveStates(tx, monitored) {
     if (row.firstHeartbeat !== each.machine.firstHeartbeat) {
       const at = Math.min(row.firstHeartbeat, each.machine.firstHeartbeat ?? Infinity);
       begun.push({ machineId: row.machineId, at });
+    } else if (each.machine.lastHeartbeat === null && row.lastHeartbeat !== null) {
+      begun.push({ machineId: row.machineId, at: row.inServiceSince });
     }
   }
   await upsertRoutine(tx, routine);

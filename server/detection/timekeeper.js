@@ -1,3 +1,4 @@
+import { OFFLINE_AFTER } from '../../rules/detection/connectivity.js';
 import { NEVER_SET_BEFORE } from '../../rules/reports/readings.js';
 import { toIso } from '../../rules/time/units.js';
 import { LARGEST_SKEW } from '../clock.js';
@@ -5,6 +6,9 @@ import { unavailable } from '../errors.js';
 import { isCopy, newEpoch } from '../storage/cursor.js';
 import { followStepBack } from './clockStep.js';
 import { ALIVE_EVERY, isAway, LAPSE, noteAlive, noteResumed, updateService } from './downtime.js';
+
+// A machine that reports every few minutes outlasts this, so it is taken as time that passed.
+const HARMLESS_JUMP = OFFLINE_AFTER / 2 + LAPSE;
 
 /**
  * Makes detection's writes, and first settles what time it is: it notes that the service is alive,
@@ -84,7 +88,10 @@ export class Timekeeper {
       if (step < -LAPSE) await followStepBack(tx, Math.round(-step));
       else if (this.#isStillKept(aliveAt)) tx.now = aliveAt;
       else await followStepBack(tx, aliveAt - tx.now);
-    } else if (isAway(tx) && (!this.isRunning || step > LAPSE || steppedBackFrom !== null)) {
+    } else if (
+      isAway(tx) &&
+      (!this.isRunning || step > HARMLESS_JUMP || steppedBackFrom !== null)
+    ) {
       await noteResumed(tx);
     } else if (tx.now - aliveAt >= ALIVE_EVERY) await noteAlive(tx);
   }

@@ -103,6 +103,7 @@ test('metrics are off unless asked for, and then only on a port of their own', a
     'vmm_reports_total{result="accepted"} 4',
     'vmm_reports_total{result="rejected"} 1',
     ...['online', 'offline', 'no_data'].map((state) => `vmm_machines{state="${state}"} 1`),
+    'vmm_report_warnings_total 0',
     'vmm_event_streams 1',
     'vmm_detection_running 1',
     'vmm_detection_lag_seconds 0',

@@ -55,6 +55,25 @@ for (const [what, step] of [
   });
 }
 
+test('the same holds when the server is restarted for each change of its clock', async (t) => {
+  const { world, ids } = await startFleet(t);
+  for (const step of [6 * HOUR, -6 * HOUR]) {
+    await world.stop();
+    world.clock.step(step);
+    await world.restart(5 * SECOND);
+    if (step > 0)
+      await world.report(['M1', 'M2'].map((machineId) => ({ machineId, slots: level(89) })));
+  }
+  await world.report({ machineId: 'M1', at: world.at(), slots: level(0) });
+  await world.pass(
+    11 * MINUTE,
+    ids.filter((id) => id !== 'M2'),
+  );
+  assert.deepEqual(await alertsOf(world), ['M1 flavor_empty', 'M2 offline']);
+  const lengths = (await downtimesOf(world)).map(({ startedAt, endedAt }) => endedAt - startedAt);
+  assert.deepEqual(lengths, [10 * SECOND]);
+});
+
 test('what a fast server dated is put back, and what it raised too early is withdrawn', async (t) => {
   const { world, ids } = await startFleet(t);
   const cleanedAt = world.at();
@@ -80,6 +99,16 @@ test('what a fast server dated is put back, and what it raised too early is with
     (await world.phone.ring()).map(({ type }) => type),
     ['flavor_empty'],
   );
+});
+
+test('a clock that keeps being put forward a little still finds a dead machine', async (t) => {
+  const world = await startWorld(t, { machines: ['Dead', 'Alive'] });
+  await world.report([{ machineId: 'Dead' }, { machineId: 'Alive' }]);
+  for (let steps = 0; steps < 3; steps++) {
+    world.clock.step(4 * MINUTE);
+    await world.report({ machineId: 'Alive' });
+  }
+  assert.deepEqual([await alertsOf(world), await downtimesOf(world)], [['Dead offline'], []]);
 });
 
 test('a slow clock does not end an overdue cleaning, to raise it again later', async (t) => {
