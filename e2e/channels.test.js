@@ -35,6 +35,15 @@ describe('with a real ntfy server', { skip: NTFY_MISSING }, () => {
   );
 });
 
+browserTest('the sound test shows a real notification', {}, async ({ open }) => {
+  const page = await open('/settings');
+  const rung = await recordNotifications(page);
+  await button(page, 'Play critical tone').click();
+  await eventually(async () => (await rung()).sounds.length > 0, 'the tone');
+  const body = 'This is how a critical alert rings.';
+  assert.deepEqual((await rung()).notifications, [{ title: 'Sound test', body }]);
+});
+
 browserTest(
   "a browser's notification closes once its problem is fixed",
   { firstReport: null },

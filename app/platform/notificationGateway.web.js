@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { crowdedOut, toNotification } from '../sync/tray';
+import { crowdedOut, toNotification, toSoundTest } from '../sync/tray';
 import tones from './tones';
 
 const PERMISSIONS = { granted: 'granted', denied: 'denied', default: 'undetermined' };
@@ -33,26 +33,30 @@ async function dismiss(id) {
   onScreen.delete(id);
 }
 
+async function show({ title, body, ...fields }) {
+  const shown = { ...fields, at: Date.now() };
+  crowdedOut(await showing()).forEach(dismiss);
+  const notification = new Notification(title, {
+    body,
+    // It keeps a repeat after a reload from stacking up.
+    tag: shown.id,
+    requireInteraction: shown.sound === 'critical' && Boolean(shown.machineId),
+    // A page may play a tone only once it has been used. Until then the system's sound stands in.
+    silent: navigator.userActivation?.hasBeenActive ?? false,
+  });
+  onScreen.set(shown.id, { shown, notification });
+  notification.onclose = () => onScreen.delete(shown.id);
+  notification.onclick = () => {
+    window.focus();
+    dismiss(shown.id);
+    for (const listener of tapListeners) listener(shown);
+  };
+}
+
 /** The NotificationGateway in a browser: its notifications, and the tab's title as the badge. */
 export default {
   async deliver(alert, sound) {
-    const { title, body, ...shown } = { ...toNotification(alert, sound), at: Date.now() };
-    crowdedOut(await showing()).forEach(dismiss);
-    const notification = new Notification(title, {
-      body,
-      // It keeps a repeat after a reload from stacking up.
-      tag: shown.id,
-      requireInteraction: sound === 'critical',
-      // A page may play a tone only once it has been used. Until then the system's sound stands in.
-      silent: navigator.userActivation?.hasBeenActive ?? false,
-    });
-    onScreen.set(shown.id, { shown, notification });
-    notification.onclose = () => onScreen.delete(shown.id);
-    notification.onclick = () => {
-      window.focus();
-      dismiss(shown.id);
-      for (const listener of tapListeners) listener(shown);
-    };
+    await show(toNotification(alert, sound));
     Promise.allSettled([playTone(sound)]);
   },
 
@@ -85,5 +89,6 @@ export default {
     return () => tapListeners.delete(listener);
   },
 
-  playTone,
+  // The tone plays even where notifications cannot show, and the banner in Settings says so.
+  playTone: (sound) => Promise.all([playTone(sound), show(toSoundTest(sound)).catch(() => {})]),
 };

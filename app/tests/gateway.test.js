@@ -12,7 +12,7 @@ jest.mock('expo-background-task', () => ({
 }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
-const { system } = Notifications;
+const { system } = jest.requireMock('expo-notifications');
 const onAndroid = Platform.OS === 'android' ? describe : () => {};
 const alert = (id) => ({
   id,

@@ -16,13 +16,14 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-const protections = () => [...SecureStore.items.values()].map((item) => item.keychainAccessible);
+const { items } = jest.requireMock('expo-secure-store');
+const protections = () => [...items.values()].map((item) => item.keychainAccessible);
 const storeAsReleased = (value) =>
   SecureStore.setItemAsync('vmm.session', JSON.stringify(value), {
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK,
   });
 
-beforeEach(() => SecureStore.items.clear());
+beforeEach(() => items.clear());
 
 test('secrets can be read on a locked phone, and stay on it', async () => {
   await tokenStore.write({ token: 'secret' });

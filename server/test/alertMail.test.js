@@ -98,7 +98,7 @@ test('a burst is one e-mail, whose link opens exactly its alerts', async (t) => 
   const world = await startOutage(t, { machines: machineIds(7) });
   await world.pass(2 * MINUTE);
   assert.deepEqual(world.smtp.subjects, [
-    '7 machines offline (relay test is silent): all at Store #1234',
+    '7 machines offline: all at Store #1234 (relay test is silent)',
   ]);
   assert.match(world.smtp.messages[0].text, /^Relay: test is silent/m);
   assert.deepEqual(new Set(await fates(world)), new Set(['delivered', 'in_summary']));
