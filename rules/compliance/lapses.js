@@ -12,7 +12,7 @@ export const counts = ({ result, withdrawnAt }) => result === 'complete' && !wit
  * A machine's time in service: stretches within one `placement` each. One `isFresh` unless it
  * carries straight on from the one before, at the same store.
  */
-export function serviceOf({ placements, pauses, firstHeartbeat }) {
+export function serviceOf({ placements, pauses, firstHeartbeat, lastHeartbeat }) {
   if (firstHeartbeat === null) return [];
   const paused = union(pauses);
   const service = [];
@@ -20,6 +20,8 @@ export function serviceOf({ placements, pauses, firstHeartbeat }) {
   placements.forEach((placement, index) => {
     const hasNewAccount = index > 0 && placements[index - 1].accountId !== placement.accountId;
     if (hasNewAccount) accountSince = placement.startedAt;
+    // One that is back after a removal shows "No data yet", and is in no rate, until it reports.
+    if (lastHeartbeat === null && placement.endedAt === null) return;
     const heard = between([toStretch(placement)], firstHeartbeat, Infinity);
     for (const { start, end } of subtract(heard, paused)) {
       const last = service.at(-1);
@@ -55,11 +57,13 @@ function* lapsesBetween(cleanedAt, nextAt, service, firstHeartbeat) {
 }
 
 /**
- * The lapses that fall due from `since` until `until`, and the cleanings that ended one. Each has a
+ * The lapses that fall due in a span, and the cleanings that ended one. Each has a
  * `state`: it `lapsed`, it is `coming` unless the machine is cleaned, or its cleaning may have been
  * done while the service was down, so that it is `awaited` or, after a long downtime, `unknown`.
  */
-export function findLapses(past, service, { since, until }, { now, down }) {
+export function findLapses(past, service, span) {
+  const { now, down } = span;
+  const { since, until } = span.timesAt(past.placements);
   const stateOf = ({ dueAt }, cleanedAt, next) => {
     const overdueAt = dueAt + OVERDUE_AFTER;
     if (overdueAt > now) return 'coming';
@@ -76,7 +80,7 @@ export function findLapses(past, service, { since, until }, { now, down }) {
   const lapseEndedBy = new Map();
   let cleanedAt = past.cleanedBefore ?? -Infinity;
   for (const next of [...past.cleanings.filter(counts), null]) {
-    const nextAt = next?.at ?? until + OVERDUE_AFTER;
+    const nextAt = next?.at ?? until;
     for (const lapse of lapsesBetween(cleanedAt, nextAt, service, past.firstHeartbeat)) {
       lapse.state = stateOf(lapse, cleanedAt, next);
       if (lapse.dueAt >= since) lapses.push(lapse);

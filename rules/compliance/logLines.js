@@ -141,8 +141,10 @@ const follows = (before, after) =>
 /** How a placement began and ended. The other store may be another account's, and is not named. */
 export function placementRows({ placements }, placement, span) {
   const { startedAt, endedAt, timezone, cleaningIntervalHours: hours } = placement;
-  const index = placements.indexOf(placement);
-  const [before, after] = [placements[index - 1], placements[index + 1]];
+  const lasting = placements.filter((each) => each.endedAt !== each.startedAt);
+  const index = lasting.indexOf(placement);
+  if (index < 0) return [];
+  const [before, after] = [lasting[index - 1], lasting[index + 1]];
   const { start, end } = span.in(timezone);
   const rows = [];
   const add = (at, result, note) =>

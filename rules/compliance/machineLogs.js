@@ -34,10 +34,9 @@ function storeLog(past, placements, tallies, span, { from, to }) {
   const isOwn = (id) => placements.some((placement) => placement.id === id);
   const tallyOn = new Map(tallies.filter((t) => isOwn(t.placement.id)).map((t) => [t.day, t]));
   const remarks = past.remarks.filter(({ placementId }) => isOwn(placementId));
-  const rows = placements.flatMap((placement) => [
-    ...placementRows(past, placement, span),
-    ...absenceRows(past, placement, span),
-  ]);
+  const rows = placements
+    .flatMap((each) => [...placementRows(past, each, span), ...absenceRows(past, each, span)])
+    .filter(({ date }) => date >= toDate(from) && date <= toDate(to));
   const pausedDates = new Set(rows.filter((row) => row.result === 'paused').map((row) => row.date));
 
   const days = [];

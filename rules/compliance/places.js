@@ -24,7 +24,8 @@ export function selectPlaces(places, span, search) {
  */
 export const knownSince = ({ startedAt, firstKnownAt }, now) => startedAt || (firstKnownAt ?? now);
 
-export const wasThere = (place, span) => knownSince(place, span.now) < span.in(place.timezone).end;
+export const wasThere = (place, span) =>
+  knownSince(place, span.now) < Math.min(span.in(place.timezone).end, place.endedAt ?? Infinity);
 
 /** By store ID: how many machines were at these places in the span. */
 export function countMachines(places, span) {

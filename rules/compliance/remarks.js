@@ -1,6 +1,6 @@
 import { dayAt, toDate, toDay } from '../time/days.js';
 import { toIso } from '../time/units.js';
-import { selectPlaces } from './places.js';
+import { selectPlaces, wasThere } from './places.js';
 import { Span } from './span.js';
 
 const MOST_REMARKS_A_DAY = 20;
@@ -20,7 +20,9 @@ export const toRemarkRecord = ({ id, day, text, at, userId, name }) => ({
 export function placeOn(date, places, now) {
   const day = toDay(date);
   const span = new Span({ from: day, to: day }, { now });
-  return selectPlaces(places, span).findLast(({ timezone }) => day <= dayAt(now, timezone));
+  return selectPlaces(places, span).findLast(
+    (place) => wasThere(place, span) && day <= dayAt(now, place.timezone),
+  );
 }
 
 // eslint-disable-next-line no-control-regex

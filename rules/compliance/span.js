@@ -1,3 +1,4 @@
+import { OVERDUE_AFTER } from '../machines/cleaning.js';
 import { dayAt, startOfDay } from '../time/days.js';
 import { openStretches } from '../time/openingHours.js';
 import { DAY } from '../time/units.js';
@@ -15,7 +16,7 @@ export function daysAround(days, now) {
   return { from, to: Math.min(to, todayInUtc + 1) };
 }
 
-/** Times that enclose `days` in every zone, and the hours afterwards that decide their lapses. */
+/** Times that enclose `days` in every zone, with hours to spare. */
 export function timesAround(days, now) {
   const { from, to } = daysAround(days, now);
   return { since: (from - 1) * DAY, until: (to + 2) * DAY };
@@ -42,6 +43,17 @@ export class Span {
       this.#byZone.set(zone, { from, to, today, start, end });
     }
     return this.#byZone.get(zone);
+  }
+
+  /** The times of the span at any of these placements, and the hours after that decide its lapses. */
+  timesAt(placements) {
+    let [since, until] = [Infinity, -Infinity];
+    for (const { timezone } of placements) {
+      const { start, end } = this.in(timezone);
+      since = Math.min(since, start);
+      until = Math.max(until, end + OVERDUE_AFTER);
+    }
+    return { since, until };
   }
 
   /** When a placement's store is open, from `since` at the latest until the end of the span. */

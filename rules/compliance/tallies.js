@@ -3,16 +3,16 @@ import { OVERDUE_AFTER } from '../machines/cleaning.js';
 import { dayAt, startOfDay } from '../time/days.js';
 import { soonest } from '../time/units.js';
 import { counts, findLapses, serviceOf } from './lapses.js';
-import { timesAround } from './span.js';
 import { between, covers, intersect, nextEdge, subtract, union } from './stretches.js';
 
 /**
  * What is known of one machine around a span of days. Lists are oldest first.
  * @typedef {object} Past
  * @property {?number} firstHeartbeat
+ * @property {?number} lastHeartbeat Null from a removal until it reports again.
  * @property {object[]} placements All that it ever had, each with its store's names.
  * @property {object[]} pauses All that it ever had.
- * @property {import('../records.js').Cleaning[]} cleanings Within `timesAround` the span.
+ * @property {import('../records.js').Cleaning[]} cleanings At least those in the span's `timesAt` its placements.
  * @property {?number} cleanedBefore The time of the last one that counts before those.
  * @property {import('../records.js').Problem[]} problems Those of FAULT_TYPES that touch the span.
  */
@@ -101,7 +101,7 @@ class Tallying {
   constructor(past, span) {
     const problems = past.problems.filter((problem) => !isRetracted(problem));
     const service = serviceOf(past);
-    const schedule = findLapses(past, service, timesAround(span.days, span.now), span);
+    const schedule = findLapses(past, service, span);
     Object.assign(this, { past, span, problems, service, schedule, faults: faultTimes(problems) });
   }
 

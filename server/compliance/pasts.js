@@ -34,7 +34,7 @@ const selectPlacements = preparedForList((db, ids) =>
 const selectStarts = preparedForList((db, ids, param) =>
   db
     .selectFrom('machineStates as state')
-    .select(['machineId', 'firstHeartbeat'])
+    .select(['machineId', 'firstHeartbeat', 'lastHeartbeat'])
     .select((eb) =>
       eb
         .selectFrom('cleanings')
@@ -74,7 +74,7 @@ const selectProblems = preparedForList((db, ids, param) =>
     .select(['startedAt', 'endedAt', 'endedBy', 'accountedFrom', 'accountedUntil'])
     .where('machineId', 'in', ids)
     .where(IS_FAULT)
-    .where(END, '>', param('since'))
+    .where(END, '>=', param('since'))
     // The sum keeps the database from choosing the index by start, which reads all earlier ones.
     .where(sql`"startedAt" + 0`, '<', param('until')),
 );
@@ -89,14 +89,16 @@ const selectPauses = preparedForList((db, ids) =>
 export const byMachine = (rows) => groupBy(rows, ({ machineId }) => machineId);
 
 /** By machine ID: its Past (see rules/compliance/tallies.js) around a span. */
-export async function loadPasts(source, machineIds, { days, now }) {
-  const times = timesAround(days, now);
+export async function loadPasts(source, machineIds, span) {
+  const allPlacements = await selectPlacements(source, machineIds);
+  const times = span.timesAt(allPlacements);
   const load = async (select) => byMachine(await select(source, machineIds, times));
-  const [starts, placements] = [await load(selectStarts), await load(selectPlacements)];
+  const [starts, placements] = [await load(selectStarts), byMachine(allPlacements)];
   const [cleanings, problems] = [await load(selectCleanings), await load(selectProblems)];
   const pauses = await load(selectPauses);
   const pastOf = (id) => ({
     firstHeartbeat: starts.get(id)?.[0].firstHeartbeat ?? null,
+    lastHeartbeat: starts.get(id)?.[0].lastHeartbeat ?? null,
     cleanedBefore: starts.get(id)?.[0].cleanedBefore ?? null,
     placements: placements.get(id) ?? [],
     cleanings: cleanings.get(id) ?? [],

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { tallyMachine } from '../../rules/compliance/tallies.js';
 import { DAY, MINUTE } from '../../rules/time/units.js';
+import { isAway } from '../detection/downtime.js';
 import { groupBy } from '../groupBy.js';
 import { writePolitely } from '../storage/batches.js';
 import { prepared, preparedForList, preparedForRows, preparedUpsert } from '../storage/prepared.js';
@@ -64,6 +65,8 @@ function takeBatch(machines, now) {
 
 async function tallyFrom(tx, block, machineIds) {
   const span = await loadSpan(tx, { from: firstDayOf(block), to: Infinity }, tx.now);
+  // Straight after a stall, its downtime may not be on record yet.
+  const sureUntil = isAway(tx) ? tx.service.aliveAt : NEVER;
   const [placementIds, blocks, states] = [[], [], []];
   for (const [machineId, past] of await loadPasts(tx, machineIds, span)) {
     const { tallies, growing, goodUntil } = tallyMachine(past, span);
@@ -71,7 +74,7 @@ async function tallyFrom(tx, block, machineIds) {
     blocks.push(...packTallies(tallies));
     states.push({
       machineId,
-      goodUntil: Math.min(goodUntil, NEVER),
+      goodUntil: Math.min(goodUntil, sureUntil),
       talliedAt: tx.now,
       growing: growing.filter((figure) => STORED_FIGURES.includes(figure)).join(),
     });

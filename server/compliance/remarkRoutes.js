@@ -15,7 +15,8 @@ import { date, name, remark } from './schemas.js';
 async function addRemark(tx, { userId, machineId }, given) {
   const { db, now } = tx;
   const { accountId, storeNumber } = given;
-  const places = await listPlaces(tx, { userId, machineIds: [machineId], accountId, storeNumber });
+  const scope = { userId, machineIds: [machineId], accountId, storeNumber };
+  const places = await listPlaces(tx, scope, { since: 0 });
   const place = placeOn(given.date, places, now);
   if (!place) throw notFound(NO_SUCH_DAY);
 

@@ -20,7 +20,7 @@ import {
 
 export const date = { type: 'string', format: 'date' };
 export const name = line(1000);
-export const FILTERS = { search: name, accountId: name };
+export const FILTERS = { search: { ...string, maxLength: 1000 }, accountId: name };
 export const paging = { done: integer, total: integer, nextCursor: orNull(machineId) };
 
 export const summary = record({

@@ -14,6 +14,7 @@ import {
   passUntil,
   scores,
   statusesOf,
+  storeFigures,
   summariesOf,
 } from './support/figures.js';
 import { startWorld } from './support/world.js';
@@ -200,7 +201,8 @@ const storedState = (world) => world.database.db.selectFrom('tallyStates').selec
 test('plain reports and passing time leave the stored figures alone', async (t) => {
   const world = await startWorld(t);
   await clean(world, 'BL-42', world.at());
-  await world.pass(MINUTE);
+  world.clock.advance(MINUTE);
+  await storeFigures(world);
   const stored = await storedState(world);
   await clean(world, 'BL-42', world.at(-MINUTE));
   const slots = [{ slot: 1, flavorName: 'Mocha', quantityPct: 20 }];
@@ -224,4 +226,31 @@ test("figures that were stored while the server's clock was ahead are not truste
 
   assert.deepEqual(await summariesOf(world, '2027-01-06', '2027-01-09'), wanted);
   assert.deepEqual(await storedState(world), stored);
+});
+
+test('figures that were stored straight after a stall still leave out its downtime', async (t) => {
+  const world = await startWorld(t);
+  await clean(world, 'BL-42', world.at());
+  world.clock.stall(2 * HOUR);
+  await refreshTallies(world.database);
+  await world.report({ machineId: 'BL-42' });
+
+  assert.equal((await summariesOf(world, '2027-01-06'))[0].observedMs, 0);
+});
+
+test('a machine that is back after a removal is in no figure until it reports', async (t) => {
+  const world = await startWorld(t, { start: jan(1) });
+  await clean(world, 'BL-42', world.at());
+  await world.pass(HOUR);
+  await world.removeMachine('BL-42');
+  await world.pass(HOUR);
+  await world.addMachines(['BL-42']);
+  await world.pass(2 * DAY);
+  const [unheard] = await summariesOf(world, '2027-01-02');
+  assert.deepEqual([unheard.cleaningsExpected, unheard.uptimePct], [0, null]);
+
+  await world.report({ machineId: 'BL-42' });
+  const [heard] = await summariesOf(world, '2027-01-02');
+  assert.deepEqual([heard.lapses, heard.uptimePct], [1, 0]);
+  assert.equal(await statusesOf(world, 'BL-42', '2027-01-02', '2027-01-02'), 'no_data');
 });

@@ -3,9 +3,8 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { asLines, countByMinute, dateAt } from '../../rules/test/support/minuteByMinute.js';
 import { DAY, MINUTE } from '../../rules/time/units.js';
-import { refreshTallies } from '../compliance/refreshTallies.js';
 import { markStale } from '../detection/staleFigures.js';
-import { cleaning, figures } from './support/figures.js';
+import { cleaning, figures, storeFigures } from './support/figures.js';
 import { startWorld } from './support/world.js';
 
 // Every time lies on this grid, so the model can look at each step in place of doing arithmetic.
@@ -49,7 +48,7 @@ async function perform(world, step) {
   if (kind === 'wait') world.clock.advance(steps * STEP);
   if (kind === 'clean') await report({ cleanings: [cleaning(at(ago), result)] });
   if (kind === 'restart') await world.restart(steps * STEP);
-  if (kind === 'refresh') await refreshTallies(world.database);
+  if (kind === 'refresh') await storeFigures(world);
   if (kind === 'beat') {
     await world.report(
       Array.from({ length: count }, (_, n) => ({ machineId: 'M', at: at(ago + n) })),

@@ -105,6 +105,7 @@ test("a cleaning carries over to the account's next store, and through a removal
   await world.removeMachine('B');
   world.clock.advance(HOUR);
   await world.addMachines(['B']);
+  await world.report({ machineId: 'B' });
   passUntil(world, jan(7, '00:00'));
 
   const { stores } = await figures(world, '/compliance/stores?period=day&date=2027-01-06');

@@ -162,6 +162,7 @@ contract('a remark is stored once, on a day that has begun', async ({ api, backe
     api.post(`/machines/${id}/remarks`, { ...given, id: 'r2', ...fields });
   await assertRefused(add({ text: ' ' }), 400, 'invalid_input');
   await assertRefused(add({ date: '2027-01-10' }), 404, 'not_found');
+  await assertRefused(add({ date: '2027-01-05' }), 404, 'not_found');
   await assertRefused(add({ storeNumber: '1234' }), 404, 'not_found');
   await assertRefused(add({}, 'unknown'), 404, 'not_found');
   for (let id = 1; id < 20; id++) await add({ id: String(id) });

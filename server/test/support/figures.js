@@ -24,10 +24,16 @@ export async function beat(world, machineId, from, to = world.at()) {
 /** Moves the clock on to an ISO time, without running the jobs. */
 export const passUntil = (world, time) => world.clock.advance(Date.parse(time) - world.clock.now());
 
+/** Runs the job after a sign of life, without which it would not trust what it stores. */
+export async function storeFigures({ service, database }) {
+  await service.engine.timekeeper.write();
+  await refreshTallies(database);
+}
+
 /** A reply, which must be the same from the events as from the stored tallies. */
 export async function figures(world, path, client = world.phone) {
   const fromEvents = await client.get(path);
-  await refreshTallies(world.database);
+  await storeFigures(world);
   assert.deepEqual(await client.get(path), fromEvents);
   return fromEvents;
 }
