@@ -28,6 +28,7 @@ const selectPlacements = preparedForList((db, ids) =>
     .selectAll('placements')
     .select(['accountId', 'accountName', 'storeNumber'])
     .where('machineId', 'in', ids)
+    .orderBy('machineId')
     .orderBy('placements.id'),
 );
 

@@ -16,7 +16,7 @@ const NAME_COLUMNS = ['accountId', 'accountName', 'storeNumber', 'siteName', 'te
 const firstKnownAt = (since) =>
   sql`(select case when "firstHeartbeat" < ${since} then "firstHeartbeat" else coalesce(
       (select min(at) from cleanings where cleanings."machineId" = state."machineId"
-        and at < coalesce("firstHeartbeat", at + 1)),
+        and at < coalesce("firstHeartbeat", ${sql.lit(Number.MAX_SAFE_INTEGER)})),
       "firstHeartbeat") end
     from "machineStates" as state
     where state."machineId" = placements."machineId")`.as('firstKnownAt');

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { clustered, index, partOf, required, zero } from './columns.js';
 
-const YEAR_2010 = Date.parse('2010-01-01T00:00:00Z');
+const NEVER_SET_BEFORE = Date.UTC(2015, 0);
 
 async function createTallies(db, dialect) {
   // One placement's figures for 8 local days. They can be worked out again from its events.
@@ -55,9 +55,9 @@ const createRemarks = (db, dialect) =>
 const mendFirstHeartbeats = (db) =>
   sql`update "machineStates" set "firstHeartbeat" = coalesce(
       (select min("endedAt") from problems where problems."machineId" = "machineStates"."machineId"
-        and type = 'offline' and "endedAt" >= ${sql.lit(YEAR_2010)}),
+        and type = 'offline' and "endedAt" >= ${sql.lit(NEVER_SET_BEFORE)}),
       "updatedAt", "firstHeartbeat")
-    where "firstHeartbeat" < ${sql.lit(YEAR_2010)}`.execute(db);
+    where "firstHeartbeat" < ${sql.lit(NEVER_SET_BEFORE)}`.execute(db);
 
 export async function up(db, dialect) {
   for (const table of ['tallyBlocks', 'staleTallies', 'pastSchedules']) {
