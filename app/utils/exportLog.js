@@ -8,8 +8,8 @@ import logHtml from './logHtml';
 // `storeNumber`, a `machineId` and a `search`. `run` is `{api, signal, onProgress(done, total)}`.
 
 /** About 500 pages, which a phone can still lay out. */
-export const MOST_PDF_LINES = 12_000;
-export const TOO_LONG_FOR_PDF = `A PDF holds up to ${formatCount(MOST_PDF_LINES)} lines. Choose fewer machines or days, or use CSV.`;
+const MOST_PDF_LINES = 12_000;
+const TOO_LONG_FOR_PDF = `A PDF holds up to ${formatCount(MOST_PDF_LINES)} lines. Choose fewer machines or days, or use CSV.`;
 
 async function fetchPages(path, { scope, from, to }, { api, signal, onProgress }, onPage) {
   let cursor;

@@ -57,9 +57,10 @@ function* lapsesBetween(cleanedAt, nextAt, service, firstHeartbeat) {
 }
 
 /**
- * The lapses that fall due in a span, and the cleanings that ended one. Each has a
- * `state`: it `lapsed`, it is `coming` unless the machine is cleaned, or its cleaning may have been
- * done while the service was down, so that it is `awaited` or, after a long downtime, `unknown`.
+ * The `lapses` that fall due in a span. Each has a `state`: it `lapsed`, it is `coming` unless the
+ * machine is cleaned, or its cleaning may have been done while the service was down, so that it is
+ * `awaited` or, after a long downtime, `unknown`. The times `leftOverdue` each run from a store's
+ * first lapse to the cleaning that they were `endedBy`.
  */
 export function findLapses(past, service, span) {
   const { now, down } = span;
@@ -77,16 +78,20 @@ export function findLapses(past, service, span) {
   };
 
   const lapses = [];
-  const lapseEndedBy = new Map();
+  const leftOverdue = [];
   let cleanedAt = past.cleanedBefore ?? -Infinity;
   for (const next of [...past.cleanings.filter(counts), null]) {
     const nextAt = next?.at ?? until;
     for (const lapse of lapsesBetween(cleanedAt, nextAt, service, past.firstHeartbeat)) {
       lapse.state = stateOf(lapse, cleanedAt, next);
       if (lapse.dueAt >= since) lapses.push(lapse);
-      if (lapse.state === 'lapsed') lapseEndedBy.set(next, lapse);
+      const { dueAt, storeId, state } = lapse;
+      const last = leftOverdue.at(-1);
+      if (state === 'lapsed' && (last?.endedBy !== next || last.storeId !== storeId)) {
+        leftOverdue.push({ start: dueAt + OVERDUE_AFTER, end: nextAt, storeId, endedBy: next });
+      }
     }
     cleanedAt = nextAt;
   }
-  return { lapses, lapseEndedBy };
+  return { lapses, leftOverdue };
 }

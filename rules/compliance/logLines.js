@@ -3,8 +3,7 @@ import { OVERDUE_AFTER } from '../machines/cleaning.js';
 import { toCleaningRecord } from '../machines/machineRecords.js';
 import { dayAt, offsetAt, startOfDay, toDate } from '../time/days.js';
 import { DAY, HOUR, MINUTE, toIso } from '../time/units.js';
-import { between, toStretch } from './stretches.js';
-import { eachDay } from './tallies.js';
+import { between, eachDay, toStretch } from './stretches.js';
 
 // The rows of a cleaning log, and their words.
 
@@ -96,7 +95,8 @@ export function verdictRow({ date, status, done, expected, isRunning }, tally, {
     );
     return dayRow(date, isMissed ? 'missed' : 'overdue', note);
   }
-  if (tally.isOverdue) return dayRow(date, 'overdue', 'Still to be cleaned');
+  if (status === 'overdue' || tally.isOverdue)
+    return dayRow(date, 'overdue', 'Still to be cleaned');
   if (unknown > 0) {
     return dayRow(date, 'service_down', 'A cleaning could not be reported, and is not counted');
   }

@@ -24,6 +24,8 @@ function statusOf(tally, { aborted, isRunning, isPaused }) {
   if (aborted > 0 && (lapses > 0 || (isRunning && expected > 0))) return 'aborted';
   if (lapses > 0) return 'missed';
   if (tally.unknown > 0) return 'service_down';
+  // A long interval has days between its lapses.
+  if (tally.wasOverdue && !isRunning) return 'overdue';
   if (expected > 0) return isRunning ? 'pending' : 'on_schedule';
   return isPaused ? 'paused' : 'not_due';
 }

@@ -1,3 +1,5 @@
+import { dayAt, startOfDay } from '../time/days.js';
+
 // A stretch is `{start, end}`, without its end. A list of them is in order, and none overlap.
 
 export const toStretch = ({ startedAt, endedAt }) => ({
@@ -51,3 +53,15 @@ export function nextEdge(stretches, time) {
 
 export const lengthOf = (stretches) =>
   stretches.reduce((sum, { start, end }) => sum + end - start, 0);
+
+/** Calls `visit(day, part, msOfWholeDay)` for each local day's part of each stretch. */
+export function eachDay(stretches, zone, visit) {
+  for (const { start, end } of stretches) {
+    for (let day = dayAt(start, zone), from = start; from < end; day++) {
+      const midnight = startOfDay(day + 1, zone);
+      const to = Math.min(end, midnight);
+      visit(day, { start: from, end: to }, midnight - startOfDay(day, zone));
+      from = to;
+    }
+  }
+}

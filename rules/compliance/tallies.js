@@ -3,7 +3,7 @@ import { OVERDUE_AFTER } from '../machines/cleaning.js';
 import { dayAt, startOfDay } from '../time/days.js';
 import { soonest } from '../time/units.js';
 import { counts, findLapses, serviceOf } from './lapses.js';
-import { between, covers, intersect, nextEdge, subtract, union } from './stretches.js';
+import { between, covers, eachDay, intersect, nextEdge, subtract, union } from './stretches.js';
 
 /**
  * What is known of one machine around a span of days. Lists are oldest first.
@@ -51,20 +51,9 @@ const newTally = (day, placement) => ({
   mostExpected: 0,
   unknown: 0,
   isOwed: false,
+  wasOverdue: false,
   isOverdue: false,
 });
-
-/** Calls `visit(day, part, msOfWholeDay)` for each local day's part of each stretch. */
-export function eachDay(stretches, zone, visit) {
-  for (const { start, end } of stretches) {
-    for (let day = dayAt(start, zone), from = start; from < end; day++) {
-      const midnight = startOfDay(day + 1, zone);
-      const to = Math.min(end, midnight);
-      visit(day, { start: from, end: to }, midnight - startOfDay(day, zone));
-      from = to;
-    }
-  }
-}
 
 /** When a machine was offline or unheard, had a flavor out, and held expired flavor in each slot. */
 function faultTimes(problems) {
@@ -139,11 +128,15 @@ class Tallying {
     this.goodUntil = soonest(this.goodUntil, time, this.span.now);
   }
 
+  #overdueAt({ storeId }) {
+    return this.schedule.leftOverdue.filter((stretch) => stretch.storeId === storeId);
+  }
+
   #addRuns(placement, start, end) {
+    const endedOverdue = new Set(this.#overdueAt(placement).map(({ endedBy }) => endedBy));
     for (const cleaning of this.past.cleanings) {
       if (cleaning.at < start || cleaning.at >= end) continue;
-      const lapse = this.schedule.lapseEndedBy.get(cleaning);
-      const isLate = lapse?.storeId === placement.storeId;
+      const isLate = endedOverdue.has(cleaning);
       this.#at(cleaning.at, placement).runs.push({ cleaning, placement, isLate });
     }
   }
@@ -159,6 +152,9 @@ class Tallying {
   }
 
   #addLapses(placement, inService) {
+    eachDay(intersect(inService, this.#overdueAt(placement)), placement.timezone, (day) => {
+      this.#on(day, placement).wasOverdue = true;
+    });
     for (const { dueAt, state } of this.schedule.lapses) {
       if (!covers(inService, dueAt)) continue;
       const tally = this.#at(dueAt, placement);

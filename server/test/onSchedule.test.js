@@ -122,6 +122,17 @@ for (const [interval, wanted, statuses] of [
   });
 }
 
+test('the days between two lapses of a long interval are overdue, not "not due"', async (t) => {
+  const world = await withInterval(t, 72, jan(9));
+  await beat(world, 'M', jan(1));
+  await clean(world, 'M', jan(1), jan(8));
+
+  const statuses = await statusesOf(world, 'M', '2027-01-03', '2027-01-08');
+  assert.equal(statuses, 'not_due missed overdue overdue missed late');
+  const summaries = await summariesOf(world, '2027-01-03', '2027-01-08');
+  assert.equal(scores(summaries).join(' '), '0/0 0/1 0/0 0/0 0/1 0/0');
+});
+
 test('a cleaning is late from the moment when the machine is overdue', async (t) => {
   const world = await startWorld(t);
   await beat(world, 'BL-42', jan(1));
