@@ -11,7 +11,7 @@ import { blockOf, firstStaleDay, unpackTallies } from './tallyBlocks.js';
 
 // What is read and added up between two turns of the event loop.
 const PLACES_A_STEP = 512;
-const STALE_MACHINE_DAYS_A_STEP = 4000;
+const STALE_MACHINE_DAYS_A_STEP = 2048;
 const READS_AHEAD = 1;
 
 // One statement, so that the blocks and their state are of one moment.

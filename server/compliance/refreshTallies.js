@@ -11,7 +11,7 @@ import { blockOf, firstDayOf, firstStaleDay, packTallies, STORED_FIGURES } from 
 
 // Bounds on one transaction, so that reports never wait long.
 const MOST_MACHINES = 256;
-const MOST_MACHINE_DAYS = 2500;
+const MOST_MACHINE_DAYS = 2000;
 
 // Requests are slow while many machines are stale, so a server with little else to do rests less.
 const IDLE_TEST_MS = 10;
