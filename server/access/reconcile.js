@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { announceAlerts } from '../alerts/alertTable.js';
 import { alertNewcomer } from '../alerts/raising.js';
 import { loadMachines } from '../detection/stateTable.js';
 import { groupBy } from '../groupBy.js';
@@ -52,7 +53,7 @@ const deleteAlertsOfPlacement = prepared((db, param) =>
     .where('createdAt', '<', param('endedAt')),
 );
 
-const releaseClaims = preparedForList((db, machineIds, param) =>
+const endClaims = preparedForList((db, machineIds, param) =>
   db
     .updateTable('claims')
     .set({ endedAt: param('now'), endedBy: 'released' })
@@ -98,9 +99,17 @@ export async function findAccessChanges(tx, placements, onlyUserId) {
   };
 }
 
-/** Takes machines, with their alerts, from users. Nobody stays "on it" who cannot see it. */
+/** Nobody stays "on it" who cannot see the machine, and what their claim held back may now ring. */
+async function releaseClaims(tx, userId, machineIds) {
+  const released = idsOf(await endClaims(tx, machineIds, { userId, now: tx.now }));
+  if (released.length === 0) return;
+  await stampMachines(tx, released, tx);
+  await announceAlerts(tx, [...byUser(await selectAccess(tx, released)).keys()]);
+}
+
+/** Takes machines, with their alerts, from users. */
 export async function applyLosses(tx, { placements, machines, past }) {
-  const { version, now } = tx;
+  const { version } = tx;
   for (const [userId, rows] of byUser(machines.lost)) {
     const machineIds = idsOf(rows);
     await deleteAccess(tx, machineIds, { userId });
@@ -109,7 +118,7 @@ export async function applyLosses(tx, { placements, machines, past }) {
       tx,
       machineIds.map((machineId) => ({ userId, machineId, version })),
     );
-    await stampMachines(tx, idsOf(await releaseClaims(tx, machineIds, { userId, now })), tx);
+    await releaseClaims(tx, userId, machineIds);
   }
   const lostWhole = new Set(machines.lost.map(accessKey));
   for (const row of past.lost.filter((each) => !lostWhole.has(accessKey(each)))) {

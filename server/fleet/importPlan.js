@@ -10,6 +10,9 @@ import { bareNumber, storeName } from './names.js';
 const NO_FLEET = { machines: [], stores: [] };
 const AS_TEXT = 'as a spreadsheet would reformat it. Format the column as text';
 
+// No spreadsheet adds leading zeros, so a number that has them was typed so.
+const isPadded = (number) => /^0\d/.test(number);
+
 function indexFleet({ machines, stores }, rows) {
   const listed = new Set(rows.map(({ id }) => id));
   const unlisted = machines.filter(({ id, removedAt }) => removedAt === null && !listed.has(id));
@@ -28,7 +31,7 @@ function findTwinMachines(rows, { unlisted, machineById }, faults) {
     [bareNumber(id), bareNumber(storeNumber), accountId].join('\n');
   const alike = new Map(unlisted.map((machine) => [keyOf(machine), machine.id]));
   for (const row of alike.size > 0 ? rows : []) {
-    if (machineById.has(row.id) || !alike.has(keyOf(row))) continue;
+    if (isPadded(row.id) || machineById.has(row.id) || !alike.has(keyOf(row))) continue;
     faults.add(
       `${row.id} looks like machine ${alike.get(keyOf(row))} of the same store, ${AS_TEXT}, ` +
         'or list both if they are two machines.',
@@ -44,7 +47,8 @@ function findTwinStores(rowsAt, { machineById, storeAt }, faults) {
     if (!twin) continue;
     const comesFromTwin = ({ id }) =>
       machineById.has(id) && storeScope(machineById.get(id)) === storeScope(twin);
-    if (rowsAt.has(storeScope(twin)) && !own.some(comesFromTwin)) continue;
+    const isMeant = isPadded(own[0].storeNumber) || rowsAt.has(storeScope(twin));
+    if (isMeant && !own.some(comesFromTwin)) continue;
     faults.add(
       `Store ${own[0].storeNumber} looks like ${storeName(twin)}, ${AS_TEXT}, ` +
         'or add --correct if the new number is right.',
