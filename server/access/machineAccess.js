@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { codeScope, machineScope } from '../../rules/access/grants.js';
+import { codeScope } from '../../rules/access/grants.js';
 import { muteChange, muteFault } from '../../rules/access/mute.js';
 import { toAccessRecord } from '../../rules/machines/machineRecords.js';
 import { invalidInput, machineNotRecognised, notFound } from '../errors.js';
@@ -7,14 +7,10 @@ import { groupBy } from '../groupBy.js';
 import { pagesOf, writeInBatches } from '../storage/batches.js';
 import { prepared } from '../storage/prepared.js';
 import { hashAccessCode } from '../users/secrets.js';
-import { grant, saveGrants } from './grants.js';
+import { saveGrants } from './grants.js';
 import { PIECE_SIZE, workOff } from './workOff.js';
 
 const ACCESS_PAGE = 5000;
-
-/** Gives a user each of these machines by a grant of its own. */
-export const grantAccess = (database, userId, machineIds, onProgress) =>
-  grant(database, userId, machineIds.map(machineScope), onProgress);
 
 async function setFlags({ db, version }, userId, machineIds, { watched, muted, mutedUntil }) {
   const flag = (value) => (value === undefined ? undefined : Number(value));

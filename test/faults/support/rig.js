@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { sql } from 'kysely';
 import { toIso } from '../../../rules/time/units.js';
-import { grantAccess } from '../../../server/access/machineAccess.js';
+import { machineScope } from '../../../rules/access/grants.js';
+import { grant } from '../../../server/access/grants.js';
 import { addRelay } from '../../../server/fleet/relays.js';
 import { newPassword } from '../../../server/users/secrets.js';
 import { openSession } from '../../../server/users/sessions.js';
@@ -28,7 +29,7 @@ async function furnish(database, machineIds) {
   );
   const person = { email: 'technician@example.com', role: 'technician', password: newPassword() };
   const { id } = await addUser(database, person);
-  await grantAccess(database, id, machineIds);
+  await grant(database, id, machineIds.map(machineScope));
   const { token } = await database.write((tx) => openSession(tx, { id, createdAt: tx.now }));
   return { relayToken: await addRelay(database, 'test'), sessionToken: token };
 }
