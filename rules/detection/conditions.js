@@ -11,7 +11,10 @@ const CLEAR_RISE_PCT = 5;
 const SETTLE_TIME = 15 * MINUTE;
 
 function checkDeadline(book, type, deadline, at, heldFrom) {
-  if (at >= deadline) return deadline < heldFrom && book.open(type, null, deadline);
+  if (at >= deadline) {
+    if (deadline < heldFrom) book.open(type, null, deadline);
+    return;
+  }
   // While its deadline stands, an earlier time does not end it: the clock may have stepped back.
   if (book.find(type, null)?.startedAt !== deadline) book.end(type, null, at);
 }
@@ -47,7 +50,7 @@ function checkFreshness(book, type, slot, { expiry, isEmptied, since, heldFrom }
   const problem = book.find(type, slot.slot);
   if (!problem) {
     const opens = at >= deadline && deadline < heldFrom && isInUse(slot) && !isEmptied;
-    return opens && set(book, type, slot, true, Math.max(deadline, since), at);
+    return set(book, type, slot, opens, Math.max(deadline, since), at);
   }
   // Nothing is left to spoil in an empty slot, so its freshness can clear but not open.
   const wasEmptyFirst = isEmptied && book.find('flavor_empty', slot.slot).startedAt < deadline;

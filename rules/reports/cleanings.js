@@ -38,11 +38,14 @@ function repeatsAfter({ repeats }, age) {
   return Math.min(HABIT, (repeats ?? 0) + 1);
 }
 
+/** `cleaningRoomAt` is when the machine has all its room again. */
 function takeRoom(state, now) {
-  const fullAt = now + MOST_AT_ONCE * COST;
-  const usedUntil = Math.max(now, Math.min(state.cleaningRoomAt, fullAt)) + COST;
-  if (usedUntil <= fullAt) state.cleaningRoomAt = usedUntil;
-  return usedUntil <= fullAt;
+  const latest = now + MOST_AT_ONCE * COST;
+  // Only a server clock that was fast leaves it far beyond that.
+  const earlier = state.cleaningRoomAt > latest + DAY ? now : state.cleaningRoomAt;
+  const roomAt = Math.max(now, earlier) + COST;
+  if (roomAt <= latest) state.cleaningRoomAt = roomAt;
+  return roomAt <= latest;
 }
 
 /**
@@ -50,25 +53,29 @@ function takeRoom(state, now) {
  * `cleaningKey` that holds at least any stored under the keys sent. Returns those to write.
  */
 export function admitCleanings(reading, stored, state) {
-  const toWrite = [];
+  const [admitted, toWrite] = [[], []];
   let isOverLimit = false;
-  reading.cleanings = reading.cleanings.filter((cleaning) => {
+  for (const cleaning of reading.cleanings) {
     const { statedAt, receivedAt } = cleaning;
     const age = (reading.statedAt ?? statedAt) - statedAt;
     const first = stored.get(cleaningKey(cleaning));
     const isNew = !first || (mayRecur(cleaning) && isAnother(cleaning, first, age));
-    if (isNew && !takeRoom(state, receivedAt)) return !(isOverLimit = true);
+    if (isNew && !takeRoom(state, receivedAt)) {
+      isOverLimit = true;
+      continue;
+    }
     if (first && mayRecur(cleaning)) {
       const repeats = isNew ? 0 : repeatsAfter(first, age);
       toWrite.push(Object.assign(first, { lastSentAt: receivedAt, repeats }));
     }
-    if (!isNew) return false;
+    if (!isNew) continue;
     if (first) cleaning.id += `-${receivedAt}`;
     stored.set(cleaningKey(cleaning), Object.assign(cleaning, { lastSentAt: null, repeats: null }));
-    return toWrite.push(cleaning);
-  });
+    admitted.push(cleaning);
+  }
+  reading.cleanings = admitted;
   if (isOverLimit) addWarning(reading, 'cleanings', OVER_LIMIT);
-  return toWrite;
+  return [...toWrite, ...admitted];
 }
 
 /**

@@ -4,7 +4,8 @@ import { DAY, HOUR, MINUTE, SECOND } from '../time/units.js';
 //   known   {errorMs, since, seenAt}: how far ahead it is, and when that was first and last seen
 //   before  what was known until then, since a backlog may reach back past the change; or null
 //   doubt   {errorMs, since, seenAt, count, isLikely, hasGuessed}: an error not yet proved; or null
-// An old time alone is never likely to mean a wrong clock, because a backlog looks the same.
+// Times are dated by a doubt only if it `isLikely`, which an old time alone never is, because a
+// backlog looks the same. `hasGuessed` says that some were, since the clock was last known.
 
 /** Two clocks this close are the same. */
 const SAME = 30 * SECOND;

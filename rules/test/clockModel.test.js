@@ -5,7 +5,7 @@ import { HOUR, MINUTE } from '../time/units.js';
 import { badClockStory, INTERVAL_HOURS } from './support/badClockStory.js';
 import { MACHINE, START } from './support/timeline.js';
 
-const SEEDS = Number(process.env.VMM_MODEL_SEEDS ?? 150);
+const SEEDS = Number(process.env.VMM_MODEL_SEEDS ?? 200);
 const FIRST_SEED = Number(process.env.VMM_MODEL_FIRST_SEED ?? 1);
 
 /** By type, each `{from, until}` in which the problem truly held. */

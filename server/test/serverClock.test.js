@@ -101,6 +101,19 @@ test('what a fast server dated is put back, and what it raised too early is with
   );
 });
 
+test('a cleaning under a clock that was a year fast does not use up the room for more', async (t) => {
+  const world = await startWorld(t);
+  for (const step of [365 * DAY, -365 * DAY]) {
+    world.clock.step(step);
+    const { warnings } = await world.report({
+      machineId: 'BL-42',
+      cleanings: complete(world.at()),
+    });
+    assert.deepEqual(warnings, []);
+  }
+  assert.equal((await world.phone.get('/machines/BL-42')).cleanings.length, 2);
+});
+
 test('a clock that keeps being put forward a little still finds a dead machine', async (t) => {
   const world = await startWorld(t, { machines: ['Dead', 'Alive'] });
   await world.report([{ machineId: 'Dead' }, { machineId: 'Alive' }]);
