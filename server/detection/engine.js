@@ -10,7 +10,7 @@ const DEADLINES_A_COMMIT = 256;
 /** Beyond this many waiting reports, senders are told to retry. */
 const LONGEST_QUEUE = 20_000;
 
-const DEADLINES_ONLY = { machineIds: [], passesDeadlines: true };
+const DEADLINES_ONLY = { machineIds: [], size: 0, passesDeadlines: true };
 
 /** Feeds detection. Whatever waits is committed together, so many reports share one disk flush. */
 export class Engine {
@@ -64,9 +64,9 @@ export class Engine {
   }
 
   #enqueue(submission) {
-    const { machineIds, passesDeadlines: isUrgent = false } = submission;
+    const { size, passesDeadlines: isUrgent = false } = submission;
     return new Promise((resolve, reject) => {
-      this.#queue.add({ submission, size: machineIds.length, isUrgent, resolve, reject });
+      this.#queue.add({ submission, size, isUrgent, resolve, reject });
       this.#draining ??= this.#drain();
     });
   }
