@@ -3,9 +3,9 @@ import { LAPSE } from '../detection/downtime.js';
 
 /** How many machines or people one piece of queued work takes. */
 export const PIECE_SIZE = 64;
-const WRITE_FOR_MS = { besideServer: 15, alone: 1000 };
-// Longer than another process waits between two tries for the write lock.
-const REST_MS = 15;
+const WRITE_FOR_MS = { besideServer: 10, alone: 1000 };
+// Long enough for another process to try for the write lock twice.
+const REST_MS = 25;
 
 /**
  * Calls `doPiece(tx)` until it returns false. Beside a running server its transactions are so short
