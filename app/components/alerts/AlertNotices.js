@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { HOURLY_LIMIT } from '../../../rules/delivery/ledger';
 import useClientState from '../../hooks/useClientState';
 import { plural } from '../../utils/format';
 import Notice from '../Notice';
@@ -36,7 +35,7 @@ export default function AlertNotices() {
       {heldBack > 0 && (
         <Notice
           icon="pause-circle"
-          text={`${plural(heldBack, 'alert')} held back by the limit of ${HOURLY_LIMIT} an hour`}
+          text={`The hourly limit is holding back ${plural(heldBack, 'open alert')}`}
         />
       )}
     </>

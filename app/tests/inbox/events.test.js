@@ -33,7 +33,7 @@ test('a power cut is one row, whose counts hold though the phone has few of its 
 
   isShown('400 machines offline · 397 back, 3 still down');
   isShown('4 unread');
-  isShown('Still at store #105, #104, #103');
+  isShown(/Still at store #105, #104, #103$/);
   await chip('Still open');
   isShown('400 machines offline · 397 back, 3 still down');
 });
