@@ -72,16 +72,13 @@ const onDemand = (field) => ({
     return entry.readings[field];
   },
 });
-const READINGS = {
-  status: onDemand('status'),
-  slots: onDemand('slots'),
-  problems: onDemand('problems'),
-};
+const [STATUS, SLOTS, PROBLEMS] = ['status', 'slots', 'problems'].map(onDemand);
 
 /** Returns a list, and a function that gives a value's place in it, adding the value if it is new. */
 function createList() {
   const [list, places] = [[], new Map()];
-  function placeOf(value, key = value) {
+  function placeOf(value) {
+    const key = JSON.stringify(value);
     if (!places.has(key)) places.set(key, list.push(value) - 1);
     return places.get(key);
   }
@@ -89,14 +86,11 @@ function createList() {
 }
 
 export function packAssessments(assessments) {
-  const [names, name] = createList();
-  const [shared, placeOf] = createList();
-  const share = (value) => placeOf(value, JSON.stringify(value));
+  const [shared, share] = createList();
+  const [flavorLists, flavorsAt] = createList();
   const [verdicts, verdictAt] = createList();
-  const shareVerdict = (verdict) => {
-    const places = [share(Object.keys(verdict)), ...Object.values(verdict).map(share)];
-    return verdictAt(places, places.join());
-  };
+  const shareVerdict = (verdict) =>
+    verdictAt([Object.keys(verdict), ...Object.values(verdict)].map(share));
   const rows = assessments.map(({ machine, dueAt, lastCleanedAt, validUntil, ...verdict }) => {
     const { accountId, accountName, territory, openHours, timezone, watched, muted } = machine;
     const { mutedUntil, claim, pause } = machine;
@@ -104,11 +98,11 @@ export function packAssessments(assessments) {
     return [
       machine.id,
       machine.storeNumber,
-      name(machine.siteName),
+      share(machine.siteName),
       share([accountId, accountName, timezone]),
       share([territory, openHours]),
       share([watched, muted, mutedUntil, claim, pause]),
-      flavors.map((flavor) => name(flavor)),
+      flavorsAt(flavors.map(share)),
       text,
       shareVerdict(verdict),
       dueAt,
@@ -116,11 +110,11 @@ export function packAssessments(assessments) {
       validUntil,
     ];
   });
-  return { names, shared, verdicts, rows };
+  return { shared, flavorLists, verdicts, rows };
 }
 
-export function unpackAssessments({ names, shared, verdicts, rows }) {
-  const nameAt = (place) => names[place];
+export function unpackAssessments({ shared, verdicts, rows, ...part }) {
+  const flavorLists = part.flavorLists.map((places) => places.map((place) => shared[place]));
   const verdictAt = verdicts.map(([keys, ...places]) =>
     Object.fromEntries(shared[keys].map((key, index) => [key, shared[places[index]]])),
   );
@@ -131,7 +125,7 @@ export function unpackAssessments({ names, shared, verdicts, rows }) {
       storeNumber: row[1],
       accountId: account[0],
       accountName: account[1],
-      siteName: names[row[2]],
+      siteName: shared[row[2]],
       territory: store[0],
       openHours: store[1],
       timezone: account[2],
@@ -141,10 +135,10 @@ export function unpackAssessments({ names, shared, verdicts, rows }) {
       claim: marks[3],
       pause: marks[4],
     };
-    packed.set(Object.defineProperties(machine, READINGS), {
-      flavors: row[6].map(nameAt),
-      text: row[7],
-    });
+    Object.defineProperty(machine, 'status', STATUS);
+    Object.defineProperty(machine, 'slots', SLOTS);
+    Object.defineProperty(machine, 'problems', PROBLEMS);
+    packed.set(machine, { flavors: flavorLists[row[6]], text: row[7] });
     // JSON has no Infinity.
     const validUntil = row[11] ?? Infinity;
     return { machine, ...verdictAt[row[8]], dueAt: row[9], lastCleanedAt: row[10], validUntil };
