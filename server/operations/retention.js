@@ -29,8 +29,19 @@ const RULES = [
   { table: 'attempts', order: ['expiresAt', 'counter', 'id'], keep: 0 },
 ];
 
+/** A clock that jumped ahead by mistake looks like a downtime, so a recent one ages nothing yet. */
+async function trustedNow({ db, clock }) {
+  const now = clock.now();
+  const recent = await db
+    .selectFrom('downtimes')
+    .selectAll()
+    .where('endedAt', '>', now - DAY)
+    .execute();
+  return recent.reduce((time, { startedAt, endedAt }) => time - (endedAt - startedAt), now);
+}
+
 async function purge(database, { table, order, keep, among = sql`true` }, signal) {
-  const cutoff = database.clock.now() - keep;
+  const cutoff = (await trustedNow(database)) - keep;
   const position = sql`(${sql.join(order.map((column) => sql.ref(column)))})`;
   const positionOf = (row) => sql`(${sql.join(order.map((column) => row[column]))})`;
   const readPage = (last) =>

@@ -97,3 +97,14 @@ test('a backlog goes in batches, which stop when the server does', async (t) => 
   assert.equal(await countRows(world.database, 'alerts'), 0);
   assert.deepEqual(world.logs.at(-1).removed, { alerts: 500, offers: 1, sessions: 2 });
 });
+
+test('a clock that is a year fast for a while removes nothing', async (t) => {
+  const world = await afterOneOutage(t, 1);
+  const tables = ['alerts', 'problems', 'sessions'];
+  const counts = () => Promise.all(tables.map((table) => countRows(world.database, table)));
+  world.clock.step(500 * DAY);
+  await world.service.engine.catchUp();
+  const before = await counts();
+  await purge(world);
+  assert.deepEqual(await counts(), before);
+});

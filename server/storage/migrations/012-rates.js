@@ -52,12 +52,20 @@ const createRemarks = (db, dialect) =>
 
 // Format 1 took a first report dated 1970 for the start of service, and the decades since for an
 // outage. Service began when that outage ended.
-const mendFirstHeartbeats = (db) =>
-  sql`update "machineStates" set "firstHeartbeat" = coalesce(
+async function mendFirstHeartbeats(db) {
+  await sql`update "machineStates" set "firstHeartbeat" = coalesce(
       (select min("endedAt") from problems where problems."machineId" = "machineStates"."machineId"
         and type = 'offline' and "endedAt" >= ${sql.lit(NEVER_SET_BEFORE)}),
       "updatedAt", "firstHeartbeat")
     where "firstHeartbeat" < ${sql.lit(NEVER_SET_BEFORE)}`.execute(db);
+
+  const first = sql`(select "firstHeartbeat" from "machineStates" as state
+    where state."machineId" = problems."machineId")`;
+  await sql`update problems set
+      "startedAt" = case when "endedAt" <= ${first} then "endedAt" else ${first} end,
+      "endedBy" = case when "endedAt" <= ${first} then 'retracted' else "endedBy" end
+    where "startedAt" < ${sql.lit(NEVER_SET_BEFORE)} and ${first} is not null`.execute(db);
+}
 
 export async function up(db, dialect) {
   for (const table of ['tallyBlocks', 'staleTallies', 'pastSchedules']) {
