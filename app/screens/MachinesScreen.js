@@ -137,9 +137,9 @@ export default function MachinesScreen() {
               }
             />
           </View>
-          {isWide && detailId && (
+          {isWide && selectedId && (
             <View style={styles.pane} {...detailProps}>
-              <MachineDetail key={detailId} machineId={detailId} hasTitle />
+              {detailId && <MachineDetail key={detailId} machineId={detailId} hasTitle />}
             </View>
           )}
         </View>
