@@ -34,7 +34,8 @@ export async function keepNewCleanings(tx, readings, stateOf = () => ({ cleaning
   await markStale(tx, withCleanings.flatMap(cleaningsOf));
 }
 
-async function lastCleanedAt({ db }, { id, accountSince }) {
+/** The time of the last cleaning that counts for the machine's present account, or null. */
+export async function lastCleanedAt({ db }, { id, accountSince }) {
   const last = await db
     .selectFrom('cleanings')
     .select('at')

@@ -1,7 +1,9 @@
 import { setLastCleaned } from '../../rules/detection/interventions.js';
 import { toCleaningRecord } from '../../rules/machines/machineRecords.js';
 import { handCleaning, handCleaningFault, signedId } from '../../rules/teamwork/teamwork.js';
+import { lastCleanedAt } from '../detection/cleaningTable.js';
 import { markStale } from '../detection/staleFigures.js';
+import { loadMachines } from '../detection/stateTable.js';
 import { invalidInput, notFound } from '../errors.js';
 import { actOn, addSigned, tellColleagues } from './actions.js';
 import { visibleTimes } from './visiblePast.js';
@@ -15,22 +17,9 @@ const findOwn = (tx, target, id) =>
 /** Brings the machine's state and figures into line with a cleaning that came or went. */
 async function recount(tx, cleaning) {
   const { machineId } = cleaning;
-  const last = await tx.db
-    .selectFrom('cleanings')
-    .select('at')
-    .where('machineId', '=', machineId)
-    .where('result', '=', 'complete')
-    .where('withdrawnAt', 'is', null)
-    .where(
-      'at',
-      '>=',
-      tx.db.selectFrom('machines').select('accountSince').where('id', '=', machineId),
-    )
-    .orderBy('at', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  const [{ machine }] = await loadMachines(tx, [machineId]);
   await markStale(tx, [cleaning]);
-  await tellColleagues(tx, [machineId], setLastCleaned(last?.at ?? null));
+  await tellColleagues(tx, [machineId], setLastCleaned(await lastCleanedAt(tx, machine)));
   return toCleaningRecord(cleaning);
 }
 
