@@ -17,11 +17,15 @@ export function ageInWords(ms) {
 export const worstFirst = ({ problem: a }, { problem: b }) =>
   FLAVOR_TYPES.indexOf(a.type) - FLAVOR_TYPES.indexOf(b.type) || a.slot - b.slot;
 
+// Stock may have expired days before it was loaded, or before a pause or a move ended.
+const happenedAt = ({ type, startedAt, expiresAt }) =>
+  type === 'flavor_expired' && expiresAt && expiresAt < startedAt - DAY ? expiresAt : startedAt;
+
 /** What members of one type do, such as "just ran out" or "expired 5 days ago". */
 function verbOf(members, now, newsFor) {
   const { says, saysLater, keeps } = TYPES[members[0].problem.type];
   const isOne = members.length === 1;
-  const ages = members.map(({ problem }) => now - problem.startedAt);
+  const ages = members.map(({ problem }) => now - happenedAt(problem));
   const isNews = ages.every((age) => age < newsFor);
   if (isNews && members.every(isUnsteady)) return `${isOne ? 'keeps' : 'keep'} ${keeps}`;
   if (isNews || !saysLater) return says[isOne ? 0 : 1];

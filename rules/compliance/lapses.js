@@ -9,24 +9,26 @@ export const LONGEST_KEPT_BACKLOG = DAY;
 export const counts = ({ result, withdrawnAt }) => result === 'complete' && !withdrawnAt;
 
 /**
- * A machine's time in service: stretches within one `placement` each. One `isFresh` unless it
- * carries straight on from the one before, at the same store.
+ * A machine's time in service: stretches within one `placement` each. One `isFresh` on arriving at
+ * a store, and after a long pause. A short one only stops the clock, or it could hide any lapse.
  */
 export function serviceOf({ placements, pauses, firstHeartbeat, lastHeartbeat }) {
   if (firstHeartbeat === null) return [];
   const paused = union(pauses);
   const service = [];
   let accountSince = -Infinity;
+  let hasArrived = true;
   placements.forEach((placement, index) => {
-    const hasNewAccount = index > 0 && placements[index - 1].accountId !== placement.accountId;
-    if (hasNewAccount) accountSince = placement.startedAt;
+    const before = placements[index - 1];
+    if (before && before.accountId !== placement.accountId) accountSince = placement.startedAt;
+    hasArrived ||= before.storeId !== placement.storeId || before.endedAt !== placement.startedAt;
     // One that is back after a removal shows "No data yet", and is in no rate, until it reports.
     if (lastHeartbeat === null && placement.endedAt === null) return;
     const heard = between([toStretch(placement)], firstHeartbeat, Infinity);
     for (const { start, end } of subtract(heard, paused)) {
-      const last = service.at(-1);
-      const isFresh = last?.end !== start || last.placement.storeId !== placement.storeId;
+      const isFresh = hasArrived || start - service.at(-1).end > OVERDUE_AFTER;
       service.push({ start, end, placement, accountSince, isFresh });
+      hasArrived = false;
     }
   });
   return service;
@@ -38,21 +40,21 @@ export function serviceOf({ placements, pauses, firstHeartbeat, lastHeartbeat })
  */
 function* lapsesBetween(cleanedAt, nextAt, service, firstHeartbeat) {
   let countedFrom;
-  let stillDueFrom;
+  let dueFor;
   for (const { start, end, placement, accountSince, isFresh } of service) {
     if (end <= cleanedAt) continue;
     if (start > nextAt) return;
     if (isFresh || countedFrom === undefined) {
       countedFrom = cleanedAt > accountSince ? cleanedAt : Math.max(firstHeartbeat, accountSince);
-      stillDueFrom = Infinity;
+      dueFor = 0;
     }
     const interval = placement.cleaningIntervalHours * HOUR;
-    let dueAt = Math.max(countedFrom + interval, Math.min(stillDueFrom, start));
+    let dueAt = Math.max(countedFrom + interval, start - dueFor);
     for (; dueAt + OVERDUE_AFTER <= Math.min(nextAt, end - 1); dueAt += interval) {
       yield { dueAt, storeId: placement.storeId };
       countedFrom = dueAt;
     }
-    stillDueFrom = dueAt;
+    dueFor = Math.max(0, end - dueAt);
   }
 }
 

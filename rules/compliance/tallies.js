@@ -106,7 +106,7 @@ class Tallying {
     if (end > startOfDay(days.today, placement.timezone)) this.#changesAt(days.end);
     if (inService.length === 0) return;
     this.#addService(placement, inService);
-    this.#addLapses(placement, inService);
+    this.#addLapses(placement, inService, start, end);
     this.#addDurations(placement, inService);
     this.#addProblems(placement, inService);
   }
@@ -151,12 +151,12 @@ class Tallying {
     });
   }
 
-  #addLapses(placement, inService) {
+  #addLapses(placement, inService, start, end) {
     eachDay(intersect(inService, this.#overdueAt(placement)), placement.timezone, (day) => {
       this.#on(day, placement).wasOverdue = true;
     });
     for (const { dueAt, state } of this.schedule.lapses) {
-      if (!covers(inService, dueAt)) continue;
+      if (dueAt < start || dueAt >= end) continue;
       const tally = this.#at(dueAt, placement);
       if (state === 'lapsed') tally.dueTimes.push(dueAt);
       else if (state === 'coming') tally.isOwed = true;

@@ -56,13 +56,13 @@ export const returnToService = (book, now) => {
 };
 
 /**
- * After the server's clock was put back: a deadline that only seemed to have passed never did.
- * One that is about to pass stands, or people would be told of it twice.
+ * After the server's clock was put back: a deadline that only seemed to have passed never did,
+ * nor did a pause end. One that is about to pass stands, or people would be told of it twice.
  */
 export const retractTheFuture = (book, now) => {
-  for (const problem of book.state.problems.filter(({ startedAt }) => startedAt > now + HOUR)) {
-    book.end(problem.type, problem.slot, now);
-  }
+  const { problems, inServiceSince } = book.state;
+  const isToCome = ({ startedAt }) => startedAt > now + HOUR || inServiceSince > now;
+  for (const { type, slot } of problems.filter(isToCome)) book.end(type, slot, -Infinity);
 };
 
 /** For a cleaning that was recorded by hand or withdrawn: `at` is the last one that now counts. */

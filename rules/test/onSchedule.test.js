@@ -33,7 +33,9 @@ const stories = fc.record({
   heardAfter: upTo(2 * DAY),
   first: details,
   changes: fc.array(fc.tuple(upTo(3 * DAY), details), { maxLength: 3 }),
-  pauses: stretches(2),
+  pauses: fc.array(fc.tuple(upTo(LENGTH), fc.oneof(upTo(5 * HOUR), upTo(2 * DAY))), {
+    maxLength: 4,
+  }),
   outages: stretches(2),
   // A habit is a round of gaps between cleanings, in hundredths of the first interval.
   habit: fc.array(fc.integer({ min: 1, max: 260 }), { minLength: 1, maxLength: 4 }),

@@ -27,7 +27,7 @@ const selectByIds = preparedForList((db, ids) =>
 const selectProblems = preparedForList((db, ids) =>
   db
     .selectFrom('problems')
-    .select(['id', 'type', 'slot', 'flavorName', 'startedAt', 'endedAt', 'endedBy'])
+    .select(['id', 'type', 'slot', 'flavorName', 'expiresAt', 'startedAt', 'endedAt', 'endedBy'])
     .where('id', 'in', ids),
 );
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { codeScope, machineScope } from '../../rules/access/grants.js';
-import { remove, setLastCleaned } from '../../rules/detection/interventions.js';
+import { lookAgain, remove, setLastCleaned } from '../../rules/detection/interventions.js';
 import {
   accountSinceOf,
   correct,
@@ -18,10 +18,11 @@ import {
   reconcile,
   stampMachines,
 } from '../access/reconcile.js';
+import { lastCleanedAt } from '../detection/cleaningTable.js';
 import { interveneIn } from '../detection/detect.js';
 import { markStale } from '../detection/staleFigures.js';
 import { groupBy } from '../groupBy.js';
-import { prepared, preparedForList, preparedForRows, preparedUpsert } from '../storage/prepared.js';
+import { preparedForList, preparedForRows, preparedUpsert } from '../storage/prepared.js';
 import { MACHINE_FIELDS } from './machineTable.js';
 import { idsOfTable, saveStores } from './storeTable.js';
 
@@ -50,18 +51,6 @@ const insertStates = preparedForRows(['machineId', 'version'], (db, rows) =>
   db.insertInto('machineStates').values(rows),
 );
 
-// A new schedule may have made the machine due, so the engine looks at it again at once.
-const recheck = preparedForList((db, ids, param) =>
-  db
-    .updateTable('machineStates')
-    .set({
-      nextDeadline: sql`case when "nextDeadline" < ${param('now')}
-        then "nextDeadline" else ${param('now')} end`,
-    })
-    .where('machineId', 'in', ids)
-    .where('lastHeartbeat', 'is not', null),
-);
-
 const endPauses = preparedForList((db, ids, param) =>
   db
     .updateTable('pauses')
@@ -80,16 +69,6 @@ const endClaims = preparedForList((db, ids, param) =>
 
 const selectEverAt = preparedForList((db, storeIds) =>
   db.selectFrom('placements').select('machineId').where('storeId', 'in', storeIds),
-);
-
-const selectLastCleaned = prepared((db, param) =>
-  db
-    .selectFrom('cleanings')
-    .select((eb) => eb.fn.max('at').as('at'))
-    .where('machineId', '=', param('id'))
-    .where('at', '>=', param('accountSince'))
-    .where('result', '=', 'complete')
-    .where('withdrawnAt', 'is', null),
 );
 
 const idsOf = (changes) => changes.map(({ machine }) => machine.id);
@@ -145,13 +124,12 @@ async function updateStates(tx, changes) {
     stale.push({ machineId: machine.id, at: isCorrection ? touched[0].startedAt : tx.now });
     // Mending the account changes which cleanings are the present account's.
     if (isCorrection && machine.accountSince !== before.accountSince) {
-      const [{ at }] = await selectLastCleaned(tx, machine);
-      await interveneIn(tx, [machine.id], setLastCleaned(at));
+      await interveneIn(tx, [machine.id], setLastCleaned(await lastCleanedAt(tx, machine)));
     }
   }
   await markStale(tx, stale);
   const hasNewSchedule = ({ machine, before }) => SCHEDULE.some((f) => machine[f] !== before[f]);
-  await recheck(tx, idsOf(changes.filter(hasNewSchedule)), tx);
+  await interveneIn(tx, idsOf(changes.filter(hasNewSchedule)), lookAgain);
   await stampMachines(tx, idsOf(changes), tx);
 }
 

@@ -158,3 +158,25 @@ test('a clock that steps back a little raises nothing twice', async (t) => {
   await world.pass(MINUTE);
   assert.deepEqual(await typesOf(world.phone), ['cleaning_due']);
 });
+
+test('a shorter interval makes a machine overdue from the change, not before', async (t) => {
+  const world = await startWorld(t);
+  const cleanings = [{ at: world.at(-20 * HOUR), result: 'complete' }];
+  await world.report({ machineId: 'BL-42', cleanings });
+  await world.changeMachine('BL-42', { cleaningIntervalHours: 6 });
+  const [{ type, since }] = (await world.phone.get('/machines/BL-42')).problems;
+  assert.deepEqual([type, since], ['cleaning_overdue', world.at()]);
+});
+
+test('stock that expired days ago has not "just" expired when a pause ends', async (t) => {
+  const world = await startWorld(t);
+  await world.phone.call('PUT', '/machines/BL-42/pause', {
+    until: world.at(MINUTE),
+    reason: 'Repair',
+  });
+  const slots = [{ slot: 1, flavorName: 'Mocha', expiresAt: world.at(-96 * HOUR) }];
+  await world.report({ machineId: 'BL-42', slots });
+  await world.pass(3 * MINUTE);
+  const [{ message }] = await world.phone.ring();
+  assert.equal(message, 'Store #1234: 1 flavor expired 4 days ago');
+});

@@ -183,3 +183,16 @@ test('a pause counts in no rate, and leaves 4 hours to clean afterwards', async 
     ['Paused', 'Out of service until 12:00, set by technician@example.com: New pump'],
   );
 });
+
+test('short pauses hide no lapse', async (t) => {
+  const world = await startWorld(t, { start: jan(1) });
+  await clean(world, 'BL-42', world.at());
+  while (world.at() < jan(4, '06:00')) {
+    await world.phone.call('PUT', '/machines/BL-42/pause', {
+      until: world.at(MINUTE),
+      reason: 'A',
+    });
+    await world.pass(3.5 * HOUR);
+  }
+  assert.deepEqual(scores(await summariesOf(world, '2027-01-02', '2027-01-03')), ['0/1', '0/1']);
+});

@@ -245,3 +245,19 @@ test('a command that runs while the server is stopped finds no machine offline',
   await world.pass(2 * MINUTE);
   assert.deepEqual(await alertsOf(world), ['BL-42 offline']);
 });
+
+test('a pause that a fast clock ran past holds again, and alerts at its true end', async (t) => {
+  const { world, ids } = await startFleet(t);
+  await world.phone.call('PUT', '/machines/M1/pause', { until: world.at(HOUR), reason: 'Repair' });
+  await world.report({ machineId: 'M1', slots: level(0) });
+  for (const step of [6 * HOUR, -6 * HOUR]) {
+    world.clock.step(step);
+    await world.report({ machineId: 'M1' });
+  }
+  assert.deepEqual((await world.phone.get('/machines/M1')).problems, []);
+  await world.pass(HOUR + MINUTE, ids);
+  assert.deepEqual(
+    (await world.phone.ring()).map(({ type }) => type),
+    ['flavor_empty'],
+  );
+});

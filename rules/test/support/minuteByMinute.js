@@ -69,28 +69,24 @@ export function countByMinute(past, { from, now, step = 60_000 }) {
 
   let [cleanedAt, countedFrom, lapsedAt, account] = [firstHeartbeat, firstHeartbeat, null, null];
   let wasEverOverdue = false;
-  function wasDueThroughout(time, { storeId, cleaningIntervalHours }) {
-    if (time < countedFrom + cleaningIntervalHours * HOUR + GRACE) return false;
-    for (let t = time - GRACE; t <= time; t += step) {
-      const place = servesAt(t);
-      if (place?.storeId !== storeId) return false;
-      if (t < countedFrom + place.cleaningIntervalHours * HOUR) return false;
-    }
-    return true;
-  }
+  let [dueFor, servedUntil, storeId] = [0, -Infinity, undefined];
 
   for (let time = from; time <= now; time += step) {
     const [place, serving] = [placeAt(time), servesAt(time)];
     if (place && account && place.accountId !== account) cleanedAt = Math.max(time, firstHeartbeat);
     account = place?.accountId ?? account;
+    if (place?.storeId !== storeId) [storeId, servedUntil] = [place?.storeId, -Infinity];
     if (serving) {
-      if (servesAt(time - step)?.storeId !== serving.storeId) countedFrom = cleanedAt;
-      wasEverOverdue ||= time >= cleanedAt + serving.cleaningIntervalHours * HOUR + GRACE;
-      if (wasDueThroughout(time, serving)) {
-        countedFrom = time - GRACE;
+      if (time - servedUntil > GRACE) [countedFrom, dueFor] = [cleanedAt, 0];
+      servedUntil = time + step;
+      const interval = serving.cleaningIntervalHours * HOUR;
+      wasEverOverdue ||= time >= cleanedAt + interval + GRACE;
+      if (dueFor >= GRACE && time >= countedFrom + interval + GRACE) {
+        [countedFrom, dueFor] = [time - GRACE, 0];
         dayAt(countedFrom).lapses++;
         lapsedAt = serving.storeId;
       }
+      dueFor = Math.max(0, Math.min(dueFor + step, time + step - countedFrom - interval));
       const day = dayAt(time);
       const aDay = 24 / serving.cleaningIntervalHours;
       day.intervals += aDay / stepsOfDay(time, serving.timezone, step);
@@ -108,7 +104,7 @@ export function countByMinute(past, { from, now, step = 60_000 }) {
     for (let left = cleanings.filter(({ at }) => at === time).length; left > 0; left--) {
       if (place) dayAt(time).done++;
       if (place) dayAt(time).firstWasOnTime ??= lapsedAt !== place.storeId;
-      [cleanedAt, countedFrom, lapsedAt] = [time, time, null];
+      [cleanedAt, countedFrom, lapsedAt, dueFor] = [time, time, null, 0];
     }
   }
 
