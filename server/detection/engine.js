@@ -76,15 +76,22 @@ export class Engine {
     const giveWay = takingTurns();
     while (!this.#queue.isEmpty) {
       await giveWay();
-      const jobs = await this.#queue.take();
-      try {
-        await this.timekeeper.write((tx) => this.#detect(tx, jobs));
-        for (const job of jobs) job.resolve();
-      } catch (error) {
-        for (const job of jobs) job.reject(error);
-      }
+      await this.#commit(await this.#queue.take());
     }
     this.#draining = null;
+  }
+
+  /** Resolves once the next commit may begin, which is before this one has been flushed. */
+  #commit(jobs) {
+    return new Promise((next) => {
+      const settle = (how) => (outcome) => {
+        for (const job of jobs) job[how](outcome);
+        next();
+      };
+      this.timekeeper
+        .write((tx) => this.#detect(tx, jobs).finally(next))
+        .then(settle('resolve'), settle('reject'));
+    });
   }
 
   async #detect(tx, jobs) {

@@ -1,7 +1,7 @@
 // Bounds one transaction, so that other requests get a turn between two of them.
-const REPORTS_A_COMMIT = 1000;
-// With this many, a disk flush is shared well enough to wait for no more.
-const ENOUGH_REPORTS = 400;
+const REPORTS_A_COMMIT = 400;
+// With this many, a commit is shared well enough, and senders are better answered than kept idle.
+const ENOUGH_REQUESTS = 32;
 const LONGEST_WAIT_MS = 20;
 const PROBE_EVERY = 32;
 
@@ -23,7 +23,11 @@ export class ReportQueue {
   }
 
   get #isReady() {
-    return this.#isUrgent || this.#jobs.length >= this.#expected || this.reports >= ENOUGH_REPORTS;
+    return (
+      this.#isUrgent ||
+      this.#jobs.length >= Math.min(this.#expected, ENOUGH_REQUESTS) ||
+      this.reports >= REPORTS_A_COMMIT
+    );
   }
 
   /** A job has a `size` in reports. One that `isUrgent` ends the wait. */

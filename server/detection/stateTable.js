@@ -5,9 +5,12 @@ import { openProblemsOf } from './problemTable.js';
 import { fromAges, fromSlotColumn, toAges, toSlotColumn } from './slotColumn.js';
 import { markStale } from './staleFigures.js';
 
-// Most reports change only the first of these.
-const ROUTINE_COLUMNS = ['version', 'lastHeartbeat', 'updatedAt', 'slots', 'memory'];
-const RARE_COLUMNS = [
+const STATE_COLUMNS = [
+  'version',
+  'lastHeartbeat',
+  'updatedAt',
+  'slots',
+  'memory',
   'nextDeadline',
   'score',
   'firstHeartbeat',
@@ -18,7 +21,6 @@ const RARE_COLUMNS = [
   'cleaningRoomAt',
   'quirks',
 ];
-const STATE_COLUMNS = [...ROUTINE_COLUMNS, ...RARE_COLUMNS];
 
 // Each heartbeat moves the next deadline on. Checking a machine too early is harmless, so the
 // stored deadline, and with it an index, is left alone until it is this near.
@@ -101,8 +103,10 @@ const selectDue = prepared((db, param) =>
     .limit(param('limit')),
 );
 
-const upsertOf = (changing) => preparedUpsert('machineStates', { key: ['machineId'], changing });
-const [upsertRoutine, upsertWhole] = [upsertOf(ROUTINE_COLUMNS), upsertOf(STATE_COLUMNS)];
+const upsertStates = preparedUpsert('machineStates', {
+  key: ['machineId'],
+  changing: STATE_COLUMNS,
+});
 
 /** `{machine, state}` for each of the machines that is in service. */
 export async function loadMachines(source, ids) {
@@ -115,11 +119,10 @@ export const dueMachineIds = async (source, now, limit) =>
   (await selectDue(source, { now, limit })).map(({ machineId }) => machineId);
 
 export async function saveStates(tx, monitored) {
-  const [routine, whole, begun] = [[], [], []];
+  const [rows, begun] = [[], []];
   for (const each of monitored) {
     const row = toRow(each, tx);
-    const isRoutine = RARE_COLUMNS.every((column) => row[column] === each.machine[column]);
-    (isRoutine ? routine : whole).push(row);
+    rows.push(row);
     if (row.firstHeartbeat !== each.machine.firstHeartbeat) {
       const at = Math.min(row.firstHeartbeat, each.machine.firstHeartbeat ?? Infinity);
       begun.push({ machineId: row.machineId, at });
@@ -127,7 +130,6 @@ export async function saveStates(tx, monitored) {
       begun.push({ machineId: row.machineId, at: row.inServiceSince });
     }
   }
-  await upsertRoutine(tx, routine);
-  await upsertWhole(tx, whole);
+  await upsertStates(tx, rows);
   await markStale(tx, begun);
 }

@@ -29,7 +29,7 @@ function toReply(received) {
   return { accepted: received.length - rejected.length, rejected, warnings };
 }
 
-async function store({ engine, reporters, logFaults }, sender, received) {
+async function submit({ engine, reporters, logFaults }, sender, received) {
   const machineIds = [];
   for (const { report } of received) if (report) machineIds.push(report.machineId);
   // A machine is told of on its own page even when it misspells its ID.
@@ -48,7 +48,7 @@ async function store({ engine, reporters, logFaults }, sender, received) {
 }
 
 /** A sender that cannot be read will not read its reply either, so the fault is told to people. */
-export const noteUnreadable = (reception, sender, fault) => store(reception, sender, [{ fault }]);
+export const noteUnreadable = (reception, sender, fault) => submit(reception, sender, [{ fault }]);
 
 /** Stores one report or a list, and resolves with the reply once the change is durable. */
 export async function receiveReports(reception, sender, body) {
@@ -56,7 +56,7 @@ export async function receiveReports(reception, sender, body) {
   const reports = isList ? body : [body];
   const refusal = sizeRefusal(reports);
   const received = refusal ? [{ fault: refusal.message }] : reports.map(readReport);
-  const reply = await store(reception, sender, received);
+  const reply = await submit(reception, sender, received);
   if (refusal) throw refusal;
   if (isList || reply.accepted > 0) return reply;
   throw (received[0].report ? forbidden : invalidInput)(received[0].fault);
