@@ -1,10 +1,25 @@
 import { assessMachine } from '../../rules/machines/assessment.js';
 import { compareByPriority } from '../../rules/machines/priority.js';
-import { SECOND, toMs } from '../../rules/time/units.js';
+import { toMs } from '../../rules/time/units.js';
 import { layOver, machineIdsOf } from './edits/kinds.js';
 
-// A busy server can take this long to begin on a whole fleet.
-const WHOLE_FLEET = { timeout: 30 * SECOND };
+// Parsing and assessing more machines than this in one go would freeze a slow phone's screen.
+const PAGE_SIZE = 1000;
+
+/** A sync, fetched a page at a time: the first page's fields, with all the `assessments`. */
+async function fetchChanges(api, since, clock) {
+  const fetchPage = async (after) =>
+    (await api.get('/machines', { params: { since, limit: PAGE_SIZE, after } })).data;
+  const first = await fetchPage();
+  const [now, assessments] = [toMs(first.serverTime), []];
+  const clockOffset = now - clock();
+  for (let page = first; page;) {
+    const next = page.nextAfter && fetchPage(page.nextAfter);
+    for (const machine of page.machines) assessments.push(assessMachine(machine, now));
+    page = await next;
+  }
+  return { ...first, now, clockOffset, assessments };
+}
 
 /** This device's copy of the user's machines, each with its assessment, and of the server's clock. */
 export default function createFleetCopy({ api, clock, saved }) {
@@ -22,21 +37,19 @@ export default function createFleetCopy({ api, clock, saved }) {
 
   /** Resolves to the IDs of the machines that changed or left. */
   async function pull() {
-    const options = cursor ? { params: { since: cursor } } : WHOLE_FLEET;
-    const { data } = await api.get('/machines', options);
+    const data = await fetchChanges(api, cursor, clock);
     const removed = data.full ? [...stored.keys()] : data.removed;
-    const wentBack = toMs(data.serverTime) < now;
-    cursor = data.cursor;
-    now = toMs(data.serverTime);
-    clockOffset = now - clock();
+    const wentBack = data.now < now;
+    ({ cursor, now, clockOffset } = data);
 
     for (const id of removed) stored.delete(id);
     isShownOld ||= removed.length > 0;
     for (const { machine, validUntil } of stored.values()) {
       if (wentBack || validUntil <= now) assess(machine);
     }
-    data.machines.forEach(assess);
-    return new Set([...removed, ...data.machines.map(({ id }) => id)]);
+    for (const assessment of data.assessments) stored.set(assessment.machine.id, assessment);
+    isShownOld ||= data.assessments.length > 0;
+    return new Set([...removed, ...data.assessments.map(({ machine }) => machine.id)]);
   }
 
   function withEdits(edits) {

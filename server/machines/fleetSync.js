@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { compare } from '../../rules/machines/priority.js';
 import { toIso } from '../../rules/time/units.js';
 import { takingTurns } from '../takingTurns.js';
 import { pagesOf } from '../storage/batches.js';
@@ -79,39 +80,50 @@ async function* pagesByIds(database, userId, ids) {
   for (let start = 0; start < ids.length; start += PAGE_SIZE) {
     if (start > 0) await giveWay();
     const rows = await selectByIds(database, ids.slice(start, start + PAGE_SIZE), { userId });
-    if (rows.length > 0) yield rows;
+    // In the order of `ids`, which the database's collation may not share.
+    if (rows.length > 0) yield rows.sort((a, b) => compare(a.id, b.id));
   }
 }
 
-async function* toJsonChunks(database, head, pages, now) {
-  let separator = `${JSON.stringify(head).slice(0, -1)},"machines":[`;
-  for await (const rows of pages) {
+async function* toJsonChunks(database, { head, pages, limit, now }) {
+  let [separator, left, nextAfter] = [
+    `${JSON.stringify(head).slice(0, -1)},"machines":[`,
+    limit,
+    null,
+  ];
+  for await (const page of pages) {
+    const rows = page.slice(0, left);
     yield separator + JSON.stringify(await toRecords(database, rows, now)).slice(1, -1);
     separator = ',';
+    left -= rows.length;
+    if (left > 0) continue;
+    nextAfter = rows.at(-1).id;
+    break;
   }
-  yield separator === ',' ? ']}' : `${separator}]}`;
+  yield `${separator === ',' ? '' : separator}],"nextAfter":${JSON.stringify(nextAfter)}}`;
 }
 
 /**
  * The reply to `GET /machines`: `chunks` of JSON, made a page at a time, and whether it `isShort`.
  * The cursor is read before the machines, so a change made meanwhile is sent again, never missed.
  */
-export async function syncMachines(database, userId, cursor, now) {
+export async function syncMachines(database, userId, query, now) {
+  const { limit = Infinity, after = '' } = query;
   const service = await database.service();
-  const since = versionSince(cursor, service);
-  const head = { serverTime: toIso(now), cursor: toCursor(service), full: since === null };
+  const since = versionSince(query.since, service);
+  const head = {
+    serverTime: toIso(now),
+    cursor: toCursor(service),
+    full: since === null,
+    removed: [],
+  };
+  const chunksOf = (pages) => toJsonChunks(database, { head, pages, limit, now });
   if (head.full) {
-    const readPage = (last) => selectPage(database, { userId, afterId: last?.id ?? '' });
-    return {
-      chunks: toJsonChunks(database, { ...head, removed: [] }, pagesOf(readPage, PAGE_SIZE), now),
-    };
+    const readPage = (last) => selectPage(database, { userId, afterId: last?.id ?? after });
+    return { chunks: chunksOf(pagesOf(readPage, PAGE_SIZE)) };
   }
   const { changed, removed } = await findChanges(database, userId, since);
-  const chunks = toJsonChunks(
-    database,
-    { ...head, removed },
-    pagesByIds(database, userId, changed),
-    now,
-  );
-  return { chunks, isShort: changed.length <= PAGE_SIZE };
+  if (after === '') head.removed = removed;
+  const ids = changed.filter((id) => id > after).sort();
+  return { chunks: chunksOf(pagesByIds(database, userId, ids)), isShort: ids.length <= PAGE_SIZE };
 }

@@ -66,6 +66,7 @@ const fleet = record({
   full: boolean,
   removed: listOf(machineId),
   machines: listOf(record(machineFields)),
+  nextAfter: orNull(machineId),
 });
 
 const detail = record({
@@ -81,12 +82,12 @@ const detail = record({
 export default function machineRoutes(app, { database, engine }) {
   const list = {
     summary: "The user's machines, or those that changed since a cursor",
-    querystring: input({ since: line(64) }),
+    querystring: input({ since: line(64), limit: { ...integer, minimum: 1 }, after: machineId }),
     response: replies({ 200: fleet }),
   };
   app.get('/machines', { schema: list }, async ({ session, query }, reply) => {
     const now = await engine.catchUp();
-    const { chunks, isShort } = await syncMachines(database, session.userId, query.since, now);
+    const { chunks, isShort } = await syncMachines(database, session.userId, query, now);
     reply.type('application/json');
     if (!isShort) return Readable.from(chunks, { objectMode: false });
     let json = '';

@@ -10,7 +10,7 @@ const idsOf = (machines) => machines.map(({ id }) => id).sort();
 contract("a machine has these fields, and the phone's cache keeps them all", async ({ api }) => {
   const { machines, cursor, ...rest } = await api.get('/machines');
 
-  assert.deepEqual(rest, { serverTime: toIso(START), full: true, removed: [] });
+  assert.deepEqual(rest, { serverTime: toIso(START), full: true, removed: [], nextAfter: null });
   assert.equal(typeof cursor, 'string');
   assert.deepEqual(
     machines.find(({ id }) => id === 'BL-42'),
@@ -141,4 +141,20 @@ contract("a machine's page has its heartbeat, cleanings and outages", async ({ b
       withdrawnAt: null,
     },
   ]);
+});
+
+contract('a sync can be fetched in pages, whole or since a cursor', async ({ backend, api }) => {
+  async function pagesSince(since) {
+    const pages = [];
+    for (let after; after !== null;) {
+      const page = await api.get('/machines', { since, limit: 2, after });
+      pages.push(page.machines.map(({ id }) => id));
+      after = page.nextAfter;
+    }
+    return pages;
+  }
+  const { cursor } = await api.get('/machines');
+  assert.deepEqual(await pagesSince(), [['BL-42', 'BL-43'], ['QS-7']]);
+  for (const id of ['QS-7', 'BL-42']) await backend.report(quantityReport(id, 50));
+  assert.deepEqual(await pagesSince(cursor), [['BL-42', 'QS-7'], []]);
 });

@@ -187,7 +187,10 @@ test('machines that were cached in format 1 get the newer fields at the next syn
   const { app, standIn } = await openFixture(1, [{ id: 'M-1', territory: 'North' }]);
   await app.sync();
 
-  assert.equal(standIn.requests.find(({ line }) => line === 'GET /machines').params, undefined);
+  assert.equal(
+    standIn.requests.find(({ line }) => line === 'GET /machines').params.since,
+    undefined,
+  );
   assert.equal(machinesOf(app)[0].territory, 'North');
 });
 
