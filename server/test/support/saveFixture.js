@@ -30,6 +30,11 @@ async function live(world) {
   await phone.call('PUT', '/preferences', { quietStart: '22:00', quietEnd: '07:00' });
   await phone.call('PATCH', '/machine-access/SILENT', { muted: true });
   await phone.call('PATCH', '/alerts', { ids: world.known.ids.slice(0, 1), read: true });
+  await phone.call('PUT', '/machines/SILENT/pause', {
+    until: world.at(30 * DAY),
+    reason: 'Remodel',
+  });
+  await world.grant(phone.user, { account: 'first' });
   await removeMachine(world.database, 'OTHER');
   await world.restart(HOUR);
   await world.report({ machineId: 'BL-42', cleanings: [{ at: world.at(), result: 'aborted' }] });
@@ -59,7 +64,7 @@ const secrets = {
 const replies = {};
 for (const path of [
   ...['/sessions/current', '/preferences', '/machines', '/machines/BL-42', '/alerts'],
-  ...[`/daily-summaries?${days}`, `/cleaning-log.csv?${days}`],
+  ...['/machines/BL-42/timeline', `/daily-summaries?${days}`, `/cleaning-log.csv?${days}`],
 ]) {
   replies[path] = await world.phone.get(path);
 }
