@@ -24,6 +24,15 @@ export function toInstant(time, zone, notAfter) {
   return fromWallClock(time.wallClock, zone, notAfter);
 }
 
+/** A time from before the machine was moved is in the zone of the store that it was at. */
+function toStatedInstant(time, { timezone, formerPlacements = NONE, arrivedAt }) {
+  let at = toInstant(time, timezone, arrivedAt);
+  for (const former of formerPlacements) {
+    if (at < former.endedAt) at = toInstant(time, former.timezone, former.endedAt);
+  }
+  return at;
+}
+
 // Most machines already send this form, and formatting a date is the dearest step of a report.
 const isCanonical = (iso) =>
   iso.length === 24 && iso[10] === 'T' && iso[19] === '.' && iso[23] === 'Z';
@@ -72,9 +81,10 @@ function dateCleaning(statedAt, reading, clock, now) {
   return { at, timing: 'estimated', isGuess: true };
 }
 
-function toCleanings(sent, reading, clock, { arrivedAt, timezone }) {
+function toCleanings(sent, reading, clock, request) {
+  const { arrivedAt } = request;
   return sent.flatMap(({ at, durationMin: minutes = null, result }) => {
-    const statedAt = toInstant(at, timezone, arrivedAt);
+    const statedAt = toStatedInstant(at, request);
     const dated = dateCleaning(statedAt, reading, clock, arrivedAt);
     if (!dated) return [];
     return {
@@ -110,7 +120,8 @@ function revisionOf(old, clock, fromRelay) {
 /**
  * Turns one machine's valid reports in one request into readings on the server's clock, in order.
  *
- * `request` is `{arrivedAt, fromRelay, timezone, sentAt, isRelayRight}`. What is learnt of the
+ * `request` is `{arrivedAt, fromRelay, timezone, sentAt, isRelayRight}`, and may have the
+ * machine's `formerPlacements`, newest first. What is learnt of the
  * sender's clock is kept in the machine's `state`; without one, the clock starts out as right.
  * When what was dated earlier must be dated again, the last reading has a `revision`.
  */
@@ -118,7 +129,7 @@ export function toReadings(reports, request, state = { clock: null, lastHeartbea
   const { arrivedAt: now, fromRelay, timezone, isRelayRight } = request;
   const times = [];
   const readings = reports.map(({ machineId, at, slots }) => {
-    const statedAt = toInstant(at, timezone, now);
+    const statedAt = toStatedInstant(at, request);
     if (statedAt !== null) times.push(statedAt);
     return {
       machineId,

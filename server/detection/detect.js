@@ -6,7 +6,7 @@ import { keepNewCleanings, reviseCleanings } from './cleaningTable.js';
 import { gracesOf, gracesOnceResumed, isAway } from './downtime.js';
 import { saveProblems } from './problemTable.js';
 import { findSilentRelays, noteRelaysHeard } from './relaySilence.js';
-import { gatherWarnings, readSubmission } from './senders.js';
+import { gatherWarnings, loadFormerZones, readSubmission } from './senders.js';
 import { loadMachines, saveStates } from './stateTable.js';
 
 /** Stores what the monitor found for each `{machine, state, outcome}`, alerts included. */
@@ -50,6 +50,7 @@ export async function detect(tx, submissions, dueIds) {
     tx,
     sent.map(({ sender }) => sender),
   );
+  await loadFormerZones(tx, sent, loaded);
   const requests = sent.flatMap((submission) => readSubmission(submission, loaded, now));
   const readings = requests.flatMap((request) => request.readings);
   await keepNewCleanings(tx, readings, (machineId) => loaded.get(machineId).state);

@@ -1,6 +1,7 @@
 import { toInstant, toReadings } from '../../rules/reports/readings.js';
 import { isCurrent } from '../../rules/reports/senderClock.js';
 import { noteWarnings } from '../../rules/reports/warnings.js';
+import { preparedForList } from '../storage/prepared.js';
 
 // A sender is `{machineId, hash}` for a machine's own token, or a relay's row, whose `accountId` is
 // null if it serves every account.
@@ -40,6 +41,31 @@ function sortByMachine(sender, received, loaded, now) {
   return byMachine;
 }
 
+const selectFormerPlacements = preparedForList((db, ids) =>
+  db
+    .selectFrom('placements')
+    .select(['machineId', 'timezone', 'endedAt'])
+    .where('machineId', 'in', ids)
+    .where('endedAt', 'is not', null)
+    .orderBy('id', 'desc'),
+);
+
+const isLocal = ({ at }) => at?.wallClock !== undefined;
+
+/** Gives `formerPlacements` to each loaded machine that states times without an offset. */
+export async function loadFormerZones(tx, submissions, loaded) {
+  const ids = new Set();
+  for (const { received } of submissions) {
+    for (const { report } of received) {
+      if (report && (isLocal(report) || report.cleanings?.some(isLocal))) ids.add(report.machineId);
+    }
+  }
+  const known = [...ids].filter((id) => loaded.has(id));
+  for (const placement of await selectFormerPlacements(tx, known)) {
+    (loaded.get(placement.machineId).formerPlacements ??= []).push(placement);
+  }
+}
+
 /**
  * Turns a submission into `{each, received, readings}` for each of the `loaded` machines that it
  * concerns. A report that its sender may not give gets a `fault`.
@@ -56,11 +82,15 @@ export function readSubmission({ sender, received }, loaded, now) {
 
   const requests = [];
   byMachine.forEach((own, each) => {
-    const { machine, state } = each;
+    const {
+      machine: { timezone },
+      state,
+      formerPlacements,
+    } = each;
     if (own.length === 0) return requests.push({ each, received: own, readings: [] });
     // Another sender has another clock.
     if (state.relay !== relay) Object.assign(state, { relay, clock: null, clockErrorMs: 0 });
-    const request = { arrivedAt: now, fromRelay, timezone: machine.timezone, sentAt, isRelayRight };
+    const request = { arrivedAt: now, fromRelay, timezone, formerPlacements, sentAt, isRelayRight };
     const reports = own.map(({ report }) => report);
     requests.push({ each, received: own, readings: toReadings(reports, request, state) });
   });

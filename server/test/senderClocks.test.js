@@ -282,3 +282,22 @@ test('the server stores what the rules in memory make of a bad clock', async (t)
     }
   }
 });
+
+test("a time without an offset from before a move is in the old store's zone", async (t) => {
+  const world = await startWorld(t, { start: '2027-01-06T14:00:00Z' });
+  const send = (...times) =>
+    world.machine('BL-42').call('POST', '/reports', {
+      machineId: 'BL-42',
+      cleanings: times.map((at) => ({ at, result: 'complete' })),
+    });
+  await send('2027-01-06 02:00:00');
+  await world.pass(24 * HOUR);
+  await world.changeMachine('BL-42', { storeNumber: '2', timezone: 'America/Denver' });
+  await world.pass(2 * HOUR);
+  await send('2027-01-06 02:00:00', '2027-01-07 02:00:00', '2027-01-07 08:00:00');
+  const { cleanings } = await world.phone.get('/machines/BL-42');
+  assert.deepEqual(
+    cleanings.map(({ at }) => at.slice(5, 16)),
+    ['01-07T15:00', '01-07T08:00', '01-06T08:00'],
+  );
+});
