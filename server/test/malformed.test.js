@@ -12,7 +12,7 @@ const SEED = Number(process.env.VMM_SEED ?? 1);
 // By the number of fields, except that checking a password is slow on purpose.
 function weightOf({ schema }) {
   const json = JSON.stringify(schema);
-  return json.includes('"password"') ? 2 : 2 * (json.split('"type"').length - 3);
+  return json.includes('"password"') ? 2 : 2 * json.split('"type"').length;
 }
 
 function requestsFor(route, known) {
@@ -61,7 +61,8 @@ test(`${REQUESTS} malformed requests get documented replies, and never a 5xx`, a
     { faults: [...faults], errors: [...new Set(errors)] },
     { faults: [], errors: [] },
   );
-  assert.equal(reached.size, routes.length, 'each route has requests that pass its schema');
+  const unreached = routes.map(({ name }) => name).filter((name) => !reached.has(name));
+  assert.deepEqual(unreached, [], 'each route has requests that pass its schema');
   assert.ok(statuses[200] > REQUESTS / 10 && statuses[400] > REQUESTS / 10);
   assert.equal((await world.phone.get('/health')).status, 'ok');
 });
