@@ -13,7 +13,7 @@ const PATIENCE_MS = 90_000;
 export class Traffic {
   /** Each as "machine time". */
   acknowledgedCleanings = [];
-  /** The machines whose first report has been sent. It makes each overdue, which always rings. */
+  /** The machines whose first report has been sent. It makes each overdue, which no limit holds back. */
   overdue = [];
   shown = new Map();
   confirmed = new Set();
