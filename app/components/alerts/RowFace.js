@@ -20,14 +20,7 @@ export default function RowFace(props) {
   const { label, icon } = SEVERITIES[severity];
   const facts = [time, ...details].filter(Boolean);
   const shown = tags.filter(Boolean);
-  const spoken = [
-    isUnread && 'Unread',
-    label,
-    title,
-    ...details,
-    time,
-    ...shown.map((tag) => tag.label),
-  ];
+  const spoken = [isUnread && 'Unread', label, title, ...facts, ...shown.map((tag) => tag.label)];
   return (
     <Touchable aria-label={spoken.filter(Boolean).join('. ')} style={styles.face} {...button}>
       <View style={styles.marks}>
