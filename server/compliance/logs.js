@@ -9,6 +9,8 @@ import { countStoreMachines, listPlaces } from './places.js';
 
 // What is read and written between two turns of the event loop.
 const MACHINE_DAYS_A_STEP = 1024;
+// However few days a machine has, reading it costs about this many.
+const LEAST_DAYS = 4;
 
 const selectRemarks = preparedForList((db, ids, param) =>
   db
@@ -27,9 +29,9 @@ export async function* pastsOf(database, places, span, daysOf = () => span.days)
   const lengthOf = ({ from, to }) => to - from + 1;
   const machines = [...byMachine(places)];
   for (let start = 0, end = 0; start < machines.length; start = end) {
-    if (start > 0) await giveWay();
+    if (machines.length > 1) await giveWay();
     for (let days = 0; days < MACHINE_DAYS_A_STEP && end < machines.length; end++) {
-      days += Math.max(1, lengthOf(daysAround(daysOf(machines[end][1]), span.now)));
+      days += Math.max(LEAST_DAYS, lengthOf(daysAround(daysOf(machines[end][1]), span.now)));
     }
     const some = machines.slice(start, end);
     const ids = some.map(([id]) => id);

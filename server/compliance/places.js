@@ -5,7 +5,7 @@ import { visiblePlacements } from '../access/visiblePlacements.js';
 import { preparedForList } from '../storage/prepared.js';
 import { takingTurns } from '../takingTurns.js';
 
-const PAGE_SIZE = 12_000;
+const PAGE_SIZE = 4000;
 
 const PLACEMENT_COLUMNS = ['id', 'machineId', 'storeId', 'startedAt', 'endedAt', 'timezone'].map(
   (name) => `placements.${name}`,
@@ -74,7 +74,8 @@ const selectInStores = preparedForList((db, ids, param) =>
   db
     .selectFrom('placements')
     .select([...PLACEMENT_COLUMNS, firstKnownAt(param('since'))])
-    .where('storeId', 'in', ids),
+    .where('storeId', 'in', ids)
+    .orderBy('machineId'),
 );
 
 /** By store ID: how many machines it had in a span, whoever may see them. */
