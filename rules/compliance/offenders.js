@@ -30,7 +30,6 @@ const newRow = (machineId) => ({
   fixes: 0,
   fixMs: 0,
   meanFixMs: null,
-  ranks: null,
 });
 
 function toRecord(row) {
@@ -59,13 +58,15 @@ export function sumOffenders(query, limit = MOST_ROWS) {
   const rows = new Map();
   const order = [sort, ...Object.keys(MEASURES)];
   function compareWorstFirst(a, b) {
-    const differs = a.ranks.findIndex((value, index) => value !== b.ranks[index]);
-    return differs < 0
-      ? compare(a.place.machineId, b.place.machineId)
-      : b.ranks[differs] - a.ranks[differs];
+    for (const measure of order) {
+      const worse = b[measure] - a[measure];
+      if (worse !== 0) return worse;
+    }
+    return compare(a.place.machineId, b.place.machineId);
   }
   return {
     days: offenderDays(query),
+    names: ['accountId', 'accountName', 'storeNumber', 'siteName'],
     add(place, tallies, { from }) {
       const key = by === 'store' ? place.storeId : place.machineId;
       if (!rows.has(key)) rows.set(key, newRow(by === 'store' ? null : key));
@@ -84,8 +85,7 @@ export function sumOffenders(query, limit = MOST_ROWS) {
       if (row.fixes > 0) row.meanFixMs = Math.round(row.fixMs / row.fixes);
     },
     result() {
-      for (const row of rows.values()) row.ranks = order.map((measure) => row[measure] ?? 0);
-      const offenders = [...rows.values()].filter(({ ranks }) => ranks.some(Boolean));
+      const offenders = [...rows.values()].filter((row) => order.some((measure) => row[measure]));
       const worst = offenders.sort(compareWorstFirst).slice(0, limit);
       return { rows: worst.map(toRecord), total: offenders.length };
     },
@@ -94,25 +94,23 @@ export function sumOffenders(query, limit = MOST_ROWS) {
 
 const inHours = (ms) => (ms === null ? null : Math.round((100 * ms) / HOUR) / 100);
 
-/** The lines of the table's CSV file, with its header. */
-export const offenderCsvRows = (rows) => [
-  [
-    ...['Account', 'Store', 'Site', 'Machine', 'Machines', 'Outages', 'Hours offline'],
-    ...['Hours with a flavor empty or expired', 'Lapses', 'Problems fixed', 'Mean hours to fix'],
-  ],
-  ...rows.map((row) => [
-    asText(row.accountName),
-    asText(row.storeNumber),
-    asText(row.siteName),
-    asText(row.machineId),
-    row.machines,
-    row.outages,
-    inHours(row.offlineMs),
-    inHours(row.flavorOutMs),
-    row.lapses,
-    row.fixes,
-    inHours(row.meanFixMs),
-  ]),
+export const OFFENDER_CSV_HEADER = [
+  ...['Account', 'Store', 'Site', 'Machine', 'Machines', 'Outages', 'Hours offline'],
+  ...['Hours with a flavor empty or expired', 'Lapses', 'Problems fixed', 'Mean hours to fix'],
+];
+
+export const offenderCsvRow = (row) => [
+  asText(row.accountName),
+  asText(row.storeNumber),
+  asText(row.siteName),
+  asText(row.machineId),
+  row.machines,
+  row.outages,
+  inHours(row.offlineMs),
+  inHours(row.flavorOutMs),
+  row.lapses,
+  row.fixes,
+  inHours(row.meanFixMs),
 ];
 
 /** The problems and lapses behind one machine's figures at some of its `places`. */

@@ -2,6 +2,8 @@ import { searchFieldsOf, searchMachines } from '../machines/search.js';
 
 // A place is a placement with its store's names. Lists of them are by machine, then oldest first.
 
+export const PLACE_NAMES = ['accountId', 'accountName', 'storeNumber', 'siteName', 'territory'];
+
 const overlaps = ({ startedAt, endedAt, timezone }, span) => {
   const { start, end } = span.in(timezone);
   return (startedAt || -Infinity) < end && (endedAt ?? Infinity) > Math.max(start, startedAt);
@@ -26,6 +28,14 @@ export const knownSince = ({ startedAt, firstKnownAt }, now) => startedAt || (fi
 
 export const wasThere = (place, span) =>
   knownSince(place, span.now) < Math.min(span.in(place.timezone).end, place.endedAt ?? Infinity);
+
+/** Yields each machine's places. */
+export function* eachMachine(places) {
+  for (let start = 0, end = 0; start < places.length; start = end) {
+    while (places[end]?.machineId === places[start].machineId) end++;
+    yield places.slice(start, end);
+  }
+}
 
 /** By store ID: how many machines were at these places in the span. */
 export function countMachines(places, span) {
@@ -56,5 +66,7 @@ export function pageOfPlaces(places, size, cursor) {
 }
 
 /** The places in the order in which their machines are first named. */
-export const inOrderOf = (machineIds, places) =>
-  [...new Set(machineIds)].flatMap((id) => places.filter(({ machineId }) => machineId === id));
+export function inOrderOf(machineIds, places) {
+  const placesOf = new Map([...eachMachine(places)].map((own) => [own[0].machineId, own]));
+  return [...new Set(machineIds)].flatMap((id) => placesOf.get(id) ?? []);
+}

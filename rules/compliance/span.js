@@ -36,13 +36,14 @@ export class Span {
 
   /** `{from, to, today}` as days, and their `start` and `end`, which is tonight at the latest. */
   in(zone) {
-    if (!this.#byZone.has(zone)) {
-      const today = dayAt(this.now, zone);
-      const { from = today - this.days.last + 1, to = today } = this.days;
-      const [start, end] = [startOfDay(from, zone), startOfDay(Math.min(to, today) + 1, zone)];
-      this.#byZone.set(zone, { from, to, today, start, end });
-    }
-    return this.#byZone.get(zone);
+    return this.#byZone.get(zone) ?? this.#byZone.set(zone, this.#daysIn(zone)).get(zone);
+  }
+
+  #daysIn(zone) {
+    const today = dayAt(this.now, zone);
+    const { from = today - this.days.last + 1, to = today } = this.days;
+    const [start, end] = [startOfDay(from, zone), startOfDay(Math.min(to, today) + 1, zone)];
+    return { from, to, today, start, end };
   }
 
   /** The times of the span at any of these placements, and the hours after that decide its lapses. */

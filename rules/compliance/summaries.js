@@ -1,9 +1,11 @@
 import { compare } from '../machines/priority.js';
 import { periodsUntil, toDate } from '../time/days.js';
+import { PLACE_NAMES } from './places.js';
 import { uptimePct } from './rates.js';
 
-// A sum has the `days` of its span. It takes one place at a time, as `add(place, tallies, days)`
-// with those days as they run in the place's zone, so that a fleet can be read in pages.
+// A sum has the `days` of its span, and the `names` that it needs of a place. It takes one place at a
+// time, as `add(place, tallies, days)` with those days as they run in the place's zone, so that a
+// fleet can be read in pages.
 
 /** What a store's bars show: `count` periods of `length` days. */
 export const PERIODS = { day: { length: 1, count: 7 }, week: { length: 7, count: 4 } };
@@ -50,6 +52,7 @@ export function sumByAccount(days, { combined }) {
   const accounts = new Map();
   return {
     days,
+    names: combined ? [] : ['accountId', 'accountName'],
     add(place, tallies, { from, to, today }) {
       const { accountId, accountName } = combined ? ALL_ACCOUNTS : place;
       if (!accounts.has(accountId)) {
@@ -105,6 +108,7 @@ export function sumByStore(period, lastDay) {
   const lastCounted = new Map();
   return {
     days: { from: periods[0].from, to: lastDay },
+    names: PLACE_NAMES,
     add(place, tallies, { from, today }) {
       const { storeId, machineId } = place;
       if (!stores.has(storeId)) stores.set(storeId, newStore(place));

@@ -12,8 +12,7 @@ const startsByZone = new Map();
 
 export function toDate(day) {
   if (dates.size >= MOST_REMEMBERED) dates.clear();
-  if (!dates.has(day)) dates.set(day, toIso(day * DAY).slice(0, 10));
-  return dates.get(day);
+  return dates.get(day) ?? dates.set(day, toIso(day * DAY).slice(0, 10)).get(day);
 }
 
 export const addDays = (date, count) => toDate(toDay(date) + count);
@@ -29,10 +28,9 @@ function findStart(day, zone) {
 
 /** The first instant of a local day. */
 export function startOfDay(day, zone) {
-  if (!(startsByZone.get(zone)?.size < MOST_REMEMBERED)) startsByZone.set(zone, new Map());
-  const starts = startsByZone.get(zone);
-  if (!starts.has(day)) starts.set(day, findStart(day, zone));
-  return starts.get(day);
+  let starts = startsByZone.get(zone);
+  if (!(starts?.size < MOST_REMEMBERED)) startsByZone.set(zone, (starts = new Map()));
+  return starts.get(day) ?? starts.set(day, findStart(day, zone)).get(day);
 }
 
 /** The local day that holds an instant. */

@@ -6,13 +6,12 @@ import { groupBy } from '../groupBy.js';
 import { preparedForList } from '../storage/prepared.js';
 import { takingTurns } from '../takingTurns.js';
 import { loadDowntimes, loadPasts } from './pasts.js';
-import { findPlaces } from './places.js';
-import { blockOf, firstStaleDay, unpackTallies } from './tallyBlocks.js';
+import { findPages } from './places.js';
+import { readAhead } from './steps.js';
+import { blockOf, firstStaleDay, TallyReader } from './tallyBlocks.js';
 
 // What is read and added up between two turns of the event loop.
-const PLACES_A_STEP = 512;
 const STALE_MACHINE_DAYS_A_STEP = 2048;
-const READS_AHEAD = 1;
 
 // One statement, so that the blocks and their state are of one moment.
 const selectStored = preparedForList((db, ids, param) =>
@@ -25,7 +24,10 @@ const selectStored = preparedForList((db, ids, param) =>
         and block between ${param('firstBlock')} and ${param('lastBlock')})`.as('tallies'),
     )
     .whereRef('state.machineId', '=', 'placements.machineId')
-    .where('id', 'in', ids),
+    .where('id', 'in', ids)
+    // Without these bounds, PostgreSQL reads every machine's state for each list.
+    .where('state.machineId', '>=', param('first'))
+    .where('state.machineId', '<=', param('last')),
 );
 
 /** The first day from which a machine's stored figures cannot be trusted. */
@@ -35,8 +37,8 @@ function staleFrom({ talliedAt, goodUntil }, now) {
 }
 
 /** A place's stored tallies, as far as they hold, with today's durations brought up to now. */
-function storedTallies(place, row, { from, to, today }, { now, down }) {
-  const tallies = unpackTallies(row.tallies, from, Math.min(to, staleFrom(row, now) - 1));
+function storedTallies(reader, place, row, { from, to, today }, { now, down }) {
+  const tallies = reader.read(row.tallies, from, Math.min(to, staleFrom(row, now) - 1));
   const running = row.growing && place.endedAt === null && tallies.find(({ day }) => day === today);
   if (running) {
     const elapsed = lengthOf(subtract([{ start: row.talliedAt, end: now }], down));
@@ -46,7 +48,8 @@ function storedTallies(place, row, { from, to, today }, { now, down }) {
 }
 
 /** By machine ID: the tallies of its stale days, from the events. `rows` are from `selectStored`. */
-async function freshTallies(database, rows, { around, now, downtimes, giveWay }) {
+async function freshTallies(database, rows, { around, now, downtimes }) {
+  const giveWay = takingTurns();
   const fresh = new Map();
   const stale = rows.filter((row) => staleFrom(row, now) <= around.to);
   for (const [from, own] of groupBy(stale, (row) => Math.max(staleFrom(row, now), around.from))) {
@@ -54,7 +57,7 @@ async function freshTallies(database, rows, { around, now, downtimes, giveWay })
     const machineIds = [...new Set(own.map(({ machineId }) => machineId))];
     const step = Math.ceil(STALE_MACHINE_DAYS_A_STEP / Math.max(1, around.to - from + 1));
     for (let start = 0; start < machineIds.length; start += step) {
-      if (start > 0) await giveWay();
+      await giveWay();
       const pasts = await loadPasts(database, machineIds.slice(start, start + step), span);
       for (const [id, past] of pasts) fresh.set(id, tallyMachine(past, span).tallies);
     }
@@ -62,36 +65,37 @@ async function freshTallies(database, rows, { around, now, downtimes, giveWay })
   return fresh;
 }
 
-/** Yields `[somePlaces, theirRows]`. PostgreSQL reads the next while these are added up. */
-async function* withStored(database, places, { from, to }, giveWay) {
-  const blocks = { firstBlock: blockOf(from), lastBlock: blockOf(to) };
-  const reading = [];
-  for (let start = 0; start < places.length; start += PLACES_A_STEP) {
-    if (start > 0) await giveWay();
-    const some = places.slice(start, start + PLACES_A_STEP);
-    const ids = some.map(({ id }) => id);
-    const read = selectStored(database, ids, blocks).then((rows) => [some, rows]);
-    // A failure is thrown when its turn comes.
-    read.catch(() => {});
-    if (reading.push(read) > READS_AHEAD) yield reading.shift();
-  }
-  yield* reading;
+/** The blocks that hold the span's days in any of these places' zones. */
+function blocksAt(places, span) {
+  const days = [...new Set(places.map(({ timezone }) => timezone))].map((zone) => span.in(zone));
+  return {
+    firstBlock: blockOf(Math.min(...days.map(({ from }) => from))),
+    lastBlock: blockOf(Math.max(...days.map(({ to }) => to))),
+  };
+}
+
+async function withStored(database, places, span) {
+  const ids = places.map(({ id }) => id);
+  const machines = { first: places[0]?.machineId, last: places.at(-1)?.machineId };
+  const rows = await selectStored(database, ids, { ...blocksAt(places, span), ...machines });
+  return { places, rows };
 }
 
 /** Feeds a sum (see rules/compliance/summaries.js) with a scope's places, and returns its result. */
 export async function sumFigures(database, scope, now, sum) {
   const downtimes = await loadDowntimes(database, sum.days, now);
   const span = new Span(sum.days, { now, downtimes });
-  const places = await findPlaces(database, scope, span);
   const around = daysAround(sum.days, now);
-  const giveWay = takingTurns();
-  for await (const [some, rows] of withStored(database, places, around, giveWay)) {
-    const fresh = await freshTallies(database, rows, { around, now, downtimes, giveWay });
+  const pages = findPages(database, scope, span, sum.names);
+  const reader = new TallyReader();
+  const read = (places) => withStored(database, places, span);
+  for await (const { places, rows } of readAhead(pages, read)) {
+    const fresh = await freshTallies(database, rows, { around, now, downtimes });
     const rowOf = new Map(rows.map((row) => [row.id, row]));
-    for (const place of some) {
+    for (const place of places) {
       const days = span.in(place.timezone);
       const row = rowOf.get(place.id);
-      const tallies = row ? storedTallies(place, row, days, span) : [];
+      const tallies = row ? storedTallies(reader, place, row, days, span) : [];
       for (const tally of fresh.get(place.machineId) ?? []) {
         const isWanted = tally.day >= days.from && tally.day <= days.to;
         if (isWanted && tally.placement.id === place.id) tallies.push(tally);

@@ -1,17 +1,18 @@
+import { text } from 'node:stream/consumers';
 import { GRID_PAGE, LOG_LIMITS, MOST_FIGURE_DAYS } from '../../rules/compliance/cleaningLog.js';
-import { csvRows } from '../../rules/compliance/cleaningLogCsv.js';
 import { logPageSize, logRequestFault, toDays } from '../../rules/compliance/figureRequests.js';
 import { inOrderOf, pageOfPlaces, wasThere } from '../../rules/compliance/places.js';
 import { timesAround } from '../../rules/compliance/span.js';
 import { toIso } from '../../rules/time/units.js';
 import { invalidInput } from '../errors.js';
 import { input, listOf, machineId, record, replies, string, time } from '../http/schemas.js';
-import { csvLines, LOG_CSV_START, logCsv } from './csvFiles.js';
-import { listLogs, logsOf } from './logs.js';
+import { logCsv } from './csvFiles.js';
+import { logsOf } from './logs.js';
 import { loadSpan } from './pasts.js';
-import { findPlaces } from './places.js';
+import { findPlaces, firstKnownAt } from './places.js';
 import { checkedDays, requestedScope, sendCsv } from './requests.js';
 import { csvFile, date, FILTERS, log, name, paging } from './schemas.js';
+import { gather } from './steps.js';
 
 const range = { from: date, to: date };
 const logScope = { ...range, ...FILTERS, storeNumber: name, machineId };
@@ -24,10 +25,13 @@ const pageOfLogs = replies({ 200: record({ serverTime: time, machines: listOf(lo
 const sendLogs = (reply, { from, to }, lists) =>
   sendCsv(reply, `cleaning-log-${from}-to-${to}`, logCsv(lists));
 
+const withMachines = async ({ lists, ...rest }) => ({ machines: await gather(lists), ...rest });
+
 export default function logRoutes(app, { database, engine }) {
   async function find(scope, days) {
     const span = await loadSpan(database, days, await engine.catchUp());
-    return { span, places: await findPlaces(database, scope, span, timesAround(days, span.now)) };
+    const columns = [firstKnownAt(timesAround(days, span.now).since)];
+    return { span, places: await findPlaces(database, scope, span, columns) };
   }
 
   /** For an export, which leaves out machines that came later. */
@@ -37,10 +41,11 @@ export default function logRoutes(app, { database, engine }) {
     return { span, places: places.filter((place) => wasThere(place, span)) };
   }
 
-  async function readPage({ span, places: inScope }, size, cursor) {
+  /** A page's `lists` of logs, which are read as they are taken, and its other fields. */
+  function openPage({ span, places: inScope }, size, cursor) {
     const { places, ...page } = pageOfPlaces(inScope, size, cursor);
-    const machines = await listLogs(database, places, span, { inScope });
-    return { serverTime: toIso(span.now), machines, ...page };
+    const lists = logsOf(database, places, span, { inScope });
+    return { lists, serverTime: toIso(span.now), ...page };
   }
 
   const grid = {
@@ -56,18 +61,19 @@ export default function logRoutes(app, { database, engine }) {
   app.get('/compliance/grid', { schema: grid }, async ({ session: { userId }, query }) => {
     const { accountId, storeNumber, cursor } = query;
     const days = checkedDays(query, MOST_FIGURE_DAYS);
-    return readPage(await find({ userId, accountId, storeNumber }, days), GRID_PAGE, cursor);
+    const found = await find({ userId, accountId, storeNumber }, days);
+    return withMachines(openPage(found, GRID_PAGE, cursor));
   });
 
   const exportPage = async (request) =>
-    readPage(await findExported(request), logPageSize(request.query), request.query.cursor);
+    openPage(await findExported(request), logPageSize(request.query), request.query.cursor);
 
   const page = {
     summary: "The cleaning log of the user's machines, or some of them, a page at a time",
     querystring: input({ ...logScope, cursor: machineId }, ['from', 'to']),
     response: pageOfLogs,
   };
-  app.get('/cleaning-log', { schema: page }, exportPage);
+  app.get('/cleaning-log', { schema: page }, (request) => exportPage(request).then(withMachines));
 
   const part = {
     summary: 'The same pages as parts of one CSV file, for a client that cannot stream',
@@ -75,9 +81,8 @@ export default function logRoutes(app, { database, engine }) {
     response: replies({ 200: record({ serverTime: time, csv: string, ...paging }) }),
   };
   app.get('/cleaning-log/csv-parts', { schema: part }, async (request) => {
-    const { machines, ...rest } = await exportPage(request);
-    const start = request.query.cursor ? '' : LOG_CSV_START;
-    return { csv: start + csvLines(machines.flatMap(csvRows)), ...rest };
+    const { lists, ...rest } = await exportPage(request);
+    return { csv: await text(logCsv(lists, { isStart: !request.query.cursor })), ...rest };
   });
 
   const whole = {
@@ -95,8 +100,8 @@ export default function logRoutes(app, { database, engine }) {
     if (fault) throw invalidInput(fault);
     const { machineIds } = body;
     const { span, places } = await find({ userId, machineIds }, toDays(body));
-    const machines = await listLogs(database, inOrderOf(machineIds, places), span);
-    return { serverTime: toIso(span.now), machines };
+    const lists = logsOf(database, inOrderOf(machineIds, places), span);
+    return { lists, serverTime: toIso(span.now) };
   }
 
   const asJson = {
@@ -104,10 +109,10 @@ export default function logRoutes(app, { database, engine }) {
     body: logRequest,
     response: replies({ 200: record({ serverTime: time, machines: listOf(log) }) }),
   };
-  app.post('/cleaning-log', { schema: asJson }, namedLogs);
+  app.post('/cleaning-log', { schema: asJson }, (request) => namedLogs(request).then(withMachines));
 
   const asCsv = { ...asJson, response: whole.response };
   app.post('/cleaning-log.csv', { schema: asCsv }, async (request, reply) =>
-    sendLogs(reply, request.body, [(await namedLogs(request)).machines]),
+    sendLogs(reply, request.body, (await namedLogs(request)).lists),
   );
 }

@@ -1,11 +1,11 @@
 import { machineLogs, mergedDays, withCoverage } from '../../rules/compliance/machineLogs.js';
-import { countMachines } from '../../rules/compliance/places.js';
+import { countMachines, eachMachine } from '../../rules/compliance/places.js';
 import { daysAround } from '../../rules/compliance/span.js';
 import { lastWeek } from '../../rules/time/days.js';
 import { preparedForList } from '../storage/prepared.js';
-import { takingTurns } from '../takingTurns.js';
 import { byMachine, loadPasts, loadSpan } from './pasts.js';
 import { countStoreMachines, listPlaces } from './places.js';
+import { readAhead } from './steps.js';
 
 // What is read and written between two turns of the event loop.
 const MACHINE_DAYS_A_STEP = 1024;
@@ -23,26 +23,36 @@ const selectRemarks = preparedForList((db, ids, param) =>
     .orderBy('id'),
 );
 
-/** Yields a few machines at a time, each as `{past, places}`, with its remarks in its past. */
-export async function* pastsOf(database, places, span, daysOf = () => span.days) {
-  const giveWay = takingTurns();
-  const lengthOf = ({ from, to }) => to - from + 1;
-  const machines = [...byMachine(places)];
-  for (let start = 0, end = 0; start < machines.length; start = end) {
-    if (machines.length > 1) await giveWay();
-    for (let days = 0; days < MACHINE_DAYS_A_STEP && end < machines.length; end++) {
-      days += Math.max(LEAST_DAYS, lengthOf(daysAround(daysOf(machines[end][1]), span.now)));
-    }
-    const some = machines.slice(start, end);
-    const ids = some.map(([id]) => id);
-    const pasts = await loadPasts(database, ids, span);
-    const remarks = byMachine(await selectRemarks(database, ids, daysAround(span.days, span.now)));
-    yield some.map(([id, own]) => ({
-      past: Object.assign(pasts.get(id), { remarks: remarks.get(id) ?? [] }),
-      places: own,
-    }));
+/** Yields the places of a few whole machines at a time. */
+function* stepsOf(places, span, daysOf = () => span.days) {
+  let [step, days] = [[], 0];
+  for (const own of eachMachine(places)) {
+    const { from, to } = daysAround(daysOf(own), span.now);
+    step.push(own);
+    days += Math.max(LEAST_DAYS, to - from + 1);
+    if (days < MACHINE_DAYS_A_STEP) continue;
+    yield step;
+    [step, days] = [[], 0];
   }
+  if (step.length > 0) yield step;
 }
+
+/** Each machine of a step as `{past, places}`, with its remarks in its past. */
+async function readPasts(database, step, span) {
+  const ids = step.map(([{ machineId }]) => machineId);
+  const [pasts, remarks] = await Promise.all([
+    loadPasts(database, ids, span),
+    selectRemarks(database, ids, daysAround(span.days, span.now)).then(byMachine),
+  ]);
+  return ids.map((id, index) => ({
+    past: Object.assign(pasts.get(id), { remarks: remarks.get(id) ?? [] }),
+    places: step[index],
+  }));
+}
+
+/** Yields a few machines at a time, as `readPasts` gives them. */
+export const pastsOf = (database, places, span) =>
+  readAhead(stepsOf(places, span), (step) => readPasts(database, step, span));
 
 /**
  * Yields the logs of `places`, a few at a time. `inScope` are all the places that the reader is
@@ -51,23 +61,20 @@ export async function* pastsOf(database, places, span, daysOf = () => span.days)
 export async function* logsOf(database, places, span, { inScope = places, daysOf } = {}) {
   const covered = countMachines(inScope, span);
   const inStore = new Map();
-  for await (const machines of pastsOf(database, places, span, daysOf)) {
+  async function countNewStores(step) {
+    const ids = new Set(step.flat().map(({ storeId }) => storeId));
+    const uncounted = [...ids].filter((id) => !inStore.has(id));
+    for (const [id, count] of await countStoreMachines(database, uncounted, span)) {
+      inStore.set(id, count);
+    }
+  }
+  const read = (step) => Promise.all([readPasts(database, step, span), countNewStores(step)]);
+  for await (const [machines] of readAhead(stepsOf(places, span, daysOf), read)) {
     const logs = machines.flatMap((each) =>
       machineLogs(each.past, each.places, span, daysOf?.(each.places)),
     );
-    const uncounted = new Set(logs.map(({ storeId }) => storeId).filter((id) => !inStore.has(id)));
-    for (const [id, count] of await countStoreMachines(database, [...uncounted], span)) {
-      inStore.set(id, count);
-    }
     yield withCoverage(logs, { covered, inStore });
   }
-}
-
-/** As `logsOf`, for a short list. */
-export async function listLogs(...args) {
-  const all = [];
-  for await (const logs of logsOf(...args)) all.push(...logs);
-  return all;
 }
 
 /** A machine's last 7 days in its zone, at whichever of its stores the user may see. */

@@ -4,13 +4,12 @@ import {
   newestOffences,
   offencesOf,
   OFFENDER_DAYS,
-  offenderCsvRows,
   offenderDays,
   sumOffenders,
 } from '../../rules/compliance/offenders.js';
 import { invalidInput } from '../errors.js';
 import { input, integer, listOf, machineId, oneOf, record, replies } from '../http/schemas.js';
-import { csvOfRows } from './csvFiles.js';
+import { offendersCsv } from './csvFiles.js';
 import { sumFigures } from './figures.js';
 import { pastsOf } from './logs.js';
 import { loadSpan } from './pasts.js';
@@ -45,7 +44,7 @@ export default function offenderRoutes(app, { database, engine }) {
   const all = { ...worst, summary: 'All of them, as CSV', response: replies({ 200: csvFile }) };
   app.get('/compliance/offenders.csv', { schema: all }, async (request, reply) => {
     const { rows } = await rank(request, Infinity);
-    return sendCsv(reply, 'repeat-offenders', csvOfRows(offenderCsvRows(rows)));
+    return sendCsv(reply, 'repeat-offenders', offendersCsv(rows));
   });
 
   const events = {
@@ -57,7 +56,7 @@ export default function offenderRoutes(app, { database, engine }) {
     const fault = offencesFault(request.query);
     if (fault) throw invalidInput(fault);
     const span = await loadSpan(database, offenderDays(request.query), await engine.catchUp());
-    const found = await findPlaces(database, requestedScope(request), span);
+    const found = await findPlaces(database, requestedScope(request), span, ['storeNumber']);
     const lists = [];
     for await (const machines of pastsOf(database, found, span)) {
       lists.push(machines.flatMap(({ past, places }) => offencesOf(past, places, span)));

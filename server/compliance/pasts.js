@@ -94,9 +94,10 @@ export async function loadPasts(source, machineIds, span) {
   const allPlacements = await selectPlacements(source, machineIds);
   const times = span.timesAt(allPlacements);
   const load = async (select) => byMachine(await select(source, machineIds, times));
-  const [starts, placements] = [await load(selectStarts), byMachine(allPlacements)];
-  const [cleanings, problems] = [await load(selectCleanings), await load(selectProblems)];
-  const pauses = await load(selectPauses);
+  const [starts, cleanings, problems, pauses] = await Promise.all(
+    [selectStarts, selectCleanings, selectProblems, selectPauses].map(load),
+  );
+  const placements = byMachine(allPlacements);
   const pastOf = (id) => ({
     firstHeartbeat: starts.get(id)?.[0].firstHeartbeat ?? null,
     lastHeartbeat: starts.get(id)?.[0].lastHeartbeat ?? null,

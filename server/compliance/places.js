@@ -1,25 +1,30 @@
 import { sql } from 'kysely';
-import { countMachines, selectPlaces } from '../../rules/compliance/places.js';
+import { countMachines, PLACE_NAMES, selectPlaces } from '../../rules/compliance/places.js';
 import { timesAround } from '../../rules/compliance/span.js';
+import { foldForSearch, storeNumberIn } from '../../rules/machines/search.js';
 import { visiblePlacements } from '../access/visiblePlacements.js';
+import { pagesOf } from '../storage/batches.js';
 import { preparedForList } from '../storage/prepared.js';
-import { takingTurns } from '../takingTurns.js';
+import { gather, slicesOf } from './steps.js';
 
-const PAGE_SIZE = 4000;
+const PAGE_SIZE = 1024;
+// SQLite holds up other requests while it reads. PostgreSQL does not, and joins many rows faster.
+const ROWS_A_READ = { sqlite: PAGE_SIZE, postgres: 16 * PAGE_SIZE };
 
 const PLACEMENT_COLUMNS = ['id', 'machineId', 'storeId', 'startedAt', 'endedAt', 'timezone'].map(
   (name) => `placements.${name}`,
 );
-const NAME_COLUMNS = ['accountId', 'accountName', 'storeNumber', 'siteName', 'territory'];
 
 // When a machine first reported or ran. A first report before `since` is early enough to know.
-const firstKnownAt = (since) =>
+export const firstKnownAt = (since) =>
   sql`(select case when "firstHeartbeat" < ${since} then "firstHeartbeat" else coalesce(
       (select min(at) from cleanings where cleanings."machineId" = state."machineId"
         and at < coalesce("firstHeartbeat", ${sql.lit(Number.MAX_SAFE_INTEGER)})),
       "firstHeartbeat") end
     from "machineStates" as state
     where state."machineId" = placements."machineId")`.as('firstKnownAt');
+
+const namesStore = (search) => storeNumberIn(foldForSearch(search)) !== undefined;
 
 function placesQuery({ db }, { userId, accountId, storeNumber, machineIds }) {
   const key = userId === undefined ? 'placements.machineId' : 'seen.machineId';
@@ -35,7 +40,7 @@ function placesQuery({ db }, { userId, accountId, storeNumber, machineIds }) {
   const query = placements
     .crossJoin('stores')
     .whereRef('stores.id', '=', 'placements.storeId')
-    .select([...PLACEMENT_COLUMNS, ...NAME_COLUMNS])
+    .select(PLACEMENT_COLUMNS)
     .$if(accountId !== undefined, (q) => q.where('accountId', '=', accountId))
     .$if(storeNumber !== undefined, (q) => q.where('storeNumber', '=', storeNumber))
     .$if(accountId !== undefined && storeNumber !== undefined, (q) => q.where(key, 'in', inStore))
@@ -44,31 +49,39 @@ function placesQuery({ db }, { userId, accountId, storeNumber, machineIds }) {
 }
 
 /**
- * The places (see rules/compliance/places.js) of a scope: those that `userId` may see, or without
- * one all. It may be narrowed by `accountId`, `storeNumber` and `machineIds`. With `since`,
- * a time, each also has the `firstKnownAt` that logs from then on need.
+ * Yields the places (see rules/compliance/places.js) of a scope, a page at a time: those that `userId`
+ * may see, or without one all. It may be narrowed by `accountId`, `storeNumber` and `machineIds`.
+ * `columns` says what is read besides the placement's machine, store, times and zone.
  */
-export async function listPlaces(database, scope, { since } = {}) {
+async function* listPages(database, scope, columns) {
   const { query, key, idKey } = placesQuery(database, scope);
-  const ordered = query
-    .select(since === undefined ? [] : firstKnownAt(since))
-    .orderBy(key)
-    .orderBy(idKey);
+  const size = ROWS_A_READ[database.dialect];
+  const first = query.select(columns).orderBy(key).orderBy(idKey).limit(size);
   const after = ({ machineId, id }) =>
-    ordered.where(sql`(${sql.ref(key)}, ${sql.ref(idKey)})`, '>', sql`(${machineId}, ${id})`);
-  const giveWay = takingTurns();
-  const places = [];
-  for (let page = ordered; ; page = after(places.at(-1))) {
-    const rows = await page.limit(PAGE_SIZE).execute();
-    places.push(...rows);
-    if (rows.length < PAGE_SIZE) return places;
-    await giveWay();
-  }
+    first.where(sql`(${sql.ref(key)}, ${sql.ref(idKey)})`, '>', sql`(${machineId}, ${id})`);
+  const read = (last) => (last ? after(last) : first).execute();
+  for await (const rows of pagesOf(read, size)) yield* slicesOf(rows, PAGE_SIZE);
 }
 
-/** Those of them that lie in a span, and that the scope's `search` finds. */
-export const findPlaces = async (database, scope, span, options) =>
-  selectPlaces(await listPlaces(database, scope, options), span, scope.search);
+/** A scope's places at any time, with their names. */
+export const listPlaces = (database, scope, columns = []) =>
+  gather(listPages(database, scope, [...PLACE_NAMES, ...columns]));
+
+/** Yields the pages of those that lie in a span, and that the scope's `search` finds. */
+export async function* findPages(database, scope, span, columns) {
+  const { search } = scope;
+  const wanted = search ? [...new Set([...PLACE_NAMES, ...columns])] : columns;
+  const candidates = [];
+  for await (const page of listPages(database, scope, wanted)) {
+    const found = selectPlaces(page, span, search);
+    if (search && namesStore(search)) candidates.push(...found);
+    else yield found;
+  }
+  // Whether "#12" finds store 123 depends on whether any page had a store 12.
+  yield* slicesOf(selectPlaces(candidates, span, search), PAGE_SIZE);
+}
+
+export const findPlaces = (...args) => gather(findPages(...args));
 
 const selectInStores = preparedForList((db, ids, param) =>
   db

@@ -9,14 +9,14 @@ import {
 import { signatureOf } from '../../rules/teamwork/teamwork.js';
 import { invalidInput, notFound } from '../errors.js';
 import { input, line, machineId, replies, string } from '../http/schemas.js';
-import { listPlaces } from './places.js';
+import { firstKnownAt, listPlaces } from './places.js';
 import { date, name, remark } from './schemas.js';
 
 async function addRemark(tx, { userId, machineId }, given) {
   const { db, now } = tx;
   const { accountId, storeNumber } = given;
   const scope = { userId, machineIds: [machineId], accountId, storeNumber };
-  const places = await listPlaces(tx, scope, { since: 0 });
+  const places = await listPlaces(tx, scope, [firstKnownAt(0)]);
   const place = placeOn(given.date, places, now);
   if (!place) throw notFound(NO_SUCH_DAY);
 

@@ -8,7 +8,7 @@ import { invalidInput, notFound } from '../errors.js';
 import { logCsv } from './csvFiles.js';
 import { logsOf } from './logs.js';
 import { loadDowntimes } from './pasts.js';
-import { listPlaces } from './places.js';
+import { firstKnownAt, listPlaces } from './places.js';
 
 // A UTC date is at most one day off the local one.
 const dayBefore = (time) => Math.floor(time / DAY) - 1;
@@ -37,7 +37,7 @@ export async function wholeLog(database, { account, machine, from, to }, onProgr
   if (fault) throw invalidInput(fault);
   const scope = { accountId: account, machineIds: machine === undefined ? undefined : [machine] };
   const since = from ? (toDay(from) - 1) * DAY : Number.MIN_SAFE_INTEGER;
-  const all = await listPlaces(database, scope, { since });
+  const all = await listPlaces(database, scope, [firstKnownAt(since)]);
   const named = machine ?? account;
   if (named !== undefined && all.length === 0) {
     const kind = machine === undefined ? 'account ID' : 'ID';

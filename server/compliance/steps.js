@@ -1,0 +1,36 @@
+import { takingTurns } from '../takingTurns.js';
+
+// Long work is done in steps, and other requests run between them.
+
+/** Yields a list `size` items at a time. */
+export async function* slicesOf(items, size) {
+  const giveWay = takingTurns();
+  for (let start = 0; start < items.length; start += size) {
+    if (start > 0) await giveWay();
+    yield items.slice(start, start + size);
+  }
+}
+
+/** Yields what `read` gives for each step. PostgreSQL reads the next while the caller works on one. */
+export async function* readAhead(steps, read) {
+  const giveWay = takingTurns();
+  let previous;
+  for await (const step of steps) {
+    const reading = read(step);
+    // A failure is thrown when its turn comes.
+    reading.catch(() => {});
+    if (previous) {
+      await giveWay();
+      yield previous;
+    }
+    previous = reading;
+  }
+  if (previous) yield previous;
+}
+
+/** One list of all that some steps yield. */
+export async function gather(lists) {
+  const all = [];
+  for await (const list of lists) all.push(...list);
+  return all;
+}
