@@ -103,7 +103,9 @@ class Tallying {
     const own = this.service.filter((stretch) => stretch.placement === placement);
     const inService = between(own, start, end);
     this.#addRuns(placement, start, end);
-    if (end > startOfDay(days.today, placement.timezone)) this.#changesAt(days.end);
+    // No midnight changes the figures of a machine that has never reported.
+    const reachesToday = end > startOfDay(days.today, placement.timezone);
+    if (reachesToday && this.service.length > 0) this.#changesAt(days.end);
     if (inService.length === 0) return;
     this.#addService(placement, inService);
     this.#addLapses(placement, inService, start, end);

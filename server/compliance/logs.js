@@ -57,10 +57,12 @@ export const pastsOf = (database, places, span) =>
 /**
  * Yields the logs of `places`, a few at a time. `inScope` are all the places that the reader is
  * getting, if these are only a page. `daysOf(places)` may leave out a machine's empty days.
+ * With `hasWholeStores`, no store has other machines to count.
  */
-export async function* logsOf(database, places, span, { inScope = places, daysOf } = {}) {
+export async function* logsOf(database, places, span, options = {}) {
+  const { inScope = places, daysOf, hasWholeStores } = options;
   const covered = countMachines(inScope, span);
-  const inStore = new Map();
+  const inStore = hasWholeStores ? covered : new Map();
   async function countNewStores(step) {
     const ids = new Set(step.flat().map(({ storeId }) => storeId));
     const uncounted = [...ids].filter((id) => !inStore.has(id));

@@ -26,7 +26,7 @@ export const firstKnownAt = (since) =>
 
 const namesStore = (search) => storeNumberIn(foldForSearch(search)) !== undefined;
 
-function placesQuery({ db }, { userId, accountId, storeNumber, machineIds }) {
+function placesQuery({ db }, { userId, accountId, storeNumber, machineIds }, columns) {
   const key = userId === undefined ? 'placements.machineId' : 'seen.machineId';
   const placements =
     userId === undefined ? db.selectFrom('placements') : visiblePlacements(db, userId);
@@ -37,10 +37,11 @@ function placesQuery({ db }, { userId, accountId, storeNumber, machineIds }) {
     .select('machineId')
     .where('accountId', '=', accountId ?? '')
     .where('storeNumber', '=', storeNumber ?? '');
+  const needsStores =
+    (accountId ?? storeNumber) !== undefined || columns.some((name) => PLACE_NAMES.includes(name));
   const query = placements
-    .crossJoin('stores')
-    .whereRef('stores.id', '=', 'placements.storeId')
-    .select(PLACEMENT_COLUMNS)
+    .$if(needsStores, (q) => q.crossJoin('stores').whereRef('stores.id', '=', 'placements.storeId'))
+    .select([...PLACEMENT_COLUMNS, ...columns])
     .$if(accountId !== undefined, (q) => q.where('accountId', '=', accountId))
     .$if(storeNumber !== undefined, (q) => q.where('storeNumber', '=', storeNumber))
     .$if(accountId !== undefined && storeNumber !== undefined, (q) => q.where(key, 'in', inStore))
@@ -53,10 +54,10 @@ function placesQuery({ db }, { userId, accountId, storeNumber, machineIds }) {
  * may see, or without one all. It may be narrowed by `accountId`, `storeNumber` and `machineIds`.
  * `columns` says what is read besides the placement's machine, store, times and zone.
  */
-async function* listPages(database, scope, columns) {
-  const { query, key, idKey } = placesQuery(database, scope);
+export async function* listPages(database, scope, columns) {
+  const { query, key, idKey } = placesQuery(database, scope, columns);
   const size = ROWS_A_READ[database.dialect];
-  const first = query.select(columns).orderBy(key).orderBy(idKey).limit(size);
+  const first = query.orderBy(key).orderBy(idKey).limit(size);
   const after = ({ machineId, id }) =>
     first.where(sql`(${sql.ref(key)}, ${sql.ref(idKey)})`, '>', sql`(${machineId}, ${id})`);
   const read = (last) => (last ? after(last) : first).execute();

@@ -4,7 +4,7 @@ import { tallyMachine } from '../../rules/compliance/tallies.js';
 import { DAY, MINUTE } from '../../rules/time/units.js';
 import { isAway } from '../detection/downtime.js';
 import { groupBy } from '../groupBy.js';
-import { writePolitely } from '../storage/batches.js';
+import { pagesOf, writePolitely } from '../storage/batches.js';
 import { prepared, preparedForList, preparedForRows, preparedUpsert } from '../storage/prepared.js';
 import { loadPasts, loadSpan } from './pasts.js';
 import { blockOf, firstDayOf, firstStaleDay, packTallies, STORED_FIGURES } from './tallyBlocks.js';
@@ -13,21 +13,20 @@ import { blockOf, firstDayOf, firstStaleDay, packTallies, STORED_FIGURES } from 
 const MOST_MACHINES = 256;
 const MOST_MACHINE_DAYS = 2000;
 
-// Requests are slow while many machines are stale, so a server with little else to do rests less.
-const IDLE_TEST_MS = 10;
-const IDLE_BELOW = 0.25;
-const REST_WHEN_IDLE = 0.5;
+// A round's machines are taken in the order of their rows, so a transaction writes few pages.
+const MACHINES_A_ROUND = 32_768;
+
+// Figures are slow while many machines are stale, but reports matter more. So the job rests little,
+// and each transaction waits a while for a lull.
+const REST = 0.5;
+const LULL = { ms: 10, busyBelow: 0.5, mostTries: 40 };
 
 const NEVER = Number.MAX_SAFE_INTEGER;
 
-const selectStale = prepared((db, param) =>
+const selectStaleAfter = prepared((db, param) =>
   db
-    .selectFrom('tallyStates as tallies')
+    .selectFrom('tallyStates')
     .select(['machineId', 'goodUntil'])
-    .select(
-      sql`(select "firstHeartbeat" from "machineStates" as state
-        where state."machineId" = tallies."machineId")`.as('firstHeartbeat'),
-    )
     .where(
       sql`("goodUntil", "machineId")`,
       '>',
@@ -36,7 +35,18 @@ const selectStale = prepared((db, param) =>
     .where('goodUntil', '<=', param('now'))
     .orderBy('goodUntil')
     .orderBy('machineId')
-    .limit(param('limit')),
+    .limit(sql.lit(MACHINES_A_ROUND)),
+);
+
+const selectStates = preparedForList((db, ids) =>
+  db
+    .selectFrom('tallyStates as tallies')
+    .select(['machineId', 'goodUntil'])
+    .select(
+      sql`(select "firstHeartbeat" from "machineStates" as state
+        where state."machineId" = tallies."machineId")`.as('firstHeartbeat'),
+    )
+    .where('machineId', 'in', ids),
 );
 
 const deleteBlocks = preparedForList((db, ids, param) =>
@@ -50,6 +60,7 @@ const saveStates = preparedUpsert('tallyStates', {
   changing: ['goodUntil', 'talliedAt', 'growing'],
 });
 
+const idsOf = (rows) => rows.map(({ machineId }) => machineId);
 const firstStaleBlock = ({ goodUntil }) => blockOf(firstStaleDay(goodUntil));
 
 /** As many of the machines as one transaction can take, and at least one. */
@@ -84,18 +95,16 @@ async function tallyFrom(tx, block, machineIds) {
   await saveStates(tx, states);
 }
 
-/** Returns the last machine that it got to. */
-async function refreshBatch(tx, after) {
-  const stale = await selectStale(tx, { ...after, limit: MOST_MACHINES });
+/** Returns those of the machines that it had no room for. */
+async function refreshBatch(tx, machineIds) {
+  const states = await selectStates(tx, machineIds);
+  // Another server may have got to some first.
+  const stale = states.filter(({ goodUntil }) => goodUntil <= tx.now);
   const machines = takeBatch(stale, tx.now);
   for (const [block, own] of groupBy(machines, firstStaleBlock)) {
-    await tallyFrom(
-      tx,
-      block,
-      own.map(({ machineId }) => machineId),
-    );
+    await tallyFrom(tx, block, idsOf(own));
   }
-  return machines.at(-1);
+  return idsOf(stale.slice(machines.length));
 }
 
 /** Figures that were stored while the server's clock was ahead tell of time that has not passed. */
@@ -109,19 +118,27 @@ async function distrustFuture(database, now) {
   );
 }
 
-async function isIdle() {
-  const before = performance.eventLoopUtilization();
-  await sleep(IDLE_TEST_MS);
-  return performance.eventLoopUtilization(before).utilization < IDLE_BELOW;
+async function waitForLull() {
+  for (let tries = 0; tries < LULL.mostTries; tries++) {
+    const before = performance.eventLoopUtilization();
+    await sleep(LULL.ms);
+    if (performance.eventLoopUtilization(before).utilization < LULL.busyBelow) return;
+  }
 }
 
 /** The job that brings stored figures up to date with events and time, a few machines at once. */
 export async function refreshTallies(database, signal) {
   const now = database.clock.now();
   await distrustFuture(database, now);
-  let after = { goodUntil: -NEVER, machineId: '', now };
-  while (!signal?.aborted && (await selectStale(database, { ...after, limit: 1 })).length > 0) {
-    const rest = (await isIdle()) ? REST_WHEN_IDLE : undefined;
-    after = { ...after, ...(await writePolitely(database, (tx) => refreshBatch(tx, after), rest)) };
+  const readRound = (last = { goodUntil: -NEVER, machineId: '' }) =>
+    selectStaleAfter(database, { ...last, now });
+  for await (const round of pagesOf(readRound, MACHINES_A_ROUND)) {
+    const waiting = idsOf(round).sort();
+    while (waiting.length > 0) {
+      if (signal?.aborted) return;
+      await waitForLull();
+      const batch = waiting.splice(0, MOST_MACHINES);
+      waiting.unshift(...(await writePolitely(database, (tx) => refreshBatch(tx, batch), REST)));
+    }
   }
 }
