@@ -52,18 +52,28 @@ export default function createNotifier({ api, storage, gateway, clock, signal })
     return deviceMayShow(alert, shownTimes, now);
   }
 
-  async function show(alert, at) {
-    const entry = { at, throttled: !bypassesThrottle(alert), shown: null, answered: false };
-    ledger[alert.id] = entry;
-    await save();
-    if (signal.aborted) return;
+  async function wasShown(alert) {
     try {
       await gateway.deliver(alert, soundFor(alert));
-      entry.shown = true;
+      return true;
     } catch {
-      entry.shown = false;
+      return false;
     }
+  }
+
+  /** Resolves to false if the offer lapsed first. `age()` is how long ago it was asked for. */
+  async function showInTime(alert, offeredAt, age) {
+    const throttled = !bypassesThrottle(alert);
+    const entry = { at: offeredAt + age(), throttled, shown: null, answered: false };
+    ledger[alert.id] = entry;
     await save();
+    if (signal.aborted) return true;
+    // A phone can be suspended at any await, so none may come between this test and the gateway.
+    const isInTime = age() < OFFER_LIFETIME;
+    if (isInTime) entry.shown = await wasShown(alert);
+    else delete ledger[alert.id];
+    await save();
+    return isInTime;
   }
 
   /** Resolves to the milliseconds until it should run again: Infinity if nothing is waiting. */
@@ -75,6 +85,7 @@ export default function createNotifier({ api, storage, gateway, clock, signal })
     if (permission === 'undetermined') return Infinity;
 
     const askedAt = clock();
+    const age = () => Math.abs(clock() - askedAt);
     const { data } = await api.post('/deliveries', { permission });
     const offeredAt = toMs(data.serverTime);
     let wait = (toMs(data.nextCheckAt) ?? Infinity) - offeredAt;
@@ -84,12 +95,9 @@ export default function createNotifier({ api, storage, gateway, clock, signal })
 
     for (const alert of data.alerts) {
       const entry = ledger[alert.id];
-      // The phone may have slept since it asked.
-      const elapsed = Math.abs(clock() - askedAt);
       if (entry && entry.shown !== null) entry.answered = false;
-      else if (elapsed >= OFFER_LIFETIME) wait = 0;
-      else if (hasRoomFor(alert, offeredAt)) await show(alert, offeredAt + elapsed);
-      else wait = Math.min(wait, OFFER_LIFETIME);
+      else if (!hasRoomFor(alert, offeredAt)) wait = Math.min(wait, OFFER_LIFETIME);
+      else if (!(await showInTime(alert, offeredAt, age))) wait = 0;
     }
     await sendAnswers();
     return wait;

@@ -43,6 +43,7 @@ const maybeFault = weighted(
   [2, fault('crash', ['write'], 5)],
   [1, fault('refuse', ['deliver'], 2)],
   [1, fault('sleep', REQUESTS, 1)],
+  [1, fault('sleep', ['write'], 5)],
 );
 
 const story = fc.array(

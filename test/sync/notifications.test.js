@@ -165,6 +165,29 @@ test('an offer that reaches a phone which slept for two minutes is asked for aga
   assert.equal(rungIds(device).length, 1);
 });
 
+test('a phone that is suspended while it writes its ledger shows nothing late', async (t) => {
+  const { app, standIn, device } = await phoneWith(6);
+  runLow(standIn, 1);
+  const { multiSet } = device.storage;
+  const suspending = t.mock.method(device.storage, 'multiSet', (pairs) => {
+    if (pairs.some(([key]) => key.endsWith('ledger'))) {
+      suspending.mock.restore();
+      standIn.advance(20 * MINUTE);
+    }
+    return multiSet(pairs);
+  });
+  await app.sync();
+  assert.deepEqual([rungIds(device), app.state().nextCheck], [[], { inMs: 0 }]);
+
+  // It holds its place from when it really rings.
+  await app.sync();
+  standIn.advance(50 * MINUTE);
+  runLow(standIn, 2, 3, 4, 5, 6);
+  await app.sync();
+  assert.equal(rungIds(device).length, 5);
+  assert.equal(app.state().heldBack, 1);
+});
+
 test("a phone's wrong clock changes neither the fleet nor the throttle", async () => {
   let phoneTime = 0;
   const { app, standIn, device, goOffline } = await phoneWith(7, { clock: () => phoneTime });
