@@ -29,8 +29,7 @@ function roomAt(rings, limit, spare) {
   return Math.max(...times);
 }
 
-export const hourlyLimit = (rings, { limit, now }) =>
-  waitUntil(roomAt(rings, limit, 0), now, 'throttled');
+const hourlyLimit = (rings, { limit, now }) => waitUntil(roomAt(rings, limit, 0), now, 'throttled');
 
 /** For a notification that an overdue cleaning leads. */
 export const paceOverdue = (rings, { now }) =>

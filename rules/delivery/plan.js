@@ -2,8 +2,14 @@ import { hold } from '../alerts/alerts.js';
 import { isCritical } from '../alertTypes.js';
 import { firstHold, toCandidate } from './holds.js';
 import { hasLapsed, HOURLY_LIMIT, isAnswered, lapsesAt, THROTTLE_WINDOW } from './ledger.js';
-import { repeatUnanswered, ringCriticalAgain, ringCriticalNews, ringWarnings } from './ringing.js';
+import {
+  ringCriticalAgain,
+  ringCriticalNews,
+  ringCriticalShared,
+  ringWarnings,
+} from './ringing.js';
 import { isOwn, isUntold } from './round.js';
+import { repeatOwnOffers, shareOthersOffers } from './unanswered.js';
 
 const ringOrder = (a, b) =>
   isCritical(b) - isCritical(a) ||
@@ -47,8 +53,10 @@ const STEPS = [
   keepWanted,
   applyHolds,
   keepInApp,
-  repeatUnanswered,
+  repeatOwnOffers,
+  shareOthersOffers,
   ringCriticalNews,
+  ringCriticalShared,
   ringCriticalAgain,
   ringWarnings,
 ];
@@ -87,6 +95,7 @@ export function planDeliveries(pending, request) {
     ...request,
     offers: counting,
     ready: ready.map(({ alert, situation }) => toCandidate(alert, situation, preferences)),
+    placeOf: new Map(),
     notifications: [],
     held: [],
     denied: [],

@@ -5,6 +5,7 @@ import { newOffer, ringsOf } from './ledger.js';
  * the request. No step changes a round: each returns a new one.
  * @typedef {object} Round
  * @property {object[]} ready The candidates that are still undecided, in ringing order.
+ * @property {Map<object, object>} placeOf For a candidate in another device's unanswered offer, its lead.
  * @property {{offer: object, candidates: object[]}[]} notifications To be shown, each lead first.
  * @property {{candidates: object[], reason?: ?string, until?: number}[]} held As holds.js decides.
  *   Without a `reason`, the wait is this device's own, and is not stored.
@@ -13,6 +14,9 @@ import { newOffer, ringsOf } from './ledger.js';
 
 export const idOf = ({ alert }) => alert.id;
 export const isUntold = ({ alert }) => alert.toldAt === null;
+/** Whether ringing for it takes a place of the user's, besides one of the device's. */
+export const needsPlace = (candidate, { placeOf }) =>
+  isUntold(candidate) && !placeOf.has(candidate);
 export const isOwn = (offer, { device }) => offer.deviceId === device.deviceId;
 
 function without(round, candidates) {
