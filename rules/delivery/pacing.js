@@ -46,10 +46,17 @@ export function paceCritical(rings, { limit, now }, since) {
 }
 
 /**
- * Warnings may take every place of a calm hour. They keep to the spacing once a critical alert has a
- * place, or while the user `isBusy`: one is about to need a place, or an alert has just found none.
+ * For the first of `count` warnings that are ready. Warnings keep to the spacing, unless they can take
+ * every place of a calm hour: four alone would leave critical alerts one place for the rest of it.
+ * The hour is not calm once a critical alert has a place, or while the user `isBusy`: one is about
+ * to need a place, or an alert has just found none.
  */
-export function paceWarning(rings, { limit, now }, isBusy) {
-  const isCalm = !isBusy && placesOf(rings).every(({ kind }) => kind === 'warning');
-  return waitUntil(roomAt(rings, limit, isCalm ? 0 : SPACED_PLACES), now, 'throttled');
+export function paceWarning(rings, { limit, now }, { count, isBusy }) {
+  const places = placesOf(rings);
+  const turnAt = roomAt(rings, limit, SPACED_PLACES);
+  const isCalm = !isBusy && places.every(({ kind }) => kind === 'warning');
+  if (!isCalm) return waitUntil(turnAt, now, 'throttled');
+  return places.length + count >= limit
+    ? hourlyLimit(rings, { limit, now })
+    : waitUntil(turnAt, now);
 }

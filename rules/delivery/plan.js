@@ -74,8 +74,8 @@ const changedBy = ({ candidates, ...decision }) =>
  *
  * `pending` holds `{alert, situation}` (see `toCandidate`) for each of the user's alerts that has a
  * stage and that this device has not answered. The `request` has:
- * - `device`: `{deviceId, permission}`. A channel may also wait for a `delay`, and take
- *   `onlyCritical` alerts, `onlyUntold` ones, and `oneAtATime`
+ * - `device`: `{deviceId, permission}`. A channel may also take `onlyCritical` alerts, those after
+ *   a `delay`, `onlyUntold` ones, and `oneAtATime`
  * - `offers`: the user's, of the last `LEDGER_MEMORY`
  * - `preferences`, `now`, and optionally `limit`, `hasThrottledLately` and `isGrantUnderWay`
  *

@@ -54,17 +54,18 @@ export function ringWarnings(round) {
   // A critical alert that waits only for its turn goes first, even if another device has shown it.
   const [ahead] = queuedCritical(round);
   const warnings = round.ready.filter((candidate) => !isCritical(candidate));
+  let newsLeft = warnings.filter((candidate) => needsPlace(candidate, round)).length;
 
   let next = { ...round, ready: [] };
   const held = [];
-  for (const candidate of warnings) {
+  for (const [index, candidate] of warnings.entries()) {
+    const isNews = needsPlace(candidate, round);
     // Another device that was just offered it was not held to the spacing either.
     const isBusy = isCriticalComing || (round.hasThrottledLately && !round.placeOf.has(candidate));
+    const left = { user: isNews ? newsLeft-- : 0, device: warnings.length - index };
+    const stage = (rings, whose) => paceWarning(rings, round, { count: left[whose], isBusy });
     const wait =
-      awaitNextRound(next) ??
-      awaitDelay(next, [candidate]) ??
-      pace(next, needsPlace(candidate, round), (rings) => paceWarning(rings, round, isBusy)) ??
-      (ahead && { until: ahead.until });
+      awaitNextRound(next) ?? pace(next, isNews, stage) ?? (ahead && { until: ahead.until });
     if (!wait) next = ring(next, [candidate]);
     else held.push({ ...(wait.reason ? { reason: wait.reason } : wait), candidates: [candidate] });
   }

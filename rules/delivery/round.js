@@ -44,9 +44,9 @@ export function ring(round, candidates) {
 
 /** Puts a stage of pacing.js to the device's rings, and for news to the user's as well. */
 export function pace(round, isNews, stage) {
-  const decide = (test) => stage(ringsOf(round.offers.filter(test), round.now));
-  const forUser = isNews ? decide((offer) => offer.isNews) : undefined;
-  const forDevice = decide((offer) => isOwn(offer, round));
+  const decide = (whose, test) => stage(ringsOf(round.offers.filter(test), round.now), whose);
+  const forUser = isNews ? decide('user', (offer) => offer.isNews) : undefined;
+  const forDevice = decide('device', (offer) => isOwn(offer, round));
   // With only this device full, the alert stays as it is for another.
   if (!forUser) return forDevice && { until: forDevice.until };
   return { ...forUser, until: Math.max(forUser.until, forDevice?.until ?? 0) };

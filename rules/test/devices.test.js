@@ -89,7 +89,7 @@ function play(steps) {
 function isInTime({ shift, stretches }, ringsOf) {
   const warnings = shift.shown.filter(({ severity }) => severity === 'warning');
   const hourUpTo = (end) => warnings.filter(({ at }) => at <= end && at > end - HOUR);
-  const isFifth = ({ at }) => new Set(hourUpTo(at).map(({ id }) => id)).size >= 4;
+  const isFifth = ({ at }) => new Set(hourUpTo(at).map(({ id }) => id)).size >= 5;
   const critical = shift.alerts.filter(({ severity }) => severity === 'critical');
   return stretches.every(({ device, from, to }) =>
     critical.every(({ id, createdAt }) => {

@@ -165,7 +165,10 @@ test('a read alert does not ring, and two devices at once share the last place',
   const world = await startFleet(t);
   const tab = await world.addDevice(world.phone.user);
   await world.makeDue(machineIds(4));
-  await Promise.all([world.phone.ring(), tab.ring()]);
+  for (const wait of [0, 25 * MINUTE]) {
+    await world.pass(wait, machineIds(4));
+    await Promise.all([world.phone.ring(), tab.ring()]);
+  }
   await world.makeDue(['M5', 'M6', 'M7']);
   const read = (await world.phone.alerts()).find(({ machineId }) => machineId === 'M5');
   await world.phone.call('PATCH', '/alerts', { ids: [read.id], read: true });

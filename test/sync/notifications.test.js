@@ -83,6 +83,9 @@ test('field fault: the background task and the open app sync together with 4 of 
   const { app, standIn, device } = await phoneWith(6);
   runLow(standIn, 1, 2, 3, 4);
   await app.sync();
+  standIn.advance(25 * MINUTE);
+  await app.sync();
+  assert.equal(rungIds(device).length, 4);
   runLow(standIn, 5, 6);
 
   await Promise.all([app.sync(), syncInBackground(app.client), app.sync()]);
