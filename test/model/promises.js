@@ -56,11 +56,16 @@ export function placesInUse(phones, now) {
 /** For a phone that has just synced without a fault, outside quiet hours. */
 export function assertNotSwallowed(phone, alerts, mutedIds, now) {
   const isGathering = phone.offers.some(({ at }) => at > now - 12 * MINUTE);
-  if (isGathering || placesInUse([phone], now).length >= 3) return;
+  const inUse = placesInUse([phone], now).length;
+  if (isGathering || inUse >= 3) return;
+  const news = alerts.filter((each) => each.mayRing && isCritical(each));
+  // After a ring the phone gathers for 2 minutes, and after its third it is spaced. A repeat that
+  // would so make news late rings with that news, and promise 5 checks that it does.
+  const wouldBeLate = ({ createdAt }) => inUse === 2 || Date.parse(createdAt) < now - 18 * MINUTE;
   for (const alert of alerts.filter((each) => isDue(each, mutedIds, now))) {
     const isFresh = alert.toldAt && Date.parse(alert.toldAt) > now - HOUR;
     // A warning waits for the critical alerts that go before it.
-    const isBehind = !isCritical(alert) && alerts.some((each) => each.mayRing && isCritical(each));
+    const isBehind = isCritical(alert) ? news.some(wouldBeLate) : news.length > 0;
     if (!isFresh || isBehind || phone.refusedIds.has(alert.id)) continue;
     assert.ok(phone.hasShown(alert.id), `Promise 4: ${alert.id} rang only on the other device`);
   }
