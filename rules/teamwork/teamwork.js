@@ -37,6 +37,13 @@ export function pauseFault({ until, reason }, now) {
   }
 }
 
+/**
+ * `seenAt` is the time of the data that the user saw. A resume that was queued offline sends it, so
+ * as not to end a pause that a colleague has set in the meantime.
+ */
+export const resumeEnds = (pause, userId, seenAt) =>
+  seenAt === undefined || pause.userId === userId || pause.startedAt <= Date.parse(seenAt);
+
 export const noteFault = (text) => (text.trim() === '' ? 'A note needs some text' : undefined);
 
 export function handCleaningFault(at, now) {

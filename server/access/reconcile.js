@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { announceAlerts } from '../alerts/alertTable.js';
 import { alertNewcomer } from '../alerts/raising.js';
+import { endClaims } from '../detection/claimTable.js';
 import { loadMachines } from '../detection/stateTable.js';
 import { groupBy } from '../groupBy.js';
 import { prepared, preparedForList, preparedForRows } from '../storage/prepared.js';
@@ -53,16 +53,6 @@ const deleteAlertsOfPlacement = prepared((db, param) =>
     .where('createdAt', '<', param('endedAt')),
 );
 
-const endClaims = preparedForList((db, machineIds, param) =>
-  db
-    .updateTable('claims')
-    .set({ endedAt: param('now'), endedBy: 'released' })
-    .where('machineId', 'in', machineIds)
-    .where('userId', '=', param('userId'))
-    .where(sql`"endedAt" is null`)
-    .returning('machineId'),
-);
-
 /** Makes every device that has these machines fetch them again. */
 export const stampMachines = preparedForList((db, machineIds, param) =>
   db
@@ -101,7 +91,7 @@ export async function findAccessChanges(tx, placements, onlyUserId) {
 
 /** Nobody stays "on it" who cannot see the machine, and what their claim held back may now ring. */
 async function releaseClaims(tx, userId, machineIds) {
-  const released = idsOf(await endClaims(tx, machineIds, { userId, now: tx.now }));
+  const released = await endClaims(tx, machineIds, { endedBy: 'released', userId });
   if (released.length === 0) return;
   await stampMachines(tx, released, tx);
   await announceAlerts(tx, [...byUser(await selectAccess(tx, released)).keys()]);

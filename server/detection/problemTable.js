@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { correctPast } from '../../rules/detection/corrections.js';
 import { groupBy } from '../groupBy.js';
 import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
+import { endClaims } from './claimTable.js';
 import { markStale } from './staleFigures.js';
 
 const upsertProblems = preparedUpsert('problems', {
@@ -31,14 +32,6 @@ const selectPast = prepared((db, param) =>
 
 const saveLastProblemId = prepared((db, param) =>
   db.updateTable('service').set({ lastProblemId: param('lastProblemId') }),
-);
-
-const endClaims = preparedForList((db, ids, param) =>
-  db
-    .updateTable('claims')
-    .set({ endedAt: param('now'), endedBy: param('endedBy') })
-    .where('machineId', 'in', ids)
-    .where(IS_OPEN),
 );
 
 /** A Map from machine ID to its open problems, oldest record first. */
@@ -85,6 +78,6 @@ export async function saveProblems(tx, monitored) {
   const withEnding = touched.filter(({ outcome }) => outcome.allClearBy !== null);
   for (const [endedBy, own] of groupBy(withEnding, ({ outcome }) => outcome.allClearBy)) {
     const machineIds = own.map(({ machine }) => machine.id);
-    await endClaims(tx, machineIds, { now: tx.now, endedBy });
+    await endClaims(tx, machineIds, { endedBy });
   }
 }

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { codeScope, machineScope } from '../../rules/access/grants.js';
 import { lookAgain, remove, setLastCleaned } from '../../rules/detection/interventions.js';
 import {
@@ -18,6 +17,7 @@ import {
   reconcile,
   stampMachines,
 } from '../access/reconcile.js';
+import { endClaims } from '../detection/claimTable.js';
 import { lastCleanedAt } from '../detection/cleaningTable.js';
 import { interveneIn } from '../detection/detect.js';
 import { markStale } from '../detection/staleFigures.js';
@@ -59,14 +59,6 @@ const endPauses = preparedForList((db, ids, param) =>
     .where('endedAt', '>', param('now')),
 );
 
-const endClaims = preparedForList((db, ids, param) =>
-  db
-    .updateTable('claims')
-    .set({ endedAt: param('now'), endedBy: param('endedBy') })
-    .where('machineId', 'in', ids)
-    .where(sql`"endedAt" is null`),
-);
-
 const selectEverAt = preparedForList((db, storeIds) =>
   db.selectFrom('placements').select('machineId').where('storeId', 'in', storeIds),
 );
@@ -75,7 +67,7 @@ const idsOf = (changes) => changes.map(({ machine }) => machine.id);
 
 async function endTeamwork(tx, machineIds, endedBy) {
   await endPauses(tx, machineIds, tx);
-  await endClaims(tx, machineIds, { now: tx.now, endedBy });
+  await endClaims(tx, machineIds, { endedBy });
 }
 
 function toChange(machine, before, placements, { now, corrects }) {

@@ -25,6 +25,7 @@ export const actOn = (database, { userId, machineId }, work) =>
 
 /** Applies an intervention, and has every device that shows the machines sync at once. */
 export async function tellColleagues(tx, machineIds, intervention) {
+  if (machineIds.length === 0) return;
   await interveneIn(tx, machineIds, intervention);
   const users = await tx.db
     .selectFrom('machineAccess')

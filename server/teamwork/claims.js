@@ -3,12 +3,12 @@ import { sql } from 'kysely';
 import { lookAgain } from '../../rules/detection/interventions.js';
 import { toClaimRecord } from '../../rules/machines/machineRecords.js';
 import { CLAIM_LASTS, claimFault } from '../../rules/teamwork/teamwork.js';
+import { endClaims, IS_OPEN } from '../detection/claimTable.js';
 import { alreadyClaimed } from '../errors.js';
 import { prepared } from '../storage/prepared.js';
 import { actOn, addSigned, tellColleagues } from './actions.js';
 
 const EXPIRIES_A_COMMIT = 200;
-const IS_OPEN = sql`"endedAt" is null`;
 
 const selectExpired = prepared((db, param) =>
   db
@@ -19,19 +19,14 @@ const selectExpired = prepared((db, param) =>
     .limit(sql.lit(EXPIRIES_A_COMMIT)),
 );
 
-const endClaims = ({ db }, machineIds, ending) =>
-  db.updateTable('claims').set(ending).where('machineId', 'in', machineIds).where(IS_OPEN);
-
-const expire = (tx, machineIds) =>
-  endClaims(tx, machineIds, { endedAt: sql`"startedAt" + ${CLAIM_LASTS}`, endedBy: 'expired' })
-    .where('startedAt', '<=', tx.now - CLAIM_LASTS)
-    .execute();
-
-async function openClaim(tx, machineId) {
-  await expire(tx, [machineId]);
-  const claims = tx.db.selectFrom('claims').selectAll().where('machineId', '=', machineId);
-  return claims.where(IS_OPEN).executeTakeFirst();
-}
+const lastingClaim = ({ db, now }, machineId) =>
+  db
+    .selectFrom('claims')
+    .selectAll()
+    .where('machineId', '=', machineId)
+    .where(IS_OPEN)
+    .where('startedAt', '>', now - CLAIM_LASTS)
+    .executeTakeFirst();
 
 const reply = (claim) => ({ claim: claim ? toClaimRecord(claim) : null });
 
@@ -39,11 +34,11 @@ const reply = (claim) => ({ claim: claim ? toClaimRecord(claim) : null });
 export const claimMachine = (database, target, seen) =>
   actOn(database, target, async (tx, signature) => {
     const { machineId, userId } = target;
-    const held = await openClaim(tx, machineId);
+    const held = await lastingClaim(tx, machineId);
     if (held?.userId === userId) return reply(held);
     const fault = claimFault(held, seen);
     if (fault) throw alreadyClaimed(fault);
-    await endClaims(tx, [machineId], { endedAt: tx.now, endedBy: 'taken_over' }).execute();
+    await endClaims(tx, [machineId], { endedBy: 'taken_over' });
     const claim = { machineId, id: randomUUID(), startedAt: tx.now, ...signature };
     await addSigned(tx, 'claims', 'startedAt', claim);
     await tellColleagues(tx, [machineId], lookAgain);
@@ -54,23 +49,20 @@ export const claimMachine = (database, target, seen) =>
 export const releaseMachine = (database, target) =>
   actOn(database, target, async (tx) => {
     const { machineId, userId } = target;
-    const held = await openClaim(tx, machineId);
-    if (held && held.userId !== userId) return reply(held);
-    await endClaims(tx, [machineId], { endedAt: tx.now, endedBy: 'released' }).execute();
-    await tellColleagues(tx, [machineId], lookAgain);
-    return reply(null);
+    const ended = await endClaims(tx, [machineId], { endedBy: 'released', userId });
+    await tellColleagues(tx, ended, lookAgain);
+    return reply(await lastingClaim(tx, machineId));
   });
+
+const expiredIds = async (source, now) =>
+  (await selectExpired(source, { startedBy: now - CLAIM_LASTS })).map(({ machineId }) => machineId);
 
 /** The job that ends claims once their time is up. */
 export async function expireClaims(database) {
-  for (;;) {
-    const rows = await selectExpired(database, { startedBy: database.clock.now() - CLAIM_LASTS });
-    const machineIds = rows.map(({ machineId }) => machineId);
-    if (machineIds.length === 0) return;
+  while ((await expiredIds(database, database.clock.now())).length > 0) {
     await database.write(async (tx) => {
-      await expire(tx, machineIds);
-      await tellColleagues(tx, machineIds, lookAgain);
+      const ended = await endClaims(tx, await expiredIds(tx, tx.now), { endedBy: 'expired' });
+      await tellColleagues(tx, ended, lookAgain);
     });
-    if (machineIds.length < EXPIRIES_A_COMMIT) return;
   }
 }

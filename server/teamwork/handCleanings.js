@@ -3,10 +3,9 @@ import { toCleaningRecord } from '../../rules/machines/machineRecords.js';
 import { handCleaning, handCleaningFault, signedId } from '../../rules/teamwork/teamwork.js';
 import { lastCleanedAt } from '../detection/cleaningTable.js';
 import { markStale } from '../detection/staleFigures.js';
-import { loadMachines } from '../detection/stateTable.js';
 import { invalidInput, notFound } from '../errors.js';
 import { actOn, addSigned, tellColleagues } from './actions.js';
-import { visibleTimes } from './visiblePast.js';
+import { isVisibleAt } from './visiblePast.js';
 
 const own = (query, { machineId, userId }, id) =>
   query.where('machineId', '=', machineId).where('id', '=', signedId(userId, id));
@@ -17,7 +16,11 @@ const findOwn = (tx, target, id) =>
 /** Brings the machine's state and figures into line with a cleaning that came or went. */
 async function recount(tx, cleaning) {
   const { machineId } = cleaning;
-  const [{ machine }] = await loadMachines(tx, [machineId]);
+  const machine = await tx.db
+    .selectFrom('machines')
+    .select(['id', 'accountSince'])
+    .where('id', '=', machineId)
+    .executeTakeFirst();
   await markStale(tx, [cleaning]);
   await tellColleagues(tx, [machineId], setLastCleaned(await lastCleanedAt(tx, machine)));
   return toCleaningRecord(cleaning);
@@ -30,8 +33,7 @@ export const recordCleaning = (database, target, given) =>
     const fault = handCleaningFault(given.at, tx.now);
     if (fault) throw invalidInput(fault);
     const cleaning = handCleaning(target.machineId, given, signature, tx.now);
-    const isThen = ({ from, to }) => from <= cleaning.at && cleaning.at < to;
-    if (!(await visibleTimes(tx, target)).some(isThen)) {
+    if (!(await isVisibleAt(tx, target, cleaning.at))) {
       throw invalidInput('The machine was not at this store at that time');
     }
     return recount(tx, await addSigned(tx, 'cleanings', 'receivedAt', cleaning));
@@ -40,8 +42,7 @@ export const recordCleaning = (database, target, given) =>
 export const withdrawCleaning = (database, target, id) =>
   actOn(database, target, async (tx) => {
     const cleaning = await findOwn(tx, target, id);
-    const isThen = ({ from, to }) => from <= cleaning?.at && cleaning.at < to;
-    if (!(await visibleTimes(tx, target)).some(isThen)) {
+    if (!cleaning || !(await isVisibleAt(tx, target, cleaning.at))) {
       throw notFound('You have recorded no cleaning with this ID');
     }
     if (cleaning.withdrawnAt !== null) return toCleaningRecord(cleaning);

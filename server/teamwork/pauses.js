@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { endPause, pauseUntil } from '../../rules/detection/interventions.js';
 import { toPauseRecord } from '../../rules/machines/machineRecords.js';
-import { pauseFault } from '../../rules/teamwork/teamwork.js';
+import { pauseFault, resumeEnds } from '../../rules/teamwork/teamwork.js';
 import { markStale } from '../detection/staleFigures.js';
 import { invalidInput } from '../errors.js';
 import { actOn, addSigned, tellColleagues } from './actions.js';
@@ -56,10 +56,14 @@ export const pauseMachine = (database, target, { until, reason, wholeStore }) =>
     return { pause: toPauseRecord(pause) };
   });
 
-export const resumeMachine = (database, target, { wholeStore }) =>
+export const resumeMachine = (database, target, { wholeStore, seenAt }) =>
   actOn(database, target, async (tx) => {
-    const machineIds = await chosenIds(tx, target, wholeStore);
-    await endLasting(tx, machineIds);
+    const chosen = await chosenIds(tx, target, wholeStore);
+    const pauses = await lasting(tx.db.selectFrom('pauses').selectAll(), tx, chosen).execute();
+    const ends = (pause) => resumeEnds(pause, target.userId, seenAt);
+    const machineIds = pauses.filter(ends).map(({ machineId }) => machineId);
+    if (machineIds.length > 0) await endLasting(tx, machineIds);
     await tellColleagues(tx, machineIds, endPause);
-    return { pause: null };
+    const kept = pauses.find((pause) => pause.machineId === target.machineId && !ends(pause));
+    return { pause: kept ? toPauseRecord(kept) : null };
   });

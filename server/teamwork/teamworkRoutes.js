@@ -52,7 +52,7 @@ const ROUTES = {
   },
   'DELETE pause': {
     summary: 'End a pause now',
-    querystring: input({ wholeStore: boolean }),
+    querystring: input({ wholeStore: boolean, seenAt: time }),
     reply: record({ pause }),
     run: (database, target, { query }) => resumeMachine(database, target, query),
   },

@@ -16,6 +16,9 @@ export async function visibleTimes({ db }, { userId, machineId }) {
   return stretches;
 }
 
+export const isVisibleAt = async (source, target, at) =>
+  (await visibleTimes(source, target)).some(({ from, to }) => from <= at && at < to);
+
 /** Returns `select(table, column)`: the machine's rows that the user may see, newest first. */
 export async function visiblePast(source, target) {
   const stretches = await visibleTimes(source, target);

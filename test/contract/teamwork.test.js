@@ -114,6 +114,30 @@ contract(
   [...SMALL_FLEET, machineFixture({ id: 'BL-44' })],
 );
 
+contract("a late resume leaves a colleague's newer pause", async (given) => {
+  const { api, backend } = given;
+  const colleague = await colleagueOf(given);
+  await backend.advance(MINUTE);
+  const asked = { until: toIso(START + DAY), reason: 'Flood' };
+  const paused = await colleague.put(`${MACHINE}/pause`, asked);
+  const resume = async (seenAt) =>
+    (await api.raw.delete(`${MACHINE}/pause`, { params: { seenAt: toIso(seenAt) } })).data;
+  assert.deepEqual(await resume(START), paused);
+  assert.deepEqual(await resume(START + MINUTE), { pause: null });
+  assert.equal((await api.get(MACHINE)).pause, null);
+});
+
+contract(
+  'a release or a resume that ends nothing sends nobody the machine again',
+  async (given) => {
+    const { api } = given;
+    const { cursor } = await api.get('/machines');
+    assert.deepEqual(await api.delete(`${MACHINE}/claim`), { claim: null });
+    assert.deepEqual(await api.delete(`${MACHINE}/pause`), { pause: null });
+    assert.deepEqual((await api.get('/machines', { since: cursor })).machines, []);
+  },
+);
+
 contract('a pause needs a reason, and an end within 90 days', async ({ api }) => {
   for (const [untilMs, reason] of [
     [START, 'Past'],

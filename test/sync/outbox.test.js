@@ -147,6 +147,29 @@ test("a claim made offline does not take over a colleague's that it never saw", 
   assert.equal(machineOf(colleague).claim.userId, 'user-1');
 });
 
+test("a resume made offline ends the user's own pause, but not a colleague's later one", async () => {
+  const { app, colleague, standIn } = await twoPhones();
+  const until = toIso(standIn.now() + HOUR);
+  const queueOffline = async (...kinds) => {
+    standIn.advance(MINUTE);
+    const reconnect = standIn.simulate('timeout');
+    for (const kind of kinds) await edit(app, kind, { until, reason: 'Repair' });
+    reconnect();
+  };
+  await queueOffline('pause', 'resume');
+  await app.sync();
+  assert.equal(machineOf(app).pause, null);
+
+  await edit(app, 'pause', { until, reason: 'Repair' });
+  await queueOffline('resume');
+  await edit(colleague, 'pause', { until, reason: 'Flood' });
+  await app.sync();
+  assert.equal(machineOf(app).pause.reason, 'Flood');
+
+  await edit(app, 'resume');
+  assert.equal(machineOf(app).pause, null);
+});
+
 test('a claim or a pause that has outlived its purpose is not sent', async () => {
   const { app, standIn } = await twoPhones();
   const reconnect = standIn.simulate('timeout');

@@ -66,12 +66,12 @@ export default {
     timelineEntry: ({ until, reason }) => ({ kind: 'pause', endedAt: until, text: reason }),
   },
 
-  /** `{machineId, wholeStore?}` */
+  /** `{machineId, wholeStore?}`. It ends no colleague's pause that is newer than the user's data. */
   resume: {
     name: ({ machineId }) => `Ending the pause of ${machineId}`,
-    prepare: withStoreMachines,
-    send: (api, { machineId, wholeStore }) =>
-      api.delete(machinePath(machineId, '/pause'), { params: { wholeStore } }),
+    prepare: (fields, state) => ({ ...withStoreMachines(fields, state), seenAt: toIso(state.now) }),
+    send: (api, { machineId, wholeStore, seenAt }) =>
+      api.delete(machinePath(machineId, '/pause'), { params: { wholeStore, seenAt } }),
     machine: (machine) => (machine.pause ? { ...machine, pause: null } : machine),
   },
 };
