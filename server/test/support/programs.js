@@ -8,7 +8,7 @@ import { eventually } from './client.js';
 
 const HOW_TO_GET = {
   nginx: 'on Debian: apt-get install nginx-light',
-  ntfy: 'micromamba create -y -p .tools -c conda-forge ntfy',
+  ntfy: 'micromamba create -y -p ./.tools -c conda-forge ntfy',
   openssl: 'on Debian: apt-get install openssl',
   pdftotext: 'on Debian: apt-get install poppler-utils',
   pgbouncer: 'on Debian: apt-get install pgbouncer',
