@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { Span } from '../compliance/span.js';
 import { tallyMachine } from '../compliance/tallies.js';
 import { dayAt, toDate } from '../time/days.js';
-import { DAY, HOUR, MINUTE } from '../time/units.js';
+import { DAY, HOUR, MINUTE, toIso } from '../time/units.js';
 import { asLines, countByMinute } from './support/minuteByMinute.js';
 import { holds } from './support/seeded.js';
 
@@ -93,21 +93,65 @@ test('the figures equal a count of every minute, and never overdue is 100%', () 
   assert.ok(neverOverdue > 5);
 });
 
-test('one more cleaning lowers the rate of neither its day nor an earlier one', () => {
-  const rateOf = ({ credited, expected }) => (expected > 0 ? credited / expected : 1);
-  const check = (story, after) => {
+const withCleaning = (past, at) => ({
+  ...past,
+  cleanings: [...past.cleanings, run(at)].sort((a, b) => a.at - b.at),
+});
+
+/** Checks `check(at, past, daysWithout, daysWithIt)` for one more cleaning, at any time in service. */
+function holdsForOneMore(check) {
+  const property = fc.property(stories, upTo(LENGTH), (story, after) => {
     const past = toPast(story);
     const at = story.start + after;
     // Before its first report, a machine's first cleaning can only bring its due time forward.
     fc.pre(at >= past.firstHeartbeat);
-    const cleanings = [...past.cleanings, run(at)].sort((a, b) => a.at - b.at);
-    const [without, withIt] = [past, { ...past, cleanings }].map((p) => finishedDays(p, story));
-    for (const day of without.filter((each) => each.day <= dayAt(at, each.placement.timezone))) {
+    check(at, past, ...[past, withCleaning(past, at)].map((each) => finishedDays(each, story)));
+  });
+  holds(property, Number(process.env.VMM_TEST_RUNS ?? 1000));
+}
+
+const rateOf = ({ credited, expected }) => (expected > 0 ? credited / expected : 1);
+
+test('one more cleaning lowers no rate, but of a later day to which it puts off a lapse', () => {
+  holdsForOneMore((at, past, without, withIt) => {
+    const nextAt = past.cleanings.find((cleaning) => cleaning.at > at)?.at ?? Infinity;
+    for (const day of without) {
       const same = withIt.find(({ storeId, date }) => storeId === day.storeId && date === day.date);
-      assert.ok(rateOf(same) >= rateOf(day), day.date);
+      if (rateOf(same) >= rateOf(day)) continue;
+      const zone = day.placement.timezone;
+      assert.ok(day.day > dayAt(at, zone), day.date);
+      assert.ok(nextAt === Infinity || day.day <= dayAt(nextAt, zone), day.date);
+      assert.ok(same.lapses > day.lapses, day.date);
     }
+  });
+});
+
+test('one more cleaning never raises the number of lapses up to any time', () => {
+  const dueTimes = (days) => days.flatMap((day) => day.dueTimes).sort((a, b) => a - b);
+  holdsForOneMore((at, past, ...days) => {
+    const [without, withIt] = days.map(dueTimes);
+    withIt.forEach((dueAt, index) => assert.ok(dueAt >= without[index], toIso(dueAt)));
+  });
+});
+
+test('a lapse that one more cleaning puts off past midnight is charged to the later day', () => {
+  const start = Date.parse('2027-01-04T00:00:00Z');
+  const at = (day, hour) => start + day * DAY + hour * HOUR;
+  const placement = { storeId: 1, timezone: 'UTC', cleaningIntervalHours: 24, startedAt: 0 };
+  const past = {
+    ...{ firstHeartbeat: start, cleanedBefore: null, pauses: [], problems: [] },
+    placements: [{ ...placement, endedAt: null }],
+    cleanings: [at(0, 23), at(2, 6)].map(run),
   };
-  holds(fc.property(stories, upTo(LENGTH), check), 500);
+  const story = { start, askedAfter: 0 };
+  const firstRates = (each) =>
+    finishedDays(each, story)
+      .sort((a, b) => a.day - b.day)
+      .slice(0, 3)
+      .map(rateOf);
+
+  assert.deepEqual(firstRates(past), [1, 0, 1]);
+  assert.deepEqual(firstRates(withCleaning(past, at(1, 1))), [1, 1, 0]);
 });
 
 test('a day has the same figures whichever days are asked for with it', () => {

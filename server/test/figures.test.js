@@ -8,10 +8,12 @@ import { openDatabase } from '../storage/database.js';
 import {
   beat,
   clean,
+  cleaning,
   figures,
   jan,
   logOf,
   passUntil,
+  rowsOf,
   scores,
   statusesOf,
   storeFigures,
@@ -211,6 +213,40 @@ test('plain reports and passing time leave the stored figures alone', async (t) 
 
   assert.equal((await summariesOf(world, '2027-01-06'))[0].onlineMs, HOUR + MINUTE);
   assert.deepEqual(await storedState(world), stored);
+});
+
+test('a machine that never reported is not tallied again until it does', async (t) => {
+  const world = await startWorld(t);
+  await storeFigures(world);
+  const stored = await storedState(world);
+  passUntil(world, jan(8));
+  await storeFigures(world);
+  assert.deepEqual(await storedState(world), stored);
+
+  await clean(world, 'BL-42', world.at());
+  assert.deepEqual(scores(await summariesOf(world, '2027-01-07', '2027-01-08')), ['0/0', '1/1']);
+});
+
+test('a fleet that is read in several pages is counted, searched and ranked as one', async (t) => {
+  const machines = Array.from({ length: 1100 }, (_, index) => ({
+    id: `M-${1000 + index}`,
+    storeNumber: index === 1099 ? '12' : '123',
+  }));
+  const world = await startWorld(t, { machines });
+  const reports = machines.map(({ id }) => ({ machineId: id, cleanings: [cleaning(world.at())] }));
+  while (reports.length > 0) await world.report(reports.splice(0, 1000));
+  passUntil(world, jan(7, '13:00'));
+  const done = async (search) => {
+    const query = new URLSearchParams({ date: '2027-01-06', search });
+    return (await figures(world, `/daily-summaries?${query}`)).summaries[0].cleaningsDone;
+  };
+
+  assert.deepEqual([await done(''), await done('#12'), await done('#1')], [1100, 1, 1100]);
+  const offenders = rowsOf(await world.phone.get('/compliance/offenders.csv'));
+  assert.deepEqual(
+    offenders.map((row) => row.Machine),
+    machines.map(({ id }) => id),
+  );
 });
 
 test("figures that were stored while the server's clock was ahead are not trusted", async (t) => {

@@ -5,19 +5,22 @@ const HOUR = 3_600_000;
 const GRACE = 4 * HOUR;
 const QUARTER = HOUR / 4;
 
-const formats = new Map();
-const readings = new Map();
+const clocks = new Map();
+const dayLengths = new Map();
 
 /** The local date and hour, by asking Intl once for each quarter of an hour. */
 function wallClock(time, timeZone) {
-  const key = `${timeZone} ${Math.floor(time / QUARTER)}`;
-  if (!readings.has(key)) {
+  if (!clocks.has(timeZone)) {
     const style = { timeZone, dateStyle: 'short', timeStyle: 'short' };
-    if (!formats.has(timeZone)) formats.set(timeZone, new Intl.DateTimeFormat('sv-SE', style));
-    const [date, clock] = formats.get(timeZone).format(time).split(' ');
-    readings.set(key, { date, hour: Number(clock.slice(0, 2)) });
+    clocks.set(timeZone, { format: new Intl.DateTimeFormat('sv-SE', style), readings: new Map() });
   }
-  return readings.get(key);
+  const { format, readings } = clocks.get(timeZone);
+  const quarter = Math.floor(time / QUARTER);
+  if (!readings.has(quarter)) {
+    const [date, clock] = format.format(time).split(' ');
+    readings.set(quarter, { date, hour: Number(clock.slice(0, 2)) });
+  }
+  return readings.get(quarter);
 }
 
 export const dateAt = (time, zone) => wallClock(time, zone).date;
@@ -26,21 +29,20 @@ const holds = (time) => (each) => each.startedAt <= time && time < (each.endedAt
 
 function isOpen({ openHours, timezone }, time) {
   if (!openHours) return true;
-  const [opens, closes] = openHours.split('-').map((clock) => Number(clock.slice(0, 2)));
   const { hour } = wallClock(time, timezone);
-  return opens <= hour && hour < closes;
+  return Number(openHours.slice(0, 2)) <= hour && hour < Number(openHours.slice(6, 8));
 }
 
-function stepsOfDay(time, zone, step) {
-  const key = `${zone} ${dateAt(time, zone)} ${step}`;
-  if (!readings.has(key)) {
-    let steps = 0;
-    for (let t = time - 26 * HOUR; t < time + 26 * HOUR; t += step) {
-      if (dateAt(t, zone) === dateAt(time, zone)) steps++;
+function lengthOfDay(time, zone) {
+  const reading = wallClock(time, zone);
+  if (!dayLengths.has(reading)) {
+    let length = 0;
+    for (let t = time - 26 * HOUR; t < time + 26 * HOUR; t += QUARTER) {
+      if (dateAt(t, zone) === reading.date) length += QUARTER;
     }
-    readings.set(key, steps);
+    dayLengths.set(reading, length);
   }
-  return readings.get(key);
+  return dayLengths.get(reading);
 }
 
 const newDay = ({ storeId, timezone }, date) => ({
@@ -51,7 +53,10 @@ const newDay = ({ storeId, timezone }, date) => ({
 /** Returns `{days, wasEverOverdue}`: the figures of each store's days that are over. */
 export function countByMinute(past, { from, now, step = 60_000 }) {
   const { firstHeartbeat, placements, pauses, problems = [], downtimes = [] } = past;
-  const cleanings = past.cleanings.filter((c) => c.result === 'complete' && !c.withdrawnAt);
+  const cleaningsAt = new Map();
+  for (const { at, result, withdrawnAt } of past.cleanings) {
+    if (result === 'complete' && !withdrawnAt) cleaningsAt.set(at, (cleaningsAt.get(at) ?? 0) + 1);
+  }
   const placeAt = (time) => placements.find(holds(time));
   const servesAt = (time) =>
     time >= (firstHeartbeat ?? Infinity) && !pauses.some(holds(time)) ? placeAt(time) : undefined;
@@ -59,12 +64,15 @@ export function countByMinute(past, { from, now, step = 60_000 }) {
     problems.some((each) => each.type === type && each.slot === slot && holds(time)(each));
 
   const days = new Map();
+  let latest = {};
   function dayAt(time) {
     const place = placeAt(time);
     const date = dateAt(time, place.timezone);
+    if (latest.place === place && latest.day.date === date) return latest.day;
     const key = `${place.storeId} ${date}`;
     if (!days.has(key)) days.set(key, newDay(place, date));
-    return Object.assign(days.get(key), { timezone: place.timezone });
+    latest = { place, day: Object.assign(days.get(key), { timezone: place.timezone }) };
+    return latest.day;
   }
 
   let [cleanedAt, countedFrom, lapsedAt, account] = [firstHeartbeat, firstHeartbeat, null, null];
@@ -89,7 +97,7 @@ export function countByMinute(past, { from, now, step = 60_000 }) {
       dueFor = Math.max(0, Math.min(dueFor + step, time + step - countedFrom - interval));
       const day = dayAt(time);
       const aDay = 24 / serving.cleaningIntervalHours;
-      day.intervals += aDay / stepsOfDay(time, serving.timezone, step);
+      day.intervals += (aDay * step) / lengthOfDay(time, serving.timezone);
       day.most = Math.max(day.most, 1, Math.floor(aDay));
       if (isOpen(serving, time) && !downtimes.some(holds(time))) {
         day.observedMs += step;
@@ -101,7 +109,7 @@ export function countByMinute(past, { from, now, step = 60_000 }) {
         }
       }
     }
-    for (let left = cleanings.filter(({ at }) => at === time).length; left > 0; left--) {
+    for (let left = cleaningsAt.get(time) ?? 0; left > 0; left--) {
       if (place) dayAt(time).done++;
       if (place) dayAt(time).firstWasOnTime ??= lapsedAt !== place.storeId;
       [cleanedAt, countedFrom, lapsedAt, dueFor] = [time, time, null, 0];
