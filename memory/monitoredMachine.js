@@ -38,12 +38,13 @@ export class MonitoredMachine {
   }
 
   #revise(revision) {
-    const { moved, doubles } = redateCleanings([...this.cleanings.values()], revision);
+    const { changedFrom, doubles } = redateCleanings([...this.cleanings.values()], revision);
+    if (changedFrom === Infinity) return;
     for (const double of doubles) this.cleanings.delete(cleaningKey(double));
     const counts = ({ at, result, withdrawnAt }) =>
       result === 'complete' && !withdrawnAt && at >= (this.machine.accountSince ?? 0);
     const times = [...this.cleanings.values()].filter(counts).map(({ at }) => at);
-    Object.assign(revision, { moved, lastCleanedAt: times.length ? Math.max(...times) : null });
+    Object.assign(revision, { changedFrom, cleanedAt: times.sort((a, b) => a - b) });
   }
 
   #keep(outcome) {

@@ -98,16 +98,31 @@ function redateHeartbeats(book, earlyBy, now) {
   state.lastHeartbeat = Math.min(now, state.lastHeartbeat + earlyBy);
 }
 
-/** `moved` are the cleanings that were dated again, and `lastCleanedAt` is the last one now. */
-function applyRedating(book, { moved, lastCleanedAt }, { machine }) {
-  book.outcome.changed = true;
-  book.state.lastCleanedAt = lastCleanedAt;
-  if (lastCleanedAt !== null && lastCleanedAt >= book.state.inServiceSince) {
-    checkCleaning(book, dueAtOf(book.state, machine), lastCleanedAt);
+/** Makes the cleaning problems from `from` to `until` those of a machine due at `dueAt`. */
+function restate({ state, outcome }, from, dueAt, until, isOver) {
+  for (const [type, deadline] of [
+    ['cleaning_due', dueAt],
+    ['cleaning_overdue', dueAt + OVERDUE_AFTER],
+  ]) {
+    correct(outcome, 'absent', type, from, isOver ? Math.min(deadline, until) : until);
+    if (isOver) correct(outcome, 'present', type, Math.max(deadline, state.inServiceSince), until);
   }
-  for (const { at, result } of moved) {
-    if (result === 'complete') correctForCleaning(book.outcome, at, machine);
+}
+
+/** `cleanedAt` has the times of the cleanings that count, from the last that no redating touched. */
+function applyRedating(book, { cleanedAt, changedFrom }, { machine, now }) {
+  const { state, outcome } = book;
+  const dueAfter = (lastCleanedAt) => dueAtOf({ ...state, lastCleanedAt }, machine);
+  outcome.changed = true;
+  state.lastCleanedAt = cleanedAt.at(-1) ?? null;
+  if (state.lastCleanedAt !== null && state.lastCleanedAt >= state.inServiceSince) {
+    checkCleaning(book, dueAfter(state.lastCleanedAt), state.lastCleanedAt);
   }
+  [null, ...cleanedAt].forEach((at, index) => {
+    const until = cleanedAt[index] ?? now;
+    const from = Math.max(at ?? changedFrom, state.inServiceSince);
+    if (until >= changedFrom) restate(book, from, dueAfter(at), until, index < cleanedAt.length);
+  });
 }
 
 /** Applies the readings of one request. */
@@ -116,5 +131,5 @@ export function applyReadings(book, readings, context) {
   if (revision?.heartbeatsEarlyBy) redateHeartbeats(book, revision.heartbeatsEarlyBy, context.now);
   forgetOldBacklog(book.state, context.now);
   for (const reading of byTime(readings)) applyReading(book, reading, context);
-  if (revision?.moved?.length > 0) applyRedating(book, revision, context);
+  if (revision?.cleanedAt) applyRedating(book, revision, context);
 }

@@ -1,19 +1,15 @@
-import { DAY, toIso } from '../time/units.js';
+import { toIso } from '../time/units.js';
 import { fromWallClock } from '../time/wallClock.js';
-import { cleaningId } from './cleanings.js';
+import { backlogOf, followBacklog, hasCleanings, isOver } from './backlog.js';
+import { cleaningId } from './cleaningId.js';
+import { dateReadings } from './dating.js';
 import {
-  bestTime,
-  FURTHEST_BACK,
   hasStoodStill,
   isSimplyRight,
   noticeableError,
   observeClock,
   rightClock,
 } from './senderClock.js';
-import { addWarning } from './warnings.js';
-
-/** A clock that shows an earlier time was never set. */
-export const NEVER_SET_BEFORE = Date.UTC(2015, 0);
 
 const NONE = Object.freeze([]);
 
@@ -52,69 +48,30 @@ const toSlotReading = ({ slot, flavorName, quantityPct, expiresAt, parLevelPct }
   parLevelPct: toPercent(parLevelPct),
 });
 
-/** A time that no clock explains takes its place from its neighbours, and never moves them. */
-function dateStrays(readings, now) {
-  const lastDated = readings.filter(({ at }) => at !== null).at(-1);
-  let next = { at: lastDated?.at ?? now, isStray: false };
-  for (const reading of [...readings].reverse()) {
-    const isStray = reading.at === null;
-    if (isStray) {
-      const gap = next.isStray ? next.statedAt - reading.statedAt : 0;
-      reading.at = next.at - (gap > 0 && gap < DAY ? gap : 0);
-      addWarning(reading, 'at', `at cannot be ${toIso(reading.statedAt)}, so it was estimated`);
-    }
-    next = { ...reading, isStray };
-  }
+function toCleaning({ at, durationMin = null, result }, machineId, request) {
+  const statedAt = toStatedInstant(at, request);
+  return {
+    machineId,
+    id: cleaningId(statedAt, result),
+    statedAt,
+    at: null,
+    timing: null,
+    receivedAt: request.arrivedAt,
+    durationMin: durationMin === null ? null : Math.round(durationMin),
+    result,
+  };
 }
 
-function dateCleaning(statedAt, reading, clock, now) {
-  const best = bestTime(clock, statedAt, now);
-  if (best) return best;
-  const dated = `A cleaning is dated ${toIso(statedAt)}`;
-  if (statedAt >= NEVER_SET_BEFORE && statedAt <= now - FURTHEST_BACK) {
-    addWarning(reading, 'cleanings', `${dated}, over 2 years ago, and was not stored`);
-    return null;
-  }
-  addWarning(reading, 'cleanings', `${dated}, which cannot be right, so its time was estimated`);
-  const before = (reading.statedAt ?? -Infinity) - statedAt;
-  const at = reading.at - (before > 0 && before < DAY ? before : 0);
-  return { at, timing: 'estimated', isGuess: true };
-}
-
-function toCleanings(sent, reading, clock, request) {
-  const { arrivedAt } = request;
-  return sent.flatMap(({ at, durationMin: minutes = null, result }) => {
-    const statedAt = toStatedInstant(at, request);
-    const dated = dateCleaning(statedAt, reading, clock, arrivedAt);
-    if (!dated) return [];
-    return {
-      machineId: reading.machineId,
-      id: cleaningId(statedAt, result),
-      statedAt,
-      ...dated,
-      receivedAt: arrivedAt,
-      durationMin: minutes === null ? null : Math.round(minutes),
-      result,
-    };
-  });
-}
-
-/** A report's time on the server's clock, or null if no error of the sender's clock explains it. */
-function dateReport(statedAt, clock, state, now) {
-  if (statedAt === null) return now;
-  if (state.clock === null && statedAt <= now && statedAt > now - DAY) return statedAt;
-  const best = bestTime(clock, statedAt, now);
-  if (best?.timing !== 'estimated' || !clock.doubt?.isLikely) return best?.at ?? null;
-  // Each part of a backlog is guessed to end now, and must still come after the part before.
-  return Math.min(now, Math.max(best.at, state.lastHeartbeat));
-}
+const withBacklog = (clock, backlog) => (backlog === clock.backlog ? clock : { ...clock, backlog });
 
 /** What to date again, now that the clock that was taken for `old` is known to be `clock`. */
-function revisionOf(old, clock, fromRelay) {
+function revisionOf(old, clock, fromRelay, sentAt) {
   // A relay that was slow from its first report on has misdated every heartbeat so far.
   const wasAlwaysSlow = fromRelay && old.known.seenAt === 0 && old.doubt?.hasGuessed === false;
   const heartbeatsEarlyBy = wasAlwaysSlow ? Math.max(0, -clock.known.errorMs) : 0;
-  return { clock, since: old.known.seenAt, heartbeatsEarlyBy };
+  // With sentAt, only what was dated in doubt can have been wrong.
+  const { seenAt: since } = (sentAt === null || old.doubt ? old : clock).known;
+  return { clock, since, heartbeatsEarlyBy };
 }
 
 /**
@@ -126,9 +83,9 @@ function revisionOf(old, clock, fromRelay) {
  * When what was dated earlier must be dated again, the last reading has a `revision`.
  */
 export function toReadings(reports, request, state = { clock: null, lastHeartbeat: null }) {
-  const { arrivedAt: now, fromRelay, timezone, isRelayRight } = request;
+  const { arrivedAt: now, fromRelay, timezone, isRelayRight, relayErrorMs } = request;
   const times = [];
-  const readings = reports.map(({ machineId, at, slots }) => {
+  const readings = reports.map(({ machineId, at, slots, cleanings }) => {
     const statedAt = toStatedInstant(at, request);
     if (statedAt !== null) times.push(statedAt);
     return {
@@ -137,7 +94,9 @@ export function toReadings(reports, request, state = { clock: null, lastHeartbea
       at: now,
       heartbeat: now,
       slots: slots ? slots.map((slot) => toSlotReading(slot, timezone)) : NONE,
-      cleanings: NONE,
+      cleanings: cleanings?.length
+        ? cleanings.map((cleaning) => toCleaning(cleaning, machineId, request))
+        : NONE,
       warnings: NONE,
       revision: null,
     };
@@ -145,21 +104,24 @@ export function toReadings(reports, request, state = { clock: null, lastHeartbea
 
   const sentAt = toInstant(request.sentAt, timezone, now);
   const old = state.clock ?? rightClock(state.lastHeartbeat ?? 0);
-  const { clock, isRevised } = observeClock(old, { sentAt, times, isRelayRight }, now);
-  state.clock = isSimplyRight(clock, now) ? null : clock;
+  const observed = observeClock(old, { sentAt, times, isRelayRight, relayErrorMs }, now);
+  const hasJumped = sentAt !== null && observed.isRevised;
+  const earlier = backlogOf(old, state.lastHeartbeat, times, hasJumped, now);
+  const followed =
+    earlier && followBacklog(earlier, observed.clock, readings, sentAt !== null, now);
+  const clock = withBacklog(observed.clock, followed?.backlog);
+  const kept = followed && isOver(clock, now) ? withBacklog(clock, undefined) : clock;
+  state.clock = isSimplyRight(kept, now) ? null : kept;
   if (sentAt !== null || times.length > 0) state.clockErrorMs = noticeableError(clock);
-  if (isRevised && state.lastHeartbeat !== null) {
-    readings.at(-1).revision = revisionOf(old, clock, fromRelay);
-  }
 
-  for (const reading of readings) reading.at = dateReport(reading.statedAt, clock, state, now);
-  if (readings.some(({ at }) => at === null)) dateStrays(readings, now);
-  readings.forEach((reading, index) => {
-    const { cleanings } = reports[index];
-    if (fromRelay) reading.heartbeat = reading.at;
-    if (!cleanings?.length) return;
-    reading.cleanings = toCleanings(cleanings, reading, clock, request);
-    for (const cleaning of reading.cleanings) cleaning.isGuess ||= hasStoodStill(old, clock);
-  });
+  if (observed.isRevised && state.lastHeartbeat !== null) {
+    readings.at(-1).revision = revisionOf(old, clock, fromRelay, sentAt);
+  } else if (followed?.runOf.size > 0 && hasCleanings(clock.backlog)) {
+    readings.at(-1).revision = { clock, since: earlier.since - 1, isOfBacklog: true };
+  }
+  dateReadings(readings, request, sentAt, clock, followed?.runOf, state);
+  if (hasStoodStill(old, clock)) {
+    for (const cleaning of readings.flatMap(({ cleanings }) => cleanings)) cleaning.isGuess = true;
+  }
   return readings;
 }

@@ -4,20 +4,23 @@ import { DAY, HOUR, MINUTE, SECOND } from '../time/units.js';
 //   known   {errorMs, since, seenAt}: how far ahead it is, and when that was first and last seen
 //   before  what was known until then, since a backlog may reach back past the change; or null
 //   doubt   {errorMs, since, seenAt, count, isLikely, hasGuessed}: an error not yet proved; or null
+//   backlog what has been delivered since a silence (see backlog.js), while more may come
 // Times are dated by a doubt only if it `isLikely`, which an old time alone never is, because a
 // backlog looks the same. `hasGuessed` says that some were, since the clock was last known.
 
 /** Two clocks this close are the same. */
-const SAME = 30 * SECOND;
+export const SAME = 30 * SECOND;
 /** A current report may have been this long on its way. */
 const LONGEST_DELAY = 2 * MINUTE;
 /** No true time is older. */
 export const FURTHEST_BACK = 730 * DAY;
+/** A clock that shows an earlier time was never set. */
+export const NEVER_SET_BEFORE = Date.UTC(2015, 0);
 /** How long after something happened a machine that is in touch reports it. */
 export const REPORTED_WITHIN = 15 * MINUTE;
 /** The same times after this long are a new day of a clock that restarts, and no longer a retry. */
 export const LONGEST_RETRY = 12 * HOUR;
-const STEADY_FOR = 45 * SECOND;
+export const STEADY_FOR = 45 * SECOND;
 
 /** Such a clock counts from a fixed date at each start, so it states the same times again. */
 export const isRestarting = (errorMs) => errorMs < -DAY;
@@ -30,12 +33,14 @@ export const rightClock = (seenAt) => ({
 });
 
 /** Whether `rightClock` says as much, so that nothing need be stored. */
-export const isSimplyRight = ({ known, before, doubt }, now) =>
-  known.errorMs === 0 && !doubt && (!before || now - known.since > DAY);
+export const isSimplyRight = ({ known, before, doubt, backlog }, now) =>
+  known.errorMs === 0 && !doubt && !backlog && (!before || now - known.since > DAY);
+
+export const likeliestError = ({ known, doubt }) => (doubt?.isLikely ? doubt : known).errorMs;
 
 /** The error worth telling people about, or 0. */
-export function noticeableError({ known, doubt }) {
-  const { errorMs } = doubt?.isLikely ? doubt : known;
+export function noticeableError(clock) {
+  const errorMs = likeliestError(clock);
   return Math.abs(errorMs) > LONGEST_DELAY ? errorMs : 0;
 }
 
@@ -71,11 +76,12 @@ function observeSentAt(clock, sentAt, now) {
 function witnessOf(times, { errorMs }, now) {
   const last = times.at(-1);
   if (times.length === 1 || isCurrent(last - errorMs, now)) return last;
+  if (isRestarting(errorMs) && isCurrent(last, now)) return last;
   const possible = times.filter((time) => isPossible(time - errorMs, now));
   const impossible = times.filter((time) => !isPossible(time - errorMs, now));
   const witnesses = impossible.length > 1 ? impossible : possible;
-  const fallsOnce = witnesses.filter((time, index) => time < witnesses[index - 1]).length === 1;
-  const hasRestarted = isRestarting(witnesses[0] - now) && fallsOnce && witnesses.length > 2;
+  const falls = witnesses.filter((time, index) => time < witnesses[index - 1]).length;
+  const hasRestarted = isRestarting(witnesses[0] - now) && 2 * falls < witnesses.length;
   return hasRestarted ? witnesses.at(-1) : Math.max(...witnesses);
 }
 
@@ -124,15 +130,20 @@ function observeAgreement(clock, stated, times, now) {
 
 /**
  * Learns from one request that arrived at `now`, and returns `{clock, isRevised}`. `times` are its
- * reports' own, in the order sent. With `isRevised`, what was dated since the old clock's
+ * reports' own, in the order sent. `isRelayRight` and `relayErrorMs` are what a relay's reports for
+ * other machines show of its clock. With `isRevised`, what was dated since the old clock's
  * `known.seenAt` should be dated again.
  */
-export function observeClock(clock, { sentAt = null, times, isRelayRight = false }, now) {
+export function observeClock(clock, request, now) {
+  const { sentAt = null, times, isRelayRight = false, relayErrorMs = 0 } = request;
   if (sentAt !== null) return observeSentAt(clock, sentAt, now);
   if (times.length === 0) return { clock, isRevised: false };
   const { known } = clock;
   const stated = witnessOf(times, known, now);
   if (isCurrent(stated - known.errorMs, now)) return observeAgreement(clock, stated, times, now);
+  if (relayErrorMs !== 0 && isCurrent(stated - relayErrorMs, now)) {
+    return changed(clock, relayErrorMs, clock.doubt?.since ?? now, now);
+  }
   const doubted = { ...clock, doubt: nextDoubt(clock, stated, now) };
   const { errorMs, since, isLikely } = doubted.doubt;
   if (isRelayRight && !isLikely && known.errorMs === 0) return { clock, isRevised: false };
@@ -146,34 +157,52 @@ export const hasStoodStill = ({ doubt: earlier }, { doubt }) =>
   Boolean(earlier && doubt?.isLikely) &&
   earlier.since + earlier.errorMs === doubt.since + doubt.errorMs;
 
-/** Each error that the clock may have had, likeliest first, with the stretch in which it had it. */
+/**
+ * Each error that the clock may have had, likeliest first, with the stretch in which it may have had
+ * it, and in `seen` the stretch in which it is known to have.
+ */
 function erasOf({ known, before, doubt }, now) {
   const after = (earlier) => (earlier?.seenAt ? earlier.seenAt - REPORTED_WITHIN : -Infinity);
-  // Unseen, a clock that restarts may have done so more than once.
-  const sureFrom = before && isRestarting(known.errorMs) ? known.since - REPORTED_WITHIN : 0;
-  const eras = [{ errorMs: known.errorMs, from: after(before), until: now, sureFrom }];
-  if (doubt?.isLikely) {
-    eras.unshift({ errorMs: doubt.errorMs, from: after(known), until: now, sureFrom: Infinity });
-  }
-  if (before) {
-    const until = Math.min(known.since, now);
-    eras.push({ errorMs: before.errorMs, from: after(before), until, sureFrom: 0 });
-  }
-  if (isRestarting(known.errorMs)) eras.push({ errorMs: 0, from: now, until: now, sureFrom: 0 });
+  const era = (errorMs, from, until, seen) => ({ errorMs, from, until, seen });
+  const eras = [era(known.errorMs, after(before), now, before && known)];
+  if (doubt?.isLikely) eras.unshift({ ...era(doubt.errorMs, after(known), now), isDoubted: true });
+  if (before) eras.push(era(before.errorMs, after(before), Math.min(known.since, now), before));
+  if (isRestarting(known.errorMs)) eras.push(era(0, now, now));
   return eras;
 }
 
-/**
- * The best `{at, timing}` for a time that arrived at `now`, or null if no error of the clock makes
- * it possible. `timing` is `stated`, `corrected`, or `estimated` when it is not certain.
- */
+/** Unseen, a clock that restarts may have done so more than once. */
+function isSureOf({ errorMs, seen, isDoubted }, at, { backlog }) {
+  if (!seen || !isRestarting(errorMs)) return !isDoubted;
+  if (backlog?.runs.length > 2) return at > seen.since + SAME && at <= seen.seenAt;
+  return at >= seen.since - REPORTED_WITHIN && at <= seen.seenAt + REPORTED_WITHIN;
+}
+
+/** After a restart, a time in a backlog that seems to lie before its silence is a later boot's. */
+function isOfLaterBoot({ errorMs }, stated, { known, doubt, backlog }) {
+  const silentFrom = backlog?.before?.seenAt;
+  const isUnchanged = errorMs === known.errorMs && known.since <= silentFrom && !doubt;
+  return isRestarting(errorMs) && !isUnchanged && stated - errorMs < silentFrom;
+}
+
+/** `timing` is `stated`, `corrected`, or `estimated` when the clock's error is not certain. */
+export const timeUnder = ({ errorMs, isSure }, stated, now) => ({
+  at: Math.min(stated - errorMs, now),
+  timing: !isSure ? 'estimated' : errorMs === 0 ? 'stated' : 'corrected',
+});
+
+/** The best `{at, timing}` for a time that arrived at `now`, or null if it cannot have been. */
 export function bestTime(clock, stated, now) {
-  const possible = erasOf(clock, now).filter((era) => isPossible(stated - era.errorMs, era.until));
+  const possible = erasOf(clock, now).filter(
+    (era) => isPossible(stated - era.errorMs, era.until) && !isOfLaterBoot(era, stated, clock),
+  );
   if (possible.length === 0) return null;
-  const fitting = possible.filter((era) => stated - era.errorMs >= era.from);
+  const fitsBy = (margin) => (era) => stated - era.errorMs >= era.from + margin;
+  const fitting = possible.filter(fitsBy(0));
   const rivals = fitting.length > 0 ? fitting : possible;
-  const [{ errorMs, sureFrom }] = rivals;
-  const at = Math.min(stated - errorMs, now);
-  const isSure = at >= sureFrom && rivals.every((era) => Math.abs(era.errorMs - errorMs) <= MINUTE);
-  return { at, timing: !isSure ? 'estimated' : errorMs === 0 ? 'stated' : 'corrected' };
+  const best = rivals.find(fitsBy(REPORTED_WITHIN)) ?? rivals[0];
+  const { errorMs } = best;
+  const agrees = (era) => Math.abs(era.errorMs - errorMs) <= MINUTE;
+  const isSure = isSureOf(best, stated - errorMs, clock) && rivals.every(agrees);
+  return timeUnder({ errorMs, isSure }, stated, now);
 }

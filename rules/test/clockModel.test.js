@@ -4,6 +4,7 @@ import { MonitoredMachine } from '../../memory/monitoredMachine.js';
 import { HOUR, MINUTE } from '../time/units.js';
 import { badClockStory, INTERVAL_HOURS } from './support/badClockStory.js';
 import { MACHINE, START } from './support/timeline.js';
+import { hasTwin, shuffledChanges } from './support/twinHistory.js';
 
 const SEEDS = Number(process.env.VMM_MODEL_SEEDS ?? 200);
 const FIRST_SEED = Number(process.env.VMM_MODEL_FIRST_SEED ?? 1);
@@ -46,17 +47,23 @@ function play({ requests, fromRelay }) {
   return { entry, moments };
 }
 
-function checkCleanings(story, entry, isKnowable) {
-  const stored = [...entry.cleanings.values()].sort((a, b) => a.durationMin - b.durationMin);
+/** Returns the cleanings at their true times, or where those cannot be known, as estimated. */
+function checkCleanings(story, entry) {
   const idOf = ({ durationMin, result }) => `${durationMin} ${result}`;
-  assert.deepEqual(stored.map(idOf), story.cleanings.map(idOf), 'each is stored once');
-  stored.forEach(({ at, timing }, index) => {
-    const error = Math.abs(at - story.cleanings[index].at);
+  const inOrder = (list) => [...list].sort((a, b) => idOf(a).localeCompare(idOf(b)) || a.at - b.at);
+  const [stored, made] = [inOrder(entry.cleanings.values()), inOrder(story.cleanings)];
+  assert.deepEqual(stored.map(idOf), made.map(idOf), 'each is stored once');
+  return stored.map(({ at, timing }, index) => {
+    const truth = made[index];
+    const isKnowable = story.isRight || (story.sendsSentAt && !hasTwin(story, truth));
+    const error = Math.abs(at - truth.at);
     const text = `cleaning ${index} is ${timing}, and off by ${error} ms`;
     // Without sentAt, 2 minutes of lag may be the network's.
     if (isKnowable) assert.ok(error <= MINUTE, text);
     else if (timing !== 'estimated') assert.ok(error <= (story.sendsSentAt ? 1 : 3) * MINUTE, text);
     if (story.isRight) assert.equal(timing, 'stated', text);
+    const { bringsUpTo } = story.requests.find((request) => request.bringsUpTo >= truth.at) ?? {};
+    return isKnowable ? truth : { ...truth, at: Math.min(at, bringsUpTo) };
   });
 }
 
@@ -73,6 +80,9 @@ function checkAlerts(story, moments) {
     );
     assert.ok(!open.includes('offline'));
     for (const [type, stretches] of truth) {
+      const hidden =
+        type === 'flavor_empty' ? shuffledChanges(story, moments[index - 2]?.at, at) : [];
+      if (hidden.some((setting) => setting.error === -setting.at)) continue;
       const text = `${type} at minute ${(at - START) / MINUTE}`;
       const isNear = (time) => type !== 'flavor_empty' && Math.abs(time - at) < 2 * MINUTE;
       const holds = stretches.some(({ from, until }) => from <= at && at < until);
@@ -81,7 +91,7 @@ function checkAlerts(story, moments) {
       // A deadline may pass while the cleaning that met it is still unsent.
       const isStart = ({ from }) => from > before - 2 * MINUTE && from < at + 2 * MINUTE;
       const isEnd = ({ at: cleanedAt }) => cleanedAt > before && cleanedAt <= at;
-      const mayMiss = type !== 'flavor_empty' && story.cleanings.some(isEnd);
+      const mayMiss = type === 'flavor_empty' ? hidden.length : story.cleanings.some(isEnd);
       assert.ok(count(type) <= stretches.filter(isStart).length + mayMiss, `alerts for ${text}`);
     }
   });
@@ -109,12 +119,9 @@ test(`${SEEDS} machines with bad clocks and networks lose and misdate nothing`, 
   for (let seed = FIRST_SEED; seed < FIRST_SEED + SEEDS; seed++) {
     const story = badClockStory(seed, START);
     const { entry, moments } = play(story);
-    // Even sentAt cannot tell on which side of an unseen change a time in that outage lies.
-    const isKnowable =
-      story.isRight || (story.sendsSentAt && !story.settings.some(({ isUnseen }) => isUnseen));
     try {
-      checkCleanings(story, entry, isKnowable);
-      if (!isKnowable) continue;
+      story.cleanings = checkCleanings(story, entry).sort((a, b) => a.at - b.at);
+      if (!story.isRight && !story.sendsSentAt) continue;
       checkAlerts(story, moments);
       checkPastProblems(story, entry, moments.at(-1).at);
     } catch (error) {

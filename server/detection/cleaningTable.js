@@ -1,5 +1,10 @@
 import { sql } from 'kysely';
-import { admitCleanings, cleaningKey, redateCleanings } from '../../rules/reports/cleanings.js';
+import {
+  admitCleanings,
+  cleaningKey,
+  keysOf,
+  redateCleanings,
+} from '../../rules/reports/cleanings.js';
 import { preparedForRows, preparedUpsert } from '../storage/prepared.js';
 import { markStale } from './staleFigures.js';
 
@@ -25,7 +30,7 @@ export async function keepNewCleanings(tx, readings, stateOf = () => ({ cleaning
   const withCleanings = readings.filter(({ cleanings }) => cleanings.length > 0);
   if (withCleanings.length === 0) return;
   const cleaningsOf = ({ cleanings }) => cleanings;
-  const found = await selectByKeys(tx, withCleanings.flatMap(cleaningsOf));
+  const found = await selectByKeys(tx, withCleanings.flatMap(cleaningsOf).flatMap(keysOf));
   const stored = new Map(found.map((cleaning) => [cleaningKey(cleaning), cleaning]));
   const toWrite = withCleanings.flatMap((reading) =>
     admitCleanings(reading, stored, stateOf(reading.machineId)),
@@ -34,18 +39,19 @@ export async function keepNewCleanings(tx, readings, stateOf = () => ({ cleaning
   await markStale(tx, withCleanings.flatMap(cleaningsOf));
 }
 
-/** The time of the last cleaning that counts for the machine's present account, or null. */
-export async function lastCleanedAt({ db }, { id, accountSince }) {
-  const last = await db
+const selectCounted = ({ db }, { id, accountSince }) =>
+  db
     .selectFrom('cleanings')
     .select('at')
     .where('machineId', '=', id)
     .where('at', '>=', accountSince)
     .where('result', '=', 'complete')
-    .where('withdrawnAt', 'is', null)
-    .orderBy('at', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+    .where('withdrawnAt', 'is', null);
+
+/** The time of the last cleaning that counts for the machine's present account, or null. */
+export async function lastCleanedAt(tx, machine, before = Number.MAX_SAFE_INTEGER) {
+  const earlier = selectCounted(tx, machine).where('at', '<', before);
+  const last = await earlier.orderBy('at', 'desc').limit(1).executeTakeFirst();
   return last?.at ?? null;
 }
 
@@ -55,13 +61,14 @@ export async function reviseCleanings(tx, machine, revision) {
   const isCovered = (eb) =>
     eb('receivedAt', '>=', revision.since).or('lastSentAt', '>=', revision.since);
   const covered = ofMachine(tx.db.selectFrom('cleanings')).selectAll().where(isCovered);
-  const { moved, doubles } = redateCleanings(await covered.execute(), revision);
-  if (moved.length === 0) return;
+  const { moved, doubles, changedFrom } = redateCleanings(await covered.execute(), revision);
+  if (changedFrom === Infinity) return;
   await upsertCleanings(tx, moved);
   for (const { id } of doubles) {
     await ofMachine(tx.db.deleteFrom('cleanings')).where('id', '=', id).execute();
   }
-  const earliest = ({ machineId, at, wasAt }) => ({ machineId, at: Math.min(at, wasAt) });
-  await markStale(tx, moved.map(earliest));
-  Object.assign(revision, { moved, lastCleanedAt: await lastCleanedAt(tx, machine) });
+  await markStale(tx, [{ machineId: machine.id, at: changedFrom }]);
+  const from = (await lastCleanedAt(tx, machine, changedFrom)) ?? changedFrom;
+  const counted = await selectCounted(tx, machine).where('at', '>=', from).orderBy('at').execute();
+  Object.assign(revision, { changedFrom, cleanedAt: counted.map(({ at }) => at) });
 }

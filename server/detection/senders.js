@@ -66,6 +66,14 @@ export async function loadFormerZones(tx, submissions, loaded) {
   }
 }
 
+/** The error of a relay's clock, if that has been proved for another machine in this request. */
+function provedError(byMachine, relay) {
+  for (const { state } of byMachine.keys()) {
+    if (state.relay === relay && state.clock?.known.errorMs) return state.clock.known.errorMs;
+  }
+  return 0;
+}
+
 /**
  * Turns a submission into `{each, received, readings}` for each of the `loaded` machines that it
  * concerns. A report that its sender may not give gets a `fault`.
@@ -79,6 +87,7 @@ export function readSubmission({ sender, received }, loaded, now) {
     !fault &&
     isCurrent(toInstant(report.at, loaded.get(report.machineId).machine.timezone, now), now);
   const isRelayRight = fromRelay && received.some(showsNow);
+  const relayErrorMs = fromRelay && !isRelayRight ? provedError(byMachine, relay) : 0;
 
   const requests = [];
   byMachine.forEach((own, each) => {
@@ -90,7 +99,15 @@ export function readSubmission({ sender, received }, loaded, now) {
     if (own.length === 0) return requests.push({ each, received: own, readings: [] });
     // Another sender has another clock.
     if (state.relay !== relay) Object.assign(state, { relay, clock: null, clockErrorMs: 0 });
-    const request = { arrivedAt: now, fromRelay, timezone, formerPlacements, sentAt, isRelayRight };
+    const request = {
+      arrivedAt: now,
+      fromRelay,
+      timezone,
+      formerPlacements,
+      sentAt,
+      isRelayRight,
+      relayErrorMs,
+    };
     const reports = own.map(({ report }) => report);
     requests.push({ each, received: own, readings: toReadings(reports, request, state) });
   });

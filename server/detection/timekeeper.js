@@ -1,5 +1,5 @@
 import { OFFLINE_AFTER } from '../../rules/detection/connectivity.js';
-import { NEVER_SET_BEFORE } from '../../rules/reports/readings.js';
+import { NEVER_SET_BEFORE } from '../../rules/reports/senderClock.js';
 import { toIso } from '../../rules/time/units.js';
 import { LARGEST_SKEW } from '../clock.js';
 import { unavailable } from '../errors.js';

@@ -87,6 +87,77 @@ for (const [sender, send] of SENDERS) {
     assert.ok(!(await typesOf(world)).includes('cleaning_overdue'));
   });
 
+  for (const [ending, errorAfter] of [
+    ['runs on from 1970', (bootedAt) => -bootedAt],
+    ['is set again', () => 0],
+  ]) {
+    for (const [hasSentAt, partSize] of [
+      [true, 1000],
+      [true, 1],
+      [false, 1000],
+      [false, 6],
+    ]) {
+      const how = `${hasSentAt ? 'with' : 'without'} sentAt, in parts of ${partSize}`;
+      test(`three boots of ${sender} in one outage keep their cleanings, ${how}, if its clock ${ending}`, async (t) => {
+        const world = await startWorld(t);
+        await send(world, { at: world.at() });
+        const boots = [1, 2, 3].map((day) => world.clock.now() + day * DAY - HOUR);
+        const backlog = boots.flatMap(() =>
+          [0, 11, 25, 40, 55].map((minute) => ({
+            at: toIso(minute * MINUTE),
+            cleanings: minute === 11 ? complete(toIso(10 * MINUTE)) : [],
+          })),
+        );
+        world.clock.advance(3 * DAY);
+        const stated = () => world.at(errorAfter(boots[2]));
+        const deliver = (reports) =>
+          send(
+            world,
+            reports.map((report) => ({ ...report, sentAt: hasSentAt ? stated() : null })),
+          );
+        backlog.push({ at: stated() });
+        while (backlog.length > 0) {
+          const part = backlog.splice(0, partSize);
+          await deliver(part);
+          await deliver(part);
+        }
+        await every(world, MINUTE, 3 * MINUTE, () => deliver([{ at: stated() }]));
+
+        const cleanings = await cleaningsOf(world);
+        const isExact = ending === 'runs on from 1970';
+        assert.deepEqual(
+          cleanings.map(({ timeEstimated }) => timeEstimated),
+          [true, true, !isExact],
+        );
+        const truth = boots.map((bootedAt) => bootedAt + 10 * MINUTE);
+        const errors = cleanings.map(({ at }, index) => Math.abs(Date.parse(at) - truth[index]));
+        assert.ok(Math.max(...errors) < (isExact ? HOUR : DAY), String(errors));
+        if (isExact) assert.equal(errors[2], 0);
+      });
+    }
+  }
+
+  for (const jump of [-3 * HOUR, 3 * HOUR]) {
+    test(`sentAt from ${sender} dates both sides of a jump of ${jump / HOUR} hours in an outage`, async (t) => {
+      const world = await startWorld(t);
+      await send(world, { at: world.at(), sentAt: world.at() });
+      const cleanedAt = [world.at(4 * HOUR), world.at(6 * HOUR)];
+      const backlog = Array.from({ length: 60 }, (_, index) => {
+        const after = (index + 1) * 10 * MINUTE;
+        const at = world.at(after + (after > 5 * HOUR ? jump : 0));
+        return { at, cleanings: cleanedAt.includes(world.at(after)) ? complete(at) : [] };
+      });
+      world.clock.advance(10 * HOUR);
+      while (backlog.length > 0) {
+        const part = backlog.splice(0, 7).map((report) => ({ ...report, sentAt: world.at(jump) }));
+        await send(world, part);
+        world.clock.advance(20_000);
+      }
+      assert.deepEqual(await timesOf(world), cleanedAt);
+      assert.ok((await cleaningsOf(world)).every(({ timeEstimated }) => !timeEstimated));
+    });
+  }
+
   test(`the same 1970 request from ${sender} is a retry within hours, and a new day later`, async (t) => {
     const world = await startWorld(t);
     const report = { at: toIso(11 * MINUTE), cleanings: complete(toIso(10 * MINUTE)) };
@@ -180,6 +251,17 @@ for (const [sender, send] of SENDERS) {
   });
 }
 
+test('cleanings at the same time in 1970 that differ in duration are each kept, once', async (t) => {
+  const world = await startWorld(t);
+  const reports = [12, 14, 11].map((durationMin) => ({
+    at: toIso(30 * MINUTE),
+    cleanings: [{ at: toIso(10 * MINUTE), durationMin, result: 'complete' }],
+  }));
+  await every(world, MINUTE, 3 * MINUTE, () => sendOwn(world, reports));
+  const durations = (await cleaningsOf(world)).map(({ durationMin }) => durationMin);
+  assert.deepEqual(durations.sort(), [11, 12, 14]);
+});
+
 test('a complete run and an aborted one with the same time are both kept, once', async (t) => {
   const world = await startWorld(t);
   const run = (result) => ({ at: world.at(-HOUR), result });
@@ -214,6 +296,27 @@ for (const slowBy of [11 * MINUTE, 9.5 * MINUTE]) {
     assert.equal((await detail(world)).status.online, false);
   });
 }
+
+test('a machine that joins a relay which is known to be slow raises no alert', async (t) => {
+  const world = await startWorld(t, { machines: [machineId, 'New', 'Dead'] });
+  const heard = (id, ago = 0) => ({ machineId: id, at: world.at(-11 * MINUTE - ago) });
+  await world.report({ machineId, at: world.at() });
+  await every(world, MINUTE, 3 * MINUTE, () => world.report(heard(machineId)));
+  await every(world, MINUTE, 15 * MINUTE, (passed) =>
+    world.report([heard('New'), heard('Dead', HOUR + passed), heard(machineId)]),
+  );
+  assert.deepEqual(
+    (await world.phone.alerts()).map((alert) => alert.machineId),
+    ['Dead'],
+  );
+});
+
+test('with sentAt, a relay that is slow from its first report raises no alert', async (t) => {
+  const world = await startWorld(t);
+  const at = () => world.at(-11 * MINUTE);
+  await every(world, MINUTE, 15 * MINUTE, () => sendByRelay(world, { at: at(), sentAt: at() }));
+  assert.deepEqual([(await detail(world)).status.online, await typesOf(world)], [true, []]);
+});
 
 test('an old heartbeat among current ones is no sign of a slow relay', async (t) => {
   const world = await startWorld(t, { machines: [machineId, 'Other'] });
