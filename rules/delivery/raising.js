@@ -7,6 +7,8 @@ import { MINUTE } from '../time/units.js';
 import { firstHold, toCandidate } from './holds.js';
 
 const GROUPING_WINDOW = MINUTE;
+/** How long an alert waits for the next part of a backlog, and for all of them. */
+const [NEXT_PART_WITHIN, LONGEST_GATHERING] = [3 * MINUTE, 10 * MINUTE];
 /** An alert that ended longer ago than this has no bearing on a new one. */
 export const RAISING_MEMORY = STEADY_AFTER;
 
@@ -29,6 +31,15 @@ const newAlert = (id, { userId, machine }, { type, at }) => ({
 
 const gathers = (alert, { type, at }) =>
   isFlavorType(type) && isFlavorType(alert.type) && at < alert.ringAt && alert.toldAt === null;
+
+/** While a backlog is behind, its next part may show that the slot was refilled long ago. */
+function awaitBacklog(alert, change) {
+  if (alert.resolvedAt !== null || !gathers(alert, change)) return alert;
+  const ringAt = change.isBehind
+    ? Math.min(change.at + NEXT_PART_WITHIN, alert.createdAt + LONGEST_GATHERING)
+    : Math.max(change.at, alert.createdAt + GROUPING_WINDOW);
+  return ringAt === alert.ringAt ? alert : { ...alert, ringAt };
+}
 
 function addMember(alert, { problem, at }, { onset, follows }, recipient) {
   const { machine, preferences } = recipient;
@@ -90,7 +101,8 @@ function endMember(alert, { problem: { id, endedBy }, at }) {
 export function applyChanges(recent, changes, recipient, nextId) {
   let alerts = recent;
   for (const change of changes) {
-    alerts = alerts.map((alert) => (change.raised ? outrank : endMember)(alert, change));
+    const follow = change.raised ? outrank : 'isBehind' in change ? awaitBacklog : endMember;
+    alerts = alerts.map((alert) => follow(alert, change));
     if (!change.raised) continue;
     const open = alerts.find((alert) => gathers(alert, change));
     const others = alerts.filter((alert) => alert !== open);

@@ -1,3 +1,4 @@
+import { isCurrent } from '../reports/senderClock.js';
 import { neverTaken, unusedSlots } from '../reports/slotReadings.js';
 import { MINUTE } from '../time/units.js';
 import { applyReadings } from './applyReadings.js';
@@ -38,6 +39,9 @@ function forgetTheFuture(state, now) {
   state.clock = null;
 }
 
+const isBehind = ({ takenAt }, readings, now) =>
+  ![...takenAt, ...readings.map(({ at }) => at)].some((at) => isCurrent(at, now));
+
 /**
  * The one step of change detection: passes the machine's deadlines up to `now`, then applies the
  * readings of one request. Updates `state` in place.
@@ -55,6 +59,7 @@ export function monitorMachine(state, readings, context, outcome = emptyOutcome(
   if (readings.length > 0) {
     applyReadings(book, readings, context);
     evaluate(book, now, context);
+    if (state.clock?.backlog) book.noteBacklog(isBehind(state, readings, now), now);
   }
   if (outcome.changed) state.updatedAt = now;
   return outcome;

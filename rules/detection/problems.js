@@ -1,4 +1,4 @@
-import { TYPES, worthTelling } from '../alertTypes.js';
+import { isFlavorType, TYPES, worthTelling } from '../alertTypes.js';
 
 const isSameKind = (a) => (b) => a.type === b.type && a.slot === b.slot;
 
@@ -122,6 +122,12 @@ export class ProblemBook {
     outcome.changed = true;
     this.#opened = [];
     this.#ended = [];
+  }
+
+  /** Tells the alerts of open flavor problems whether a backlog is still short of the present. */
+  noteBacklog(isBehind, at) {
+    const problem = this.state.problems.find(({ type }) => isFlavorType(type));
+    if (problem) this.outcome.changes.push({ ...toChange(false, problem, at), isBehind });
   }
 
   #keepPast(problem) {

@@ -5,10 +5,10 @@ import { preparedForList, preparedUpsert } from '../storage/prepared.js';
 
 const upsertAlerts = preparedUpsert('alerts', {
   key: ['id'],
-  fixed: ['userId', 'machineId', 'createdAt', 'ringAt', 'silentRelay'],
+  fixed: ['userId', 'machineId', 'createdAt', 'silentRelay'],
   changing: [
     ...['version', 'type', 'severity', 'message', 'conditionKey', 'members', 'eventId'],
-    ...['resolvedAt', 'endedBy', 'read', 'cleared'],
+    ...['ringAt', 'resolvedAt', 'endedBy', 'read', 'cleared'],
     ...['stage', 'reason', 'heldBack', 'toldAt', 'toldBy', 'leadId', 'failedChannel'],
   ],
 });

@@ -262,6 +262,31 @@ test('cleanings at the same time in 1970 that differ in duration are each kept, 
   assert.deepEqual(durations.sort(), [11, 12, 14]);
 });
 
+test('a slow backlog rings for an empty slot only once no later part has refilled it', async (t) => {
+  for (const [lastLevel, expected] of [
+    [80, []],
+    [0, ['flavor_empty']],
+  ]) {
+    const world = await startWorld(t);
+    await sendOwn(world, { at: world.at(), slots: level(80) });
+    await world.pass(5 * HOUR);
+    await world.phone.ring();
+    const rung = [];
+    for (const [ago, quantityPct] of [
+      [4 * HOUR, 0],
+      [3 * HOUR, 0],
+      [HOUR, 0],
+      [0, lastLevel],
+    ]) {
+      assert.deepEqual(rung, []);
+      await sendOwn(world, { at: world.at(-ago), slots: level(quantityPct) });
+      await world.pass(ago === 0 ? 0 : 2 * MINUTE);
+      rung.push(...(await world.phone.ring()).map(({ type }) => type));
+    }
+    assert.deepEqual(rung, expected);
+  }
+});
+
 test('a complete run and an aborted one with the same time are both kept, once', async (t) => {
   const world = await startWorld(t);
   const run = (result) => ({ at: world.at(-HOUR), result });
