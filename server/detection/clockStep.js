@@ -17,6 +17,7 @@ const PASSING = {
 
 const LASTING = {
   alerts: ['createdAt', 'resolvedAt', 'toldAt'],
+  claims: ['startedAt', 'endedAt'],
   cleanings: ['at', 'receivedAt', 'lastSentAt'],
   machineStates: ['firstHeartbeat', 'lastHeartbeat', 'onlineSince', 'lastCleanedAt', 'updatedAt'],
   problems: ['endedAt'],
@@ -47,6 +48,22 @@ const findJump = ({ db, now }, step) =>
     .where(sql`"endedAt" - "startedAt"`, '>=', step - LAPSE)
     .executeTakeFirst();
 
+/** A claim whose time only seemed to be up holds again, unless the machine was claimed since. */
+async function restoreClaims({ db, now }) {
+  const later = db
+    .selectFrom('claims as later')
+    .select('later.id')
+    .whereRef('later.machineId', '=', sql.ref('claims.machineId'))
+    .whereRef('later.startedAt', '>', sql.ref('claims.startedAt'));
+  await db
+    .updateTable('claims')
+    .set({ endedAt: null, endedBy: null })
+    .where('endedBy', '=', 'expired')
+    .where('endedAt', '>', now)
+    .where((eb) => eb.not(eb.exists(later)))
+    .execute();
+}
+
 async function undoJump(tx, { startedAt, endedAt }, step) {
   const { db, now, version } = tx;
   await db.deleteFrom('downtimes').where('startedAt', '>=', startedAt).execute();
@@ -65,6 +82,7 @@ async function undoJump(tx, { startedAt, endedAt }, step) {
     .where('quirks', 'is not', null)
     .execute();
   await putBack(tx, 'problems', 'startedAt', step).where('type', 'in', SEEN_TO_START).execute();
+  await restoreClaims(tx);
   await putAllBack(tx, LASTING, step);
   await db
     .updateTable('problems')

@@ -261,3 +261,21 @@ test('a pause that a fast clock ran past holds again, and alerts at its true end
     ['flavor_empty'],
   );
 });
+
+test('a claim that a fast clock ran past holds again, for its true 8 hours', async (t) => {
+  const { world } = await startFleet(t);
+  const claimOf = async () => (await world.phone.get('/machines/M1')).claim;
+  await world.report({ machineId: 'M1', slots: level(0) });
+  const { claim } = await world.phone.call('PUT', '/machines/M1/claim');
+  for (const [step, expected] of [
+    [9 * HOUR, null],
+    [-9 * HOUR, claim],
+  ]) {
+    world.clock.step(step);
+    await world.report({ machineId: 'M1' });
+    await world.pass(0);
+    assert.deepEqual(await claimOf(), expected);
+  }
+  await world.pass(8 * HOUR, ['M1']);
+  assert.equal(await claimOf(), null);
+});
