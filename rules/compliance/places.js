@@ -52,13 +52,16 @@ export function countMachines(places, span) {
 
 /** The places of up to `size` machines after the one that `cursor` names. */
 export function pageOfPlaces(places, size, cursor) {
-  const ids = [...new Set(places.map(({ machineId }) => machineId))];
+  const ids = places
+    .map(({ machineId }) => machineId)
+    .filter((id, index, all) => id !== all[index - 1]);
   // The machine at the cursor may have left the list since.
-  const after = ids.indexOf(cursor) + 1 || ids.filter((id) => id < cursor).length;
-  const own = new Set(ids.slice(after, after + size));
-  const done = after + own.size;
+  const after = ids.indexOf(cursor) + 1 || (cursor ? ids.filter((id) => id < cursor).length : 0);
+  const done = Math.min(after + size, ids.length);
+  const startOf = (id) =>
+    id === undefined ? places.length : places.findIndex(({ machineId }) => machineId === id);
   return {
-    places: places.filter(({ machineId }) => own.has(machineId)),
+    places: places.slice(startOf(ids[after]), startOf(ids[done])),
     done,
     total: ids.length,
     nextCursor: done < ids.length ? ids[done - 1] : null,

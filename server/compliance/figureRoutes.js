@@ -1,24 +1,35 @@
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MOST_FIGURE_DAYS } from '../../rules/compliance/cleaningLog.js';
 import { toDay } from '../../rules/time/days.js';
 import { summaryRange } from '../../rules/compliance/figureRequests.js';
 import { TODAY } from '../../rules/compliance/span.js';
 import { PERIODS, sumByAccount, sumByStore } from '../../rules/compliance/summaries.js';
 import { boolean, input, listOf, oneOf, record, replies } from '../http/schemas.js';
+import { takingTurns } from '../takingTurns.js';
 import { sumFigures } from './figures.js';
 import { checkedDays, requestedScope } from './requests.js';
 import { date, FILTERS, storeCounts, summary } from './schemas.js';
+import { slicesOf } from './steps.js';
 
-async function* toJsonChunks(lists) {
+const STORES_A_STEP = 2048;
+
+/** Yields the JSON of `fields`, and of one more whose items come as `lists`. */
+async function* jsonParts(fields, name, lists) {
+  const giveWay = takingTurns();
+  const ending = ']}';
   let separator = '';
-  yield '{"summaries":[';
-  for (const summaries of lists) {
-    yield separator + JSON.stringify(summaries).slice(1, -1);
+  yield JSON.stringify({ ...fields, [name]: [] }).slice(0, -ending.length);
+  for await (const items of lists) {
+    yield separator + JSON.stringify(items).slice(1, -1);
     separator = ',';
-    await nextTurn();
+    await giveWay();
   }
-  yield ']}';
+  yield ending;
+}
+
+function sendJson(reply, parts) {
+  reply.type('application/json');
+  return Readable.from(parts, { objectMode: false });
 }
 
 export default function figureRoutes(app, { database, engine }) {
@@ -34,8 +45,7 @@ export default function figureRoutes(app, { database, engine }) {
     const range = summaryRange(request.query);
     const days = range ? checkedDays(range, MOST_FIGURE_DAYS) : TODAY;
     const lists = await sumFor(request, sumByAccount(days, request.query));
-    reply.type('application/json');
-    return Readable.from(toJsonChunks(lists), { objectMode: false });
+    return sendJson(reply, jsonParts({}, 'summaries', lists));
   });
 
   const periods = listOf(record({ from: date, to: date }));
@@ -47,7 +57,9 @@ export default function figureRoutes(app, { database, engine }) {
     ]),
     response: replies({ 200: record({ periods, stores: listOf(storeCounts) }) }),
   };
-  app.get('/compliance/stores', { schema: stores }, (request) =>
-    sumFor(request, sumByStore(request.query.period, toDay(request.query.date))),
-  );
+  app.get('/compliance/stores', { schema: stores }, async (request, reply) => {
+    const sum = sumByStore(request.query.period, toDay(request.query.date));
+    const { stores: all, ...rest } = await sumFor(request, sum);
+    return sendJson(reply, jsonParts(rest, 'stores', slicesOf(all, STORES_A_STEP)));
+  });
 }

@@ -9,7 +9,7 @@ import { input, listOf, machineId, record, replies, string, time } from '../http
 import { logCsv } from './csvFiles.js';
 import { logsOf } from './logs.js';
 import { loadSpan } from './pasts.js';
-import { findPlaces, firstKnownAt } from './places.js';
+import { findPages, firstKnownAt } from './places.js';
 import { checkedDays, requestedScope, sendCsv } from './requests.js';
 import { csvFile, date, FILTERS, log, name, paging } from './schemas.js';
 import { gather } from './steps.js';
@@ -28,18 +28,19 @@ const sendLogs = (reply, { from, to }, lists) =>
 const withMachines = async ({ lists, ...rest }) => ({ machines: await gather(lists), ...rest });
 
 export default function logRoutes(app, { database, engine }) {
-  async function find(scope, days) {
+  async function find(scope, days, isWanted = () => true) {
     const span = await loadSpan(database, days, await engine.catchUp());
     const columns = [firstKnownAt(timesAround(days, span.now).since)];
-    return { span, places: await findPlaces(database, scope, span, columns) };
+    const places = [];
+    for await (const page of findPages(database, scope, span, columns)) {
+      places.push(...page.filter((place) => isWanted(place, span)));
+    }
+    return { span, places };
   }
 
   /** For an export, which leaves out machines that came later. */
-  async function findExported(request) {
-    const days = checkedDays(request.query, LOG_LIMITS.days);
-    const { span, places } = await find(requestedScope(request), days);
-    return { span, places: places.filter((place) => wasThere(place, span)) };
-  }
+  const findExported = (request) =>
+    find(requestedScope(request), checkedDays(request.query, LOG_LIMITS.days), wasThere);
 
   /** A page's `lists` of logs, which are read as they are taken, and its other fields. */
   function openPage({ span, places: inScope }, size, cursor) {

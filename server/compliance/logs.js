@@ -54,18 +54,24 @@ async function readPasts(database, step, span) {
 export const pastsOf = (database, places, span) =>
   readAhead(stepsOf(places, span), (step) => readPasts(database, step, span));
 
+const storesOf = (places) => new Set(places.map(({ storeId }) => storeId));
+
+function inStoresOf(places, others) {
+  const stores = storesOf(places);
+  return others.filter(({ storeId }) => stores.has(storeId));
+}
+
 /**
  * Yields the logs of `places`, a few at a time. `inScope` are all the places that the reader is
  * getting, if these are only a page. `daysOf(places)` may leave out a machine's empty days.
  * With `hasWholeStores`, no store has other machines to count.
  */
 export async function* logsOf(database, places, span, options = {}) {
-  const { inScope = places, daysOf, hasWholeStores } = options;
-  const covered = countMachines(inScope, span);
+  const { inScope, daysOf, hasWholeStores } = options;
+  const covered = countMachines(inScope ? inStoresOf(places, inScope) : places, span);
   const inStore = hasWholeStores ? covered : new Map();
   async function countNewStores(step) {
-    const ids = new Set(step.flat().map(({ storeId }) => storeId));
-    const uncounted = [...ids].filter((id) => !inStore.has(id));
+    const uncounted = [...storesOf(step.flat())].filter((id) => !inStore.has(id));
     for (const [id, count] of await countStoreMachines(database, uncounted, span)) {
       inStore.set(id, count);
     }

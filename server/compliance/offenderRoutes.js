@@ -13,9 +13,10 @@ import { offendersCsv } from './csvFiles.js';
 import { sumFigures } from './figures.js';
 import { pastsOf } from './logs.js';
 import { loadSpan } from './pasts.js';
-import { findPlaces } from './places.js';
+import { findPages } from './places.js';
 import { requestedScope, sendCsv } from './requests.js';
 import { csvFile, FILTERS, name, offence, offender } from './schemas.js';
+import { gather } from './steps.js';
 
 const days = { type: 'integer', enum: OFFENDER_DAYS };
 const ranking = input({
@@ -56,7 +57,7 @@ export default function offenderRoutes(app, { database, engine }) {
     const fault = offencesFault(request.query);
     if (fault) throw invalidInput(fault);
     const span = await loadSpan(database, offenderDays(request.query), await engine.catchUp());
-    const found = await findPlaces(database, requestedScope(request), span, ['storeNumber']);
+    const found = await gather(findPages(database, requestedScope(request), span, ['storeNumber']));
     const lists = [];
     for await (const machines of pastsOf(database, found, span)) {
       lists.push(machines.flatMap(({ past, places }) => offencesOf(past, places, span)));

@@ -82,8 +82,6 @@ export async function* findPages(database, scope, span, columns) {
   yield* slicesOf(selectPlaces(candidates, span, search), PAGE_SIZE);
 }
 
-export const findPlaces = (...args) => gather(findPages(...args));
-
 const selectInStores = preparedForList((db, ids, param) =>
   db
     .selectFrom('placements')
