@@ -13,38 +13,45 @@ export const unusedSlots = () =>
     parLevelPct: DEFAULT_PAR_PCT,
   }));
 
-export const neverTaken = () => new Array(SLOT_COUNT * FIELD_COUNT).fill(null);
+const NEVER = -Infinity;
+export const neverTaken = () => new Array(SLOT_COUNT * FIELD_COUNT).fill(NEVER);
 
 /** Whether what the slot holds is known from later than `at`. */
 export function isLateFor({ takenAt }, slot, at) {
   const first = (slot - 1) * FIELD_COUNT;
-  return [FLAVOR, EXPIRY].some((field) => at < (takenAt[first + field] ?? at));
+  return at < takenAt[first + FLAVOR] || at < takenAt[first + EXPIRY];
+}
+
+function takes(takenAt, index, value, at) {
+  if (value === undefined || at < takenAt[index]) return false;
+  takenAt[index] = at;
+  return true;
 }
 
 /** Applies what is not older than the value held, and returns whether the slot changed. */
 export function applySlotReading({ slots, takenAt }, reading, at) {
   const slot = slots[reading.slot - 1];
   const first = (reading.slot - 1) * FIELD_COUNT;
-  const isNewest = (field) => takenAt[first + field] === null || at >= takenAt[first + field];
-  const takes = (field, value) => {
-    if (value === undefined || !isNewest(field)) return false;
-    takenAt[first + field] = at;
-    return true;
-  };
+  const [flavor, quantity, expiry] = [first + FLAVOR, first + QUANTITY, first + EXPIRY];
 
   const { flavorName, quantityPct, expiresAt, parLevelPct } = slot;
   const isOtherFlavor = reading.flavorName !== undefined && reading.flavorName !== flavorName;
-  if (isOtherFlavor && !isNewest(FLAVOR)) return false;
+  if (isOtherFlavor && at < takenAt[flavor]) return false;
 
-  if (takes(FLAVOR, reading.flavorName)) slot.flavorName = reading.flavorName;
-  if (isOtherFlavor && isNewest(EXPIRY)) slot.expiresAt = takenAt[first + EXPIRY] = null;
-  if (isOtherFlavor && slot.flavorName === null && takes(QUANTITY, null)) slot.quantityPct = null;
-  if (takes(QUANTITY, reading.quantityPct)) slot.quantityPct = reading.quantityPct;
+  if (takes(takenAt, flavor, reading.flavorName, at) && isOtherFlavor) {
+    slot.flavorName = reading.flavorName;
+    if (at >= takenAt[expiry]) [slot.expiresAt, takenAt[expiry]] = [null, NEVER];
+    if (slot.flavorName === null && takes(takenAt, quantity, null, at)) slot.quantityPct = null;
+  }
+  if (takes(takenAt, quantity, reading.quantityPct, at)) slot.quantityPct = reading.quantityPct;
   // A late date that names no flavor may be that of the flavor before.
   const mayBeOtherFlavor =
-    reading.flavorName === undefined && takenAt[first + EXPIRY] === null && !isNewest(FLAVOR);
-  if (!mayBeOtherFlavor && takes(EXPIRY, reading.expiresAt)) slot.expiresAt = reading.expiresAt;
-  if (takes(PAR, reading.parLevelPct)) slot.parLevelPct = reading.parLevelPct ?? DEFAULT_PAR_PCT;
+    reading.flavorName === undefined && takenAt[expiry] === NEVER && at < takenAt[flavor];
+  const takesExpiry = !mayBeOtherFlavor && takes(takenAt, expiry, reading.expiresAt, at);
+  if (takesExpiry && reading.expiresAt !== slot.expiresAt) slot.expiresAt = reading.expiresAt;
+  if (takes(takenAt, first + PAR, reading.parLevelPct, at)) {
+    slot.parLevelPct = reading.parLevelPct ?? DEFAULT_PAR_PCT;
+  }
 
   return (
     isOtherFlavor ||

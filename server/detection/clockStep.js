@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { retractTheFuture } from '../../rules/detection/interventions.js';
 import { interveneIn } from './detect.js';
 import { LAPSE, updateService } from './downtime.js';
+import { forgetMachines } from './machineCache.js';
 import { markStale } from './staleFigures.js';
 
 // When the server's clock steps back, either it was fast or it is now slow. Only when a jump forward
@@ -101,6 +102,7 @@ async function undoJump(tx, { startedAt, endedAt }, step) {
 /** Follows the server's clock, which has gone back by `step` since the service was last alive. */
 export async function followStepBack(tx, step) {
   const { db, now, service } = tx;
+  forgetMachines(tx);
   const jump = await findJump(tx, step);
   const steppedBackFrom = jump ? null : Math.max(service.aliveAt, service.steppedBackFrom);
   await updateService(tx, { aliveAt: now, graces: null, steppedBackFrom });

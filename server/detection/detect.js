@@ -4,6 +4,7 @@ import { emptyOutcome } from '../../rules/detection/problems.js';
 import { alertUsers } from '../alerts/raising.js';
 import { keepNewCleanings, reviseCleanings } from './cleaningTable.js';
 import { gracesOf, gracesOnceResumed, isAway } from './downtime.js';
+import { loadThroughCache } from './machineCache.js';
 import { saveProblems } from './problemTable.js';
 import { findSilentRelays, noteRelaysHeard } from './relaySilence.js';
 import { gatherWarnings, loadFormerZones, readSubmission } from './senders.js';
@@ -43,7 +44,7 @@ export async function detect(tx, submissions, dueIds) {
   const { now } = tx;
   const ids = new Set(dueIds);
   for (const { machineIds } of submissions) for (const id of machineIds) ids.add(id);
-  const loaded = new Map((await loadMachines(tx, [...ids])).map((each) => [each.machine.id, each]));
+  const loaded = await loadThroughCache(tx, ids);
 
   const sent = submissions.filter(({ sender }) => sender);
   await noteRelaysHeard(
@@ -60,7 +61,8 @@ export async function detect(tx, submissions, dueIds) {
 
   const [monitored, graces] = [[], gracesOf(tx)];
   const monitor = (each, own) => {
-    if (!each.outcome) monitored.push(Object.assign(each, { outcome: emptyOutcome() }));
+    if (!each.outcome) monitored.push(each);
+    each.outcome ??= emptyOutcome();
     monitorMachine(each.state, own, { machine: each.machine, now, graces }, each.outcome);
   };
   for (const request of requests) {

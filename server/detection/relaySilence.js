@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '../../rules/time/units.js';
 import { preparedForList } from '../storage/prepared.js';
+import { forgetMachines } from './machineCache.js';
 import { isRelay } from './senders.js';
 
 /** How exactly a relay's last request is dated. It spares a busy relay a write for each. */
@@ -22,6 +23,7 @@ const updateRelay = ({ db }, name, fields) =>
 
 /** Its offline machines' records name a relay only while it is silent, so they must sync again. */
 async function setSilence(tx, name, silentSince) {
+  forgetMachines(tx);
   await updateRelay(tx, name, { silentSince });
   await tx.db
     .updateTable('machineStates')
@@ -55,6 +57,8 @@ export async function findSilentRelays(tx, monitored) {
   for (const relay of relays.filter((each) => isSilent(each, tx.now))) {
     const { name, silentSince, lastSeenAt } = relay;
     if (silentSince === null) await setSilence(tx, name, lastSeenAt);
-    for (const { machine, state } of lost) if (state.relay === name) machine.silentRelay = name;
+    for (const each of lost.filter(({ state }) => state.relay === name)) {
+      each.machine = { ...each.machine, silentRelay: name };
+    }
   }
 }

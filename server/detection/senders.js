@@ -3,7 +3,7 @@ import { isCurrent } from '../../rules/reports/senderClock.js';
 import { noteWarnings } from '../../rules/reports/warnings.js';
 import { preparedForList } from '../storage/prepared.js';
 
-// A sender is `{machineId, hash}` for a machine's own token, or a relay's row, whose `accountId` is
+// A sender is `{machineId, hash, token}` for a machine's own token, or a relay's row, whose `accountId` is
 // null if it serves every account.
 
 const FOREIGN_RELAY = 'A relay of another account reports for this machine, and is refused';

@@ -1,4 +1,4 @@
-import { SLOT_COUNT } from '../../rules/machines/slots.js';
+import { neverTaken } from '../../rules/reports/slotReadings.js';
 
 // A machine's slots are rewritten by nearly every report, so they are stored as one flat list:
 // flavor, quantity, expiry and par, eight times over. That is half the size of their JSON.
@@ -28,21 +28,20 @@ export function fromSlotColumn(text) {
   return slots;
 }
 
-// Subtracting twice gives the time back.
-const relativeTo = (base, time) => (time === null ? null : base - time);
-
 /**
- * When each field was taken, as its age at the heartbeat, which is mostly a single digit.
- * Slots that were all reported alike are stored as one.
+ * When each field was taken, as its age at the heartbeat, which is mostly a single digit. JSON makes
+ * null of an endless age. Slots that were all reported alike are stored as one.
  */
 export function toAges(takenAt, heartbeat) {
   const isAlike = takenAt.every((time, index) => time === takenAt[index % FIELD_COUNT]);
-  return (isAlike ? takenAt.slice(0, FIELD_COUNT) : takenAt).map((t) => relativeTo(heartbeat, t));
+  return (isAlike ? takenAt.slice(0, FIELD_COUNT) : takenAt).map((time) => heartbeat - time);
 }
 
 export function fromAges(ages, heartbeat) {
-  const takenAt = ages.map((age) => relativeTo(heartbeat, age));
-  while (takenAt.length < SLOT_COUNT * FIELD_COUNT)
-    takenAt.push(takenAt[takenAt.length - FIELD_COUNT]);
+  const takenAt = neverTaken();
+  for (let index = 0; index < takenAt.length; index++) {
+    const age = ages[index % ages.length];
+    if (age !== null) takenAt[index] = heartbeat - age;
+  }
   return takenAt;
 }

@@ -5,13 +5,12 @@ import { openProblemsOf } from './problemTable.js';
 import { fromAges, fromSlotColumn, toAges, toSlotColumn } from './slotColumn.js';
 import { markStale } from './staleFigures.js';
 
-const STATE_COLUMNS = [
-  'version',
-  'lastHeartbeat',
-  'updatedAt',
-  'slots',
-  'memory',
+// Most reports change little, so a row is written in up to three parts.
+const HEARTBEAT = ['lastHeartbeat', 'memory'];
+const NEWS = [...HEARTBEAT, 'version', 'updatedAt', 'slots'];
+const STANDING = [
   'nextDeadline',
+  'quirks',
   'score',
   'firstHeartbeat',
   'onlineSince',
@@ -19,7 +18,6 @@ const STATE_COLUMNS = [
   'lastCleanedAt',
   'relay',
   'cleaningRoomAt',
-  'quirks',
 ];
 
 // Each heartbeat moves the next deadline on. Checking a machine too early is harmless, so the
@@ -60,28 +58,50 @@ function toState(row, problems = []) {
   };
 }
 
-function toRow({ machine, state, outcome }, { version, now }) {
+const toMachine = (row) => ({
+  id: row.id,
+  storeNumber: row.storeNumber,
+  accountId: row.accountId,
+  accountSince: row.accountSince,
+  cleaningIntervalHours: row.cleaningIntervalHours,
+  timezone: row.timezone,
+  openHours: row.openHours,
+  reportTokenHash: row.reportTokenHash,
+});
+
+/** The columns that seldom change, from a row or from a state. */
+const toStanding = (from, nextDeadline, quirks) => ({
+  nextDeadline,
+  quirks,
+  score: from.score,
+  firstHeartbeat: from.firstHeartbeat,
+  onlineSince: from.onlineSince,
+  inServiceSince: from.inServiceSince,
+  lastCleanedAt: from.lastCleanedAt,
+  relay: from.relay,
+  cleaningRoomAt: from.cleaningRoomAt,
+  hasReported: from.lastHeartbeat !== null,
+});
+
+function standingOf({ state, stored }, now) {
   const keepsDeadline =
-    machine.nextDeadline > now + DEADLINE_LEAD && machine.nextDeadline <= state.nextDeadline;
-  const ages = toAges(state.takenAt, state.lastHeartbeat);
-  return {
-    machineId: machine.id,
-    version: outcome.changed ? version : machine.version,
-    nextDeadline: keepsDeadline ? machine.nextDeadline : state.nextDeadline,
-    score: state.score,
-    firstHeartbeat: state.firstHeartbeat,
-    lastHeartbeat: state.lastHeartbeat,
-    onlineSince: state.onlineSince,
-    inServiceSince: state.inServiceSince,
-    lastCleanedAt: state.lastCleanedAt,
-    relay: state.relay,
-    cleaningRoomAt: state.cleaningRoomAt,
-    quirks: toQuirks(state),
-    updatedAt: state.updatedAt,
-    slots: outcome.changed ? toSlotColumn(state.slots) : machine.slots,
-    memory: JSON.stringify([state.clockErrorMs, ages]),
-  };
+    stored.nextDeadline > now + DEADLINE_LEAD && stored.nextDeadline <= state.nextDeadline;
+  return toStanding(state, (keepsDeadline ? stored : state).nextDeadline, toQuirks(state));
 }
+
+function isSame(standing, stored) {
+  for (const column in standing) if (standing[column] !== stored[column]) return false;
+  return true;
+}
+
+const toRow = ({ machine, state, outcome }, version) => ({
+  machineId: machine.id,
+  lastHeartbeat: state.lastHeartbeat,
+  memory: JSON.stringify([state.clockErrorMs, toAges(state.takenAt, state.lastHeartbeat)]),
+  version,
+  updatedAt: state.updatedAt,
+  slots: outcome.changed ? toSlotColumn(state.slots) : null,
+});
 
 const selectByIds = preparedForList((db, ids) =>
   db
@@ -89,7 +109,7 @@ const selectByIds = preparedForList((db, ids) =>
     .innerJoin('machineStates', 'machineId', 'id')
     .select(['id', 'storeNumber', 'accountId', 'cleaningIntervalHours', 'reportTokenHash'])
     .select(['timezone', 'openHours', 'accountSince'])
-    .select(STATE_COLUMNS)
+    .select(['lastHeartbeat', 'memory', 'updatedAt', 'slots', ...STANDING])
     .where('id', 'in', ids)
     .where('removedAt', 'is', null),
 );
@@ -103,33 +123,52 @@ const selectDue = prepared((db, param) =>
     .limit(param('limit')),
 );
 
-const upsertStates = preparedUpsert('machineStates', {
-  key: ['machineId'],
-  changing: STATE_COLUMNS,
-});
+// The row is always there. An upsert is how both databases update many rows in one statement.
+const [saveHeartbeats, saveNews, saveStandings] = [HEARTBEAT, NEWS, STANDING].map((changing) =>
+  preparedUpsert('machineStates', {
+    key: ['machineId'],
+    fixed: changing.includes('version') ? [] : ['version'],
+    changing,
+  }),
+);
 
-/** `{machine, state}` for each of the machines that is in service. */
+/** `{machine, state, stored}` for each of the machines that is in service. */
 export async function loadMachines(source, ids) {
   const rows = await selectByIds(source, ids);
   const problemsOf = await openProblemsOf(source, ids);
-  return rows.map((row) => ({ machine: row, state: toState(row, problemsOf.get(row.id)) }));
+  return rows.map((row) => ({
+    machine: toMachine(row),
+    state: toState(row, problemsOf.get(row.id)),
+    stored: toStanding(row, row.nextDeadline, row.quirks),
+  }));
 }
 
 export const dueMachineIds = async (source, now, limit) =>
   (await selectDue(source, { now, limit })).map(({ machineId }) => machineId);
 
-export async function saveStates(tx, monitored) {
-  const [rows, begun] = [[], []];
-  for (const each of monitored) {
-    const row = toRow(each, tx);
-    rows.push(row);
-    if (row.firstHeartbeat !== each.machine.firstHeartbeat) {
-      const at = Math.min(row.firstHeartbeat, each.machine.firstHeartbeat ?? Infinity);
-      begun.push({ machineId: row.machineId, at });
-    } else if (each.machine.lastHeartbeat === null && row.lastHeartbeat !== null) {
-      begun.push({ machineId: row.machineId, at: row.inServiceSince });
-    }
+/** When the time that the machine's figures cover has come to begin, if this save changes that. */
+function beginning(standing, stored) {
+  if (standing.firstHeartbeat !== stored.firstHeartbeat) {
+    return Math.min(standing.firstHeartbeat, stored.firstHeartbeat ?? Infinity);
   }
-  await upsertStates(tx, rows);
+  return standing.hasReported && !stored.hasReported ? standing.inServiceSince : undefined;
+}
+
+export async function saveStates(tx, monitored) {
+  const { now, version } = tx;
+  const [heartbeats, news, standings, begun] = [[], [], [], []];
+  for (const each of monitored) {
+    const row = toRow(each, version);
+    (each.outcome.changed ? news : heartbeats).push(row);
+    const standing = standingOf(each, now);
+    if (isSame(standing, each.stored)) continue;
+    const at = beginning(standing, each.stored);
+    if (at !== undefined) begun.push({ machineId: row.machineId, at });
+    standings.push({ machineId: row.machineId, version, ...standing });
+    Object.assign(each.stored, standing);
+  }
+  await saveHeartbeats(tx, heartbeats);
+  await saveNews(tx, news);
+  await saveStandings(tx, standings);
   await markStale(tx, begun);
 }

@@ -1,6 +1,6 @@
 import { codeScope } from '../../rules/access/grants.js';
 import { endEveryonesGrants } from '../access/grants.js';
-import { reconcile } from '../access/reconcile.js';
+import { reconcile, stampMachines } from '../access/reconcile.js';
 import { hashAccessCode, hashToken, newAccessCode, newToken } from '../users/secrets.js';
 import { planImport } from './importPlan.js';
 import { beginImport, toSteps } from './importSteps.js';
@@ -36,6 +36,7 @@ export async function importMachines(database, rows, { corrects, handOver, onPro
 async function updateMachine(tx, id, update) {
   await requireMachine(tx, id);
   await tx.db.updateTable('machines').set(update).where('id', '=', id).execute();
+  await stampMachines(tx, [id], tx);
 }
 
 /** Returns the new code. Those who had the machine only by the old one lose it. */

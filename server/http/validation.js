@@ -1,30 +1,24 @@
 import Ajv from 'ajv';
-import { isExists } from 'date-fns/isExists';
 
-const DATE = String.raw`\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])`;
-const CLOCK = String.raw`([01]\d|2[0-3]):[0-5]\d`;
+const LATE_DAY = String.raw`(?:0[13-9]|1[0-2])-(?:29|30)|(?:0[13578]|1[02])-31`;
+const LEAP_YEAR = String.raw`\d\d(?:0[48]|[2468][048]|[13579][26])|(?:[02468][048]|[13579][26])00`;
+// Only days that exist, since Date.parse would take 30 February for 2 March.
+const DATE = String.raw`(?:\d{4}-(?:(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])|${LATE_DAY})|(?:${LEAP_YEAR})-02-29)`;
+const CLOCK = String.raw`(?:[01]\d|2[0-3]):[0-5]\d`;
+const OFFSET = String.raw`(?:[Zz]|[+-](?:[01]\d|2[0-3]):?[0-5]\d)`;
 // Counting days from a year near 0 or 9999 would leave the four digits.
 const DATE_ONLY = new RegExp(`^(?=19|2)${DATE}$`);
 const DATE_TIME = new RegExp(
-  String.raw`^${DATE}[Tt ]${CLOCK}(:[0-5]\d(\.\d{1,12})?)?([Zz]|[+-]([01]\d|2[0-3]):?[0-5]\d)$`,
+  String.raw`^${DATE}[Tt ]${CLOCK}(?::[0-5]\d(?:\.\d{1,12})?)?${OFFSET}$`,
 );
-
-const MONTH_END = /^.{5}(02-(29|30)|..-31)/;
-
-// Date.parse would take 30 February for 2 March.
-function dayExists(text) {
-  if (!MONTH_END.test(text)) return true;
-  const [year, month, day] = text.slice(0, 10).split('-').map(Number);
-  return isExists(year, month - 1, day);
-}
 
 const FORMATS = {
   'date-time': {
-    validate: (text) => DATE_TIME.test(text) && dayExists(text),
+    validate: DATE_TIME,
     wanted: 'an ISO 8601 time with an offset, such as 2027-01-06T14:00:00Z',
   },
   date: {
-    validate: (text) => DATE_ONLY.test(text) && dayExists(text),
+    validate: DATE_ONLY,
     wanted: 'a date such as 2027-01-06',
   },
   'clock-time': { validate: new RegExp(`^${CLOCK}$`), wanted: 'a time of day such as 22:00' },

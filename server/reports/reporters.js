@@ -19,32 +19,31 @@ const selectRelay = prepared((db, param) =>
  * That is safe because the token is checked again where the report is stored.
  */
 export class Reporters {
-  #machineIds = new Map();
+  #machines = new Map();
 
   constructor(database) {
     this.database = database;
   }
 
   async find(token) {
-    const hash = hashToken(token);
-    if (!isTokenOf('relay', token)) {
-      return { machineId: this.#machineIds.get(hash) ?? (await this.#lookUpMachine(hash)), hash };
-    }
-    const [relay] = await selectRelay(this.database, { hash });
+    if (!isTokenOf('relay', token)) return this.#machines.get(token) ?? this.#lookUpMachine(token);
+    const [relay] = await selectRelay(this.database, { hash: hashToken(token) });
     if (!relay) throw unauthorized('machine or relay');
     return relay;
   }
 
   /** After anything was refused: throws if the real cause is that the token has been replaced. */
   async recheck(reporter) {
-    if (!isRelay(reporter)) await this.#lookUpMachine(reporter.hash);
+    if (!isRelay(reporter)) await this.#lookUpMachine(reporter.token);
   }
 
-  async #lookUpMachine(hash) {
-    this.#machineIds.delete(hash);
+  async #lookUpMachine(token) {
+    this.#machines.delete(token);
+    const hash = hashToken(token);
     const [machine] = await selectMachine(this.database, { hash });
     if (!machine) throw unauthorized('machine or relay');
-    this.#machineIds.set(hash, machine.id);
-    return machine.id;
+    const reporter = { machineId: machine.id, hash, token };
+    this.#machines.set(token, reporter);
+    return reporter;
   }
 }

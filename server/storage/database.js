@@ -30,6 +30,9 @@ class Database extends EventEmitter {
   #lastWrite = Promise.resolve();
   /** The refusal that the last write met, if the database was unavailable. */
   #outage;
+  #kept = {};
+  /** The version of the last commit that was made through this object. */
+  #ownVersion;
 
   constructor(backend, { clock, lockWaitMs }) {
     super();
@@ -49,7 +52,8 @@ class Database extends EventEmitter {
 
   /**
    * Runs `work(tx)` as the only writer and resolves once the commit is durable. `tx` has `db`,
-   * `now`, the `version` to stamp on changed rows, `service` and `announce()`.
+   * `now`, the `version` to stamp on changed rows, `service`, `announce()` and `kept`, an object
+   * that lasts from write to write, until one fails or another program has written.
    * `work` must use `tx.db`, never the database's own `db`, and wait for nothing but the database.
    */
   async write(work) {
@@ -91,6 +95,7 @@ class Database extends EventEmitter {
     for (;;) {
       try {
         const result = await this.db.transaction().execute((db) => this.#run(db, work, attempt));
+        this.#ownVersion = attempt.version;
         attempt.flushed = flusher?.flush();
         return result;
       } catch (error) {
@@ -107,7 +112,9 @@ class Database extends EventEmitter {
     attempt.began = true;
     const announce = () => (attempt.announced = true);
     const { version, writtenAt: now } = service;
-    const result = await work({ ...source, service, version, now, announce });
+    if (version - 1 !== this.#ownVersion) this.#kept = {};
+    [this.#ownVersion, attempt.version] = [undefined, version];
+    const result = await work({ ...source, service, version, now, announce, kept: this.#kept });
     if (attempt.announced) await this.backend.announce(db);
     return result;
   }

@@ -81,7 +81,7 @@ export function sqliteBackend(path) {
     runAtOnce(sql, parameters) {
       const statement = statements.memo(sql);
       if (statement.reader) return statement.all(parameters);
-      statement.run(parameters);
+      statement.run(...parameters);
       return [];
     },
     flusher,
