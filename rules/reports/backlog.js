@@ -68,11 +68,12 @@ const stepFrom = (run, stated, direction) =>
   direction < 0 ? run?.from - stated : stated - run?.until;
 
 /** One time that interrupts a run is a stray, or a live report between two parts. */
-function dropStray({ runs, direction }, stated) {
+function dropStray({ runs, direction, since }, stated) {
   const [earlier, last] = [runs.at(-2), runs.at(-1)];
   if (!earlier || !isInstant(last) || isShort(stepFrom(last, stated, direction))) return;
   const isFarOff = spans(earlier, stated, DAY) && !spans(last, stated, DAY);
-  if (isFarOff || isShort(stepFrom(earlier, stated, direction))) runs.pop();
+  const mayBeBoot = isUnset(last.from, since) && last.from <= earlier.from + REPORTED_WITHIN;
+  if (isFarOff || (!mayBeBoot && isShort(stepFrom(earlier, stated, direction)))) runs.pop();
 }
 
 /** Adds a report's time to the run that it goes on from, or to a new one, and returns that run. */

@@ -8,6 +8,7 @@ export class BacklogTimes {
   #clock;
   #runs;
   #settings;
+  #runsById = new Map();
 
   constructor(clock) {
     this.#clock = clock;
@@ -62,7 +63,13 @@ export class BacklogTimes {
 
   /** The runs in which cleanings with this time and result were made, in the order of sending. */
   #runsOf({ statedAt, result }) {
-    const [id, runs] = [cleaningId(statedAt, result), this.#runs];
+    const id = cleaningId(statedAt, result);
+    if (!this.#runsById.has(id)) this.#runsById.set(id, this.#findRuns(id, statedAt));
+    return this.#runsById.get(id);
+  }
+
+  #findRuns(id, statedAt) {
+    const runs = this.#runs;
     const { since, runs: asSent } = this.#clock.backlog;
     const own = runs.filter(
       (run) => run.cleanings[id] && (spans(run, statedAt) || run === runs[0]),

@@ -86,13 +86,13 @@ test('a boot that is sent alone, straight after one with the same times, is take
   const sentAt = at(5);
   const boot = () => [
     { machineId: MACHINE.id, at: at(0), sentAt },
-    { machineId: MACHINE.id, at: at(11), sentAt, cleanings: [{ at: at(10), result: 'complete' }] },
+    { machineId: MACHINE.id, at: at(22), sentAt, cleanings: [{ at: at(10), result: 'complete' }] },
   ];
   const first = { arrivedAt: START, reports: [{ machineId: MACHINE.id }] };
   const parts = [boot(), boot()].map((reports) => ({ arrivedAt: START + 48 * HOUR, reports }));
   assert.equal(play([first, ...parts]).cleanings.length, 1);
-  const together = { ...parts[0], reports: [...boot(), ...boot()] };
-  assert.equal(play([first, together]).cleanings.length, 2);
+  const together = { ...parts[0], reports: [...boot(), ...boot(), ...boot()] };
+  assert.equal(play([first, together]).cleanings.length, 3);
 });
 
 for (const lag of [11, 9.5]) {
