@@ -30,6 +30,7 @@ const newRow = (machineId) => ({
   fixes: 0,
   fixMs: 0,
   meanFixMs: null,
+  ranks: null,
 });
 
 function toRecord(row) {
@@ -52,18 +53,18 @@ function toRecord(row) {
   };
 }
 
+function compareWorstFirst(a, b) {
+  for (let index = 0; index < a.ranks.length; index++) {
+    if (a.ranks[index] !== b.ranks[index]) return b.ranks[index] - a.ranks[index];
+  }
+  return compare(a.place.machineId, b.place.machineId);
+}
+
 /** A sum (see summaries.js) whose result is `{rows, total}`: the worst `limit`, worst first. */
 export function sumOffenders(query, limit = MOST_ROWS) {
   const { by = 'machine', sort = 'outages' } = query;
   const rows = new Map();
   const order = [sort, ...Object.keys(MEASURES)];
-  function compareWorstFirst(a, b) {
-    for (const measure of order) {
-      const worse = b[measure] - a[measure];
-      if (worse !== 0) return worse;
-    }
-    return compare(a.place.machineId, b.place.machineId);
-  }
   return {
     days: offenderDays(query),
     names: ['accountId', 'accountName', 'storeNumber', 'siteName'],
@@ -85,7 +86,8 @@ export function sumOffenders(query, limit = MOST_ROWS) {
       if (row.fixes > 0) row.meanFixMs = Math.round(row.fixMs / row.fixes);
     },
     result() {
-      const offenders = [...rows.values()].filter((row) => order.some((measure) => row[measure]));
+      for (const row of rows.values()) row.ranks = order.map((measure) => row[measure] ?? 0);
+      const offenders = [...rows.values()].filter(({ ranks }) => ranks.some(Boolean));
       const worst = offenders.sort(compareWorstFirst).slice(0, limit);
       return { rows: worst.map(toRecord), total: offenders.length };
     },
