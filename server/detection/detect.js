@@ -44,7 +44,7 @@ export async function detect(tx, submissions, dueIds) {
   const { now } = tx;
   const ids = new Set(dueIds);
   for (const { machineIds } of submissions) for (const id of machineIds) ids.add(id);
-  const loaded = await loadThroughCache(tx, ids);
+  const loaded = await loadThroughCache(tx, ids, dueIds);
 
   const sent = submissions.filter(({ sender }) => sender);
   await noteRelaysHeard(

@@ -73,7 +73,7 @@ export class Engine {
 
   async #drain() {
     await this.#started;
-    const giveWay = takingTurns();
+    const giveWay = takingTurns(1);
     while (!this.#queue.isEmpty) {
       await giveWay();
       await this.#commit(await this.#queue.take());

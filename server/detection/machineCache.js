@@ -16,12 +16,14 @@ const copyOf = ({ machine, state, stored }) => ({ machine, state, stored, outcom
  * As `loadMachines`, for detection, which saves all that it changes in them. Reading a machine back
  * costs more than judging its report, so it is kept until another write stamps its version.
  */
-export async function loadThroughCache(tx, ids) {
+export async function loadThroughCache(tx, ids, dueIds) {
   const cache = (tx.kept.machines ??= { byId: new Map(), version: tx.version });
   if (cache.version < tx.version - 1) {
     for (const { machineId } of await selectStamped(tx, cache)) cache.byId.delete(machineId);
   }
   cache.version = tx.version;
+  // A row that is due must be the one that is judged, or its deadline might never pass.
+  for (const id of dueIds) cache.byId.delete(id);
 
   const [loaded, missing] = [new Map(), []];
   for (const id of ids) {

@@ -34,19 +34,18 @@ export function prepared(build) {
 
 /**
  * For a list of any length: `build(db, items, param)` → `async (source, list, values) => rows`.
- * The list goes in chunks whose sizes are powers of two, so only a few statements ever exist.
- * SQLite writes rows faster `singly`, since it then keeps no undo log for the statement.
+ * The list goes in chunks of `sizeFor(itemsLeft, source)`, a power of two, so that only a few
+ * statements ever exist.
  */
-function preparedInChunks(build, placeholderAt, { singly = false } = {}) {
+function preparedInChunks(build, placeholderAt, sizeFor) {
   const run = compileOnce((db, size) => {
     const items = Array.from({ length: size }, (_, index) => placeholderAt(index));
     return build(db, items, param);
   });
   return async (source, list, values) => {
     const rows = [];
-    let size = singly && source.runAtOnce ? 1 : LARGEST_CHUNK;
-    for (let start = 0; start < list.length; start += size) {
-      while (size > list.length - start) size /= 2;
+    for (let start = 0, size; start < list.length; start += size) {
+      size = sizeFor(Math.min(list.length - start, LARGEST_CHUNK), source);
       const found = run(source, values, size, list, start);
       for (const row of Array.isArray(found) ? found : await found) rows.push(row);
     }
@@ -54,9 +53,13 @@ function preparedInChunks(build, placeholderAt, { singly = false } = {}) {
   };
 }
 
-/** `items` stands for a list of plain values, as in `where('id', 'in', items)`. */
+/** `items` stands for the list in `where(column, 'in', items)`. Its last value may be repeated. */
 export const preparedForList = (build) =>
-  preparedInChunks(build, (index) => new Placeholder((_, list, start) => list[start + index]));
+  preparedInChunks(
+    build,
+    (index) => new Placeholder((_, list, start) => list[Math.min(start + index, list.length - 1)]),
+    (count) => 2 ** Math.ceil(Math.log2(count)),
+  );
 
 /** `items` stands for rows with these columns, as in `insertInto(table).values(items)`. */
 export const preparedForRows = (columns, build) =>
@@ -69,7 +72,8 @@ export const preparedForRows = (columns, build) =>
           new Placeholder((_, list, start) => list[start + index][name]),
         ]),
       ),
-    { singly: true },
+    // SQLite writes rows faster singly, since it then keeps no undo log for the statement.
+    (count, { runAtOnce }) => (runAtOnce ? 1 : 2 ** Math.floor(Math.log2(count))),
   );
 
 /** `(transaction, rows)` inserts them, or updates `changing` where the `key` exists. */
