@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
-import { daysAround, Span } from '../../rules/compliance/span.js';
+import { Span } from '../../rules/compliance/span.js';
 import { lengthOf, subtract } from '../../rules/compliance/stretches.js';
 import { tallyMachine } from '../../rules/compliance/tallies.js';
 import { groupBy } from '../groupBy.js';
 import { preparedForList } from '../storage/prepared.js';
 import { takingTurns } from '../takingTurns.js';
-import { loadDowntimes, loadPasts } from './pasts.js';
+import { LEAST_DAYS, loadDowntimes, loadPasts } from './pasts.js';
 import { findPages } from './places.js';
 import { readAhead } from './steps.js';
 import { blockOf, firstStaleDay, TallyReader } from './tallyBlocks.js';
@@ -26,8 +26,8 @@ const selectStored = preparedForList((db, ids, param) =>
     .whereRef('state.machineId', '=', 'placements.machineId')
     .where('id', 'in', ids)
     // Without these bounds, PostgreSQL reads every machine's state for each list.
-    .where('state.machineId', '>=', param('first'))
-    .where('state.machineId', '<=', param('last')),
+    .where('state.machineId', '>=', param('firstMachine'))
+    .where('state.machineId', '<=', param('lastMachine')),
 );
 
 /** The first day from which a machine's stored figures cannot be trusted. */
@@ -48,14 +48,14 @@ function storedTallies(reader, place, row, { from, to, today }, { now, down }) {
 }
 
 /** By machine ID: the tallies of its stale days, from the events. `rows` are from `selectStored`. */
-async function freshTallies(database, rows, { around, now, downtimes }) {
+async function freshTallies(database, rows, { from: first, to }, { now, downtimes }) {
   const giveWay = takingTurns();
   const fresh = new Map();
-  const stale = rows.filter((row) => staleFrom(row, now) <= around.to);
-  for (const [from, own] of groupBy(stale, (row) => Math.max(staleFrom(row, now), around.from))) {
-    const span = new Span({ from, to: around.to }, { now, downtimes });
+  const stale = rows.filter((row) => staleFrom(row, now) <= to);
+  for (const [from, own] of groupBy(stale, (row) => Math.max(staleFrom(row, now), first))) {
+    const span = new Span({ from, to }, { now, downtimes });
     const machineIds = [...new Set(own.map(({ machineId }) => machineId))];
-    const step = Math.ceil(STALE_MACHINE_DAYS_A_STEP / Math.max(1, around.to - from + 1));
+    const step = Math.ceil(STALE_MACHINE_DAYS_A_STEP / Math.max(LEAST_DAYS, to - from + 1));
     for (let start = 0; start < machineIds.length; start += step) {
       await giveWay();
       const pasts = await loadPasts(database, machineIds.slice(start, start + step), span);
@@ -65,32 +65,36 @@ async function freshTallies(database, rows, { around, now, downtimes }) {
   return fresh;
 }
 
-/** The blocks that hold the span's days in any of these places' zones. */
-function blocksAt(places, span) {
+/** The days `{from, to}` that the span has in any of these places' zones, up to today. */
+function daysAt(places, span) {
   const days = [...new Set(places.map(({ timezone }) => timezone))].map((zone) => span.in(zone));
   return {
-    firstBlock: blockOf(Math.min(...days.map(({ from }) => from))),
-    lastBlock: blockOf(Math.max(...days.map(({ to }) => to))),
+    from: Math.min(...days.map(({ from }) => from)),
+    to: Math.max(...days.map(({ to, today }) => Math.min(to, today))),
   };
 }
 
-async function withStored(database, places, span) {
+async function readStored(database, places, span) {
+  const wanted = daysAt(places, span);
   const ids = places.map(({ id }) => id);
-  const machines = { first: places[0]?.machineId, last: places.at(-1)?.machineId };
-  const rows = await selectStored(database, ids, { ...blocksAt(places, span), ...machines });
-  return { places, rows };
+  const rows = await selectStored(database, ids, {
+    firstBlock: blockOf(wanted.from),
+    lastBlock: blockOf(wanted.to),
+    firstMachine: places[0]?.machineId,
+    lastMachine: places.at(-1)?.machineId,
+  });
+  return { places, wanted, rows };
 }
 
 /** Feeds a sum (see rules/compliance/summaries.js) with a scope's places, and returns its result. */
 export async function sumFigures(database, scope, now, sum) {
   const downtimes = await loadDowntimes(database, sum.days, now);
   const span = new Span(sum.days, { now, downtimes });
-  const around = daysAround(sum.days, now);
   const pages = findPages(database, scope, span, sum.names);
   const reader = new TallyReader();
-  const read = (places) => withStored(database, places, span);
-  for await (const { places, rows } of readAhead(pages, read)) {
-    const fresh = await freshTallies(database, rows, { around, now, downtimes });
+  const read = (places) => readStored(database, places, span);
+  for await (const { places, wanted, rows } of readAhead(pages, read)) {
+    const fresh = await freshTallies(database, rows, wanted, { now, downtimes });
     const rowOf = new Map(rows.map((row) => [row.id, row]));
     for (const place of places) {
       const days = span.in(place.timezone);

@@ -5,6 +5,9 @@ import { FAULT_TYPES } from '../../rules/compliance/tallies.js';
 import { groupBy } from '../groupBy.js';
 import { prepared, preparedForList } from '../storage/prepared.js';
 
+/** However few days of a machine's past are read, it costs about this many. */
+export const LEAST_DAYS = 4;
+
 // A long downtime matters afterwards too, since it decides whether the next cleaning was late.
 const selectDowntimes = prepared((db, param) =>
   db
