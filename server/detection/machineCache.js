@@ -38,7 +38,7 @@ export async function loadThroughCache(tx, ids, dueIds) {
   return loaded;
 }
 
-/** For a change to machines that stamps none, or that detection's own transaction makes in bulk. */
+/** For a change to machines' rows that does not stamp them, or comes in detection's own write. */
 export function forgetMachines(tx) {
   delete tx.kept.machines;
 }

@@ -1,6 +1,5 @@
 import { MINUTE, SECOND } from '../../rules/time/units.js';
 import { preparedForList } from '../storage/prepared.js';
-import { forgetMachines } from './machineCache.js';
 import { isRelay } from './senders.js';
 
 /** How exactly a relay's last request is dated. It spares a busy relay a write for each. */
@@ -23,7 +22,6 @@ const updateRelay = ({ db }, name, fields) =>
 
 /** Its offline machines' records name a relay only while it is silent, so they must sync again. */
 async function setSilence(tx, name, silentSince) {
-  forgetMachines(tx);
   await updateRelay(tx, name, { silentSince });
   await tx.db
     .updateTable('machineStates')

@@ -3,8 +3,8 @@ import { isCurrent } from '../../rules/reports/senderClock.js';
 import { noteWarnings } from '../../rules/reports/warnings.js';
 import { preparedForList } from '../storage/prepared.js';
 
-// A sender is `{machineId, hash, token}` for a machine's own token, or a relay's row, whose `accountId` is
-// null if it serves every account.
+// A sender is `{machineId, hash, token}` for a machine's own token, or a relay's row, whose
+// `accountId` is null if it serves every account.
 
 const FOREIGN_RELAY = 'A relay of another account reports for this machine, and is refused';
 

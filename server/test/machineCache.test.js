@@ -59,9 +59,11 @@ const ACTIONS = {
     });
     await assert.rejects(failing, /The disk is full/);
   },
-  async clockStepsBack(world) {
-    world.clock.step(-HOUR);
-    await world.service.engine.tick();
+  async clockJumpsAndReturns(world, step) {
+    for (const jump of [6 * HOUR, -6 * HOUR]) {
+      world.clock.step(jump);
+      await ACTIONS.relayReports(world, step);
+    }
   },
 };
 
