@@ -1,10 +1,12 @@
 import { assessMachine } from '../../rules/machines/assessment.js';
+import {
+  FORMAT,
+  isCurrent,
+  packAssessments,
+  unpackAssessments,
+} from '../../rules/machines/packMachines.js';
 import { unpackFormat1, upgradeHeader } from './format1.js';
-import { packAssessments, unpackAssessments } from './packMachines.js';
 
-const FORMAT = 2;
-// Raise this when assessMachine changes, and a saved fleet is assessed again as it opens.
-const RULES = 1;
 // Android holds 2 MB a row. With this many parts, 10,000 machines make rows of about 55 KB.
 const PARTS = Array.from({ length: 64 }, (_, index) => `machines/${index}`);
 
@@ -23,16 +25,10 @@ function split(assessments) {
 const isSame = (a, b) => a.length === b?.length && a.every((item, index) => item === b[index]);
 
 // Each part names its own format, because a browser can die between two of them.
-const pack = (assessments) => ({ format: FORMAT, rules: RULES, ...packAssessments(assessments) });
-const isCurrent = ({ format, rules }) => format === FORMAT && rules === RULES;
-
-function unpack(part, now) {
-  if (isCurrent(part)) return unpackAssessments(part);
-  const machines = part.format
-    ? unpackAssessments(part).map(({ machine }) => machine)
-    : unpackFormat1(part);
-  return machines.map((machine) => assessMachine(machine, now));
-}
+const unpack = (part, now) =>
+  part.format
+    ? unpackAssessments(part, now)
+    : unpackFormat1(part).map((machine) => assessMachine(machine, now));
 
 /**
  * Keeps `{fleet: {assessments, ...}, inbox: {alerts, ...}, preferences}` between runs. Records are
@@ -64,7 +60,7 @@ export default function createCache(storage) {
     const known = stored && stored.revision === saved?.revision ? saved : null;
     const parts = split(assessments);
     const rows = parts.flatMap((part, index) =>
-      isSame(part, known?.parts[index]) ? [] : [[PARTS[index], pack(part)]],
+      isSame(part, known?.parts[index]) ? [] : [[PARTS[index], packAssessments(part)]],
     );
     if (!isSame(alerts, known?.alerts)) rows.push(['alerts', alerts]);
     const header = { format: FORMAT, revision: Math.random(), fleet, inbox, preferences };

@@ -1,24 +1,31 @@
 import { assessMachine } from '../../rules/machines/assessment.js';
+import { PACKED_TYPE, unpackAssessments } from '../../rules/machines/packMachines.js';
 import { compareByPriority } from '../../rules/machines/priority.js';
 import { toMs } from '../../rules/time/units.js';
 import { layOver, machineIdsOf } from './edits/kinds.js';
 
-// Parsing and assessing more machines than this in one go would freeze a slow phone's screen.
+// Unpacking more machines than this in one go would make a slow phone's list stutter.
 const PAGE_SIZE = 1000;
+const headers = { Accept: PACKED_TYPE };
+
+// A server that does not know this packed format sends plain records.
+const assessmentsIn = ({ parts, machines }, now) =>
+  parts?.flatMap((part) => unpackAssessments(part, now)) ??
+  machines.map((machine) => assessMachine(machine, now));
 
 /** A sync, fetched a page at a time: the first page's fields, with all the `assessments`. */
-async function fetchChanges(api, since, clock) {
+async function fetchChanges(api, params, clock) {
   const fetchPage = async (after) =>
-    (await api.get('/machines', { params: { since, limit: PAGE_SIZE, after } })).data;
+    (await api.get('/machines', { params: { ...params, after }, headers })).data;
   const first = await fetchPage();
-  const [now, assessments] = [toMs(first.serverTime), []];
+  const [now, pages] = [toMs(first.serverTime), []];
   const clockOffset = now - clock();
   for (let page = first; page;) {
     const next = page.nextAfter && fetchPage(page.nextAfter);
-    for (const machine of page.machines) assessments.push(assessMachine(machine, now));
+    pages.push(assessmentsIn(page, now));
     page = await next;
   }
-  return { ...first, now, clockOffset, assessments };
+  return { ...first, now, clockOffset, assessments: pages.flat() };
 }
 
 /** This device's copy of the user's machines, each with its assessment, and of the server's clock. */
@@ -37,7 +44,9 @@ export default function createFleetCopy({ api, clock, saved }) {
 
   /** Resolves to the IDs of the machines that changed or left. */
   async function pull() {
-    const data = await fetchChanges(api, cursor, clock);
+    // With no list on screen yet, one request is quickest.
+    const limit = now === null ? undefined : PAGE_SIZE;
+    const data = await fetchChanges(api, { since: cursor, limit }, clock);
     const removed = data.full ? [...stored.keys()] : data.removed;
     const wentBack = data.now < now;
     ({ cursor, now, clockOffset } = data);

@@ -107,7 +107,8 @@ export default async function openSession({ credentials, services, state, onExpi
 
   const notify = createNotifier({ api, storage, gateway, clock, signal });
   const steps = {
-    edits: () => exclusive(outbox.flush),
+    // Mostly nothing waits, and a browser grants the lock only after it has drawn the screen.
+    edits: async () => (await outbox.nextToSend()) && exclusive(outbox.flush),
     async fleet() {
       await pull('fleet');
       // Before notifying: on Android, a badge of 0 also removes the app's notifications.

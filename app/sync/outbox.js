@@ -92,14 +92,14 @@ export default function createOutbox({ storage, api, now, onChange, onDiskFull =
     }
   }
 
+  async function nextToSend() {
+    await load();
+    return edits.find(({ status }) => status === 'waiting');
+  }
+
   /** Sends what waits, oldest first, and rejects at the first that must be tried again. */
   async function flush() {
-    for (;;) {
-      await load();
-      const next = edits.find(({ status }) => status === 'waiting');
-      if (!next) return;
-      await keep(await send(next));
-    }
+    for (let next; (next = await nextToSend());) await keep(await send(next));
   }
 
   async function removeRows(list) {
@@ -112,6 +112,7 @@ export default function createOutbox({ storage, api, now, onChange, onDiskFull =
   return {
     load,
     add,
+    nextToSend,
     flush,
     removeRows,
     edits: () => edits,

@@ -71,12 +71,12 @@ export const criticalFirst = (items) => [
 
 /** Why a machine ranks where it does, worst first: `{text, tone}`. */
 function reasonsFor(assessment, now) {
-  const { machine, offline, cleaning, slotCounts, slotSeverities } = assessment;
+  const { offline, silentRelay, cleaning, slotCounts, slotSeverities } = assessment;
   const aged = (words, type) => [words, ageOf(assessment, type, now)].filter(Boolean).join(' ');
   const unknown = slotSeverities.filter((severity) => severity === 'unknown').length;
   const reasons = [
     offline && { tone: 'critical', text: aged('Offline', 'offline') },
-    offline && machine.status.silentRelay && { tone: 'critical', text: 'Relay silent' },
+    silentRelay && { tone: 'critical', text: 'Relay silent' },
     cleaning === 'overdue' && {
       tone: 'critical',
       text: aged('Cleaning overdue', 'cleaning_overdue'),
@@ -105,8 +105,7 @@ export function summaryOf(assessment, now, isLive) {
 /** The relays that have gone quiet, each as `{name, count}` with the machines behind it. */
 export function silentRelaysOf(assessments) {
   const counts = new Map();
-  for (const { offline, machine } of assessments) {
-    const name = offline && machine.status.silentRelay;
+  for (const { silentRelay: name } of assessments) {
     if (name) counts.set(name, (counts.get(name) ?? 0) + 1);
   }
   return [...counts].map(([name, count]) => ({ name, count }));

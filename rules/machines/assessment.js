@@ -11,6 +11,7 @@ const NO_SLOTS = { empty: 0, expired: 0, expiring: 0, low: 0 };
 const NO_DATA = {
   reported: false,
   offline: false,
+  silentRelay: null,
   cleaning: null,
   dueAt: null,
   lastCleanedAt: null,
@@ -55,6 +56,7 @@ function assessReports(machine, now) {
     paused: false,
     reported: true,
     offline,
+    silentRelay: (offline && status.silentRelay) || null,
     cleaning,
     dueAt,
     lastCleanedAt,
@@ -82,6 +84,7 @@ export function assessMachine(machine, now) {
     ...found,
     paused: true,
     offline: false,
+    silentRelay: null,
     cleaning: found.reported ? 'paused' : null,
     slotCounts: NO_SLOTS,
     severity: 'none',

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { ALERT_TYPES } from '../../rules/alertTypes.js';
+import { PACKED_TYPE } from '../../rules/machines/packMachines.js';
 import { cleaningDay } from '../compliance/schemas.js';
 import {
   boolean,
@@ -79,20 +80,35 @@ const detail = record({
   cleaningDays: listOf(cleaningDay),
 });
 
+// Most syncs are far shorter than this, and cost less as a string than as a stream.
+const STREAMED_FROM = 32 * 1024;
+
+async function toBody(chunks) {
+  let start = '';
+  while (start.length < STREAMED_FROM) {
+    const { done, value } = await chunks.next();
+    if (done) return start;
+    start += value;
+  }
+  const stream = Readable.from(chunks, { objectMode: false });
+  stream.push(start);
+  return stream;
+}
+
 export default function machineRoutes(app, { database, engine }) {
   const list = {
     summary: "The user's machines, or those that changed since a cursor",
     querystring: input({ since: line(64), limit: { ...integer, minimum: 1 }, after: machineId }),
     response: replies({ 200: fleet }),
   };
-  app.get('/machines', { schema: list }, async ({ session, query }, reply) => {
+  app.get('/machines', { schema: list }, async ({ session, query, headers }, reply) => {
+    const isPacked = headers.accept === PACKED_TYPE;
     const now = await engine.catchUp();
-    const { chunks, isShort } = await syncMachines(database, session.userId, query, now);
-    reply.type('application/json');
-    if (!isShort) return Readable.from(chunks, { objectMode: false });
-    let json = '';
-    for await (const chunk of chunks) json += chunk;
-    return json;
+    const body = await toBody(
+      await syncMachines(database, session.userId, { query, isPacked, now }),
+    );
+    reply.type(isPacked ? PACKED_TYPE : 'application/json');
+    return body;
   });
 
   const one = {

@@ -38,6 +38,35 @@ for (const size of [3, 1100]) {
   });
 }
 
+test('pages of changes leave no machine out, however many change between them', async (t) => {
+  // Databases sort these by other rules than JavaScript does.
+  const ids = machineIds(5200).map((id, n) => ['', 'a-', 'B_', 'c'][n % 4] + id);
+  const world = await startWorld(t, { machines: ids });
+  const { cursor } = await world.phone.get('/machines?limit=1');
+  const page = (after) =>
+    world.phone.get(`/machines?since=${cursor}&limit=400${after ? `&after=${after}` : ''}`);
+  async function change(some) {
+    for (let start = 0; start < some.length; start += 1000) {
+      await world.report(some.slice(start, start + 1000).map((machineId) => ({ machineId })));
+    }
+  }
+  async function idsFrom(reply) {
+    const rest = reply.nextAfter ? await idsFrom(await page(reply.nextAfter)) : [];
+    return [...reply.machines.map(({ id }) => id), ...rest];
+  }
+
+  const few = ids.slice(0, 900);
+  await change(few);
+  const first = await page();
+  assert.deepEqual((await idsFrom(first)).sort(), few.toSorted());
+
+  await change(ids.slice(few.length));
+  const seen = await idsFrom(first);
+  assert.equal(new Set(seen).size, seen.length);
+  assert.deepEqual(seen.filter((id) => few.includes(id)).sort(), few.toSorted());
+  assert.deepEqual((await idsFrom(await page())).sort(), ids.toSorted());
+});
+
 test('a cursor that this database did not give out gets everything', async (t) => {
   const { phone } = await startWorld(t);
   const { cursor } = await phone.get('/machines');

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { FLAVORS, quantityReport, START } from '../../app/standIn/fixtures.js';
-import { packAssessments, unpackAssessments } from '../../app/sync/packMachines.js';
 import { assessMachine } from '../../rules/machines/assessment.js';
+import { PACKED_TYPE, unpackAssessments } from '../../rules/machines/packMachines.js';
 import { DAY, HOUR, MINUTE, toIso } from '../../rules/time/units.js';
 import { assertRefused, contract } from './contract.js';
 
 const idsOf = (machines) => machines.map(({ id }) => id).sort();
 
-contract("a machine has these fields, and the phone's cache keeps them all", async ({ api }) => {
+contract('a machine has these fields', async ({ api }) => {
   const { machines, cursor, ...rest } = await api.get('/machines');
 
   assert.deepEqual(rest, { serverTime: toIso(START), full: true, removed: [], nextAfter: null });
@@ -49,9 +49,27 @@ contract("a machine has these fields, and the phone's cache keeps them all", asy
       })),
     },
   );
-  const packed = packAssessments(machines.map((machine) => assessMachine(machine, START)));
-  const cached = unpackAssessments(packed).map(({ machine }) => machine);
-  assert.deepEqual(JSON.parse(JSON.stringify(cached)), machines);
+});
+
+contract('the packed form holds the same machines, assessed', async ({ backend, api }) => {
+  await backend.report(quantityReport('BL-43', 0));
+  backend.silence('QS-7');
+  await api.put('/machines/BL-43/claim');
+  await api.put('/machines/BL-42/pause', { until: toIso(START + DAY), reason: 'Café "refit"' });
+  await backend.advance(11 * MINUTE);
+  const { machines } = await api.get('/machines');
+
+  const { data } = await api.raw.get('/machines', { headers: { Accept: PACKED_TYPE } });
+
+  const { parts, cursor, ...rest } = data;
+  const serverTime = toIso(backend.now());
+  assert.deepEqual(rest, { serverTime, full: true, removed: [], nextAfter: null });
+  assert.equal((await api.get('/machines', { since: cursor })).full, false);
+  const expected = machines.map((machine) => assessMachine(machine, backend.now()));
+  const unpack = (part) => unpackAssessments(part, backend.now());
+  assert.deepEqual(parts.flatMap(unpack), expected);
+  const byOtherRules = parts.map((part) => ({ ...part, rules: 0, verdicts: [] }));
+  assert.deepEqual(byOtherRules.flatMap(unpack), expected);
 });
 
 contract('a cursor gives what changed, and a heartbeat is no change', async ({ backend, api }) => {

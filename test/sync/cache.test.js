@@ -88,6 +88,19 @@ test('a restart asks only for what changed, and keeps odd names and empty values
   assert.ok(standIn.requests[0].params.since);
 });
 
+test('a server that sends no packed parts gives the same fleet', async () => {
+  const { app, standIn } = await phoneWith(3);
+  const device = createDevice({ credentials: standIn.credentialsFor() });
+  const adapter = (config) =>
+    standIn.adapter({ ...config, headers: { ...config.headers, Accept: '*/*' } });
+
+  const other = await launch(device, { adapter, clock: standIn.now });
+  await other.sync();
+
+  assert.equal(machinesOf(other).length, 3);
+  assert.deepEqual(other.state().assessments, app.state().assessments);
+});
+
 test('two tabs that write in turn leave a cache that is whole', async () => {
   const { app, standIn, start } = await phoneWith(200);
   const slowTab = await start();
@@ -208,7 +221,7 @@ test('a phone that was saved in format 2 opens whole, and sends what it had not'
   assert.deepEqual(
     assessments,
     machines.map((machine) => assessMachine(machine, now)),
-    'assessMachine has changed, so raise RULES in app/sync/cache.js',
+    'assessMachine has changed, so raise RULES in rules/machines/packMachines.js',
   );
   await app.sync();
   assert.deepEqual(

@@ -169,12 +169,7 @@ test('"I’m on it" takes one tap on an alert, which then says who has it', asyn
 
 test('a silent relay is named above the list and on its row', async () => {
   const standIn = createStandIn({ machines: numberedFleet(4) });
-  // The stand-in has no relays.
-  const { adapter } = standIn;
-  standIn.adapter = async (config) => {
-    const reply = await adapter(config);
-    return { ...reply, data: reply.data.replaceAll('"silentRelay":null', '"silentRelay":"north"') };
-  };
+  standIn.world.silentRelay = 'north';
   for (const { id } of numberedFleet(4)) standIn.silence(id);
   standIn.advance(11 * MINUTE);
   await renderApp({ standIn });

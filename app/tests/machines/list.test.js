@@ -99,13 +99,7 @@ test('a silent machine in a closed store is off, not offline', async () => {
 
 test('a silent relay is said once above the list, and on each of its machines', async () => {
   const standIn = troubledFleet();
-  const { adapter } = standIn;
-  // The stand-in has no relays.
-  standIn.adapter = async (config) => {
-    const reply = await adapter(config);
-    const data = reply.data.replace(/("online":false,[^}]*"silentRelay":)null/, '$1"North"');
-    return { ...reply, data };
-  };
+  standIn.world.silentRelay = 'North';
   await openMachines({ standIn });
   expect(screen.getByText(/^Relay North is silent. 1 offline machine may be/)).toBeOnTheScreen();
   expect(within(cardOf('QS-7')).getByText('Relay silent')).toBeOnTheScreen();

@@ -1,8 +1,17 @@
-import { SECOND, toIso, toMs } from '../../rules/time/units.js';
+import { SECOND, toIso, toMs } from '../time/units.js';
+import { assessMachine } from './assessment.js';
 
-// Assessed machines as arrays, with whatever repeats listed once: a fifth of the API's JSON. A list
-// needs only the names and the assessment, so the readings stay packed until they are first read.
-// That makes 10,000 machines open several times faster. A change here needs a new FORMAT in cache.js.
+// Assessed machines as arrays, with whatever repeats listed once: a quarter of the API's JSON. The
+// server sends the app its fleet in this form, and the app's cache keeps it so. A list needs only the
+// names and the assessment, so the readings stay packed until they are first read.
+
+/** Raise this when the packed form changes. Phones hold every form that has been released. */
+export const FORMAT = 2;
+// Raise this when assessMachine changes, and what other rules assessed is assessed again.
+const RULES = 2;
+
+/** The `Accept` header that asks `GET /machines` for packed parts. */
+export const PACKED_TYPE = `application/vnd.vmm.packed-${FORMAT}+json`;
 
 // Times are counted from here, which saves three digits on each.
 const EPOCH = Date.UTC(2027, 0, 1);
@@ -10,11 +19,10 @@ const packTime = (iso) => iso && (toMs(iso) - EPOCH) / SECOND;
 const unpackTime = (seconds) =>
   seconds === null ? null : toIso(EPOCH + Math.round(seconds * SECOND));
 
-/** By machine record: `{flavors, text}`, and `readings` once they have been unpacked. */
+/** By unpacked machine: `{flavors, text}`, and `readings` once they have been read. */
 const packed = new WeakMap();
 
 function packReadings(machine) {
-  if (packed.has(machine)) return packed.get(machine);
   const { status, slots, problems } = machine;
   const text = JSON.stringify([
     status && [
@@ -30,8 +38,7 @@ function packReadings(machine) {
     slots.map((slot) => [slot.quantityPct, packTime(slot.expiresAt), slot.parLevelPct]),
     problems.map(({ id, type, slot, since }) => [id, type, slot, packTime(since)]),
   ]);
-  packed.set(machine, { flavors: slots.map(({ flavorName }) => flavorName), text });
-  return packed.get(machine);
+  return { flavors: slots.map(({ flavorName }) => flavorName), text };
 }
 
 function unpackReadings(machineId, { flavors, text }) {
@@ -75,26 +82,52 @@ const onDemand = (field) => ({
 const [STATUS, SLOTS, PROBLEMS] = ['status', 'slots', 'problems'].map(onDemand);
 
 /** Returns a list, and a function that gives a value's place in it, adding the value if it is new. */
-function createList() {
+function createList(toEntry = (value) => value) {
   const [list, places] = [[], new Map()];
   function placeOf(value) {
     const key = JSON.stringify(value);
-    if (!places.has(key)) places.set(key, list.push(value) - 1);
+    if (!places.has(key)) places.set(key, list.push(toEntry(value)) - 1);
     return places.get(key);
   }
   return [list, placeOf];
 }
 
+// The fields are named one by one, because spreading takes three times as long.
+const verdictOf = (assessment) => ({
+  paused: assessment.paused,
+  reported: assessment.reported,
+  offline: assessment.offline,
+  silentRelay: assessment.silentRelay,
+  cleaning: assessment.cleaning,
+  slotSeverities: assessment.slotSeverities,
+  slotCounts: assessment.slotCounts,
+  worstSlot: assessment.worstSlot,
+  severity: assessment.severity,
+  score: assessment.score,
+});
+
+function toAssessment(machine, verdict, row) {
+  const assessment = verdictOf(verdict);
+  assessment.machine = machine;
+  assessment.dueAt = row[9];
+  assessment.lastCleanedAt = row[10];
+  // JSON has no Infinity.
+  assessment.validUntil = row[11] ?? Infinity;
+  return assessment;
+}
+
+/** One part, which names its own format and rules. */
 export function packAssessments(assessments) {
   const [shared, share] = createList();
-  const [flavorLists, flavorsAt] = createList();
-  const [verdicts, verdictAt] = createList();
-  const shareVerdict = (verdict) =>
-    verdictAt([Object.keys(verdict), ...Object.values(verdict)].map(share));
-  const rows = assessments.map(({ machine, dueAt, lastCleanedAt, validUntil, ...verdict }) => {
+  const [flavorLists, flavorsAt] = createList((flavors) => flavors.map(share));
+  const [verdicts, verdictAt] = createList((verdict) =>
+    [Object.keys(verdict), ...Object.values(verdict)].map(share),
+  );
+  const rows = assessments.map((assessment) => {
+    const { machine } = assessment;
     const { accountId, accountName, territory, openHours, timezone, watched, muted } = machine;
     const { mutedUntil, claim, pause } = machine;
-    const { flavors, text } = packReadings(machine);
+    const { flavors, text } = packed.get(machine) ?? packReadings(machine);
     return [
       machine.id,
       machine.storeNumber,
@@ -102,20 +135,27 @@ export function packAssessments(assessments) {
       share([accountId, accountName, timezone]),
       share([territory, openHours]),
       share([watched, muted, mutedUntil, claim, pause]),
-      flavorsAt(flavors.map(share)),
+      flavorsAt(flavors),
       text,
-      shareVerdict(verdict),
-      dueAt,
-      lastCleanedAt,
-      validUntil,
+      verdictAt(verdictOf(assessment)),
+      assessment.dueAt,
+      assessment.lastCleanedAt,
+      assessment.validUntil,
     ];
   });
-  return { shared, flavorLists, verdicts, rows };
+  return { format: FORMAT, rules: RULES, shared, flavorLists, verdicts, rows };
 }
 
-export function unpackAssessments({ shared, verdicts, rows, ...part }) {
+export const packRecords = (machines, now) =>
+  packAssessments(machines.map((machine) => assessMachine(machine, now)));
+
+export const isCurrent = ({ format, rules }) => format === FORMAT && rules === RULES;
+
+/** The assessments of a part that was packed at `now`. */
+export function unpackAssessments(part, now) {
+  const { shared, rows } = part;
   const flavorLists = part.flavorLists.map((places) => places.map((place) => shared[place]));
-  const verdictAt = verdicts.map(([keys, ...places]) =>
+  const verdicts = part.verdicts.map(([keys, ...places]) =>
     Object.fromEntries(shared[keys].map((key, index) => [key, shared[places[index]]])),
   );
   return rows.map((row) => {
@@ -139,8 +179,8 @@ export function unpackAssessments({ shared, verdicts, rows, ...part }) {
     Object.defineProperty(machine, 'slots', SLOTS);
     Object.defineProperty(machine, 'problems', PROBLEMS);
     packed.set(machine, { flavors: flavorLists[row[6]], text: row[7] });
-    // JSON has no Infinity.
-    const validUntil = row[11] ?? Infinity;
-    return { machine, ...verdictAt[row[8]], dueAt: row[9], lastCleanedAt: row[10], validUntil };
+    return isCurrent(part)
+      ? toAssessment(machine, verdicts[row[8]], row)
+      : assessMachine(machine, now);
   });
 }
