@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Box from '../platform/Box';
 import { space, themedStyles } from '../theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -16,10 +17,10 @@ export default function CheckRow({ label, checked, onChange, style, children, ..
       style={[styles.row, style]}
       {...rest}
     >
-      <View style={[styles.box, checked && styles.checked]}>
+      <Box style={[styles.box, checked && styles.checked]}>
         {checked && <Icon name="check" size={18} color="onSelected" />}
-      </View>
-      <View style={styles.content}>{children}</View>
+      </Box>
+      <Box style={styles.content}>{children}</Box>
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Box from '../platform/Box';
 import { radius, themedStyles, TOUCH_TARGET } from '../theme';
 import { formatCount } from '../utils/format';
 import Icon from './Icon';
@@ -17,7 +18,7 @@ export default function Chip({ label, count, selected = false, removable, onPres
     : { role: 'checkbox', 'aria-checked': selected, 'aria-label': name };
   return (
     <Touchable onPress={onPress} style={styles.target} {...meaning}>
-      <View style={[styles.chip, isOn && styles.on]}>
+      <Box style={[styles.chip, isOn && styles.on]}>
         {selected && !removable && <Icon name="check" size={14} color={color} />}
         <Text variant="label" color={color}>
           {label}
@@ -28,7 +29,7 @@ export default function Chip({ label, count, selected = false, removable, onPres
           </Text>
         )}
         {removable && <Icon name="x" size={16} color={color} />}
-      </View>
+      </Box>
     </Touchable>
   );
 }

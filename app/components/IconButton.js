@@ -1,10 +1,11 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '../theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-export default function IconButton({ icon, label, color = 'primary', style, ...rest }) {
+function IconButton({ icon, label, color = 'primary', style, ...rest }) {
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...rest}>
       <Icon name={icon} color={color} />
@@ -18,6 +19,8 @@ IconButton.propTypes = {
   color: PropTypes.string,
   style: PropTypes.any,
 };
+
+export default memo(IconButton);
 
 const styles = StyleSheet.create({
   button: {

@@ -12,7 +12,8 @@ const Gap = () => <View style={styles.gap} />;
 
 /**
  * FlashList's props, with the page's margins, gaps between rows and the Screen's refresh. A list
- * that is searched gives a `resultKey` that changes with each search: see VirtualList.web.js.
+ * that is searched gives a `resultKey` that changes with each search, and its `rowSizes`: see
+ * VirtualList.web.js.
  */
 export default function List({ contentContainerStyle, ...rest }) {
   const { bottom } = useSafeAreaInsets();

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useClientState from '../hooks/useClientState';
 import useConnection from '../hooks/useConnection';
@@ -14,7 +15,7 @@ function dataText({ isOffline, syncedAt }, now) {
 }
 
 /** Up for as long as what is shown may be old, or the user's changes cannot be sent. */
-export default function OfflineBanner() {
+function OfflineBanner() {
   const styles = useStyles();
   const connection = useConnection();
   const serverNow = useServerNow();
@@ -41,6 +42,8 @@ export default function OfflineBanner() {
     </View>
   );
 }
+
+export default memo(OfflineBanner);
 
 const useStyles = themedStyles(({ colors }) =>
   StyleSheet.create({

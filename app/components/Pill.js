@@ -1,11 +1,13 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Box from '../platform/Box';
 import { radius, space, TONES, useTheme } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
 /** Filled for a status, outlined for a priority, soft for a quiet note. */
-export default function Pill({ label, tone = 'neutral', variant = 'filled', icon }) {
+function Pill({ label, tone = 'neutral', variant = 'filled', icon }) {
   const { fill, onFill, text, soft } = useTheme().tones[tone];
   const [backgroundColor, borderColor, color] = {
     filled: [fill, fill, onFill],
@@ -13,12 +15,12 @@ export default function Pill({ label, tone = 'neutral', variant = 'filled', icon
     soft: [soft, soft, text],
   }[variant];
   return (
-    <View style={[styles.pill, { backgroundColor, borderColor }]}>
+    <Box style={[styles.pill, { backgroundColor, borderColor }]}>
       {icon && <Icon name={icon} size={12} style={{ color }} />}
       <Text variant="tag" style={[styles.label, { color }]}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -28,6 +30,8 @@ Pill.propTypes = {
   variant: PropTypes.oneOf(['filled', 'outlined', 'soft']),
   icon: PropTypes.string,
 };
+
+export default memo(Pill);
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import useClientState from '../hooks/useClientState';
 import useToast from '../hooks/useToast';
@@ -10,7 +10,7 @@ import Notice from './Notice';
 import Text from './Text';
 
 /** The oldest edit that the server refused. It stays, with what was typed, until it is dismissed. */
-export default function RefusalBanner() {
+function RefusalBanner() {
   const session = useClientState((state) => state.session);
   const refused = useClientState(({ edits }) => edits.filter(({ status }) => status === 'refused'));
   const [edit] = refused;
@@ -58,6 +58,8 @@ export default function RefusalBanner() {
     </Notice>
   );
 }
+
+export default memo(RefusalBanner);
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: space.lg, marginTop: space.sm, paddingBottom: 0 },

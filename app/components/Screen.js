@@ -15,13 +15,15 @@ import SyncSpinner from './SyncSpinner';
 function useLeadingAction() {
   const navigation = useNavigation();
   const { hasPermanentDrawer } = useLayout();
-  if (!navigation.openDrawer) {
-    const onPress = () =>
-      navigation.canGoBack() ? navigation.goBack() : navigation.replace('Main');
-    return { icon: 'arrow-left', label: 'Back', onPress };
-  }
-  if (hasPermanentDrawer) return undefined;
-  return { icon: 'menu', label: 'Open menu', onPress: () => navigation.openDrawer() };
+  return useMemo(() => {
+    if (!navigation.openDrawer) {
+      const onPress = () =>
+        navigation.canGoBack() ? navigation.goBack() : navigation.replace('Main');
+      return { icon: 'arrow-left', label: 'Back', onPress };
+    }
+    if (hasPermanentDrawer) return undefined;
+    return { icon: 'menu', label: 'Open menu', onPress: () => navigation.openDrawer() };
+  }, [navigation, hasPermanentDrawer]);
 }
 
 function useRefreshState(onRefresh) {

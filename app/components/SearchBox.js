@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { useCallback } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { fonts, radius, space, themedStyles, TOUCH_TARGET, useTheme } from '../theme';
 import Icon from './Icon';
@@ -7,6 +8,7 @@ import IconButton from './IconButton';
 export default function SearchBox({ label, placeholder = label, value, onChange, onFocus, style }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const clear = useCallback(() => onChange(''), [onChange]);
   return (
     <View style={[styles.box, style]}>
       <TextInput
@@ -29,7 +31,7 @@ export default function SearchBox({ label, placeholder = label, value, onChange,
           icon="x"
           label="Clear search"
           color="muted"
-          onPress={() => onChange('')}
+          onPress={clear}
           style={styles.clear}
         />
       )}

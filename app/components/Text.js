@@ -1,9 +1,10 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { textColor, themedStyles, typography } from '../theme';
 
 /** `color` is a theme colour or a tone. `level` makes it a heading for screen readers. */
-export default function Text({ variant = 'body', color = 'text', level, style, ...rest }) {
+function Text({ variant = 'body', color = 'text', level, style, ...rest }) {
   const inks = useInks();
   const heading = level && { role: 'heading', 'aria-level': level };
   return (
@@ -17,6 +18,8 @@ Text.propTypes = {
   level: PropTypes.number,
   style: PropTypes.any,
 };
+
+export default memo(Text);
 
 // In a browser, a long word would otherwise push its neighbours out of the row.
 const styles = StyleSheet.create({ text: { minWidth: 0 } });

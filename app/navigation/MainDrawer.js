@@ -23,14 +23,8 @@ export default function MainDrawer() {
         overlayAccessibilityLabel: 'Close menu',
       }}
     >
-      {SECTIONS.map(({ name, title, component, getComponent }) => (
-        <Drawer.Screen
-          key={name}
-          name={name}
-          component={component}
-          getComponent={getComponent}
-          options={{ title }}
-        />
+      {SECTIONS.map(({ name, title, getComponent }) => (
+        <Drawer.Screen key={name} name={name} getComponent={getComponent} options={{ title }} />
       ))}
     </Drawer.Navigator>
   );

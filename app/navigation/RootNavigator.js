@@ -7,7 +7,6 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
 import useSession from '../hooks/useSession';
-import SignInScreen from '../screens/SignInScreen';
 import { useTheme } from '../theme';
 import MainDrawer from './MainDrawer';
 import { LINKING, STACKED } from './routes';
@@ -15,6 +14,7 @@ import SignedInEffects from './SignedInEffects';
 import useReturnAfterExpiry from './useReturnAfterExpiry';
 
 const Stack = createStackNavigator();
+const getSignIn = () => require('../screens/SignInScreen').default;
 
 // In a browser, a card without a fixed height grows with its content and its list cannot scroll.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
@@ -55,12 +55,17 @@ export default function RootNavigator() {
         {user ? (
           <>
             <Stack.Screen name="Main" component={MainDrawer} />
-            {STACKED.map(({ name, title, component }) => (
-              <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+            {STACKED.map(({ name, title, getComponent }) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                getComponent={getComponent}
+                options={{ title }}
+              />
             ))}
           </>
         ) : (
-          <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
+          <Stack.Screen name="SignIn" getComponent={getSignIn} options={{ title: 'Sign in' }} />
         )}
       </Stack.Navigator>
       {user && isReady && <SignedInEffects key={user.id} navigation={navigation} />}

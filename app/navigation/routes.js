@@ -1,22 +1,20 @@
-import AddMachineScreen from '../screens/AddMachineScreen';
-import AlertsScreen from '../screens/AlertsScreen';
-import DashboardScreen from '../screens/DashboardScreen';
-import MachineDetailScreen from '../screens/MachineDetailScreen';
-import MachinesScreen from '../screens/MachinesScreen';
-import RestockScreen from '../screens/RestockScreen';
-import RoundScreen from '../screens/RoundScreen';
-import SettingsScreen from '../screens/SettingsScreen';
-import StoreGridScreen from '../screens/StoreGridScreen';
+// Each screen's code is run when it is first opened, for a faster start.
 
-/** The drawer's sections, in its order. Those with charts load on first use, for a faster start. */
+/** The drawer's sections, in its order. */
 export const SECTIONS = [
-  { name: 'Dashboard', title: 'Dashboard', path: '', icon: 'grid', component: DashboardScreen },
+  {
+    name: 'Dashboard',
+    title: 'Dashboard',
+    path: '',
+    icon: 'grid',
+    getComponent: () => require('../screens/DashboardScreen').default,
+  },
   {
     name: 'Machines',
     title: 'Machines',
     path: 'machines',
     icon: 'server',
-    component: MachinesScreen,
+    getComponent: () => require('../screens/MachinesScreen').default,
   },
   {
     name: 'Compliance',
@@ -32,13 +30,19 @@ export const SECTIONS = [
     icon: 'trending-up',
     getComponent: () => require('../screens/DailyChartsScreen').default,
   },
-  { name: 'Alerts', title: 'Alerts', path: 'alerts', icon: 'bell', component: AlertsScreen },
+  {
+    name: 'Alerts',
+    title: 'Alerts',
+    path: 'alerts',
+    icon: 'bell',
+    getComponent: () => require('../screens/AlertsScreen').default,
+  },
   {
     name: 'Settings',
     title: 'Settings',
     path: 'settings',
     icon: 'settings',
-    component: SettingsScreen,
+    getComponent: () => require('../screens/SettingsScreen').default,
   },
 ];
 
@@ -48,12 +52,32 @@ export const STACKED = [
     name: 'MachineDetail',
     title: 'Machine',
     path: 'machines/:machineId',
-    component: MachineDetailScreen,
+    getComponent: () => require('../screens/MachineDetailScreen').default,
   },
-  { name: 'Restock', title: 'Restock list', path: 'restock', component: RestockScreen },
-  { name: 'Round', title: 'Today’s round', path: 'round', component: RoundScreen },
-  { name: 'StoreGrid', title: 'Store', path: 'compliance/store', component: StoreGridScreen },
-  { name: 'AddMachine', title: 'Add machine', path: 'add-machine', component: AddMachineScreen },
+  {
+    name: 'Restock',
+    title: 'Restock list',
+    path: 'restock',
+    getComponent: () => require('../screens/RestockScreen').default,
+  },
+  {
+    name: 'Round',
+    title: 'Today’s round',
+    path: 'round',
+    getComponent: () => require('../screens/RoundScreen').default,
+  },
+  {
+    name: 'StoreGrid',
+    title: 'Store',
+    path: 'compliance/store',
+    getComponent: () => require('../screens/StoreGridScreen').default,
+  },
+  {
+    name: 'AddMachine',
+    title: 'Add machine',
+    path: 'add-machine',
+    getComponent: () => require('../screens/AddMachineScreen').default,
+  },
 ];
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));

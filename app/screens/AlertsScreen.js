@@ -87,8 +87,7 @@ export default function AlertsScreen() {
         {isShort && searchBox}
       </AlertControls>
       <AlertList
-        // A new question starts at the top.
-        key={JSON.stringify(filters)}
+        question={JSON.stringify(filters)}
         list={list}
         chips={chips}
         isFolded={isFolded}

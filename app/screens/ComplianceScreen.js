@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addDays } from '../../rules/time/days';
 import Button from '../components/Button';
@@ -20,7 +20,13 @@ import usePeriod from '../hooks/usePeriod';
 import useRefresh from '../hooks/useRefresh';
 import useSettled from '../hooks/useSettled';
 import useTodaysCleaning from '../hooks/useTodaysCleaning';
-import { currentDates, periodRange, scopeParams, selectScope } from '../utils/compliance';
+import {
+  currentDates,
+  periodRange,
+  scopeParams,
+  selectScope,
+  sortTable,
+} from '../utils/compliance';
 import { storeParams } from '../utils/machineList';
 
 const VIEWS = [
@@ -47,7 +53,13 @@ function Compliance() {
   const [ranking, setRanking] = useState({ by: 'machine', days: 7, sort: 'outages' });
   const [isExporting, setIsExporting] = useState(false);
 
-  const inScope = useMemo(() => selectScope(assessments, scope), [assessments, scope]);
+  // Sorted before it is searched, so that a keystroke sorts nothing.
+  const { column, isReversed } = listing;
+  const sorted = useMemo(
+    () => sortTable(assessments, { column, isReversed }),
+    [assessments, column, isReversed],
+  );
+  const inScope = useMemo(() => selectScope(sorted, scope), [sorted, scope]);
   const params = scopeParams({ ...scope, search: useSettled(scope.search) });
   const dates = useMemo(() => currentDates(assessments, now), [assessments, now]);
   const stepper = {
@@ -57,11 +69,20 @@ function Compliance() {
   }[view];
   const showsToday = view === 'day' && stepper.isHome;
   const { today } = useTodaysCleaning(view === 'table' || showsToday, params);
+  const openMachine = useCallback(
+    (machineId) => navigation.navigate('MachineDetail', { machineId }),
+    [navigation],
+  );
+  const date = stepper?.date;
+  const openStore = useCallback(
+    (store) => navigation.navigate('StoreGrid', { ...storeParams(store), date }),
+    [navigation, date],
+  );
 
   const controls = (
     <>
       <SegmentedTabs label="View" options={VIEWS} value={view} onChange={setView} />
-      <ScopeBar assessments={assessments} scope={scope} onChange={setScope}>
+      <ScopeBar assessments={sorted} scope={scope} onChange={setScope}>
         {view === 'offenders' ? (
           <ExportOffenders
             params={{ ...ranking, ...scopeParams(scope) }}
@@ -96,13 +117,14 @@ function Compliance() {
       {view === 'table' && (
         <MachineTable
           assessments={inScope}
+          search={scope.search}
           listing={listing}
           onListing={setListing}
           today={today}
           now={now}
           controls={controls}
           showAll={showAll}
-          onOpen={(machineId) => navigation.navigate('MachineDetail', { machineId })}
+          onOpen={openMachine}
         />
       )}
       {stepper && (
@@ -113,9 +135,7 @@ function Compliance() {
           today={showsToday ? today : undefined}
           controls={controls}
           empty={noMatch}
-          onOpen={(store) =>
-            navigation.navigate('StoreGrid', { ...storeParams(store), date: stepper.date })
-          }
+          onOpen={openStore}
         />
       )}
       {view === 'offenders' && (

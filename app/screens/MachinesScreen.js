@@ -15,9 +15,10 @@ import useHeldWhileTouched from '../hooks/useHeldWhileTouched';
 import useLayout from '../hooks/useLayout';
 import useMachineQuery from '../hooks/useMachineQuery';
 import useSession from '../hooks/useSession';
+import useSettled from '../hooks/useSettled';
 import { space, themedStyles } from '../theme';
 import { formatCount, plural } from '../utils/format';
-import { searchIndexOf, selectMachines, SORTS } from '../utils/machineList';
+import { searchOf, selectMachines, SORTS } from '../utils/machineList';
 
 const NO_MATCHES = [];
 
@@ -34,7 +35,9 @@ function countText(shown, total) {
 function useSelection(matches, query, byId) {
   const [selection, setSelection] = useState({});
   let { id } = selection;
-  if (selection.key !== query.key || !byId.has(id)) {
+  // The detail is slow to draw, and asks the server, so it waits for a pause in the typing.
+  const isTyping = useSettled(query.search) !== query.search;
+  if ((selection.key !== query.key && !isTyping) || !byId.has(id)) {
     const isListed = matches.some(({ machine }) => machine.id === id);
     if (!isListed || query.addedId) id = matches[0]?.machine.id;
     if (id !== selection.id || query.key !== selection.key) setSelection({ key: query.key, id });
@@ -67,7 +70,6 @@ export default function MachinesScreen() {
     [sorted, search, filters, userId],
   );
   const [selectedId, select] = useSelection(isWide ? matches : NO_MATCHES, query, fleet.byId);
-  // The detail is slow to draw, and must not hold up typing.
   const detailId = useDeferredValue(selectedId);
   const [focusDetail, detailProps] = useFocusJump();
   const open = useCallback(
@@ -78,6 +80,7 @@ export default function MachinesScreen() {
     },
     [isWide, select, focusDetail, navigation],
   );
+  const addMachine = useCallback(() => navigation.navigate('AddMachine'), [navigation]);
 
   const searchBox = (
     <SearchBox
@@ -85,12 +88,8 @@ export default function MachinesScreen() {
       placeholder="Store, town, machine or account"
       value={search}
       onChange={setSearch}
-      onFocus={() => searchIndexOf(sorted)}
+      onFocus={() => searchOf(sorted)}
     />
-  );
-  // Its counts follow a keystroke once the cards have.
-  const headerProps = useDeferredValue(
-    useMemo(() => ({ assessments, matches, query }), [assessments, matches, query]),
   );
   const hasSearchInHeader = !isWide && assessments.length > 0;
 
@@ -98,14 +97,7 @@ export default function MachinesScreen() {
     <Screen
       title="Machines"
       subtitle={countText(matches.length, assessments.length)}
-      actions={[
-        {
-          icon: 'plus',
-          label: 'Add machine',
-          disabled: isOffline,
-          onPress: () => navigation.navigate('AddMachine'),
-        },
-      ]}
+      actions={[{ icon: 'plus', label: 'Add machine', disabled: isOffline, onPress: addMachine }]}
       headerContent={hasSearchInHeader && searchBox}
       onRefresh={fleet.refresh}
       fullWidth
@@ -122,7 +114,7 @@ export default function MachinesScreen() {
               selectedId={isWide ? selectedId : undefined}
               onOpen={open}
               touchHandlers={touchHandlers}
-              header={<ListHeader {...headerProps} />}
+              header={<ListHeader assessments={assessments} matches={matches} query={query} />}
               empty={
                 <EmptyState
                   icon="search"

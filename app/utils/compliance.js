@@ -25,10 +25,10 @@ export function sortTable(assessments, { column, isReversed }) {
 }
 
 /** The assessments that match the search, in the account if one is chosen. */
-export const selectScope = (assessments, { search, account }) =>
-  selectMachines(assessments, { search }).filter(
-    ({ machine }) => !account || machine.accountId === account.accountId,
-  );
+export function selectScope(assessments, { search, account }) {
+  const found = selectMachines(assessments, { search });
+  return account ? found.filter(({ machine }) => machine.accountId === account.accountId) : found;
+}
 
 /** The same scope as the server takes it. */
 export const scopeParams = ({ search, account }) => ({

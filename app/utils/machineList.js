@@ -1,6 +1,6 @@
 import { MACHINE_FILTERS } from '../../rules/machines/assessment';
 import { compare, compareByLastCleaned } from '../../rules/machines/priority';
-import { searchFieldsOf, searchMachines } from '../../rules/machines/search';
+import { createSearch, searchFieldsOf } from '../../rules/machines/search';
 
 export const CHIP_LABELS = {
   offline: 'Offline',
@@ -33,8 +33,10 @@ function remembered(derive) {
 
 const fieldsOf = remembered(searchFieldsOf);
 
-/** What a search of these assessments looks at. Calling it early makes the first keystroke quick. */
-export const searchIndexOf = remembered((list) => list.map(({ machine }) => fieldsOf(machine)));
+/** The search of these assessments. Asking for it early makes the first keystroke quick. */
+export const searchOf = remembered((list) =>
+  createSearch(list, ({ machine }) => fieldsOf(machine)),
+);
 
 /** Names a store, and sorts by account, then with store 9 before store 10. */
 export const storeKeyOf = remembered(({ accountName, accountId, storeNumber }) =>
@@ -56,10 +58,9 @@ export const SORTS = {
 
 /** The assessments that match the search and every filter, in their order. */
 export function selectMachines(assessments, { search = '', filters = [], userId }) {
-  const index = search === '' ? [] : searchIndexOf(assessments);
   return filters.reduce(
     (left, name) => left.filter((each) => MACHINE_FILTERS[name](each, userId)),
-    searchMachines(assessments, search, (each, place) => index[place]),
+    search === '' ? assessments : searchOf(assessments)(search),
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MINUTE } from '../../../rules/time/units';
 import useClientState from '../../hooks/useClientState';
 import useHeldWhileTouched from '../../hooks/useHeldWhileTouched';
+import useTopForEach from '../../hooks/useTopForEach';
 import { space } from '../../theme';
 import { toAlertRows } from '../../utils/alertRows';
 import { formatDayHeading } from '../../utils/format';
@@ -18,7 +19,8 @@ const Gap = () => <View style={styles.gap} />;
 
 /** The rows of `list`, which `useAlerts` gave. With `isFolded`, each event is one row that opens. */
 export default function AlertList(props) {
-  const { list, chips, isFolded, onOpen, onShowEvent, onReadEvent, header, empty } = props;
+  const { list, question, chips, isFolded, header, empty } = props;
+  const { onOpen, onShowEvent, onReadEvent } = props;
   // Rows tell time in minutes, so they need not be drawn again on every sync.
   const { now, events } = useClientState((state) => ({
     now: Math.floor(state.now / MINUTE) * MINUTE,
@@ -26,7 +28,9 @@ export default function AlertList(props) {
   }));
   const [opened, setOpened] = useState({});
   const live = useMemo(() => toAlertRows(list.alerts, events), [list.alerts, events]);
-  const [held, touchHandlers] = useHeldWhileTouched(live);
+  const [held, touchHandlers] = useHeldWhileTouched({ question, rows: live });
+  const isHeld = held.question === question && held.rows.length > 0 && live.length > 0;
+  const { listRef, onScroll } = useTopForEach(question);
   const extraData = useMemo(() => [now, opened], [now, opened]);
 
   const renderers = {
@@ -60,7 +64,11 @@ export default function AlertList(props) {
   return (
     <View style={styles.list} {...touchHandlers}>
       <List
-        data={held.length > 0 && live.length > 0 ? held : live}
+        ref={listRef}
+        data={isHeld ? held.rows : live}
+        resultKey={question}
+        rowSizes={{ top: 230, height: 80 }}
+        onScroll={onScroll}
         extraData={extraData}
         keyExtractor={({ id }) => id}
         getItemType={({ kind }) => kind}
@@ -80,6 +88,8 @@ export default function AlertList(props) {
 
 AlertList.propTypes = {
   list: PropTypes.object.isRequired,
+  /** Changes with each search, filter or scope. */
+  question: PropTypes.string.isRequired,
   chips: PropTypes.object.isRequired,
   isFolded: PropTypes.bool.isRequired,
   onOpen: PropTypes.func.isRequired,

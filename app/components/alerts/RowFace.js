@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Box from '../../platform/Box';
 import { space, themedStyles } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -23,17 +24,17 @@ export default function RowFace(props) {
   const spoken = [isUnread && 'Unread', label, title, ...facts, ...shown.map((tag) => tag.label)];
   return (
     <Touchable aria-label={spoken.filter(Boolean).join('. ')} style={styles.face} {...button}>
-      <View style={styles.marks}>
+      <Box style={styles.marks}>
         <Icon name={icon} size={18} color={toneOf(severity, isOpen)} />
-        {isUnread && <View style={styles.unread} />}
-      </View>
-      <View style={styles.words}>
+        {isUnread && <Box style={styles.unread} />}
+      </Box>
+      <Box style={styles.words}>
         <Text variant={isUnread ? 'label' : 'detail'}>{title}</Text>
         <Text variant="caption" color="muted" numberOfLines={facts.length > 3 ? 2 : 1}>
           {facts.join(' · ')}
         </Text>
         <Tags tags={shown} />
-      </View>
+      </Box>
       {children}
     </Touchable>
   );

@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Box from '../../platform/Box';
 import { space } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
@@ -7,16 +8,16 @@ import Text from '../Text';
 /** A wrapping line of short facts. Pills would take twice the height. */
 export default function Tags({ tags }) {
   return (
-    <View style={styles.tags}>
+    <Box style={styles.tags}>
       {tags.map(({ icon, label, tone = 'neutral' }) => (
-        <View key={label} style={styles.tag}>
+        <Box key={label} style={styles.tag}>
           {icon && <Icon name={icon} size={12} color={tone} />}
           <Text variant="tag" color={tone} style={styles.label}>
             {label}
           </Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

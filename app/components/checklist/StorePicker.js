@@ -6,7 +6,13 @@ import useConnection from '../../hooks/useConnection';
 import useSession from '../../hooks/useSession';
 import { space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { formatCount, plural } from '../../utils/format';
-import { CHIP_LABELS, groupByStore, selectMachines, storeIdOf } from '../../utils/machineList';
+import {
+  CHIP_LABELS,
+  groupByStore,
+  searchOf,
+  selectMachines,
+  storeIdOf,
+} from '../../utils/machineList';
 import Button from '../Button';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
@@ -21,19 +27,18 @@ const idOf = (store) => storeIdOf(store[0].machine);
 
 /** The stores of which any machine matches, each with all its machines. */
 function useMatchingStores(assessments, search, filter, userId) {
-  const stores = useMemo(
-    () => new Map(groupByStore(assessments).map((store) => [idOf(store), store])),
-    [assessments],
-  );
+  const stores = useMemo(() => groupByStore(assessments), [assessments]);
+  const storeOf = useMemo(() => {
+    const byMember = new Map();
+    for (const store of stores) for (const each of store) byMember.set(each, store);
+    return byMember;
+  }, [stores]);
   return useMemo(() => {
-    const matches = selectMachines(assessments, {
-      search,
-      filters: filter ? [filter] : [],
-      userId,
-    });
-    if (matches === assessments) return [...stores.values()];
-    return [...new Set(matches.map(({ machine }) => stores.get(storeIdOf(machine))))];
-  }, [assessments, stores, search, filter, userId]);
+    const filters = filter ? [filter] : [];
+    const matches = selectMachines(assessments, { search, filters, userId });
+    if (matches === assessments) return stores;
+    return [...new Set(matches.map((each) => storeOf.get(each)))];
+  }, [assessments, stores, storeOf, search, filter, userId]);
 }
 
 /** Chooses the stores of the round from the fleet's, most urgent first. */
@@ -65,6 +70,7 @@ export default function StorePicker({ assessments, now, storeIds, count, onChang
         placeholder="Store, town or territory"
         value={search}
         onChange={setSearch}
+        onFocus={() => searchOf(assessments)}
         style={styles.search}
       />
       <ChipRow>
@@ -88,6 +94,7 @@ export default function StorePicker({ assessments, now, storeIds, count, onChang
       <List
         data={stores}
         resultKey={`${filter} ${search}`}
+        rowSizes={{ top: 280, height: 100 }}
         renderItem={renderItem}
         keyExtractor={idOf}
         ListEmptyComponent={<EmptyState icon="search" title="No stores match" />}

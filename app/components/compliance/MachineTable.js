@@ -2,7 +2,6 @@ import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 import useConnection from '../../hooks/useConnection';
 import useLayout from '../../hooks/useLayout';
-import { sortTable } from '../../utils/compliance';
 import EmptyState from '../EmptyState';
 import CleaningSheet from './CleaningSheet';
 import ComplianceList from './ComplianceList';
@@ -20,26 +19,24 @@ function emptyLook(assessments, state, isLive) {
   return { icon: 'check-circle', tone: 'ok', title: `No machine is ${state}` };
 }
 
-/** `listing` is `{state, column, isReversed}`: which of the assessments are listed, and their order. */
+/** `listing` is `{state, column, isReversed}`: which assessments are listed, and the order that they come in. */
 export default function MachineTable(props) {
-  const { assessments, listing, onListing, today, now, controls, showAll, onOpen } = props;
+  const { assessments, search, listing, onListing, today, now, controls, showAll, onOpen } = props;
   const { isWide } = useLayout();
   const { isLive } = useConnection();
   const [toRecord, setToRecord] = useState(null);
   const { state } = listing;
   const rows = useMemo(
-    () =>
-      sortTable(
-        assessments.filter(({ cleaning }) => !listing.state || cleaning === listing.state),
-        listing,
-      ),
-    [assessments, listing],
+    () => (state ? assessments.filter(({ cleaning }) => cleaning === state) : assessments),
+    [assessments, state],
   );
   const change = (fields) => onListing({ ...listing, ...fields });
   return (
     <>
       <ComplianceList
         data={rows}
+        resultKey={search}
+        rowSizes={{ top: 330, height: isWide ? 60 : 90 }}
         keyExtractor={idOf}
         renderItem={({ item }) => (
           <TableRow
@@ -71,6 +68,7 @@ export default function MachineTable(props) {
 
 MachineTable.propTypes = {
   assessments: PropTypes.array.isRequired,
+  search: PropTypes.string.isRequired,
   listing: PropTypes.object.isRequired,
   onListing: PropTypes.func.isRequired,
   today: PropTypes.object,

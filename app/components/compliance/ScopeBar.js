@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import useLayout from '../../hooks/useLayout';
 import { radius, space, themedStyles } from '../../theme';
 import { listAccounts } from '../../utils/compliance';
+import { searchOf } from '../../utils/machineList';
 import Chip from '../Chip';
 import IconButton from '../IconButton';
 import SearchBox from '../SearchBox';
@@ -26,6 +27,7 @@ export default function ScopeBar({ assessments, scope, onChange, children }) {
           placeholder={useLayout().isWide ? 'Machine, store or account' : 'Search'}
           value={scope.search}
           onChange={(search) => onChange({ ...scope, search })}
+          onFocus={() => searchOf(assessments)}
           style={styles.search}
         />
         {hasAccounts && (

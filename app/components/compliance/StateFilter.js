@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { todayText } from '../../utils/compliance';
@@ -8,10 +9,17 @@ import Text from '../Text';
 
 const WORST_FIRST = ['overdue', 'due', 'ok', 'paused'];
 
+function countByState(assessments) {
+  const counts = new Map();
+  for (const { cleaning } of assessments) counts.set(cleaning, (counts.get(cleaning) ?? 0) + 1);
+  return counts;
+}
+
 /** How many machines are in each state, each a filter, and today's figure for the same machines. */
 export default function StateFilter({ assessments, chosen, onChoose, today }) {
+  const counts = useMemo(() => countByState(assessments), [assessments]);
   function chip(state) {
-    const count = assessments.filter(({ cleaning }) => cleaning === state).length;
+    const count = counts.get(state) ?? 0;
     const isOn = state === chosen;
     if (state === 'paused' && count === 0 && !isOn) return null;
     const { label } = CLEANING_LOOKS[state];

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import {
@@ -22,7 +23,7 @@ const CHANGE_LOOKS = {
 };
 const UNDECIDED = { icon: 'clock', color: 'muted' };
 
-export default function StoreCard({ store, period, labels, onOpen }) {
+function StoreCard({ store, period, labels, onOpen }) {
   const { trend } = store;
   const { rates, rate, change } = trend;
   const tone = rateTone(rate);
@@ -60,6 +61,8 @@ StoreCard.propTypes = {
   labels: PropTypes.array.isRequired,
   onOpen: PropTypes.func.isRequired,
 };
+
+export default memo(StoreCard);
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: space.xs, paddingVertical: space.md },

@@ -42,17 +42,21 @@ export default function StoreRates({ params, stepper, today, controls, empty, on
   const stores = useMemo(() => rankStores(data?.stores ?? []), [data]);
   const rows = useMemo(() => inRowsOf(columns, stores), [columns, stores]);
 
-  const labelOf = ({ to }) => (period === 'day' ? formatDay(to, 'weekday')[0] : null);
-  const shared = { period, onOpen, labels: data?.periods.map(labelOf) };
+  const labels = useMemo(
+    () => data?.periods.map(({ to }) => (period === 'day' ? formatDay(to, 'weekday')[0] : null)),
+    [data, period],
+  );
   return (
     <ComplianceList
       data={rows}
+      // Each card draws a chart, and a phone has room for three.
+      initialNumToRender={3}
       keyExtractor={([first]) => first.key}
       renderItem={({ item }) => (
         <View aria-busy={isOutdated} style={[styles.row, isOutdated && styles.outdated]}>
           {item.map((store, index) => (
             <View key={index} style={styles.cell}>
-              <StoreCard store={store} {...shared} />
+              <StoreCard store={store} period={period} labels={labels} onOpen={onOpen} />
             </View>
           ))}
           {item.length < columns && <View style={styles.cell} />}

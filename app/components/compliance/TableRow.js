@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
+import { memo } from 'react';
 import { MACHINE_FILTERS } from '../../../rules/machines/assessment';
+import Box from '../../platform/Box';
 import { useTheme } from '../../theme';
 import { dueText } from '../../utils/compliance';
 import { formatAgo, formatDate, formatDateTime } from '../../utils/format';
@@ -30,7 +31,7 @@ function cellsOf(assessment, now) {
   };
 }
 
-export default function TableRow({ assessment, now, hasStateColumn, onOpen, onRecord }) {
+function TableRow({ assessment, now, hasStateColumn, onOpen, onRecord }) {
   const styles = useTableStyles();
   const { tones } = useTheme();
   const { machine, cleaning } = assessment;
@@ -39,30 +40,30 @@ export default function TableRow({ assessment, now, hasStateColumn, onOpen, onRe
   const { cleaned, due } = cellsOf(assessment, now);
 
   const cell = ([when, note], style, color) => (
-    <View style={style}>
+    <Box style={style}>
       <Text variant="detail">{hasStateColumn ? when : when.replace(BEFORE_THE_CLOCK, '\n')}</Text>
       {Boolean(note) && (
         <Text variant={color ? 'tag' : 'caption'} color={color ?? 'muted'} style={styles.note}>
           {note}
         </Text>
       )}
-    </View>
+    </Box>
   );
   const state = (
-    <View style={hasStateColumn ? styles.state : styles.pill}>
+    <Box style={hasStateColumn ? styles.state : styles.pill}>
       <Pill {...look} variant={needsCleaning ? 'filled' : 'soft'} />
-    </View>
+    </Box>
   );
   return (
-    <View style={[styles.rule, { borderLeftColor: tones[look.tone].fill }]}>
+    <Box style={[styles.rule, { borderLeftColor: tones[look.tone].fill }]}>
       <Touchable testID="compliance-row" onPress={() => onOpen(machine.id)} style={styles.row}>
-        <View style={styles.machine}>
+        <Box style={styles.machine}>
           <Text variant="label">{machine.id}</Text>
           <Text variant="caption" color="muted" numberOfLines={2}>
             #{machine.storeNumber} · {machine.accountName}
           </Text>
           {!hasStateColumn && state}
-        </View>
+        </Box>
         {cell(cleaned, styles.cleaned)}
         {cell(due, styles.due, needsCleaning ? look.tone : undefined)}
         {hasStateColumn && state}
@@ -72,7 +73,7 @@ export default function TableRow({ assessment, now, hasStateColumn, onOpen, onRe
         label={`Record a cleaning of ${machine.id}`}
         onPress={() => onRecord(machine)}
       />
-    </View>
+    </Box>
   );
 }
 
@@ -83,3 +84,5 @@ TableRow.propTypes = {
   onOpen: PropTypes.func.isRequired,
   onRecord: PropTypes.func.isRequired,
 };
+
+export default memo(TableRow);

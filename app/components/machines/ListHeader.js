@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useSession from '../../hooks/useSession';
 import { space, TOUCH_TARGET } from '../../theme';
@@ -14,8 +14,8 @@ import SortButton from './SortButton';
 
 const CHIPS = Object.keys(CHIP_LABELS);
 
-/** Above the cards. A chip's count is the length that the list has, or would have, with it on. */
-function ListHeader({ assessments, matches, query }) {
+/** A chip's count is the length that the list has, or would have, with it on. */
+const Controls = memo(function Controls({ assessments, matches, query }) {
   const navigation = useNavigation();
   const userId = useSession().user?.id;
   const { search, filters, toggleFilter } = query;
@@ -45,15 +45,18 @@ function ListHeader({ assessments, matches, query }) {
       <SilentRelays assessments={assessments} style={styles.notice} />
     </View>
   );
-}
+});
 
-ListHeader.propTypes = {
+Controls.propTypes = {
   assessments: PropTypes.array.isRequired,
   matches: PropTypes.array.isRequired,
   query: PropTypes.object.isRequired,
 };
 
-export default memo(ListHeader);
+/** Above the cards. It follows a keystroke once they have been drawn. */
+export default function ListHeader(props) {
+  return <Controls {...useDeferredValue(props)} />;
+}
 
 const styles = StyleSheet.create({
   header: { gap: space.xs, paddingTop: space.sm, paddingBottom: space.md },

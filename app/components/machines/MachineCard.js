@@ -1,8 +1,9 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import useClaim from '../../hooks/useClaim';
 import useConnection from '../../hooks/useConnection';
+import Box from '../../platform/Box';
 import { radius, space, themedStyles, useTheme } from '../../theme';
 import {
   cleanedText,
@@ -71,19 +72,19 @@ function MachineCard({ assessment, now, isSelected, isUnderStore, onOpen }) {
         onPress={open}
         style={styles.body}
       >
-        <View style={styles.top}>
+        <Box style={styles.top}>
           <Text variant="heading" numberOfLines={2} style={styles.title}>
             {isUnderStore ? machine.id : storeName(machine)}
           </Text>
           {connection && (
-            <View style={styles.connection}>
-              <View style={[styles.dot, { backgroundColor: tones[connection.tone].fill }]} />
+            <Box style={styles.connection}>
+              <Box style={[styles.dot, { backgroundColor: tones[connection.tone].fill }]} />
               <Text variant="caption" color="muted">
                 {connection.label}
               </Text>
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
         {!isUnderStore && Boolean(machine.siteName) && (
           <Text variant="detail" numberOfLines={2}>
             {machine.siteName}
@@ -103,22 +104,22 @@ function MachineCard({ assessment, now, isSelected, isUnderStore, onOpen }) {
       {/* A button may not hold another. For a finger, the foot is still part of the card. */}
       <Pressable accessible={false} tabIndex={-1} onPress={open} style={[styles.line, styles.foot]}>
         {reported && (
-          <View style={styles.line}>
+          <Box style={styles.line}>
             <SlotStrip slots={machine.slots} severities={slotSeverities} />
             <Pill
               label={FLAVOR_LABELS[worstSlot]}
               tone={flavorTone}
               variant={isFlavorIssue ? 'filled' : 'soft'}
             />
-          </View>
+          </Box>
         )}
         {isClaimable && <ClaimButton machine={machine} style={styles.claim} />}
         {tags.length > 0 && (
-          <View style={[styles.line, styles.tags]}>
+          <Box style={[styles.line, styles.tags]}>
             {tags.map((tag) => (
               <Pill key={tag.icon} variant="soft" {...tag} />
             ))}
-          </View>
+          </Box>
         )}
       </Pressable>
     </Card>

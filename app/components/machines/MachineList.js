@@ -54,6 +54,7 @@ export default function MachineList({
         testID="machine-list"
         data={rows}
         resultKey={queryKey}
+        rowSizes={{ top: 380, height: byStore ? 115 : 160 }}
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}

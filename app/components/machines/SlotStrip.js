@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Box from '../../platform/Box';
 import { themedStyles, useTheme } from '../../theme';
 import { slotTone } from '../../utils/machineStatus';
 
@@ -8,20 +9,20 @@ export default function SlotStrip({ slots, severities }) {
   const styles = useStyles();
   const { tones } = useTheme();
   return (
-    <View aria-hidden style={styles.strip}>
+    <Box aria-hidden style={styles.strip}>
       {slots.map(({ slot, quantityPct }, index) => {
         const severity = severities[index];
-        if (severity === 'unused') return <View key={slot} style={styles.unused} />;
-        if (severity === 'empty') return <View key={slot} style={[styles.tank, styles.empty]} />;
-        if (quantityPct === null) return <View key={slot} style={[styles.tank, styles.unknown]} />;
+        if (severity === 'unused') return <Box key={slot} style={styles.unused} />;
+        if (severity === 'empty') return <Box key={slot} style={[styles.tank, styles.empty]} />;
+        if (quantityPct === null) return <Box key={slot} style={[styles.tank, styles.unknown]} />;
         // The level is the tank's bottom border, which halves the views in a long list.
         const level = {
           borderBottomWidth: Math.max(3, Math.round((quantityPct / 100) * HEIGHT)),
           borderBottomColor: tones[slotTone(severity)].fill,
         };
-        return <View key={slot} style={[styles.tank, level]} />;
+        return <Box key={slot} style={[styles.tank, level]} />;
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,42 +1,30 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { compare } from '../../../rules/machines/priority';
-import { searchFieldsOf, searchMachines } from '../../../rules/machines/search';
 import useClientState from '../../hooks/useClientState';
 import useEdit from '../../hooks/useEdit';
 import { space } from '../../theme';
 import { formatCount } from '../../utils/format';
+import { countByFilter, searchOf, selectMachines, SORTS } from '../../utils/machineList';
 import Button from '../Button';
-import CheckRow from '../CheckRow';
 import EmptyState from '../EmptyState';
 import List from '../List';
 import FleetGate from '../machines/FleetGate';
 import SearchBox from '../SearchBox';
 import Text from '../Text';
+import WatchRow from './WatchRow';
 
-// Not by priority, so that no row moves while boxes are being ticked.
-const byPlace = (a, b) =>
-  compare(a.accountName, b.accountName) ||
-  a.storeNumber.length - b.storeNumber.length ||
-  compare(a.storeNumber, b.storeNumber) ||
-  compare(a.id, b.id);
-
-const placeOf = ({ storeNumber, accountName }) => `Store #${storeNumber} · ${accountName}`;
-
-// Folding a machine's names for search costs far more than looking through them.
-const fields = new WeakMap();
-const fieldsOf = (machine) =>
-  fields.get(machine) ?? fields.set(machine, searchFieldsOf(machine)).get(machine);
+const idOf = ({ machine }) => machine.id;
 
 export default function WatchedMachines() {
   const assessments = useClientState((state) => state.assessments);
   const edit = useEdit();
   const [search, setSearch] = useState('');
-  const all = useMemo(() => assessments.map(({ machine }) => machine).sort(byPlace), [assessments]);
-  const listed = useMemo(() => searchMachines(all, search, fieldsOf), [all, search]);
-  const watchedCount = listed.filter(({ watched }) => watched).length;
+  // Not by priority, so that no row moves while boxes are being ticked.
+  const all = useMemo(() => SORTS.store.apply(assessments), [assessments]);
+  const listed = useMemo(() => selectMachines(all, { search }), [all, search]);
+  const watchedCount = useMemo(() => countByFilter(listed, ['watched']).watched, [listed]);
   const watchListed = (watched) => {
-    const machineIds = listed.length === all.length ? undefined : listed.map(({ id }) => id);
+    const machineIds = listed.length === all.length ? undefined : listed.map(idOf);
     edit('watch', { machineIds, watched });
   };
 
@@ -48,6 +36,7 @@ export default function WatchedMachines() {
           placeholder="ID, store, account or town"
           value={search}
           onChange={setSearch}
+          onFocus={() => searchOf(all)}
         />
         <View style={styles.bulk}>
           <Text variant="detail" color="muted" style={styles.count}>
@@ -73,23 +62,13 @@ export default function WatchedMachines() {
       </View>
       <List
         data={listed}
-        keyExtractor={({ id }) => id}
+        resultKey={search}
+        rowSizes={{ top: 270, height: 58 }}
+        keyExtractor={idOf}
         ItemSeparatorComponent={null}
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<EmptyState icon="search" title="No machines match" />}
-        renderItem={({ item: machine }) => (
-          <CheckRow
-            label={`Watch ${machine.id}, ${placeOf(machine)}`}
-            checked={machine.watched}
-            onChange={(watched) => edit('watch', { machineIds: [machine.id], watched })}
-          >
-            <Text variant="strong">{machine.id}</Text>
-            <Text variant="detail" color="muted">
-              {placeOf(machine)}
-              {machine.muted && ' · Muted'}
-            </Text>
-          </CheckRow>
-        )}
+        renderItem={({ item }) => <WatchRow machine={item.machine} />}
       />
     </FleetGate>
   );
