@@ -9,13 +9,14 @@ InteractionManager.setDeadline(50);
 
 const BATCHES = { initialNumToRender: 8, maxToRenderPerBatch: 6, windowSize: 3 };
 const FEWEST_ROWS = 2;
+const MOST_ROWS_AHEAD = 40;
 
 /**
  * For a list that is searched. Each new result takes over the rows in view, which costs far less
  * than making new ones, and gets the rest once the typing pauses. Within one result a row keeps its
  * key, so that the focus moves with it.
  */
-function ResultList({ resultKey, rowSizes, data, keyExtractor, ...rest }) {
+function ResultList({ resultKey, rowSizes, data, keyExtractor, contentContainerStyle, ...rest }) {
   const { height } = useWindowDimensions();
   const inView = Math.max(FEWEST_ROWS, Math.round((height - rowSizes.top) / rowSizes.height));
   const firstRows = data.slice(0, inView);
@@ -30,6 +31,8 @@ function ResultList({ resultKey, rowSizes, data, keyExtractor, ...rest }) {
     const key = keyExtractor(row);
     return result.places.has(key) ? `place ${result.places.get(key)}` : `row ${key}`;
   };
+  // Room for rows that are still to come, or a swipe straight after the typing would go nowhere.
+  const minHeight = (Math.min(data.length, MOST_ROWS_AHEAD) * rowSizes.height) / 2;
   return (
     <FlatList
       {...BATCHES}
@@ -38,6 +41,7 @@ function ResultList({ resultKey, rowSizes, data, keyExtractor, ...rest }) {
       // A key that is pressed during a batch waits for it.
       maxToRenderPerBatch={2}
       keyExtractor={keyOf}
+      contentContainerStyle={[contentContainerStyle, { minHeight }]}
       {...rest}
     />
   );
@@ -49,6 +53,7 @@ ResultList.propTypes = {
   rowSizes: PropTypes.shape({ top: PropTypes.number, height: PropTypes.number }).isRequired,
   data: PropTypes.array.isRequired,
   keyExtractor: PropTypes.func.isRequired,
+  contentContainerStyle: PropTypes.any,
 };
 
 /** In a browser FlashList mounts hundreds of rows while its screen is hidden. FlatList does not. */
