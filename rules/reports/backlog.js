@@ -76,15 +76,24 @@ function dropStray({ runs, direction, since }, stated) {
   if (isFarOff || (!mayBeBoot && isShort(stepFrom(earlier, stated, direction)))) runs.pop();
 }
 
+/** The first short step shows it. That may have been the jump, so the next can turn it round. */
+function findDirection(backlog, stated) {
+  const { runs, direction } = backlog;
+  const step = stated - runs.at(-1)?.from;
+  if (step === 0 || !isShort(Math.abs(step)) || !isInstant(runs.at(-1))) return;
+  const hasJustBegun = runs.length === 2 && isShort(runs[0].until - runs[0].from);
+  if (direction === 0 || (hasJustBegun && backlog.hasSentAt)) backlog.direction = Math.sign(step);
+}
+
 /** Adds a report's time to the run that it goes on from, or to a new one, and returns that run. */
 function extend(backlog, stated, isLive, now) {
   dropStray(backlog, stated);
   const { runs, before } = backlog;
   const run = runs.at(-1);
-  if (stated < run?.from && isShort(run.from - stated)) backlog.direction ||= -1;
+  findDirection(backlog, stated);
   const step = stepFrom(run, stated, backlog.direction);
   if (!isShort(step)) {
-    const isLateCopy = run && isShort(SAME - intoSilence(backlog, stated));
+    const isLateCopy = run && Math.abs(intoSilence(backlog, stated)) <= SAME;
     const silence = before ? now - before.seenAt : FURTHEST_BACK;
     const isPause = step > 0 && step < silence && !run.isLive;
     if (isLateCopy || (isPause && isLive)) return null;

@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from '../time/units.js';
 import { intoSilence, isInstant, isUnset } from './backlog.js';
-import { isRestarting, likeliestError, REPORTED_WITHIN, SAME } from './senderClock.js';
+import { isRestarting, REPORTED_WITHIN, SAME } from './senderClock.js';
 
 // Which setting of the clock each part of `clock.backlog` was stated under: the one before the
 // silence, the one after, or that of a boot in between. A setting is `{errorMs, isSure}`, or null
@@ -13,7 +13,7 @@ const reachesPresent = ({ until }, errorMs, { since }) =>
 /** The runs that show the clock's past, oldest first. */
 export function tellingRuns(clock) {
   const { runs, direction, before, since } = clock.backlog;
-  const ends = [before?.seenAt + before?.errorMs, since + likeliestError(clock)];
+  const ends = [before?.seenAt + before?.errorMs, since + clock.known.errorMs, since];
   const isStray = (run) => {
     const others = runs.filter((other) => other !== run).map(({ from }) => from);
     return ![...ends, ...others].some((time) => Math.abs(time - run.from) < DAY);
@@ -57,10 +57,11 @@ function spreadBoots(boots, epoch, start, end) {
 
 /** The setting of each of the `tellingRuns`, or null if their order is not that of the clock. */
 export function settingsOf(runs, clock) {
-  if (runs.length <= 1) return runs.map((run) => settingOfOnlyRun(run, clock));
   const { known, doubt, backlog } = clock;
   const { before, since, heardAt, direction, hasSentAt } = backlog;
   const [first, last] = [runs[0], runs.at(-1)];
+  const isPastBoot = first && isUnset(first.from, since) && !doubt && !isRestarting(known.errorMs);
+  if (runs.length <= 1 && !isPastBoot) return runs.map((run) => settingOfOnlyRun(run, clock));
   const epoch = Math.min(...runs.map(({ from }) => from));
   const hasRestarted = isUnset(epoch, since);
   // With nothing to explain them, falls in time are only reports that came out of order.

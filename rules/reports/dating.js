@@ -58,14 +58,20 @@ function dateCleanings(reading, clock, times, runOf) {
   });
 }
 
+/** Those that cannot be the live report: strays, and what comes newest first from behind a jump. */
+function olderReadings(readings, runOf, { direction, runs: [first] }) {
+  const isBehindJump = (reading) => direction < 0 && (runOf.get(reading) ?? first) !== first;
+  return new Set(readings.filter((reading) => isStray(reading) || isBehindJump(reading)));
+}
+
 /** Whatever is guessed of the rest of a backlog, the report that states `sentAt` is the newest. */
-function keepLiveReportNewest(readings, guessed, { before, since }, sentAt, request) {
+function keepLiveReportNewest(readings, older, { before, since }, sentAt, request) {
   const { arrivedAt: now, fromRelay } = request;
   for (const reading of readings) {
     const age = sentAt - reading.statedAt;
     const isLive = age > -SECOND && age < SAME;
-    if (isLive && reading === readings.at(-1)) reading.at = now;
-    else if (guessed.has(reading) || (reading.at === now && reading.statedAt > sentAt + SECOND)) {
+    if (isLive && reading === readings.at(-1) && !older.has(reading)) reading.at = now;
+    else if (older.has(reading) || (reading.at === now && reading.statedAt > sentAt + SECOND)) {
       reading.at = Math.max(before?.seenAt ?? 0, Math.min(reading.at, since - MINUTE));
     }
     if (fromRelay) reading.heartbeat = isLive ? now - Math.max(0, age) : reading.at;
@@ -80,11 +86,11 @@ export function dateReadings(readings, request, sentAt, clock, runOf, state) {
     const inBacklog = times?.timeIn(runOf.get(reading), reading.statedAt, now);
     reading.at = dateReport(reading.statedAt, inBacklog, clock, state, now);
   }
-  const strays = times && new Set(readings.filter(isStray));
+  const older = times && olderReadings(readings, runOf, clock.backlog);
   if (readings.some(isStray)) dateStrays(readings, now);
   if (fromRelay) for (const reading of readings) reading.heartbeat = reading.at;
   if (times && sentAt !== null)
-    keepLiveReportNewest(readings, strays, clock.backlog, sentAt, request);
+    keepLiveReportNewest(readings, older, clock.backlog, sentAt, request);
   for (const reading of readings) {
     if (reading.cleanings.length > 0) dateCleanings(reading, clock, times, runOf);
   }

@@ -108,9 +108,10 @@ function nextDoubt(clock, stated, now) {
 }
 
 function isSteady({ known, doubt }) {
-  // A long lag that could be a backlog needs one more sighting, as a mistake would move it far.
-  const mayBeBacklog = !doubt.isLikely && known.errorMs - doubt.errorMs > REPORTED_WITHIN;
-  return doubt.seenAt - doubt.since >= STEADY_FOR && doubt.count >= (mayBeBacklog ? 3 : 2);
+  // A lag that is long, or was seen on both sides of a silence, could be a backlog's.
+  const [lag, seenFor] = [known.errorMs - doubt.errorMs, doubt.seenAt - doubt.since];
+  const mayBeBacklog = !doubt.isLikely && Math.max(lag, seenFor) > REPORTED_WITHIN;
+  return seenFor >= STEADY_FOR && doubt.count >= (mayBeBacklog ? 3 : 2);
 }
 
 function observeAgreement(clock, stated, times, now) {
