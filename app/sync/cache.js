@@ -9,6 +9,8 @@ import { unpackFormat1, upgradeHeader } from './format1.js';
 
 // Android holds 2 MB a row. With this many parts, 10,000 machines make rows of about 55 KB.
 const PARTS = Array.from({ length: 64 }, (_, index) => `machines/${index}`);
+// Packing and writing more than this in one go would freeze a slow phone's screen.
+const MACHINES_A_WRITE = 500;
 
 function partOf(id) {
   let hash = 0;
@@ -34,7 +36,7 @@ const unpack = (part, now) =>
  * Keeps `{fleet: {assessments, ...}, inbox: {alerts, ...}, preferences}` between runs. Records are
  * never changed in place, so comparing identities finds the rows to write.
  */
-export default function createCache(storage) {
+export default function createCache(storage, giveWay) {
   let saved = null;
 
   async function load() {
@@ -59,9 +61,16 @@ export default function createCache(storage) {
     const stored = await storage.read('header');
     const known = stored && stored.revision === saved?.revision ? saved : null;
     const parts = split(assessments);
-    const rows = parts.flatMap((part, index) =>
-      isSame(part, known?.parts[index]) ? [] : [[PARTS[index], packAssessments(part)]],
-    );
+    let [rows, machines] = [[], 0];
+    for (const [index, part] of parts.entries()) {
+      if (isSame(part, known?.parts[index])) continue;
+      rows.push([PARTS[index], packAssessments(part)]);
+      machines += part.length;
+      if (machines < MACHINES_A_WRITE) continue;
+      await storage.writeMany(rows);
+      await giveWay();
+      [rows, machines] = [[], 0];
+    }
     if (!isSame(alerts, known?.alerts)) rows.push(['alerts', alerts]);
     const header = { format: FORMAT, revision: Math.random(), fleet, inbox, preferences };
     // The cursors go last: after a crash, rows that are ahead of them are only fetched again.

@@ -40,10 +40,11 @@ const SIGNED_OUT = {
  * - `tokenStore`: read(), write(credentials) and clear(), for `{server, token, user}`
  * - `endedSessions` and `installation`: two more secrets, with the same three functions
  * - `gateway`: deliver(alert, sound), setBadge(n), permission(), isShowing(id) and dismissAll()
- * - optional: an axios `adapter`, a `clock`, and `exclusive(task)` where processes share storage
+ * - optional: an axios `adapter`, a `clock`, `exclusive(task)` where processes share storage, and
+ *   `giveWay()`, which lets the screen draw in the middle of long work
  */
 export default function createClient(given) {
-  const services = { clock: Date.now, exclusive: (task) => task(), ...given };
+  const services = { clock: Date.now, exclusive: (task) => task(), giveWay() {}, ...given };
   const { adapter, gateway, installation, storage, tokenStore } = services;
   const state = createStore(() => ({
     ...SIGNED_OUT,

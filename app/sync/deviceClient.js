@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import openEventStream from '../api/eventStream';
 import { defineBackgroundSync, scheduleBackgroundSync } from '../platform/backgroundTask';
 import exclusive from '../platform/exclusive';
+import giveWay from '../platform/giveWay';
 import { streamingFetch, watchNetwork } from '../platform/network';
 import gateway from '../platform/notificationGateway';
 import tokenStore, { endedSessions, installation } from '../platform/tokenStore';
@@ -15,6 +16,7 @@ export const deviceServices = {
   installation,
   gateway,
   exclusive,
+  giveWay,
   watchNetwork,
   scheduleBackgroundSync,
   openEvents: (options) => openEventStream({ ...options, fetch: streamingFetch }),

@@ -16,8 +16,8 @@ function createPreferencesCopy(api, saved = null) {
 }
 
 /** The device's copies of the server's data. They hold only its word: edits are laid over them. */
-export default async function openCopies({ api, storage, clock }) {
-  const cache = createCache(storage);
+export default async function openCopies({ api, storage, clock, giveWay }) {
+  const cache = createCache(storage, giveWay);
   // A cache that cannot be read is fetched again.
   const saved = await cache.load().catch(() => null);
   const fleet = createFleetCopy({ api, clock, saved: saved?.fleet });

@@ -20,7 +20,7 @@ const EDIT_NOT_SAVED = 'This device is out of space. Keep the app open until you
 
 /** Everything that belongs to one sign-in. Once closed, it publishes and writes nothing more. */
 export default async function openSession({ credentials, services, state, onExpired }) {
-  const { adapter, gateway, clock, exclusive } = services;
+  const { adapter, gateway, clock, exclusive, giveWay } = services;
   const { user } = credentials;
   const author = { id: user.id, name: user.name ?? user.email };
   const closing = new AbortController();
@@ -40,7 +40,7 @@ export default async function openSession({ credentials, services, state, onExpi
   // The sync has an instance of its own, so that starting afresh spares a form or an export.
   const api = connect();
   const storage = openUserStorage(services.storage, user.id, signal);
-  const copies = await openCopies({ api, storage, clock });
+  const copies = await openCopies({ api, storage, clock, giveWay });
   const { serverNow } = copies.fleet;
   const outbox = createOutbox({
     storage: openOutboxStorage(services.storage, user.id),

@@ -118,6 +118,24 @@ test('two tabs that write in turn leave a cache that is whole', async () => {
   assert.deepEqual(machinesOf(await start()), machinesOf(app));
 });
 
+test('a save that stops half-way leaves a cache that the next sync makes whole', async () => {
+  const { app, standIn, device, start } = await phoneWith(1200);
+  for (const { id } of numberedFleet(1200)) standIn.report(quantityReport(id, 50));
+  await app.sync();
+  const { multiSet } = device.storage;
+  let writes = 0;
+  device.storage.multiSet = (rows) =>
+    ++writes > 1 ? Promise.reject(new Error('Died')) : multiSet(rows);
+  await app.save();
+  device.storage.multiSet = multiSet;
+
+  const again = await start();
+  const levels = new Set(machinesOf(again).map(({ slots }) => slots[0].quantityPct));
+  assert.deepEqual(levels, new Set([50, 80]));
+  await again.sync();
+  assert.deepEqual(machinesOf(again), machinesOf(app));
+});
+
 for (const [damage, name, text] of [
   ['a damaged row', 'machines/3', '{"names":['],
   ['a later format', 'header', '{"format":999}'],

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { Fragment } from 'react';
+import { Fragment, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isOpen } from '../../../rules/alerts/alertSearch';
 import useAlerts from '../../hooks/useAlerts';
@@ -10,13 +10,16 @@ import Button from '../Button';
 import Divider from '../Divider';
 import AlertRow from './AlertRow';
 
+const NONE = [];
+
 /** The first members of an opened event. Those still open come first, however old they are. */
 export default function EventMembers({ event, filters, now, onOpen, onShowAll, onMarkRead }) {
   const ofEvent = { ...filters, eventId: event.id };
-  const open = useAlerts({ ...ofEvent, open: true });
-  const all = useAlerts(ofEvent);
-  const ended = all.alerts.filter((alert) => !isOpen(alert));
-  const shown = [...open.alerts, ...ended].slice(0, PER_EVENT);
+  // Deferred, because drawing ten rows at once would freeze a slow phone.
+  const open = useDeferredValue(useAlerts({ ...ofEvent, open: true }).alerts, NONE);
+  const all = useDeferredValue(useAlerts(ofEvent).alerts, NONE);
+  const ended = all.filter((alert) => !isOpen(alert));
+  const shown = [...open, ...ended].slice(0, PER_EVENT);
   const hasMore = shown.length < event.alerts;
   return (
     <>
