@@ -17,9 +17,9 @@ const MOST_MACHINE_DAYS = 2000;
 const MACHINES_A_ROUND = 32_768;
 
 // Figures are slow while many machines are stale, but reports matter more. So the job rests little,
-// and each transaction waits a while for a lull.
+// and then waits the longer, the busier the server is.
 const REST = 0.5;
-const LULL = { ms: 10, busyBelow: 0.5, mostTries: 40 };
+const WAIT_MS = { least: 10, most: 800 };
 
 const NEVER = Number.MAX_SAFE_INTEGER;
 
@@ -118,11 +118,12 @@ async function distrustFuture(database, now) {
   );
 }
 
-async function waitForLull() {
-  for (let tries = 0; tries < LULL.mostTries; tries++) {
-    const before = performance.eventLoopUtilization();
-    await sleep(LULL.ms);
-    if (performance.eventLoopUtilization(before).utilization < LULL.busyBelow) return;
+async function waitWhileBusy() {
+  const before = performance.eventLoopUtilization();
+  for (;;) {
+    await sleep(WAIT_MS.least);
+    const { idle, active, utilization } = performance.eventLoopUtilization(before);
+    if (idle + active >= WAIT_MS.most * utilization ** 2) return;
   }
 }
 
@@ -136,7 +137,7 @@ export async function refreshTallies(database, signal) {
     const waiting = idsOf(round).sort();
     while (waiting.length > 0) {
       if (signal?.aborted) return;
-      await waitForLull();
+      await waitWhileBusy();
       const batch = waiting.splice(0, MOST_MACHINES);
       waiting.unshift(...(await writePolitely(database, (tx) => refreshBatch(tx, batch), REST)));
     }
