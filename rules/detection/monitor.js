@@ -1,3 +1,4 @@
+import { hasLateReports } from '../reports/backlog.js';
 import { isCurrent } from '../reports/senderClock.js';
 import { neverTaken, unusedSlots } from '../reports/slotReadings.js';
 import { MINUTE } from '../time/units.js';
@@ -59,7 +60,7 @@ export function monitorMachine(state, readings, context, outcome = emptyOutcome(
   if (readings.length > 0) {
     applyReadings(book, readings, context);
     evaluate(book, now, context);
-    if (state.clock?.backlog) book.noteBacklog(isBehind(state, readings, now), now);
+    if (hasLateReports(state.clock)) book.noteBacklog(isBehind(state, readings, now), now);
   }
   if (outcome.changed) state.updatedAt = now;
   return outcome;

@@ -124,7 +124,7 @@ export class ProblemBook {
     this.#ended = [];
   }
 
-  /** Tells the alerts of open flavor problems whether a backlog is still short of the present. */
+  /** Tells the alerts of open flavor problems whether a backlog is still behind. It clears none. */
   noteBacklog(isBehind, at) {
     const problem = this.state.problems.find(({ type }) => isFlavorType(type));
     if (problem) this.outcome.changes.push({ ...toChange(false, problem, at), isBehind });

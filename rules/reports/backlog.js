@@ -175,4 +175,6 @@ export function isOver({ known, backlog: { before, runs, heardAt } }, now) {
   return late.some(({ until }) => until - known.errorMs >= heardAt - REPORTED_WITHIN);
 }
 
+export const hasLateReports = (clock) => clock?.backlog?.runs.some(({ isLive }) => !isLive);
+
 export const hasCleanings = ({ runs }) => runs.some((run) => Object.keys(run.cleanings).length > 0);
