@@ -30,6 +30,7 @@ class Database extends EventEmitter {
   #lastWrite = Promise.resolve();
   /** The refusal that the last write met, if the database was unavailable. */
   #outage;
+  #isClosed = false;
   #kept = {};
   /** The version of the last commit that was made through this object. */
   #ownVersion;
@@ -121,11 +122,13 @@ class Database extends EventEmitter {
 
   /** Turns a passing database fault into a clear refusal, and returns any other error as it is. */
   explain(error) {
-    const reason = error instanceof Refusal ? undefined : this.backend.outageReason(error);
+    if (error instanceof Refusal) return error;
+    const reason = this.#isClosed ? 'The server is stopping' : this.backend.outageReason(error);
     return reason ? unavailable(reason, error) : error;
   }
 
   async close() {
+    this.#isClosed = true;
     await this.#lastWrite;
     await this.backend.close?.();
     await this.db.destroy();

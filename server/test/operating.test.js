@@ -156,3 +156,11 @@ test('a stalled client cannot keep the server from stopping', { timeout: 50_000 
   const [[error]] = await Promise.all([once(report, 'error'), world.stop()]);
   assert.equal(error.code, 'ECONNRESET');
 });
+
+test('a request that outlives the database is told to retry, and is no fault', async (t) => {
+  const world = await startWorld(t);
+  const { database } = world;
+  await world.stop();
+  const stopping = { status: 503, message: /The server is stopping/ };
+  await assert.rejects(database.write(assert.fail), stopping);
+});
