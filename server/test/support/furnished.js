@@ -55,6 +55,7 @@ export async function furnishedWorld(t, options) {
     to: dateOf(0),
     date: dateOf(-DAY),
     at: world.at(),
+    seenAt: world.at(),
     expiresAt: world.at(DAY),
     muted: true,
     mutedUntil: world.at(DAY),
