@@ -12,6 +12,7 @@ import { blockOf, firstStaleDay, TallyReader } from './tallyBlocks.js';
 
 // What is read and added up between two turns of the event loop.
 const STALE_MACHINE_DAYS_A_STEP = 2048;
+const READS_AHEAD = 3;
 
 // One statement, so that the blocks and their state are of one moment.
 const selectStored = preparedForList((db, ids, param) =>
@@ -93,7 +94,7 @@ export async function sumFigures(database, scope, now, sum) {
   const pages = findPages(database, scope, span, sum.names);
   const reader = new TallyReader();
   const read = (places) => readStored(database, places, span);
-  for await (const { places, wanted, rows } of readAhead(pages, read)) {
+  for await (const { places, wanted, rows } of readAhead(pages, read, READS_AHEAD)) {
     const fresh = await freshTallies(database, rows, wanted, { now, downtimes });
     const rowOf = new Map(rows.map((row) => [row.id, row]));
     for (const place of places) {

@@ -7,9 +7,10 @@ import { pagesOf } from '../storage/batches.js';
 import { preparedForList } from '../storage/prepared.js';
 import { gather, slicesOf } from './steps.js';
 
-const PAGE_SIZE = 1024;
+// As many as one prepared statement takes.
+const PAGE_SIZE = 512;
 // SQLite holds up other requests while it reads. PostgreSQL does not, and joins many rows faster.
-const ROWS_A_READ = { sqlite: PAGE_SIZE, postgres: 16 * PAGE_SIZE };
+const ROWS_A_READ = { sqlite: 1024, postgres: 16_384 };
 
 const PLACEMENT_COLUMNS = ['id', 'machineId', 'storeId', 'startedAt', 'endedAt', 'timezone'].map(
   (name) => `placements.${name}`,

@@ -11,21 +11,19 @@ export async function* slicesOf(items, size) {
   }
 }
 
-/** Yields what `read` gives for each step. PostgreSQL reads the next while the caller works on one. */
-export async function* readAhead(steps, read) {
+/** Yields what `read` gives for each step. PostgreSQL reads `ahead` more while the caller works on one. */
+export async function* readAhead(steps, read, ahead = 1) {
   const giveWay = takingTurns();
-  let previous;
+  const readings = [];
   for await (const step of steps) {
     const reading = read(step);
     // A failure is thrown when its turn comes.
     reading.catch(() => {});
-    if (previous) {
-      await giveWay();
-      yield previous;
-    }
-    previous = reading;
+    if (readings.push(reading) <= ahead) continue;
+    await giveWay();
+    yield readings.shift();
   }
-  if (previous) yield previous;
+  yield* readings;
 }
 
 /** One list of all that some steps yield. */
