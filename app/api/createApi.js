@@ -48,6 +48,8 @@ export default function createApi({ server, token, adapter, signal }) {
     // A Wi-Fi portal answers 200 with a web page, which must not pass for data.
     responseType: 'json',
     transitional: { silentJSONParsing: false },
+    // The API uses no cookies, and a browser is slow to hand them over.
+    withXSRFToken: false,
     adapter: sendUntilSilent,
     signal,
   });

@@ -6,7 +6,9 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, useState } from 'react';
+import useClientState from '../hooks/useClientState';
 import useSession from '../hooks/useSession';
+import useSettled from '../hooks/useSettled';
 import { useTheme } from '../theme';
 import MainDrawer from './MainDrawer';
 import { LINKING, STACKED } from './routes';
@@ -28,13 +30,20 @@ function useNavigationTheme() {
   }, [dark, colors]);
 }
 
+/** With no saved fleet to show, the request for it goes out before the screens are drawn. */
+function useIsStarting(status) {
+  const hasFleet = useClientState(({ now }) => now !== null);
+  const wasLoading = useSettled(status, 0) === 'loading';
+  return status === 'loading' || (wasLoading && status === 'signedIn' && !hasFleet);
+}
+
 export default function RootNavigator() {
   const { status, user } = useSession();
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const notePlace = useReturnAfterExpiry(navigation);
-  if (status === 'loading') return null;
+  if (useIsStarting(status)) return null;
 
   return (
     <NavigationContainer
