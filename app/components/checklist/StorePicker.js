@@ -94,7 +94,7 @@ export default function StorePicker({ assessments, now, storeIds, count, onChang
       <List
         data={stores}
         resultKey={`${filter} ${search}`}
-        rowSizes={{ top: 280, height: 100 }}
+        rowSizes={{ top: 220, height: 100 }}
         renderItem={renderItem}
         keyExtractor={idOf}
         ListEmptyComponent={<EmptyState icon="search" title="No stores match" />}
