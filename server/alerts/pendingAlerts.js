@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { THROTTLE_WINDOW } from '../../rules/delivery/ledger.js';
 import { pagesOf } from '../storage/batches.js';
+import { IS_OPEN } from '../storage/conditions.js';
 import { prepared, preparedForList } from '../storage/prepared.js';
 import { selectPlacedAlerts, toAlerts } from './alertTable.js';
 
@@ -64,7 +65,7 @@ const selectClaims = preparedForList((db, machineIds) =>
     .selectFrom('claims')
     .select(['machineId', 'userId', 'startedAt'])
     .where('machineId', 'in', machineIds)
-    .where(sql`"endedAt" is null`),
+    .where(IS_OPEN),
 );
 
 const selectThrottled = prepared((db, param) =>

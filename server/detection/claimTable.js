@@ -1,9 +1,7 @@
 import { sql } from 'kysely';
 import { CLAIM_LASTS } from '../../rules/teamwork/teamwork.js';
+import { IS_OPEN } from '../storage/conditions.js';
 import { preparedForList } from '../storage/prepared.js';
-
-// Partial indexes match only literal conditions, hence the plain SQL.
-export const IS_OPEN = sql`"endedAt" is null`;
 
 const EXPIRES_AT = sql`"startedAt" + ${sql.lit(CLAIM_LASTS)}`;
 

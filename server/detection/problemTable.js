@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { correctPast } from '../../rules/detection/corrections.js';
 import { groupBy } from '../groupBy.js';
+import { IS_OPEN } from '../storage/conditions.js';
 import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
 import { endClaims } from './claimTable.js';
 import { markStale } from './staleFigures.js';
@@ -13,9 +13,6 @@ const upsertProblems = preparedUpsert('problems', {
     ...['accountedFrom', 'accountedUntil'],
   ],
 });
-
-// A partial index matches only a literal condition.
-const IS_OPEN = sql`"endedAt" is null`;
 
 const selectOpen = preparedForList((db, ids) =>
   db.selectFrom('problems').selectAll().where('machineId', 'in', ids).where(IS_OPEN),

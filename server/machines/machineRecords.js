@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { toMachineRecord } from '../../rules/machines/machineRecords.js';
 import { openProblemsOf } from '../detection/problemTable.js';
 import { fromSlotColumn } from '../detection/slotColumn.js';
+import { IS_OPEN } from '../storage/conditions.js';
 import { preparedForList } from '../storage/prepared.js';
 
 const NONE = Object.freeze([]);
@@ -25,11 +26,7 @@ export const selectMachinesOf = (db, userId) =>
     );
 
 const selectClaims = preparedForList((db, ids) =>
-  db
-    .selectFrom('claims')
-    .selectAll()
-    .where('machineId', 'in', ids)
-    .where(sql`"endedAt" is null`),
+  db.selectFrom('claims').selectAll().where('machineId', 'in', ids).where(IS_OPEN),
 );
 
 const selectPauses = preparedForList((db, ids, param) =>

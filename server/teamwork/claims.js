@@ -3,8 +3,9 @@ import { sql } from 'kysely';
 import { lookAgain } from '../../rules/detection/interventions.js';
 import { toClaimRecord } from '../../rules/machines/machineRecords.js';
 import { CLAIM_LASTS, claimFault } from '../../rules/teamwork/teamwork.js';
-import { endClaims, IS_OPEN } from '../detection/claimTable.js';
+import { endClaims } from '../detection/claimTable.js';
 import { alreadyClaimed } from '../errors.js';
+import { IS_OPEN } from '../storage/conditions.js';
 import { prepared } from '../storage/prepared.js';
 import { actOn, addSigned, tellColleagues } from './actions.js';
 
