@@ -25,3 +25,12 @@ export function takingTurns(share = OTHERS_SHARE) {
     } while (pieceBeganAt - turnAt >= IDLE_TURN_MS && pieceBeganAt < until);
   };
 }
+
+/** Yields a list `size` items at a time, and gives way in between. */
+export async function* slicesOf(items, size) {
+  const giveWay = takingTurns();
+  for (let start = 0; start < items.length; start += size) {
+    if (start > 0) await giveWay();
+    yield items.slice(start, start + size);
+  }
+}

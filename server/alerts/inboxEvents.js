@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { toEventRecord } from '../../rules/alerts/events.js';
 import { preparedForList } from '../storage/prepared.js';
-import { takingTurns } from '../takingTurns.js';
+import { slicesOf } from '../takingTurns.js';
 import { IS_OPEN, IS_UNREAD } from './inboxReader.js';
 
 // Any one of them may have thousands of members.
@@ -36,11 +36,8 @@ const selectEvents = preparedForList((db, eventIds, param) =>
 /** The events that these Alert records share with others, counted over all their members. */
 export async function eventsOf(database, userId, alerts) {
   const ids = [...new Set(alerts.flatMap(({ eventId }) => eventId ?? []))].map(Number);
-  const giveWay = takingTurns();
   const events = [];
-  for (let start = 0; start < ids.length; start += EVENTS_AT_ONCE) {
-    if (start > 0) await giveWay();
-    const some = ids.slice(start, start + EVENTS_AT_ONCE);
+  for await (const some of slicesOf(ids, EVENTS_AT_ONCE)) {
     events.push(...(await selectEvents(database, some, { userId })));
   }
   return events.map(toEventRecord);

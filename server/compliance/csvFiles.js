@@ -2,7 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 import { CSV_HEADER, csvRows } from '../../rules/compliance/cleaningLogCsv.js';
 import { BYTE_ORDER_MARK, CSV_OPTIONS } from '../../rules/compliance/csv.js';
 import { OFFENDER_CSV_HEADER, offenderCsvRow } from '../../rules/compliance/offenders.js';
-import { slicesOf } from './steps.js';
+import { slicesOf } from '../takingTurns.js';
 
 const ROWS_A_STEP = 1024;
 

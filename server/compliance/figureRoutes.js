@@ -5,11 +5,10 @@ import { summaryRange } from '../../rules/compliance/figureRequests.js';
 import { TODAY } from '../../rules/compliance/span.js';
 import { PERIODS, sumByAccount, sumByStore } from '../../rules/compliance/summaries.js';
 import { boolean, input, listOf, oneOf, record, replies } from '../http/schemas.js';
-import { takingTurns } from '../takingTurns.js';
+import { slicesOf, takingTurns } from '../takingTurns.js';
 import { sumFigures } from './figures.js';
 import { checkedDays, requestedScope } from './requests.js';
 import { date, FILTERS, storeCounts, summary } from './schemas.js';
-import { slicesOf } from './steps.js';
 
 const STORES_A_STEP = 2048;
 

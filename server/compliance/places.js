@@ -5,7 +5,8 @@ import { foldForSearch, storeNumberIn } from '../../rules/machines/search.js';
 import { visiblePlacements } from '../access/visiblePlacements.js';
 import { pagesOf } from '../storage/batches.js';
 import { preparedForList } from '../storage/prepared.js';
-import { gather, slicesOf } from './steps.js';
+import { slicesOf } from '../takingTurns.js';
+import { gather } from './steps.js';
 
 // As many as one prepared statement takes.
 const PAGE_SIZE = 512;

@@ -2,15 +2,6 @@ import { takingTurns } from '../takingTurns.js';
 
 // Long work is done in steps, and other requests run between them.
 
-/** Yields a list `size` items at a time. */
-export async function* slicesOf(items, size) {
-  const giveWay = takingTurns();
-  for (let start = 0; start < items.length; start += size) {
-    if (start > 0) await giveWay();
-    yield items.slice(start, start + size);
-  }
-}
-
 /** Yields what `read` gives for each step. PostgreSQL reads `ahead` more while the caller works on one. */
 export async function* readAhead(steps, read, ahead = 1) {
   const giveWay = takingTurns();

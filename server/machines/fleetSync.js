@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { packRecords } from '../../rules/machines/packMachines.js';
 import { toIso } from '../../rules/time/units.js';
-import { takingTurns } from '../takingTurns.js';
+import { slicesOf } from '../takingTurns.js';
 import { pagesOf } from '../storage/batches.js';
 import { toCursor, versionSince } from '../storage/cursor.js';
 import { prepared, preparedForList } from '../storage/prepared.js';
@@ -27,11 +27,9 @@ const selectByIds = preparedForList((db, ids, param) =>
 );
 
 async function* pagesByIds(database, userId, idBatches) {
-  const giveWay = takingTurns();
   for await (const ids of idBatches) {
-    for (let start = 0; start < ids.length; start += PAGE_SIZE) {
-      if (start > 0) await giveWay();
-      const rows = await selectByIds(database, ids.slice(start, start + PAGE_SIZE), { userId });
+    for await (const some of slicesOf(ids, PAGE_SIZE)) {
+      const rows = await selectByIds(database, some, { userId });
       if (rows.length > 0) yield rows;
     }
   }
