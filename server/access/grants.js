@@ -6,12 +6,12 @@ import {
   readScope,
   scopesOver,
 } from '../../rules/access/grants.js';
-import { pagesOf } from '../storage/batches.js';
+import { pagesOf, PIECE_SIZE } from '../storage/batches.js';
 import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
 import { coverageOf, placementsOf } from './coverage.js';
 import { reconcile } from './reconcile.js';
 import { finishSweeps, placementsIn, startSweeps } from './sweeps.js';
-import { PIECE_SIZE, workOff } from './workOff.js';
+import { workOff } from './workOff.js';
 
 const upsertGrants = preparedUpsert('grants', {
   key: ['scope', 'userId'],

@@ -4,11 +4,11 @@ import { muteChange, muteFault } from '../../rules/access/mute.js';
 import { toAccessRecord } from '../../rules/machines/machineRecords.js';
 import { invalidInput, machineNotRecognised, notFound } from '../errors.js';
 import { groupBy } from '../groupBy.js';
-import { pagesOf, writeInBatches } from '../storage/batches.js';
+import { pagesOf, PIECE_SIZE, writeInBatches } from '../storage/batches.js';
 import { prepared } from '../storage/prepared.js';
 import { hashAccessCode } from '../users/secrets.js';
 import { saveGrants } from './grants.js';
-import { PIECE_SIZE, workOff } from './workOff.js';
+import { workOff } from './workOff.js';
 
 const ACCESS_PAGE = 5000;
 

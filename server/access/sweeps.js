@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { codeScope, machineScope, readScope } from '../../rules/access/grants.js';
+import { PIECE_SIZE } from '../storage/batches.js';
 import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
 import { reconcile } from './reconcile.js';
-import { PIECE_SIZE, workOff } from './workOff.js';
+import { workOff } from './workOff.js';
 
 // A sweep takes a changed grant through its scope's machines. It is stored with the change, and
 // keeps its place, so a server finishes what an interrupted command began.

@@ -1,9 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LAPSE } from '../detection/downtime.js';
+import { workBriefly } from '../storage/batches.js';
 
-/** How many machines or people one piece of queued work takes. */
-export const PIECE_SIZE = 64;
-const WRITE_FOR_MS = { besideServer: 10, alone: 1000 };
+const WRITE_ALONE_FOR_MS = 1000;
 // Long enough for another process to try for the write lock twice.
 const REST_MS = 25;
 
@@ -15,9 +14,7 @@ export async function workOff(database, doPiece, signal) {
   let isLeft = true;
   async function write(tx) {
     const isServing = tx.now - tx.service.aliveAt <= LAPSE;
-    const until = performance.now() + WRITE_FOR_MS[isServing ? 'besideServer' : 'alone'];
-    do isLeft = await doPiece(tx);
-    while (isLeft && performance.now() < until);
+    isLeft = await workBriefly(() => doPiece(tx), isServing ? undefined : WRITE_ALONE_FOR_MS);
   }
   while (isLeft && !signal?.aborted) {
     await database.write(write);

@@ -20,7 +20,7 @@ const stampUsers = preparedForList((db, ids, param) =>
     .where('id', 'in', ids),
 );
 
-const selectByIds = preparedForList((db, ids) =>
+export const selectAlertRows = preparedForList((db, ids) =>
   db.selectFrom('alerts').selectAll().where('id', 'in', ids),
 );
 
@@ -71,7 +71,7 @@ export async function toAlerts(source, rows) {
 
 /** Those of the alerts that exist and are the user's. */
 export async function loadAlerts(source, userId, ids) {
-  const rows = (await selectByIds(source, ids)).filter((row) => row.userId === userId);
+  const rows = (await selectAlertRows(source, ids)).filter((row) => row.userId === userId);
   return toAlerts(source, rows);
 }
 

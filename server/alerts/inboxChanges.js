@@ -24,7 +24,7 @@ const selectChanges = prepared((db, param) =>
   selectPlacedAlerts(db)
     .where('alerts.userId', '=', param('userId'))
     .where('alerts.version', '>', param('since'))
-    .limit(MOST_ALERTS + 1),
+    .limit(sql.lit(MOST_ALERTS + 1)),
 );
 
 const selectLastId = prepared((db, param) =>

@@ -1,6 +1,6 @@
 import { isDueToClear, isDueToRead } from '../../rules/alerts/bulkMarks.js';
-import { pagesOf } from '../storage/batches.js';
-import { markAlerts } from './alertTable.js';
+import { pagesOf, writeInBatches } from '../storage/batches.js';
+import { markAlerts, selectAlertRows } from './alertTable.js';
 import { inboxReader, NEWEST } from './inboxReader.js';
 
 // A long inbox is marked a batch at a time, and other requests run in between.
@@ -13,14 +13,12 @@ const selectMarks = (db) =>
 async function markInBatches(database, readBatch, isDue, mark) {
   let updated = 0;
   for await (const batch of pagesOf(readBatch, BATCH_SIZE)) {
-    const ids = batch.filter(isDue).map(({ id }) => id);
-    if (ids.length === 0) continue;
-    updated += await database.write(async (tx) => {
-      const rows = await tx.db.selectFrom('alerts').selectAll().where('id', 'in', ids).execute();
+    const found = batch.filter(isDue).map(({ id }) => id);
+    await writeInBatches(database, found, async (tx, ids) => {
       // Another request may have been quicker.
-      const due = rows.filter(isDue);
+      const due = (await selectAlertRows(tx, ids)).filter(isDue);
       if (due.length > 0) await mark(tx, due);
-      return due.length;
+      updated += due.length;
     });
   }
   return updated;

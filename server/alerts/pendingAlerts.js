@@ -79,7 +79,11 @@ const selectThrottled = prepared((db, param) =>
 );
 
 const selectSweep = prepared((db, param) =>
-  db.selectFrom('accessSweeps').select('userId').where('userId', '=', param('userId')).limit(1),
+  db
+    .selectFrom('accessSweeps')
+    .select('userId')
+    .where('userId', '=', param('userId'))
+    .limit(sql.lit(1)),
 );
 
 async function withSituations(source, ids) {

@@ -1,7 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { takingTurns } from '../takingTurns.js';
 
-const BATCH_SIZE = 1024;
+/** How many machines, people or alerts one piece of long work takes. */
+export const PIECE_SIZE = 64;
+// A transaction takes pieces for this long. A count would not do, as their cost varies widely.
+const WRITE_FOR_MS = 10;
 // Longer than another process waits between two tries for the write lock.
 const LOCK_FREE_MS = 15;
 
@@ -19,18 +22,30 @@ export async function writePolitely(database, work, rest = BACKGROUND_REST) {
   return result;
 }
 
+/** Calls `doPiece()` until it returns false or the time is up. Returns whether work is left. */
+export async function workBriefly(doPiece, ms = WRITE_FOR_MS) {
+  const until = performance.now() + ms;
+  while (await doPiece()) if (performance.now() >= until) return true;
+  return false;
+}
+
 /**
- * Runs `work(tx, batch)` over a long list, a transaction at a time, so that reports keep being
- * stored meanwhile. For work that is safe to repeat after it stopped half-way.
+ * Runs `work(tx, batch)` over a long list in short transactions, so that reports keep being stored
+ * meanwhile. For work that is safe to repeat after it stopped half-way.
  */
 export async function writeInBatches(database, items, work, onProgress = () => {}) {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    const batch = items.slice(start, start + BATCH_SIZE);
-    const write = (tx) => work(tx, batch);
-    await (start + BATCH_SIZE < items.length
-      ? writePolitely(database, write, 1)
-      : database.write(write));
-    onProgress(start + batch.length, items.length);
+  const giveWay = takingTurns();
+  let done = 0;
+  async function doPiece(tx) {
+    const batch = items.slice(done, done + PIECE_SIZE);
+    await work(tx, batch);
+    done += batch.length;
+    return done < items.length;
+  }
+  while (done < items.length) {
+    if (done > 0) await giveWay();
+    await database.write((tx) => workBriefly(() => doPiece(tx)));
+    onProgress(done, items.length);
   }
 }
 
