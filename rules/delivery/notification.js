@@ -35,25 +35,31 @@ function largestFirst(candidates, keyOf) {
   return [...groups.values()].sort((a, b) => b.length - a.length);
 }
 
-function listOf(names, shown, noun) {
-  const rest = names.length - shown;
-  const parts = [...names.slice(0, shown), ...(rest > 0 ? [countOf(rest, `more ${noun}`)] : [])];
+/** Names the first `shown` of the items, and counts the rest. */
+function listOf(items, nameOf, shown, noun) {
+  const rest = items.length - shown;
+  const names = items.slice(0, shown).map(nameOf);
+  const parts = rest > 0 ? [...names, countOf(rest, `more ${noun}`)] : names;
   return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
 }
 
-function listToFit(names, noun) {
+function listToFit(items, nameOf, noun) {
+  const list = (shown) => listOf(items, nameOf, shown, noun);
   let shown = 1;
-  while (shown < names.length && listOf(names, shown + 1, noun).length <= BODY_LENGTH) shown++;
-  return listOf(names, shown, noun);
+  while (shown < items.length && list(shown + 1).length <= BODY_LENGTH) shown++;
+  return list(shown);
 }
 
 const machineIdsOf = (candidates) => [...new Set(candidates.map((each) => machineOf(each).id))];
 
 /** "60 machines offline, 2 overdue for cleaning" */
 function problemsOf(candidates) {
-  const has = (type) => (each) => each.members.some(({ problem }) => problem.type === type);
+  const machinesWith = new Map(ALERT_TYPES.map((type) => [type, new Set()]));
+  for (const each of candidates) {
+    for (const { problem } of each.members) machinesWith.get(problem.type).add(machineOf(each).id);
+  }
   return ALERT_TYPES.filter((type) => TYPES[type].inSummary)
-    .map((type) => [machineIdsOf(candidates.filter(has(type))).length, TYPES[type].inSummary])
+    .map((type) => [machinesWith.get(type).size, TYPES[type].inSummary])
     .filter(([count]) => count > 0)
     .map(([count, words], index) =>
       index === 0
@@ -70,25 +76,24 @@ function summaryRelayNote(candidates) {
   return `${who} report through one relay. ${relayNote(silentRelayOf(behind[0]))}`;
 }
 
+const storeByNumber = ({ storeNumber }) => `Store #${storeNumber}`;
+const storeByAccount = ({ accountName, storeNumber }) => `${accountName} #${storeNumber}`;
+
 function summaryWords(candidates) {
   const storeOf = (each) => `${machineOf(each).accountName}\n${machineOf(each).storeNumber}`;
   const stores = largestFirst(candidates, storeOf).map(([first]) => machineOf(first));
-  const machineIds = machineIdsOf(candidates);
+  const machineIds = stores.length === 1 ? machineIdsOf(candidates) : [];
   const territory = stores.length > 1 && shared(candidates, (each) => machineOf(each).territory);
   const relay = shared(candidates, silentRelayOf);
-  const numbers = stores.map(({ storeNumber }) => `Store #${storeNumber}`);
   const where =
-    stores.length === 1 && machineIds.length > 1
-      ? `all at ${numbers[0]}`
-      : listOf(numbers, STORES_IN_TITLE, 'store');
+    machineIds.length > 1
+      ? `all at ${storeByNumber(stores[0])}`
+      : listOf(stores, storeByNumber, STORES_IN_TITLE, 'store');
   const cause = [territory && ` in ${territory}`, relay && ` (relay ${relay} is silent)`];
   const places =
     stores.length === 1
-      ? alertPlace({ ...stores[0], machineId: listToFit(machineIds, 'machine') })
-      : listToFit(
-          stores.map(({ accountName, storeNumber }) => `${accountName} #${storeNumber}`),
-          'store',
-        );
+      ? alertPlace({ ...stores[0], machineId: listToFit(machineIds, String, 'machine') })
+      : listToFit(stores, storeByAccount, 'store');
   return {
     message: `${problemsOf(candidates)}: ${where}${cause.filter(Boolean).join('')}`,
     lines: [summaryRelayNote(candidates), places],

@@ -8,7 +8,7 @@ import {
   ringCriticalShared,
   ringWarnings,
 } from './ringing.js';
-import { isOwn, isUntold } from './round.js';
+import { isOwn, isUntold, toHeld } from './round.js';
 import { repeatOwnOffers, shareOthersOffers } from './unanswered.js';
 
 const ringOrder = (a, b) =>
@@ -33,11 +33,13 @@ function applyHolds(round) {
   const [ready, held] = [[], []];
   for (const candidate of round.ready) {
     const decision = firstHold(candidate, round);
-    if (decision) held.push({ ...decision, candidates: [candidate] });
+    if (decision) held.push(toHeld([candidate], decision));
     else ready.push(candidate);
   }
-  return { ...round, ready: ready.sort(ringOrder), held };
+  return { ...round, ready, held };
 }
+
+const putInOrder = (round) => ({ ...round, ready: [...round.ready].sort(ringOrder) });
 
 function keepInApp(round) {
   if (round.device.permission === 'granted') return round;
@@ -52,6 +54,7 @@ function keepInApp(round) {
 const STEPS = [
   keepWanted,
   applyHolds,
+  putInOrder,
   keepInApp,
   repeatOwnOffers,
   shareOthersOffers,
@@ -61,13 +64,16 @@ const STEPS = [
   ringWarnings,
 ];
 
-const changedBy = ({ candidates, ...decision }) =>
-  decision.reason === undefined
-    ? []
-    : candidates.flatMap(({ alert }) => {
-        const held = hold(alert, decision);
-        return held === alert ? [] : [held];
-      });
+function changedBy(held) {
+  const changed = [];
+  for (const decision of held.filter(({ reason }) => reason !== undefined)) {
+    for (const { alert } of decision.candidates) {
+      const after = hold(alert, decision);
+      if (after !== alert) changed.push(after);
+    }
+  }
+  return changed;
+}
 
 /**
  * Decides what one device shows now. It changes nothing that it is given.
@@ -83,6 +89,15 @@ const changedBy = ({ candidates, ...decision }) =>
  * `denied` permission to show, the offers that have `lapsed`, and when to ask again.
  */
 export function planDeliveries(pending, request) {
+  const steps = planInSteps(pending, request);
+  for (;;) {
+    const { done, value } = steps.next();
+    if (done) return value;
+  }
+}
+
+/** The same, with a pause after each step, in which a server can attend to others. */
+export function* planInSteps(pending, request) {
   const { offers, device, preferences, now } = request;
   const lapsed = offers.filter((offer) => hasLapsed(offer, device.deviceId, now));
   const counting = offers.filter((offer) => !offer.refused && !lapsed.includes(offer));
@@ -90,7 +105,7 @@ export function planDeliveries(pending, request) {
   // Several servers may act for one channel, so it gets nothing while one of them is sending.
   const isBusy = device.oneAtATime && open.length > 0;
   const ready = isBusy ? [] : pending;
-  const { notifications, held, denied } = STEPS.reduce((round, step) => step(round), {
+  let round = {
     limit: HOURLY_LIMIT,
     ...request,
     offers: counting,
@@ -99,14 +114,19 @@ export function planDeliveries(pending, request) {
     notifications: [],
     held: [],
     denied: [],
-  });
+  };
+  for (const step of STEPS) {
+    round = step(round);
+    yield;
+  }
 
+  const { notifications, held, denied } = round;
   const times = held.flatMap(({ until }) => until ?? []);
   const placesFreeAt = isBusy || times.length > 0 ? open.map(lapsesAt) : [];
   const nextCheckAt = [...times, ...placesFreeAt].reduce((a, b) => Math.min(a, b), Infinity);
   return {
     notifications,
-    changed: held.flatMap(changedBy),
+    changed: changedBy(held),
     denied: denied.map(({ alert }) => alert),
     lapsed,
     nextCheckAt: nextCheckAt === Infinity ? null : nextCheckAt,

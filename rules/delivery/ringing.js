@@ -1,7 +1,7 @@
 import { isCritical } from '../alertTypes.js';
 import { kindOf } from './ledger.js';
 import { paceWarning } from './pacing.js';
-import { holdAll, isUntold, needsPlace, pace, ring } from './round.js';
+import { holdAll, isUntold, needsPlace, pace, ring, toHeld } from './round.js';
 import {
   awaitDelay,
   awaitNews,
@@ -67,7 +67,7 @@ export function ringWarnings(round) {
     const wait =
       awaitNextRound(next) ?? pace(next, isNews, stage) ?? (ahead && { until: ahead.until });
     if (!wait) next = ring(next, [candidate]);
-    else held.push({ ...(wait.reason ? { reason: wait.reason } : wait), candidates: [candidate] });
+    else held.push(toHeld([candidate], wait.reason ? { reason: wait.reason } : wait));
   }
   return { ...next, held: [...round.held, ...held] };
 }

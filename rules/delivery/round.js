@@ -24,9 +24,12 @@ function without(round, candidates) {
   return { ...round, ready: round.ready.filter((candidate) => !gone.has(candidate)) };
 }
 
+// Spelled out, as objects that a spread has begun are slow to read, and a storm makes thousands.
+export const toHeld = (candidates, { reason, until }) => ({ candidates, reason, until });
+
 export const holdAll = (round, candidates, decision) => ({
   ...without(round, candidates),
-  held: [...round.held, { ...decision, candidates }],
+  held: [...round.held, toHeld(candidates, decision)],
 });
 
 /** Makes one notification of the candidates, led by the first. */

@@ -3,9 +3,10 @@ import { markAlert, markAnswered } from '../../rules/alerts/alerts.js';
 import { completePlan, standingWaits } from '../../rules/delivery/backlog.js';
 import { answerOffers } from '../../rules/delivery/ledger.js';
 import { toEntry, toRingingRecord } from '../../rules/delivery/notification.js';
-import { planDeliveries } from '../../rules/delivery/plan.js';
+import { planInSteps } from '../../rules/delivery/plan.js';
 import { groupBy } from '../groupBy.js';
 import { writeInBatches } from '../storage/batches.js';
+import { runInTurns } from '../takingTurns.js';
 import { loadPreferences } from '../users/preferences.js';
 import { changeAlerts, loadAlerts } from './alertTable.js';
 import { dropOffers, loadLedger, loadOffers, saveAnswers, saveOffers } from './offerTable.js';
@@ -30,7 +31,7 @@ async function loadRequest(database, device) {
 
 async function makePlan(database, request, waits = standingWaits(request)) {
   const { pending, leftOut } = await loadPending(database, request.device, waits);
-  const plan = completePlan(planDeliveries(pending, request), leftOut);
+  const plan = completePlan(await runInTurns(planInSteps(pending, request)), leftOut);
   return plan ?? makePlan(database, request, new Map());
 }
 
