@@ -13,41 +13,48 @@ export const firstDayOf = (block) => block * DAYS_A_BLOCK;
 /** The first day, in any zone, that can have changed since `goodUntil`. */
 export const firstStaleDay = (goodUntil) => Math.floor(goodUntil / DAY) - 1;
 
-/** The stored figures, in order. `source.next(ordinary)` gives each, from what it is on an ordinary day. */
-function fill(tally, source) {
-  tally.expected = source.next(1);
-  tally.judged = source.next(tally.expected);
-  tally.credited = source.next(tally.judged);
-  tally.done = source.next(tally.expected);
-  tally.lapses = source.next(tally.judged - tally.credited);
-  tally.observedMs = source.next(DAY);
-  tally.offlineMs = source.next(0);
-  tally.flavorOutMs = source.next(0);
-  tally.expiredSlots = source.next(0);
-  tally.outages = source.next(0);
-  tally.outagesCarriedIn = source.next(0);
-  tally.fixes = source.next(0);
-  tally.fixMs = source.next(0);
+// A day starts with one number: the day, and then a bit for each figure that follows.
+const FIGURE_BITS = 13;
+
+/** Fills `tally` with the day that starts at `numbers[at]`, and returns where the next one starts. */
+function readDay(tally, numbers, at) {
+  const head = numbers[at++];
+  tally.day = head >> FIGURE_BITS;
+  tally.expected = head & 0x1 ? numbers[at++] : 1;
+  tally.judged = head & 0x2 ? numbers[at++] : tally.expected;
+  tally.credited = head & 0x4 ? numbers[at++] : tally.judged;
+  tally.done = head & 0x8 ? numbers[at++] : tally.expected;
+  tally.lapses = head & 0x10 ? numbers[at++] : tally.judged - tally.credited;
+  tally.observedMs = head & 0x20 ? numbers[at++] : DAY;
+  tally.offlineMs = head & 0x40 ? numbers[at++] : 0;
+  tally.flavorOutMs = head & 0x80 ? numbers[at++] : 0;
+  tally.expiredSlots = head & 0x100 ? numbers[at++] : 0;
+  tally.outages = head & 0x200 ? numbers[at++] : 0;
+  tally.outagesCarriedIn = head & 0x400 ? numbers[at++] : 0;
+  tally.fixes = head & 0x800 ? numbers[at++] : 0;
+  tally.fixMs = head & 0x1000 ? numbers[at++] : 0;
+  return at;
+}
+
+function ordinaryDay() {
+  const tally = {};
+  readDay(tally, [0], 0);
   return tally;
 }
-export const STORED_FIGURES = Object.keys(fill({}, { next: () => 0 }));
 
-// A day starts with one number: the day times this, plus a bit for each figure that follows.
-const HEAD = 2 ** STORED_FIGURES.length;
+/** In the order of their bits. */
+export const STORED_FIGURES = Object.keys(ordinaryDay()).slice(1);
 
+/** Adds each figure that would be read wrong without it. */
 function toNumbers(tally) {
-  const numbers = [tally.day * HEAD];
-  let index = 0;
-  function next(ordinary) {
-    const figure = tally[STORED_FIGURES[index]];
-    if (figure !== ordinary) {
-      numbers[0] += 1 << index;
-      numbers.push(figure);
-    }
-    index++;
-    return figure;
-  }
-  fill({}, { next });
+  const numbers = [tally.day << FIGURE_BITS];
+  const asRead = ordinaryDay();
+  STORED_FIGURES.forEach((figure, bit) => {
+    if (asRead[figure] === tally[figure]) return;
+    numbers[0] |= 1 << bit;
+    numbers.push(tally[figure]);
+    readDay(asRead, numbers, 0);
+  });
   return numbers;
 }
 
@@ -63,27 +70,15 @@ export const packTallies = (tallies) =>
 
 /** Reads joined rows. It reuses its tallies, which spares a fleet's month 50 MB of garbage. */
 export class TallyReader {
-  numbers = [];
-  at = 0;
-  bits = 0;
-  spare = [];
-
-  next(ordinary) {
-    const follows = this.bits & 1;
-    this.bits >>= 1;
-    return follows ? this.numbers[this.at++] : ordinary;
-  }
+  #spare = [];
 
   /** The tallies of the days `from` to `to`. The next call overwrites them. */
   read(joined, from, to) {
     const tallies = [];
-    this.numbers = JSON.parse(`[${joined ?? ''}]`);
-    for (this.at = 0; this.at < this.numbers.length;) {
-      const head = this.numbers[this.at++];
-      const tally = (this.spare[tallies.length] ??= { day: 0 });
-      tally.day = Math.floor(head / HEAD);
-      this.bits = head - tally.day * HEAD;
-      fill(tally, this);
+    const numbers = JSON.parse(`[${joined ?? ''}]`);
+    for (let at = 0; at < numbers.length;) {
+      const tally = (this.#spare[tallies.length] ??= ordinaryDay());
+      at = readDay(tally, numbers, at);
       if (tally.day >= from && tally.day <= to) tallies.push(tally);
     }
     return tallies;
