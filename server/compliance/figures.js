@@ -4,15 +4,17 @@ import { lengthOf, subtract } from '../../rules/compliance/stretches.js';
 import { tallyMachine } from '../../rules/compliance/tallies.js';
 import { groupBy } from '../groupBy.js';
 import { preparedForList } from '../storage/prepared.js';
+import { readAhead } from '../storage/readingAhead.js';
 import { takingTurns } from '../takingTurns.js';
 import { LEAST_DAYS, loadDowntimes, loadPasts } from './pasts.js';
 import { findPages } from './places.js';
-import { readAhead } from './steps.js';
 import { blockOf, firstStaleDay, TallyReader } from './tallyBlocks.js';
 
 // What is read and added up between two turns of the event loop.
 const STALE_MACHINE_DAYS_A_STEP = 2048;
 const READS_AHEAD = 3;
+// Fewer are read at once, and so never wait behind another's fleet.
+const BULK_PLACES = 256;
 
 // One statement, so that the blocks and their state are of one moment.
 const selectStored = preparedForList((db, ids, param) =>
@@ -40,7 +42,8 @@ function staleFrom({ talliedAt, goodUntil }, now) {
 /** A place's stored tallies, as far as they hold, with today's durations brought up to now. */
 function storedTallies(reader, place, row, { from, to, today }, { now, down }) {
   const tallies = reader.read(row.tallies, from, Math.min(to, staleFrom(row, now) - 1));
-  const running = row.growing && place.endedAt === null && tallies.find(({ day }) => day === today);
+  const running =
+    row.growing && place.endedAt === null && tallies.findLast(({ day }) => day === today);
   if (running) {
     const elapsed = lengthOf(subtract([{ start: row.talliedAt, end: now }], down));
     for (const figure of row.growing.split(',')) running[figure] += elapsed;
@@ -78,7 +81,7 @@ function daysAt(places, span) {
 async function readStored(database, places, span) {
   const wanted = daysAt(places, span);
   const ids = places.map(({ id }) => id);
-  const rows = await selectStored(database, ids, {
+  const rows = await selectStored(ids.length < BULK_PLACES ? database : database.bulk, ids, {
     firstBlock: blockOf(wanted.from),
     lastBlock: blockOf(wanted.to),
     firstMachine: places[0]?.machineId,

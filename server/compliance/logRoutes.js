@@ -12,7 +12,7 @@ import { loadSpan } from './pasts.js';
 import { findPages, firstKnownAt } from './places.js';
 import { checkedDays, requestedScope, sendCsv } from './requests.js';
 import { csvFile, date, FILTERS, log, name, paging } from './schemas.js';
-import { gather } from './steps.js';
+import { gather } from './gather.js';
 
 const range = { from: date, to: date };
 const logScope = { ...range, ...FILTERS, storeNumber: name, machineId };

@@ -3,9 +3,9 @@ import { countMachines, eachMachine } from '../../rules/compliance/places.js';
 import { daysAround } from '../../rules/compliance/span.js';
 import { lastWeek } from '../../rules/time/days.js';
 import { preparedForList } from '../storage/prepared.js';
+import { readAhead } from '../storage/readingAhead.js';
 import { byMachine, LEAST_DAYS, loadPasts, loadSpan } from './pasts.js';
 import { countStoreMachines, listPlaces } from './places.js';
-import { readAhead } from './steps.js';
 
 // What is read and written between two turns of the event loop.
 const MACHINE_DAYS_A_STEP = 1024;

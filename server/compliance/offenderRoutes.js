@@ -16,7 +16,7 @@ import { loadSpan } from './pasts.js';
 import { findPages } from './places.js';
 import { requestedScope, sendCsv } from './requests.js';
 import { csvFile, FILTERS, name, offence, offender } from './schemas.js';
-import { gather } from './steps.js';
+import { gather } from './gather.js';
 
 const days = { type: 'integer', enum: OFFENDER_DAYS };
 const ranking = input({

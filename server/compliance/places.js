@@ -3,15 +3,14 @@ import { countMachines, PLACE_NAMES, selectPlaces } from '../../rules/compliance
 import { timesAround } from '../../rules/compliance/span.js';
 import { foldForSearch, storeNumberIn } from '../../rules/machines/search.js';
 import { visiblePlacements } from '../access/visiblePlacements.js';
-import { pagesOf } from '../storage/batches.js';
-import { preparedForList } from '../storage/prepared.js';
+import { preparedForList, rowsOf } from '../storage/prepared.js';
+import { bulkPages } from '../storage/readingAhead.js';
 import { slicesOf } from '../takingTurns.js';
-import { gather } from './steps.js';
+import { gather } from './gather.js';
 
 // As many as one prepared statement takes.
 const PAGE_SIZE = 512;
-// SQLite holds up other requests while it reads. PostgreSQL does not, and joins many rows faster.
-const ROWS_A_READ = { sqlite: 1024, postgres: 16_384 };
+const ROWS_A_READ = 4 * PAGE_SIZE;
 
 const PLACEMENT_COLUMNS = ['id', 'machineId', 'storeId', 'startedAt', 'endedAt', 'timezone'].map(
   (name) => `placements.${name}`,
@@ -58,12 +57,11 @@ function placesQuery({ db }, { userId, accountId, storeNumber, machineIds }, col
  */
 export async function* listPages(database, scope, columns) {
   const { query, key, idKey } = placesQuery(database, scope, columns);
-  const size = ROWS_A_READ[database.dialect];
-  const first = query.orderBy(key).orderBy(idKey).limit(size);
+  const first = query.orderBy(key).orderBy(idKey).limit(ROWS_A_READ);
   const after = ({ machineId, id }) =>
     first.where(sql`(${sql.ref(key)}, ${sql.ref(idKey)})`, '>', sql`(${machineId}, ${id})`);
-  const read = (last) => (last ? after(last) : first).execute();
-  for await (const rows of pagesOf(read, size)) yield* slicesOf(rows, PAGE_SIZE);
+  const read = async (source, last) => rowsOf(source, (last ? after(last) : first).compile());
+  for await (const rows of bulkPages(database, read, ROWS_A_READ)) yield* slicesOf(rows, PAGE_SIZE);
 }
 
 /** A scope's places at any time, with their names. */

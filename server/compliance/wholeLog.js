@@ -9,7 +9,7 @@ import { logCsv } from './csvFiles.js';
 import { logsOf } from './logs.js';
 import { loadDowntimes } from './pasts.js';
 import { firstKnownAt, listPages } from './places.js';
-import { gather } from './steps.js';
+import { gather } from './gather.js';
 
 /** The first and last local day of any of these places. */
 function daysKnown(places, now) {

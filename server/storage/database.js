@@ -39,6 +39,8 @@ class Database extends EventEmitter {
     super();
     this.db = new Kysely({ dialect: backend.dialect });
     Object.assign(this, { backend, dialect: backend.name, clock, lockWaitMs });
+    /** The source for prepared reads of many rows, which then run beside the thread that serves. */
+    this.bulk = { db: this.db, dialect: this.dialect, readAside: backend.readAside };
   }
 
   /** Lets a prepared read skip the queue for SQLite's connection while that is free. */

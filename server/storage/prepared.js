@@ -9,20 +9,24 @@ class Placeholder {
 const LARGEST_CHUNK = 512;
 const param = (name) => new Placeholder((values) => values[name]);
 
-/**
- * `build(db, size)` may use placeholders as values. The result runs it on a database or transaction.
- * With SQLite's connection at hand that needs no promise, and it returns the rows themselves.
- */
+/** Runs a compiled query. With SQLite's connection at hand, that needs no promise. */
+export function rowsOf({ db, runAtOnce, readAside }, query, parameters = query.parameters) {
+  const run = runAtOnce ?? readAside;
+  if (run) return run(query.sql, parameters);
+  return db.executeQuery({ ...query, parameters }).then(({ rows }) => rows);
+}
+
+/** `build(db, size)` may use placeholders as values. The result runs it on a database or transaction. */
 function compileOnce(build) {
   const compiled = { sqlite: new Map(), postgres: new Map() };
-  return ({ db, dialect, runAtOnce }, values, size, list, start) => {
-    if (!compiled[dialect].has(size)) compiled[dialect].set(size, build(db, size).compile());
-    const query = compiled[dialect].get(size);
+  return (source, values, size, list, start) => {
+    const bySize = compiled[source.dialect];
+    if (!bySize.has(size)) bySize.set(size, build(source.db, size).compile());
+    const query = bySize.get(size);
     const parameters = query.parameters.map((p) =>
       p instanceof Placeholder ? p.read(values, list, start) : p,
     );
-    if (runAtOnce) return runAtOnce(query.sql, parameters);
-    return db.executeQuery({ ...query, parameters }).then(({ rows }) => rows);
+    return rowsOf(source, query, parameters);
   };
 }
 

@@ -1,9 +1,9 @@
 import { closeSync, openSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
-import { LRUCache } from 'lru-cache';
-import { Checkpointer } from './checkpointer.js';
 import { LogFlusher } from './logFlusher.js';
+import { SideConnection } from './sideConnection.js';
+import { statementsOf } from './statements.js';
 
 const OPEN_WAIT_MS = 5000;
 // With a long log, a page that changed many times is copied to the main file only once.
@@ -36,34 +36,15 @@ function openFile(path) {
   return file;
 }
 
-// The driver's own row objects are slow to make and slow to read; its arrays are neither.
-function withPlainRows(statement) {
-  if (!statement.reader) return statement;
-  // A function for each statement keeps its rows to one shape. Only column names go into it.
-  const field = ({ name }, index) => `${JSON.stringify(name)}: values[${index}]`;
-  const toRow = new Function('values', `return {${statement.columns().map(field)}}`);
-  statement.raw();
-  return {
-    reader: true,
-    all: (parameters) => statement.all(parameters).map(toRow),
-    *iterate(parameters) {
-      for (const values of statement.iterate(parameters)) yield toRow(values);
-    },
-  };
-}
-
 export function sqliteBackend(path) {
   const file = openFile(path);
-  // Kysely prepares every statement anew, which costs more than running most of them.
-  const statements = new LRUCache({
-    max: 300,
-    memoMethod: (sql) => withPlainRows(file.prepare(sql)),
-  });
+  const statements = statementsOf(file);
   // Reading opens the log, which lies beside the file that any link points to.
   file.pragma('schema_version');
   const [{ file: realPath }] = file.pragma('database_list');
   const flusher = new LogFlusher(`${realPath}-wal`);
-  const checkpointer = new Checkpointer(realPath);
+  const side = new SideConnection(realPath);
+  const copyLog = () => side.all('pragma wal_checkpoint(PASSIVE)');
   const database = {
     prepare: (sql) => statements.memo(sql),
     close: () => file.close(),
@@ -84,15 +65,16 @@ export function sqliteBackend(path) {
       statement.run(...parameters);
       return [];
     },
+    readAside: (sql, parameters) => side.all(sql, parameters),
     flusher,
     /** The second pass copies only what came during the first, and lets the log start afresh. */
     async checkpoint(whileNoneWrites) {
       const [{ log, checkpointed }] = file.pragma('wal_checkpoint(NOOP)');
       if (log - checkpointed < LONG_LOG_PAGES) return;
-      await checkpointer.run();
-      await whileNoneWrites(() => checkpointer.run());
+      await copyLog();
+      await whileNoneWrites(copyLog);
     },
-    close: () => Promise.all([flusher.close(), checkpointer.close()]),
+    close: () => Promise.all([flusher.close(), side.close()]),
     // One file has one server, and it polls for what commands change.
     announce: async () => {},
     joinServers: async () => ({ alone: true, leave: async () => {} }),

@@ -228,9 +228,9 @@ test('a machine that never reported is not tallied again until it does', async (
 });
 
 test('a fleet that is read in several pages is counted, searched and ranked as one', async (t) => {
-  const machines = Array.from({ length: 1100 }, (_, index) => ({
+  const machines = Array.from({ length: 2100 }, (_, index) => ({
     id: `M-${1000 + index}`,
-    storeNumber: index === 1099 ? '12' : '123',
+    storeNumber: index === 2099 ? '12' : '123',
   }));
   const world = await startWorld(t, { machines });
   const reports = machines.map(({ id }) => ({ machineId: id, cleanings: [cleaning(world.at())] }));
@@ -241,7 +241,7 @@ test('a fleet that is read in several pages is counted, searched and ranked as o
     return (await figures(world, `/daily-summaries?${query}`)).summaries[0].cleaningsDone;
   };
 
-  assert.deepEqual([await done(''), await done('#12'), await done('#1')], [1100, 1, 1100]);
+  assert.deepEqual([await done(''), await done('#12'), await done('#1')], [2100, 1, 2100]);
   const offenders = rowsOf(await world.phone.get('/compliance/offenders.csv'));
   assert.deepEqual(
     offenders.map((row) => row.Machine),
