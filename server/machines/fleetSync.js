@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { packRecords } from '../../rules/machines/packMachines.js';
 import { toIso } from '../../rules/time/units.js';
 import { slicesOf } from '../takingTurns.js';
-import { pagesOf } from '../storage/batches.js';
 import { toCursor, versionSince } from '../storage/cursor.js';
 import { prepared, preparedForList } from '../storage/prepared.js';
+import { bulkPages } from '../storage/readingAhead.js';
 import { findChanges } from './changedMachines.js';
 import { selectMachinesOf, toRecords } from './machineRecords.js';
 
@@ -35,9 +35,15 @@ async function* pagesByIds(database, userId, idBatches) {
   }
 }
 
-const PLAIN = { field: 'machines', toJson: (records) => JSON.stringify(records).slice(1, -1) };
+const PLAIN = {
+  field: 'machines',
+  // A string of over 128 KB is slow for V8 to make and to copy.
+  atOnce: 64,
+  toJson: (records) => JSON.stringify(records).slice(1, -1),
+};
 const PACKED = {
   field: 'parts',
+  atOnce: PAGE_SIZE,
   toJson: (records, now) => JSON.stringify(packRecords(records, now)),
 };
 
@@ -46,8 +52,11 @@ async function* toJsonChunks(database, { head, pages, limit, form, now }) {
   let [separator, left, nextAfter] = ['', limit, null];
   for await (const page of pages) {
     const rows = page.slice(0, left);
-    yield separator + form.toJson(await toRecords(database, rows, now), now);
-    separator = ',';
+    const records = await toRecords(database, rows, now);
+    for (let start = 0; start < records.length; start += form.atOnce) {
+      yield separator + form.toJson(records.slice(start, start + form.atOnce), now);
+      separator = ',';
+    }
     left -= rows.length;
     if (left > 0) continue;
     nextAfter = rows.at(-1).id;
@@ -73,8 +82,8 @@ export async function syncMachines(database, userId, { query, isPacked, now }) {
   const form = isPacked ? PACKED : PLAIN;
   const chunksOf = (pages) => toJsonChunks(database, { head, pages, limit, form, now });
   if (head.full) {
-    const readPage = (last) => selectPage(database, { userId, afterId: last?.id ?? after });
-    return chunksOf(pagesOf(readPage, PAGE_SIZE));
+    const readPage = (source, last) => selectPage(source, { userId, afterId: last?.id ?? after });
+    return chunksOf(bulkPages(database, readPage, PAGE_SIZE));
   }
   const { removed, changed } = await findChanges(database, { userId, since, afterId: after });
   head.removed = removed;

@@ -7,6 +7,11 @@ import { preparedForList } from '../storage/prepared.js';
 
 const NONE = Object.freeze([]);
 
+// Few machines have a problem or a claim, and only those are looked up.
+const hasOpen = (table) =>
+  sql`(select 1 from ${sql.table(table)} as own
+    where own."machineId" = access."machineId" and ${IS_OPEN} limit 1)`;
+
 // SQLite keeps the order of cross joins, so each query starts from the table that narrows most.
 export const selectMachinesOf = (db, userId) =>
   db
@@ -20,6 +25,7 @@ export const selectMachinesOf = (db, userId) =>
     .select(['openHours', 'cleaningIntervalHours', 'accountSince'])
     .select(['watched', 'muted', 'mutedUntil', 'slots', 'inServiceSince'])
     .select(['firstHeartbeat', 'lastHeartbeat', 'onlineSince', 'lastCleanedAt', 'updatedAt'])
+    .select([hasOpen('problems').as('hasProblems'), hasOpen('claims').as('isClaimed')])
     .select(
       sql`case when "onlineSince" is null then (select name from relays
         where name = state.relay and "silentSince" is not null) end`.as('silentRelay'),
@@ -41,10 +47,12 @@ const byMachine = (rows) => new Map(rows.map((row) => [row.machineId, row]));
 
 /** The API's records for rows of `selectMachinesOf`. */
 export async function toRecords(source, rows, now) {
-  const ids = rows.map(({ id }) => id);
-  const pausedIds = rows.filter((row) => row.inServiceSince > now).map(({ id }) => id);
-  const problemsOf = await openProblemsOf(source, ids);
-  const claims = byMachine(await selectClaims(source, ids));
+  const idsWhere = (test) => rows.filter(test).map(({ id }) => id);
+  const troubledIds = idsWhere((row) => row.hasProblems);
+  const claimedIds = idsWhere((row) => row.isClaimed);
+  const pausedIds = idsWhere((row) => row.inServiceSince > now);
+  const problemsOf = await openProblemsOf(source, troubledIds);
+  const claims = byMachine(await selectClaims(source, claimedIds));
   const pauses = byMachine(await selectPauses(source, pausedIds, { now }));
   return rows.map((row) =>
     toMachineRecord(row, row, row, {
