@@ -1,11 +1,11 @@
 /** Without it, Excel does not read the file as UTF-8. */
 export const BYTE_ORDER_MARK = '\uFEFF';
 
-/** For csv-stringify. Where a spreadsheet splits at semicolons, quotes keep a name in one cell. */
+/** For csv-stringify. Quotes keep text in one cell, where a spreadsheet splits at one of these. */
 export const CSV_OPTIONS = {
   record_delimiter: 'windows',
   escape_formulas: true,
-  quoted_match: /[;\n]/,
+  quoted_match: /[;\r\n]/,
 };
 
 // A spreadsheet shows 010261 as 10261, which may be another machine, MAR-01 as a date, and (12) as

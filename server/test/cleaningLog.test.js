@@ -38,6 +38,20 @@ test('names stay text in a spreadsheet', async (t) => {
   );
 });
 
+test('no line break in a note starts a row of its own', async (t) => {
+  const world = await startWorld(t);
+  await clean(world, 'BL-42', world.at());
+  const notes = ['Rinsed\r=1+1', 'Rinsed\n=2+2', 'Rinsed\r\n=3+3'];
+  for (const [index, note] of notes.entries()) {
+    const body = { id: `c${index}`, at: world.at(), note };
+    await world.phone.call('POST', '/machines/BL-42/cleanings', body);
+  }
+
+  const csv = await world.phone.get(`/cleaning-log.csv?${TODAY}`);
+  assert.doesNotMatch(csv.replace(/"[^"]*"/g, ''), /=/);
+  for (const note of notes) assert.ok(csv.includes(note));
+});
+
 test('what a spreadsheet would make a date or a number is marked as text', async (t) => {
   const changed = ['MAR-01', 'DEC-1', '(12)', '50%', '$5', '1 PM', '1e5', '5 June', 'TRUE', '1/2'];
   const kept = ['BL-42', 'MARKET-01', '12A', 'E5', '77', 'May'];
