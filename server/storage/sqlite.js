@@ -44,7 +44,6 @@ export function sqliteBackend(path) {
   const [{ file: realPath }] = file.pragma('database_list');
   const flusher = new LogFlusher(`${realPath}-wal`);
   const side = new SideConnection(realPath);
-  const copyLog = () => side.all('pragma wal_checkpoint(PASSIVE)');
   const database = {
     prepare: (sql) => statements.memo(sql),
     close: () => file.close(),
@@ -65,14 +64,14 @@ export function sqliteBackend(path) {
       statement.run(...parameters);
       return [];
     },
-    readAside: (sql, parameters) => side.all(sql, parameters),
+    readAside: (sql, parameters) => side.read(sql, parameters),
     flusher,
     /** The second pass copies only what came during the first, and lets the log start afresh. */
     async checkpoint(whileNoneWrites) {
       const [{ log, checkpointed }] = file.pragma('wal_checkpoint(NOOP)');
       if (log - checkpointed < LONG_LOG_PAGES) return;
-      await copyLog();
-      await whileNoneWrites(copyLog);
+      await side.checkpoint();
+      await whileNoneWrites(() => side.checkpoint());
     },
     close: () => Promise.all([flusher.close(), side.close()]),
     // One file has one server, and it polls for what commands change.

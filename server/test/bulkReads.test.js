@@ -4,11 +4,12 @@ import { sql } from 'kysely';
 import { openDatabase } from '../storage/database.js';
 import { rowsOf } from '../storage/prepared.js';
 import { bulkPages } from '../storage/readingAhead.js';
+import { SideConnection } from '../storage/sideConnection.js';
 import { scratchDatabase } from './support/database.js';
 
 /** A database with a table of the numbers 1 to 5, and a way to run SQL on one of its sources. */
-async function withNumbers(t) {
-  const scratch = await scratchDatabase();
+async function withNumbers(t, postgresUrl) {
+  const scratch = await scratchDatabase(postgresUrl);
   const database = await openDatabase(scratch.location);
   t.after(() => database.close().then(scratch.drop));
   await database.write(async ({ db }) => {
@@ -52,3 +53,29 @@ for (const [size, expected] of [
     assert.deepEqual(pages, expected);
   });
 }
+
+test('on SQLite, a checkpoint goes ahead of a crowd of bulk reads, and the log starts afresh', async (t) => {
+  const { database, read } = await withNumbers(t, null);
+  const run = (query) => database.write(({ db }) => query.execute(db));
+  await run(sql`create table filler as select zeroblob(40000000) as bytes`);
+  let answered = 0;
+  const reading = () => read(database.bulk, sql`select n from numbers`).then(() => answered++);
+  const crowd = Array.from({ length: 1000 }, reading);
+  await database.checkpoint();
+  assert.ok(answered < 100);
+  await run(sql`insert into numbers values (6)`);
+  const [{ log }] = await read(database, sql`pragma wal_checkpoint(NOOP)`);
+  assert.ok(log < 100);
+  await Promise.all(crowd);
+});
+
+test('closing a side connection settles every read, and refuses later ones', async (t) => {
+  const { database } = await withNumbers(t, null);
+  const [{ file }] = database.runAtOnce('pragma database_list', []);
+  const side = new SideConnection(file);
+  const reading = () => side.read('select n from numbers', []);
+  const crowd = Promise.allSettled(Array.from({ length: 20 }, reading));
+  await side.close();
+  assert.equal((await crowd).at(-1).reason.message, 'The database is closed');
+  await assert.rejects(reading(), /closed/);
+});
