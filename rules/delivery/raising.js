@@ -47,9 +47,8 @@ function addMember(alert, { problem, at }, { onset, follows }, recipient) {
   const member = { problem, outranked: false, onset };
   const members = [...alert.members.filter((each) => isOther(each.problem)), member];
   members.sort(worstFirst);
-  const raised = {
-    ...alert,
-    ...describe(machine, members, at),
+  // A spread that gains fields takes eight times as long, which tells in a storm.
+  const raised = Object.assign({}, alert, describe(machine, members, at), {
     members,
     conditionKey: conditionKey(machine.id, members[0].problem),
     repeatsId: isUnsteady(member) ? repeatsIdOf(alert, follows) : null,
@@ -59,7 +58,7 @@ function addMember(alert, { problem, at }, { onset, follows }, recipient) {
     cleared: false,
     stage: 'waiting',
     reason: null,
-  };
+  });
   // A later change of the same batch may have ended the problem already.
   const asRaised = members.map((each) =>
     each === member ? { ...member, problem: { ...problem, endedAt: null } } : each,

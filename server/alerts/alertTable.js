@@ -50,6 +50,16 @@ const toMembersColumn = (members) =>
     members.map(({ problem, outranked, onset }) => [problem.id, Number(outranked), onset]),
   );
 
+// A spread that gains fields would cost about as much as writing the row.
+const toRow = (alert, version) =>
+  Object.assign({}, alert, {
+    version,
+    members: toMembersColumn(alert.members),
+    heldBack: Number(isHeldBack(alert)),
+    read: Number(alert.read),
+    cleared: Number(alert.cleared),
+  });
+
 /** Turns rows, in place, into the alerts that the rules work on, with their problems. */
 export async function toAlerts(source, rows) {
   for (const row of rows) row.members = JSON.parse(row.members);
@@ -108,15 +118,10 @@ export async function announceAlerts(tx, userIds) {
 
 export async function saveAlerts(tx, alerts) {
   if (alerts.length === 0) return;
-  const rows = alerts.map((alert) => ({
-    ...alert,
-    version: tx.version,
-    members: toMembersColumn(alert.members),
-    heldBack: Number(isHeldBack(alert)),
-    read: Number(alert.read),
-    cleared: Number(alert.cleared),
-  }));
-  await upsertAlerts(tx, rows);
+  await upsertAlerts(
+    tx,
+    alerts.map((alert) => toRow(alert, tx.version)),
+  );
   await announceAlerts(tx, distinct(alerts.map(({ userId }) => userId)));
 }
 

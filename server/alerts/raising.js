@@ -42,7 +42,9 @@ async function raise(tx, deliveries, { isNewcomer = false } = {}) {
     return applyChanges(alerts, changes, recipient, nextId);
   });
   await saveLastAlertId(tx, tx.service);
-  const filed = touched.map((alert) => ({ ...alert, conditions: alert.members.map(toCondition) }));
+  const filed = touched.map((alert) =>
+    Object.assign({}, alert, { conditions: alert.members.map(toCondition) }),
+  );
   await fileAlerts(tx, filed);
   await saveAlerts(tx, filed);
 }
@@ -66,9 +68,9 @@ export async function alertUsers(tx, monitored) {
   const accessTo = groupBy(await selectAccess(tx, machineIds), ({ machineId }) => machineId);
   const deliveries = machineIds.flatMap((machineId) =>
     (accessTo.get(machineId) ?? []).map((access) => ({
-      ...news.get(machineId),
       access,
       alerts: recentByPair.get(pairKey(access)) ?? [],
+      ...news.get(machineId),
     })),
   );
   await raise(tx, deliveries);
