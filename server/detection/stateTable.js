@@ -2,12 +2,20 @@ import { newMachineState } from '../../rules/detection/monitor.js';
 import { MINUTE } from '../../rules/time/units.js';
 import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
 import { openProblemsOf } from './problemTable.js';
-import { fromAges, fromSlotColumn, toAges, toSlotColumn } from './slotColumn.js';
+import {
+  fromAges,
+  fromSlotColumn,
+  hasStock,
+  levelsOf,
+  SLOTS,
+  stockOf,
+  toAges,
+} from './slotColumn.js';
 import { markStale } from './staleFigures.js';
 
 // Most reports change little, so a row is written in up to three parts.
 const HEARTBEAT = ['lastHeartbeat', 'memory'];
-const NEWS = [...HEARTBEAT, 'version', 'updatedAt', 'slots'];
+const NEWS = [...HEARTBEAT, 'version', 'updatedAt', 'levels'];
 const STANDING = [
   'nextDeadline',
   'quirks',
@@ -30,7 +38,7 @@ const NO_QUIRKS = { clock: null, warnings: Object.freeze([]), lateSlots: null };
 const toQuirks = ({ clock, warnings, lateSlots }) =>
   clock || warnings.length > 0 || lateSlots ? JSON.stringify({ clock, warnings, lateSlots }) : null;
 
-function toState(row, problems = []) {
+function toState(row, slots, problems = []) {
   if (row.memory === null) {
     const { firstHeartbeat, lastCleanedAt, inServiceSince } = row;
     return { ...newMachineState(), firstHeartbeat, lastCleanedAt, inServiceSince };
@@ -50,7 +58,7 @@ function toState(row, problems = []) {
     warnings,
     lateSlots,
     cleaningRoomAt: row.cleaningRoomAt,
-    slots: fromSlotColumn(row.slots),
+    slots,
     takenAt: fromAges(ages, row.lastHeartbeat),
     problems,
     score: row.score,
@@ -83,7 +91,7 @@ const toStanding = (from, nextDeadline, quirks) => ({
   hasReported: from.lastHeartbeat !== null,
 });
 
-function standingOf({ state, stored }, now) {
+function standingOf(state, stored, now) {
   const keepsDeadline =
     stored.nextDeadline > now + DEADLINE_LEAD && stored.nextDeadline <= state.nextDeadline;
   return toStanding(state, (keepsDeadline ? stored : state).nextDeadline, toQuirks(state));
@@ -100,16 +108,16 @@ const toRow = ({ machine, state, outcome }, version) => ({
   memory: JSON.stringify([state.clockErrorMs, toAges(state.takenAt, state.lastHeartbeat)]),
   version,
   updatedAt: state.updatedAt,
-  slots: outcome.changed ? toSlotColumn(state.slots) : null,
+  levels: outcome.changed ? JSON.stringify(levelsOf(state.slots)) : null,
 });
 
 const selectByIds = preparedForList((db, ids) =>
   db
     .selectFrom('machines')
-    .innerJoin('machineStates', 'machineId', 'id')
+    .innerJoin('machineStates as state', 'machineId', 'id')
     .select(['id', 'storeNumber', 'accountId', 'cleaningIntervalHours', 'reportTokenHash'])
     .select(['timezone', 'openHours', 'accountSince'])
-    .select(['lastHeartbeat', 'memory', 'updatedAt', 'slots', ...STANDING])
+    .select(['lastHeartbeat', 'memory', 'updatedAt', SLOTS, ...STANDING])
     .where('id', 'in', ids)
     .where('removedAt', 'is', null),
 );
@@ -132,15 +140,20 @@ const [saveHeartbeats, saveNews, saveStandings] = [HEARTBEAT, NEWS, STANDING].ma
   }),
 );
 
+const saveStock = preparedUpsert('machineStock', { key: ['machineId'], changing: ['stock'] });
+
 /** `{machine, state, stored}` for each of the machines that is in service. */
 export async function loadMachines(source, ids) {
   const rows = await selectByIds(source, ids);
   const problemsOf = await openProblemsOf(source, ids);
-  return rows.map((row) => ({
-    machine: toMachine(row),
-    state: toState(row, problemsOf.get(row.id)),
-    stored: toStanding(row, row.nextDeadline, row.quirks),
-  }));
+  return rows.map((row) => {
+    const slots = fromSlotColumn(row.slots);
+    return {
+      machine: toMachine(row),
+      state: toState(row, slots, problemsOf.get(row.id)),
+      stored: { standing: toStanding(row, row.nextDeadline, row.quirks), stock: stockOf(slots) },
+    };
+  });
 }
 
 export const dueMachineIds = async (source, now, limit) =>
@@ -156,19 +169,25 @@ function beginning(standing, stored) {
 
 export async function saveStates(tx, monitored) {
   const { now, version } = tx;
-  const [heartbeats, news, standings, begun] = [[], [], [], []];
+  const [heartbeats, news, stocks, standings, begun] = [[], [], [], [], []];
   for (const each of monitored) {
+    const { state, stored, outcome } = each;
     const row = toRow(each, version);
-    (each.outcome.changed ? news : heartbeats).push(row);
-    const standing = standingOf(each, now);
-    if (isSame(standing, each.stored)) continue;
-    const at = beginning(standing, each.stored);
+    (outcome.changed ? news : heartbeats).push(row);
+    if (outcome.changed && !hasStock(state.slots, stored.stock)) {
+      stored.stock = stockOf(state.slots);
+      stocks.push({ machineId: row.machineId, stock: JSON.stringify(stored.stock) });
+    }
+    const standing = standingOf(state, stored.standing, now);
+    if (isSame(standing, stored.standing)) continue;
+    const at = beginning(standing, stored.standing);
     if (at !== undefined) begun.push({ machineId: row.machineId, at });
     standings.push({ machineId: row.machineId, version, ...standing });
-    Object.assign(each.stored, standing);
+    stored.standing = standing;
   }
   await saveHeartbeats(tx, heartbeats);
   await saveNews(tx, news);
+  await saveStock(tx, stocks);
   await saveStandings(tx, standings);
   await markStale(tx, begun);
 }

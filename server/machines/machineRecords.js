@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { toMachineRecord } from '../../rules/machines/machineRecords.js';
 import { openProblemsOf } from '../detection/problemTable.js';
-import { fromSlotColumn } from '../detection/slotColumn.js';
+import { fromSlotColumn, SLOTS } from '../detection/slotColumn.js';
 import { IS_OPEN } from '../storage/conditions.js';
 import { preparedForList } from '../storage/prepared.js';
 
@@ -23,7 +23,7 @@ export const selectMachinesOf = (db, userId) =>
     .whereRef('state.machineId', '=', 'access.machineId')
     .select(['id', 'storeNumber', 'accountId', 'accountName', 'siteName', 'territory', 'timezone'])
     .select(['openHours', 'cleaningIntervalHours', 'accountSince'])
-    .select(['watched', 'muted', 'mutedUntil', 'slots', 'inServiceSince'])
+    .select(['watched', 'muted', 'mutedUntil', SLOTS, 'inServiceSince'])
     .select(['firstHeartbeat', 'lastHeartbeat', 'onlineSince', 'lastCleanedAt', 'updatedAt'])
     .select([hasOpen('problems').as('hasProblems'), hasOpen('claims').as('isClaimed')])
     .select(

@@ -12,6 +12,7 @@ import * as delivery from './migrations/010-delivery.js';
 import * as inbox from './migrations/011-inbox.js';
 import * as rates from './migrations/012-rates.js';
 import * as channels from './migrations/013-channels.js';
+import * as stock from './migrations/014-stock.js';
 
 // A released migration never changes: add the next one.
 const MIGRATIONS = {
@@ -29,6 +30,8 @@ const MIGRATIONS = {
   '011-inbox': inbox,
   '012-rates': rates,
   '013-channels': channels,
+  // Format 3
+  '014-stock': stock,
 };
 
 const OPEN_WAIT_MS = 30_000;

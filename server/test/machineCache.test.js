@@ -103,6 +103,7 @@ async function storedIn({ database: { db } }) {
   const alerts = await read('alerts', 'id');
   return {
     states: await read('machineStates', 'version'),
+    stock: await read('machineStock', 'stock'),
     problems: await read('problems', 'id'),
     alerts: alerts.map(({ machineId, type, silentRelay }) => ({ machineId, type, silentRelay })),
   };
@@ -125,4 +126,28 @@ test('a server that remembers machines stores what one that reads them back does
     await Promise.all([remembers.stop(), forgets.stop()]);
   };
   await holds(fc.asyncProperty(stories, play), STORIES);
+});
+
+test("a change to any one field of a slot is stored, and so is that field's return", async (t) => {
+  const world = await startWorld(t, { machines: MACHINES });
+  const usual = {
+    flavorName: 'Mocha',
+    quantityPct: 80,
+    expiresAt: world.at(9 * DAY),
+    parLevelPct: 30,
+  };
+  const other = {
+    flavorName: 'Chai',
+    quantityPct: 70,
+    expiresAt: world.at(8 * DAY),
+    parLevelPct: 20,
+  };
+  const changes = Object.entries(other).flatMap(([field, value]) => [{ [field]: value }, {}]);
+  for (const change of [{}, ...changes]) {
+    await world.pass(MINUTE);
+    const slot = { slot: 8, ...usual, ...change };
+    await world.report({ machineId: 'A', slots: [slot] });
+    const shown = (await world.phone.get('/machines/A')).slots[7];
+    assert.deepEqual(shown, { ...shown, ...slot });
+  }
 });
