@@ -1,14 +1,19 @@
+import { subscribe } from 'node:diagnostics_channel';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 const IDLE_TURN_MS = 0.02;
 const SHORT_PIECE_MS = 5;
 const SHARE_MS = { least: 5, most: 200 };
+// Node accepts one new connection in each turn, so those that queued up need many turns.
+const ACCEPTING_MS = 20;
 // A large fleet's reports need most of the thread.
 const OTHERS_SHARE = 4;
 
 /** The jobs that are giving way, as `{share, until, resume}`. The most pressing is first. */
 const waiting = [];
 let isResuming = false;
+let acceptedAt = 0;
+subscribe('net.server.socket', () => (acceptedAt = performance.now()));
 
 /** Lets requests run until a job has waited its time, or they are done. Gives that job's place. */
 async function nextToResume() {
@@ -18,7 +23,8 @@ async function nextToResume() {
     const turnAt = performance.now();
     await nextTurn();
     const now = performance.now();
-    const overdue = waiting.findIndex(({ until }) => until <= now);
+    const grace = acceptedAt > turnAt ? ACCEPTING_MS : 0;
+    const overdue = waiting.findIndex(({ until }) => until + grace <= now);
     if (overdue >= 0) return overdue;
     if (now - turnAt < IDLE_TURN_MS) return 0;
   }
@@ -33,9 +39,8 @@ async function resumeInTurns() {
 
 /**
  * Returns `giveWay()`, to await between the pieces of one long job. Other requests then run until
- * they are done, or have had `share` times as long as the piece took. One turn of the event loop
- * would not be enough, because Node accepts only one new connection in each. Among jobs, those that
- * give a smaller share go first.
+ * they are done, or have had `share` times as long as the piece took. Among jobs, those that give a
+ * smaller share go first.
  */
 export function takingTurns(share = OTHERS_SHARE) {
   let pieceBeganAt = performance.now();
