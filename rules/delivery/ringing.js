@@ -57,17 +57,30 @@ export function ringWarnings(round) {
   let newsLeft = warnings.filter((candidate) => needsPlace(candidate, round)).length;
 
   let next = { ...round, ready: [] };
-  const held = [];
+  const [held, waits] = [[], new Map()];
   for (const [index, candidate] of warnings.entries()) {
     const isNews = needsPlace(candidate, round);
     // Another device that was just offered it was not held to the spacing either.
     const isBusy = isCriticalComing || (round.hasThrottledLately && !round.placeOf.has(candidate));
-    const left = { user: isNews ? newsLeft-- : 0, device: warnings.length - index };
+    // Pacing tells no counts apart beyond the limit, so a storm's thousands share a few waits.
+    const left = {
+      user: Math.min(isNews ? newsLeft-- : 0, round.limit),
+      device: Math.min(warnings.length - index, round.limit),
+    };
+    const key = `${isNews} ${isBusy} ${left.user} ${left.device}`;
     const stage = (rings, whose) => paceWarning(rings, round, { count: left[whose], isBusy });
     const wait =
-      awaitNextRound(next) ?? pace(next, isNews, stage) ?? (ahead && { until: ahead.until });
-    if (!wait) next = ring(next, [candidate]);
-    else held.push(toHeld([candidate], wait.reason ? { reason: wait.reason } : wait));
+      waits.get(key) ??
+      awaitNextRound(next) ??
+      pace(next, isNews, stage) ??
+      (ahead && { until: ahead.until });
+    if (wait) {
+      waits.set(key, wait);
+      held.push(toHeld([candidate], wait.reason ? { reason: wait.reason } : wait));
+    } else {
+      waits.clear();
+      next = ring(next, [candidate]);
+    }
   }
   return { ...next, held: [...round.held, ...held] };
 }
