@@ -38,6 +38,21 @@ for (const size of [3, 1100]) {
   });
 }
 
+test('a long full sync has each machine once, with its own problems and claim', async (t) => {
+  const ids = machineIds(700);
+  const world = await startWorld(t, { machines: ids });
+  await world.report(['M2', 'M650'].map((machineId) => ({ machineId, slots: LOW })));
+  await world.phone.call('PUT', '/machines/M650/claim');
+  const first = await world.phone.get('/machines?limit=330');
+  const rest = await world.phone.get(`/machines?after=${first.nextAfter}`);
+  const all = [...first.machines, ...rest.machines];
+  const idsWith = (isWanted) => all.filter(isWanted).map(({ id }) => id);
+  const isLow = ({ problems }) => problems.some(({ slot }) => slot === 1);
+  assert.deepEqual([first.machines.length, rest.nextAfter], [330, null]);
+  assert.deepEqual(idsWith(Boolean).sort(), ids.toSorted());
+  assert.deepEqual([idsWith(isLow), idsWith(({ claim }) => claim)], [['M2', 'M650'], ['M650']]);
+});
+
 test('pages of changes leave no machine out, however many change between them', async (t) => {
   // Databases sort these by other rules than JavaScript does.
   const ids = machineIds(5200).map((id, n) => ['', 'a-', 'B_', 'c'][n % 4] + id);
