@@ -13,13 +13,14 @@ export const firstDayOf = (block) => block * DAYS_A_BLOCK;
 /** The first day, in any zone, that can have changed since `goodUntil`. */
 export const firstStaleDay = (goodUntil) => Math.floor(goodUntil / DAY) - 1;
 
-// A day starts with one number: the day, and then a bit for each figure that follows.
+// A day starts with one number: the day, or 0 for the one after the last, and then a bit for each
+// figure that follows.
 const FIGURE_BITS = 13;
 
 /** Fills `tally` with the day that starts at `numbers[at]`, and returns where the next one starts. */
-function readDay(tally, numbers, at) {
+function readDay(tally, numbers, at, lastDay = 0) {
   const head = numbers[at++];
-  tally.day = head >> FIGURE_BITS;
+  tally.day = head >> FIGURE_BITS || lastDay + 1;
   tally.expected = head & 0x1 ? numbers[at++] : 1;
   tally.judged = head & 0x2 ? numbers[at++] : tally.expected;
   tally.credited = head & 0x4 ? numbers[at++] : tally.judged;
@@ -46,8 +47,8 @@ function ordinaryDay() {
 export const STORED_FIGURES = Object.keys(ordinaryDay()).slice(1);
 
 /** Adds each figure that would be read wrong without it. */
-function toNumbers(tally) {
-  const numbers = [tally.day << FIGURE_BITS];
+function toNumbers(tally, index, all) {
+  const numbers = [all[index - 1]?.day === tally.day - 1 ? 0 : tally.day << FIGURE_BITS];
   const asRead = ordinaryDay();
   STORED_FIGURES.forEach((figure, bit) => {
     if (asRead[figure] === tally[figure]) return;
@@ -76,10 +77,11 @@ export class TallyReader {
   read(joined, from, to) {
     const tallies = [];
     const numbers = JSON.parse(`[${joined ?? ''}]`);
-    for (let at = 0; at < numbers.length;) {
+    for (let at = 0, day = 0; at < numbers.length;) {
       const tally = (this.#spare[tallies.length] ??= ordinaryDay());
-      at = readDay(tally, numbers, at);
-      if (tally.day >= from && tally.day <= to) tallies.push(tally);
+      at = readDay(tally, numbers, at, day);
+      day = tally.day;
+      if (day >= from && day <= to) tallies.push(tally);
     }
     return tallies;
   }
