@@ -12,7 +12,7 @@ import { rotateAccessCode } from '../fleet/administer.js';
 import { openDatabase } from '../storage/database.js';
 import { runVmm } from './support/commandLine.js';
 import { POSTGRES_URL, scratchDatabase } from './support/database.js';
-import { startWorld } from './support/world.js';
+import { machineIds, startWorld } from './support/world.js';
 
 // The fixtures are what operators have on disk. When this fails, add a migration; never edit them.
 const FIXTURES = new URL('fixtures/', import.meta.url);
@@ -125,6 +125,28 @@ test("format 1's access stays as it was given", async (t) => {
   assert.deepEqual(await scopes(), ['machine BL-42', 'code SILENT']);
   for (const id of ['BL-42', 'SILENT']) await rotateAccessCode(world.database, id);
   assert.deepEqual(await scopes(), ['machine BL-42']);
+});
+
+// A dump reaches PostgreSQL only once it is upgraded, so this makes the old table in place.
+test("format 2's slots are split where they lie, for every page of machines", async (t) => {
+  const world = await startWorld(t, { machines: machineIds(1100) });
+  const wide = ['Mocha', 55, '2030-01-01T00:00:00.000Z', 20];
+  while (wide.length < 32) wide.push(null, null, null, 30);
+  await world.stop();
+  const database = await openDatabase(world.scratch.location);
+  await database.write(async ({ db, now }) => {
+    await db.schema.dropTable('machineStock').execute();
+    await db.schema.alterTable('machineStates').renameColumn('levels', 'slots').execute();
+    const reported = { slots: JSON.stringify(wide), lastHeartbeat: now };
+    await db.updateTable('machineStates').set(reported).execute();
+    await db.deleteFrom('kysely_migration').where('name', '=', '014-stock').execute();
+  });
+  await database.close();
+  await world.start();
+  const { machines } = await world.phone.get('/machines');
+  const isKept = ({ slots: [{ flavorName, quantityPct, expiresAt, parLevelPct }] }) =>
+    [flavorName, quantityPct, expiresAt, parLevelPct].every((value, at) => value === wide[at]);
+  assert.equal(machines.filter(isKept).length, 1100);
 });
 
 test('an upgrade shows its progress, and one that fails leaves the old format', async (t) => {
