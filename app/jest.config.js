@@ -20,6 +20,8 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/tests/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
   transformIgnorePatterns: [`/node_modules/(?!${COMPILED.join('|')})`],
+  // The preset compiles no .mjs file.
+  moduleNameMapper: { '^d3-dsv$': '<rootDir>/node_modules/d3-dsv/dist/d3-dsv.js' },
   // For ../rules, which has no packages of its own.
   modulePaths: ['<rootDir>/node_modules'],
 });

@@ -6,7 +6,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { stringify } from 'csv-stringify/sync';
+import { csvFormat } from 'd3-dsv';
 import { healthyReport, SMALL_FLEET } from '../../app/standIn/fixtures.js';
 
 const VMM = fileURLToPath(new URL('../../server/bin/vmm.js', import.meta.url));
@@ -68,7 +68,7 @@ export async function startServer({
   }
 
   const fleetFile = path.join(folder, 'fleet.csv');
-  await writeFile(fleetFile, stringify(machines, { header: true }));
+  await writeFile(fleetFile, csvFormat(machines));
   const secrets = JSON.parse(await vmm('machines', 'import', fleetFile, '--json'));
   const [user, relayToken] = await Promise.all([
     addUser('technician@example.com'),

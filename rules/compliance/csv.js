@@ -1,13 +1,6 @@
 /** Without it, Excel does not read the file as UTF-8. */
 export const BYTE_ORDER_MARK = '\uFEFF';
 
-/** For csv-stringify. Quotes keep text in one cell, where a spreadsheet splits at one of these. */
-export const CSV_OPTIONS = {
-  record_delimiter: 'windows',
-  escape_formulas: true,
-  quoted_match: /[;\r\n]/,
-};
-
 // A spreadsheet shows 010261 as 10261, which may be another machine, MAR-01 as a date, and (12) as
 // -12. Such text has digits, and no letters but those of a month, a time of day or an exponent.
 const MONTH =

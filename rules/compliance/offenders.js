@@ -4,7 +4,7 @@ import { HOUR, toIso } from '../time/units.js';
 import { asText } from './csv.js';
 import { tallyMachine } from './tallies.js';
 
-/** What offenders can be ranked by. A tie goes by the others, in this order. */
+/** What offenders can be ranked by. */
 export const MEASURES = {
   outages: 'Outages',
   offlineMs: 'Hours offline',
@@ -30,7 +30,6 @@ const newRow = (machineId) => ({
   fixes: 0,
   fixMs: 0,
   meanFixMs: null,
-  ranks: null,
 });
 
 function toRecord(row) {
@@ -53,18 +52,20 @@ function toRecord(row) {
   };
 }
 
-function compareWorstFirst(a, b) {
-  for (let index = 0; index < a.ranks.length; index++) {
-    if (a.ranks[index] !== b.ranks[index]) return b.ranks[index] - a.ranks[index];
-  }
-  return compare(a.place.machineId, b.place.machineId);
-}
+const worstFirst = (sort) => (a, b) =>
+  b[sort] - a[sort] ||
+  b.outages - a.outages ||
+  b.offlineMs - a.offlineMs ||
+  b.flavorOutMs - a.flavorOutMs ||
+  b.lapses - a.lapses ||
+  b.meanFixMs - a.meanFixMs ||
+  compare(a.place.machineId, b.place.machineId);
 
 /** A sum (see summaries.js) whose result is `{rows, total}`: the worst `limit`, worst first. */
 export function sumOffenders(query, limit = MOST_ROWS) {
   const { by = 'machine', sort = 'outages' } = query;
   const rows = new Map();
-  const order = [sort, ...Object.keys(MEASURES)];
+  const measures = Object.keys(MEASURES);
   return {
     days: offenderDays(query),
     names: ['accountId', 'accountName', 'storeNumber', 'siteName'],
@@ -86,9 +87,8 @@ export function sumOffenders(query, limit = MOST_ROWS) {
       if (row.fixes > 0) row.meanFixMs = Math.round(row.fixMs / row.fixes);
     },
     result() {
-      for (const row of rows.values()) row.ranks = order.map((measure) => row[measure] ?? 0);
-      const offenders = [...rows.values()].filter(({ ranks }) => ranks.some(Boolean));
-      const worst = offenders.sort(compareWorstFirst).slice(0, limit);
+      const offenders = [...rows.values()].filter((row) => measures.some((each) => row[each]));
+      const worst = offenders.sort(worstFirst(sort)).slice(0, limit);
       return { rows: worst.map(toRecord), total: offenders.length };
     },
   };

@@ -1,5 +1,5 @@
 import { fstatSync, fsyncSync, writeFileSync } from 'node:fs';
-import { stringify } from 'csv-stringify/sync';
+import { csvLines } from '../csvLines.js';
 import { invalidInput } from '../errors.js';
 
 const PROGRESS_EVERY_MS = 1000;
@@ -12,12 +12,7 @@ export const tell = (text) => process.stderr.write(`${text}\n`);
 const formatRecords = (records, columns, { json }) =>
   json
     ? `${JSON.stringify(records)}\n`
-    : stringify(records, {
-        header: true,
-        columns,
-        cast: { boolean: String },
-        escape_formulas: true,
-      });
+    : csvLines([columns, ...records.map((record) => columns.map((name) => record[name]))], '\n');
 
 export const printRecords = (...table) => process.stdout.write(formatRecords(...table));
 

@@ -1,12 +1,11 @@
-import { stringify } from 'csv-stringify/sync';
 import { CSV_HEADER, csvRows } from '../../rules/compliance/cleaningLogCsv.js';
-import { BYTE_ORDER_MARK, CSV_OPTIONS } from '../../rules/compliance/csv.js';
+import { BYTE_ORDER_MARK } from '../../rules/compliance/csv.js';
 import { OFFENDER_CSV_HEADER, offenderCsvRow } from '../../rules/compliance/offenders.js';
+import { csvLines } from '../csvLines.js';
 import { slicesOf } from '../takingTurns.js';
 
 const ROWS_A_STEP = 1024;
 
-const csvLines = (rows) => stringify(rows, CSV_OPTIONS);
 const startOf = (header) => BYTE_ORDER_MARK + csvLines([header]);
 
 /** Yields the text of the cleaning log's file, or of a later part, from lists of logs. */
