@@ -1,6 +1,6 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import PropTypes from 'prop-types';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Logo from '../components/Logo';
@@ -35,6 +35,9 @@ export default function DrawerMenu({ state, navigation }) {
   const isOpen = useDrawerStatus() === 'open';
   const currentItem = useFocusWhile(isOpen && !hasPermanentDrawer);
   const isShown = isOpen || hasPermanentDrawer;
+
+  // A closed drawer is drawn after the first screen.
+  if (!useDeferredValue(true, false) && !isShown) return null;
 
   const open = ({ name, params }) => {
     navigation.navigate(name, params);

@@ -4,6 +4,9 @@ import useFleet from '../hooks/useFleet';
 import useNotificationTaps from '../hooks/useNotificationTaps';
 import { useTickCleanup } from '../hooks/useRestockTicks';
 import useSession from '../hooks/useSession';
+import { prepareFormats } from '../utils/format';
+
+const FIRST_SCREEN_SETTLES_MS = 500;
 
 /** What runs for a signed-in user whichever screen is open. It draws nothing. */
 export default function SignedInEffects({ navigation }) {
@@ -16,6 +19,11 @@ export default function SignedInEffects({ navigation }) {
     hasSeenFleet.current = true;
     if (justSignedIn && assessments.length === 0) navigation.navigate('AddMachine');
   }, [now, justSignedIn, assessments, navigation]);
+
+  useEffect(() => {
+    const timer = setTimeout(prepareFormats, FIRST_SCREEN_SETTLES_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useNotificationTaps(navigation);
   useTickCleanup();

@@ -2,7 +2,7 @@ import { assessMachine } from '../../rules/machines/assessment.js';
 import { PACKED_TYPE, unpackAssessments } from '../../rules/machines/packMachines.js';
 import { compareByPriority } from '../../rules/machines/priority.js';
 import { toMs } from '../../rules/time/units.js';
-import { layOver, machineIdsOf } from './edits/kinds.js';
+import KINDS, { layOver, machineIdsOf } from './edits/kinds.js';
 
 // Unpacking more machines than this in one go would make a slow phone's list stutter.
 const PAGE_SIZE = 1000;
@@ -35,7 +35,7 @@ export default function createFleetCopy({ api, clock, saved }) {
   let { cursor, now = null, clockOffset = 0 } = saved ?? {};
   let shown = { assessments: [], byId: new Map() };
   let isShownOld = true;
-  let shownEdits = [];
+  let shownEdits = '';
 
   function assess(machine) {
     stored.set(machine.id, assessMachine(machine, now));
@@ -64,10 +64,12 @@ export default function createFleetCopy({ api, clock, saved }) {
   function withEdits(edits) {
     const byId = new Map(stored);
     for (const edit of edits) {
+      const { keepsAssessment } = KINDS[edit.kind];
       for (const id of machineIdsOf(edit) ?? stored.keys()) {
-        const before = byId.get(id)?.machine;
-        const machine = before && layOver('machine', before, [edit]);
-        if (machine !== before) byId.set(id, assessMachine(machine, now));
+        const before = byId.get(id);
+        const machine = before && layOver('machine', before.machine, [edit]);
+        if (machine === before?.machine) continue;
+        byId.set(id, keepsAssessment ? { ...before, machine } : assessMachine(machine, now));
       }
     }
     return byId;
@@ -75,13 +77,19 @@ export default function createFleetCopy({ api, clock, saved }) {
 
   /** Whatever has not changed keeps its identity, so that its row need not be drawn again. */
   function view(edits) {
-    if (isShownOld || edits.length + shownEdits.length > 0) {
+    // An edit shows the same whatever its status, but what it made is assessed anew as time passes.
+    const editsKey = edits.map(({ id }) => `${id} at ${now}`).join();
+    if (isShownOld || editsKey !== shownEdits) {
       const byId = withEdits(edits);
-      // Those that stay are in order already, which makes the sort quick.
-      const assessments = shown.assessments.filter((each) => byId.get(each.machine.id) === each);
-      byId.forEach((each, id) => shown.byId.get(id) !== each && assessments.push(each));
+      // Few machines change their place, so starting from the last order makes the sort quick.
+      const assessments = shown.assessments
+        .map(({ machine }) => byId.get(machine.id))
+        .filter(Boolean);
+      if (assessments.length < byId.size) {
+        byId.forEach((each, id) => shown.byId.has(id) || assessments.push(each));
+      }
       shown = { assessments: assessments.sort(compareByPriority), byId };
-      [isShownOld, shownEdits] = [false, edits];
+      [isShownOld, shownEdits] = [false, editsKey];
     }
     return { ...shown, now };
   }

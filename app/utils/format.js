@@ -38,9 +38,13 @@ export function dayOf(time, zone) {
 /** "2:05 PM", with the zone ("2:05 PM CST") when the phone's clock reads differently. */
 export function formatTime(time, zone) {
   const clock = format('time', time, zone);
-  const sameAsPhone = clock === format('time', time) && dayOf(time, zone) === dayOf(time);
+  const sameAsPhone =
+    !zone || (clock === format('time', time) && dayOf(time, zone) === dayOf(time));
   return sameAsPhone ? clock : format('zonedTime', time, zone);
 }
+
+/** The first formatter loads the system's locale data, for which no screen should have to wait. */
+export const prepareFormats = () => [dayOf(0), formatTime(0)];
 
 /** "Jan 6", with the year when `now` is given and lies in another. */
 export function formatDate(time, zone, now = time) {

@@ -46,13 +46,17 @@ export const storeKeyOf = remembered(({ accountName, accountId, storeNumber }) =
 /** Names a store for good, also when its account is renamed. */
 export const storeIdOf = ({ accountId, storeNumber }) => `${accountId}\n${storeNumber}`;
 
-const compareByStore = ({ machine: a }, { machine: b }) =>
-  compare(storeKeyOf(a), storeKeyOf(b)) || compare(a.id, b.id);
+// A fleet has far fewer stores than machines, and their keys are long.
+const sortByStore = (fleet) =>
+  groupByStore(fleet)
+    .map((store) => ({ store, key: storeKeyOf(store[0].machine) }))
+    .sort((a, b) => compare(a.key, b.key))
+    .flatMap(({ store }) => store.sort((a, b) => compare(a.machine.id, b.machine.id)));
 
 /** Each takes the fleet in priority order. */
 export const SORTS = {
   priority: { label: 'Priority', apply: (fleet) => fleet },
-  store: { label: 'Store', apply: (fleet) => [...fleet].sort(compareByStore) },
+  store: { label: 'Store', apply: sortByStore },
   cleaned: { label: 'Last cleaned', apply: (fleet) => [...fleet].sort(compareByLastCleaned) },
 };
 

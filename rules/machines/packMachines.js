@@ -81,6 +81,37 @@ const onDemand = (field) => ({
 });
 const [STATUS, SLOTS, PROBLEMS] = ['status', 'slots', 'problems'].map(onDemand);
 
+function addReadings(machine, entry) {
+  Object.defineProperty(machine, 'status', STATUS);
+  Object.defineProperty(machine, 'slots', SLOTS);
+  Object.defineProperty(machine, 'problems', PROBLEMS);
+  packed.set(machine, entry);
+  return machine;
+}
+
+const withoutReadings = (machine) => ({
+  id: machine.id,
+  storeNumber: machine.storeNumber,
+  accountId: machine.accountId,
+  accountName: machine.accountName,
+  siteName: machine.siteName,
+  territory: machine.territory,
+  openHours: machine.openHours,
+  timezone: machine.timezone,
+  watched: machine.watched,
+  muted: machine.muted,
+  mutedUntil: machine.mutedUntil,
+  claim: machine.claim,
+  pause: machine.pause,
+});
+
+/** As `{...machine, ...marks}`, which would unpack its readings. */
+export function withMarks(machine, marks) {
+  const entry = packed.get(machine);
+  if (!entry) return { ...machine, ...marks };
+  return addReadings(Object.assign(withoutReadings(machine), marks), entry);
+}
+
 /** Returns a list, and a function that gives a value's place in it, adding the value if it is new. */
 function createList(toEntry = (value) => value) {
   const [list, places] = [[], new Map()];
@@ -175,10 +206,7 @@ export function unpackAssessments(part, now) {
       claim: marks[3],
       pause: marks[4],
     };
-    Object.defineProperty(machine, 'status', STATUS);
-    Object.defineProperty(machine, 'slots', SLOTS);
-    Object.defineProperty(machine, 'problems', PROBLEMS);
-    packed.set(machine, { flavors: flavorLists[row[6]], text: row[7] });
+    addReadings(machine, { flavors: flavorLists[row[6]], text: row[7] });
     return isCurrent(part)
       ? toAssessment(machine, verdicts[row[8]], row)
       : assessMachine(machine, now);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { FLAVORS, quantityReport, START } from '../../app/standIn/fixtures.js';
 import { assessMachine } from '../../rules/machines/assessment.js';
-import { PACKED_TYPE, unpackAssessments } from '../../rules/machines/packMachines.js';
+import { PACKED_TYPE, unpackAssessments, withMarks } from '../../rules/machines/packMachines.js';
 import { DAY, HOUR, MINUTE, toIso } from '../../rules/time/units.js';
 import { assertRefused, contract } from './contract.js';
 
@@ -68,6 +68,10 @@ contract('the packed form holds the same machines, assessed', async ({ backend, 
   const expected = machines.map((machine) => assessMachine(machine, backend.now()));
   const unpack = (part) => unpackAssessments(part, backend.now());
   assert.deepEqual(parts.flatMap(unpack), expected);
+  assert.deepEqual(
+    parts.flatMap(unpack).map(({ machine }) => withMarks(machine, { watched: false })),
+    machines.map((machine) => ({ ...machine, watched: false })),
+  );
   const byOtherRules = parts.map((part) => ({ ...part, rules: 0, verdicts: [] }));
   assert.deepEqual(byOtherRules.flatMap(unpack), expected);
 });

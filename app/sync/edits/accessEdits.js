@@ -1,4 +1,5 @@
 import { mergePreferences } from '../../../rules/alerts/preferences.js';
+import { withMarks } from '../../../rules/machines/packMachines.js';
 
 // What the user chooses for themselves: what they watch, what is muted, and what rings.
 
@@ -19,7 +20,8 @@ export default {
       `${watched ? 'Watching' : 'Unwatching'} ${machineIds?.length === 1 ? machineIds : 'machines'}`,
     send: (api, { watched, machineIds }) => api.patch('/machine-access', { watched, machineIds }),
     machine: (machine, { watched }) =>
-      machine.watched === watched ? machine : { ...machine, watched },
+      machine.watched === watched ? machine : withMarks(machine, { watched }),
+    keepsAssessment: true,
   },
 
   /** `{machineId, muted, mutedUntil?}` */

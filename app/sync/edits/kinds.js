@@ -12,6 +12,7 @@ import teamworkEdits from './teamworkEdits.js';
  * @property {(fields, state) => ?object} [prepare] The fields to store, or null if nothing changes.
  * @property {(edit, now) => ?string} [tooLate] Why it should no longer be sent.
  * @property {(edit) => ?string} [typedText] What the user would have to type again.
+ * @property {boolean} [keepsAssessment] Its change to a machine has no bearing on `assessMachine`.
  * @property {(machine, edit) => object} [machine] For `machineIds`, `machineId`, or else all.
  * @property {(view, edit) => object} [inbox]
  * @property {(preferences, edit) => object} [preferences]
