@@ -14,7 +14,7 @@ const MOST_MACHINES = 256;
 const MOST_MACHINE_DAYS = 2000;
 
 // A round's machines are taken in the order of their rows, so a transaction writes few pages.
-const MACHINES_A_ROUND = 32_768;
+const MACHINES_A_ROUND = 8192;
 
 // Figures are slow while many machines are stale, but reports matter more. So the job rests little,
 // and then waits the longer, the busier the server is.

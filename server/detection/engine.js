@@ -5,8 +5,6 @@ import { ReportQueue } from './reportQueue.js';
 import { dueMachineIds } from './stateTable.js';
 import { Timekeeper } from './timekeeper.js';
 
-// Bounds one transaction, so that other requests get a turn between two of them.
-const DEADLINES_A_COMMIT = 256;
 /** Beyond this many waiting reports, senders are told to retry. */
 const LONGEST_QUEUE = 20_000;
 
@@ -47,7 +45,7 @@ export class Engine {
   async catchUp() {
     if (this.timekeeper.hasStepped) await this.#enqueue(DEADLINES_ONLY);
     const now = this.clock.now();
-    while ((await dueMachineIds(this.database, now, 1)).length > 0)
+    while ((await dueMachineIds(this.database, now)).length > 0)
       await this.#enqueue(DEADLINES_ONLY);
     return now;
   }
@@ -97,7 +95,7 @@ export class Engine {
   async #detect(tx, jobs) {
     const submissions = jobs.map(({ submission }) => submission);
     const passesDeadlines = submissions.some((submission) => submission.passesDeadlines);
-    const dueIds = passesDeadlines ? await dueMachineIds(tx, tx.now, DEADLINES_A_COMMIT) : [];
+    const dueIds = passesDeadlines ? await dueMachineIds(tx, tx.now) : [];
     await detect(tx, submissions, dueIds);
   }
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { newMachineState } from '../../rules/detection/monitor.js';
 import { MINUTE } from '../../rules/time/units.js';
 import { prepared, preparedForList, preparedUpsert } from '../storage/prepared.js';
@@ -122,13 +123,17 @@ const selectByIds = preparedForList((db, ids) =>
     .where('removedAt', 'is', null),
 );
 
+// Bounds one transaction, so that other requests get a turn between two of them.
+const DEADLINES_A_COMMIT = 128;
+
 const selectDue = prepared((db, param) =>
   db
     .selectFrom('machineStates')
     .select('machineId')
     .where('nextDeadline', '<=', param('now'))
     .orderBy('nextDeadline')
-    .limit(param('limit')),
+    // With a parameter here, SQLite would compile the statement again for every run.
+    .limit(sql.lit(DEADLINES_A_COMMIT)),
 );
 
 // The row is always there. An upsert is how both databases update many rows in one statement.
@@ -156,8 +161,8 @@ export async function loadMachines(source, ids) {
   });
 }
 
-export const dueMachineIds = async (source, now, limit) =>
-  (await selectDue(source, { now, limit })).map(({ machineId }) => machineId);
+export const dueMachineIds = async (source, now) =>
+  (await selectDue(source, { now })).map(({ machineId }) => machineId);
 
 /** When the time that the machine's figures cover has come to begin, if this save changes that. */
 function beginning(standing, stored) {
