@@ -25,8 +25,8 @@ const LAYERS = {
 
 const SHARED = ['rules/*.js', 'rules/!(test)/**', 'memory/**'];
 const STAY_PURE = {
-  regex: '^(?!\\.|date-fns/|@date-fns/)|/(server|app)/',
-  message: 'The phone runs this code too, so it imports only the rules and date-fns.',
+  regex: '^(?!\\.|date-fns/|@date-fns/|d3-dsv$)|/(server|app)/',
+  message: 'The phone runs this code too, so it imports only the rules, date-fns and d3-dsv.',
 };
 
 const restrict = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });

@@ -1,5 +1,5 @@
 import { fstatSync, fsyncSync, writeFileSync } from 'node:fs';
-import { csvLines } from '../csvLines.js';
+import { csvLines } from '../../rules/csvLines.js';
 import { invalidInput } from '../errors.js';
 
 const PROGRESS_EVERY_MS = 1000;

@@ -1,7 +1,7 @@
 import { CSV_HEADER, csvRows } from '../../rules/compliance/cleaningLogCsv.js';
 import { BYTE_ORDER_MARK } from '../../rules/compliance/csv.js';
 import { OFFENDER_CSV_HEADER, offenderCsvRow } from '../../rules/compliance/offenders.js';
-import { csvLines } from '../csvLines.js';
+import { csvLines } from '../../rules/csvLines.js';
 import { slicesOf } from '../takingTurns.js';
 
 const ROWS_A_STEP = 1024;

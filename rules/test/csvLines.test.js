@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
-import { holds } from '../../rules/test/support/seeded.js';
+import { holds } from './support/seeded.js';
 import { csvLines } from '../csvLines.js';
 
 const FORMULA_SIGNS = [...'=+-@\t\r＝＋－＠'];

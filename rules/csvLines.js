@@ -1,6 +1,6 @@
 import { dsvFormat } from 'd3-dsv';
 
-// Numbers reads the full-width signs too.
+// Some spreadsheets take the full-width signs too.
 const STARTS_FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 const [commas, semicolons] = [dsvFormat(','), dsvFormat(';')];
 
