@@ -38,8 +38,7 @@ export function* eachMachine(places) {
 }
 
 /** By store ID: how many machines were at these places in the span. */
-export function countMachines(places, span) {
-  const counts = new Map();
+export function countMachines(places, span, counts = new Map()) {
   let [machineId, storeIds] = [undefined, []];
   for (const place of places) {
     if (place.machineId !== machineId) [machineId, storeIds] = [place.machineId, []];

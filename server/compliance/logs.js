@@ -4,6 +4,7 @@ import { daysAround } from '../../rules/compliance/span.js';
 import { lastWeek } from '../../rules/time/days.js';
 import { preparedForList } from '../storage/prepared.js';
 import { readAhead } from '../storage/readingAhead.js';
+import { runInTurns } from '../takingTurns.js';
 import { byMachine, LEAST_DAYS, loadPasts, loadSpan } from './pasts.js';
 import { countStoreMachines, listPlaces } from './places.js';
 
@@ -59,6 +60,12 @@ function inStoresOf(places, others) {
   return others.filter(({ storeId }) => stores.has(storeId));
 }
 
+function* countInSteps(places, span) {
+  const counts = new Map();
+  for (const own of eachMachine(places)) yield countMachines(own, span, counts);
+  return counts;
+}
+
 /**
  * Yields the logs of `places`, a few at a time. `inScope` are all the places that the reader is
  * getting, if these are only a page. `daysOf(places)` may leave out a machine's empty days.
@@ -66,7 +73,8 @@ function inStoresOf(places, others) {
  */
 export async function* logsOf(database, places, span, options = {}) {
   const { inScope, daysOf, hasWholeStores } = options;
-  const covered = countMachines(inScope ? inStoresOf(places, inScope) : places, span);
+  const counted = inScope ? inStoresOf(places, inScope) : places;
+  const covered = await runInTurns(countInSteps(counted, span));
   const inStore = hasWholeStores ? covered : new Map();
   async function countNewStores(step) {
     const uncounted = [...storesOf(step.flat())].filter((id) => !inStore.has(id));
