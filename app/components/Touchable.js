@@ -32,5 +32,6 @@ Touchable.propTypes = {
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.45 },
+  // The second click on a button that the first has disabled would select its label.
+  disabled: { opacity: 0.45, userSelect: 'none' },
 });
