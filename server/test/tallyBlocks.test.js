@@ -8,7 +8,8 @@ import { packTallies, STORED_FIGURES, TallyReader } from '../compliance/tallyBlo
 const byDay = (tallies) => new Map(tallies.map((tally) => [tally.day, { ...tally }]));
 
 test('stored days come back whole, whatever their gaps and the order of their rows', () => {
-  const figures = STORED_FIGURES.map((name) => [name, fc.constantFrom(0, 1, 2, DAY, 400 * DAY)]);
+  const figure = fc.constantFrom(0, 1, 2, DAY, 400 * DAY, -1, 0.25);
+  const figures = STORED_FIGURES.map((name) => [name, figure]);
   const day = fc.integer({ min: 20_800, max: 20_830 });
   const tallies = fc.uniqueArray(fc.record({ day, ...Object.fromEntries(figures) }), {
     selector: (tally) => tally.day,
