@@ -8,7 +8,7 @@ import { dayOf, formatDateTime, formatTime, plural } from '../utils/format';
 import Icon from './Icon';
 import Text from './Text';
 
-function dataText({ isOffline, syncedAt }, now) {
+function dataText({ isOffline }, syncedAt, now) {
   if (!syncedAt) return isOffline ? 'No connection' : 'Waiting for the server';
   const isToday = dayOf(syncedAt) === dayOf(now);
   return `Showing data from ${isToday ? formatTime(syncedAt) : formatDateTime(syncedAt)}`;
@@ -19,9 +19,10 @@ function OfflineBanner() {
   const styles = useStyles();
   const connection = useConnection();
   const serverNow = useServerNow();
-  const { waiting, hasFailed } = useClientState(({ edits, error }) => ({
+  const { waiting, hasFailed, syncedAt } = useClientState(({ edits, error, now }) => ({
     waiting: edits.filter(({ status }) => status === 'waiting').length,
     hasFailed: error !== null,
+    syncedAt: now,
   }));
   if (!connection.isStale && !(hasFailed && waiting > 0)) return null;
   return (
@@ -30,7 +31,7 @@ function OfflineBanner() {
       <View style={styles.lines}>
         {connection.isStale && (
           <Text variant="label" color="onInverse">
-            {dataText(connection, serverNow())}
+            {dataText(connection, syncedAt, serverNow())}
           </Text>
         )}
         {waiting > 0 && (

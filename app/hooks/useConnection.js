@@ -4,13 +4,11 @@ import useClientState from './useClientState';
  * - `isOffline`: the server cannot be reached.
  * - `isStale`: that, or syncs fail or hang. The banner is up.
  * - `isLive`: a sync has confirmed what is shown. Only then may a screen say that all is well.
- * - `syncedAt`: the server's time of the last sync in milliseconds, or null.
  */
 export default function useConnection() {
-  return useClientState(({ hasNetwork, isUnreachable, isFailing, isConfirmed, now }) => ({
+  return useClientState(({ hasNetwork, isUnreachable, isFailing, isConfirmed }) => ({
     isOffline: !hasNetwork || isUnreachable,
     isStale: !hasNetwork || isFailing,
     isLive: hasNetwork && !isFailing && isConfirmed,
-    syncedAt: now,
   }));
 }

@@ -3,11 +3,13 @@ import useTopForEach, { isHidden } from './useTopForEach';
 
 const TOP_ZONE = 48;
 
+const placesOf = (rows) => new Map(rows.map(({ machine }, place) => [machine.id, place]));
+
 /** The live rows in their held places, with newcomers at the end. */
-function inHeldOrder(live, held) {
-  const places = new Map(held.map(({ machine }, index) => [machine.id, index]));
-  const placeOf = ({ machine }) => places.get(machine.id) ?? held.length;
-  return [...live].sort((a, b) => placeOf(a) - placeOf(b));
+function inHeldOrder(live, places) {
+  const rows = new Array(places.size).fill(null);
+  for (const row of live) rows[places.get(row.machine.id) ?? rows.length] = row;
+  return rows.filter(Boolean);
 }
 
 /**
@@ -19,7 +21,7 @@ export default function useSteadyOrder(live, queryKey) {
   const [pin, setPin] = useState(null);
   if (pin && pin.queryKey !== queryKey) setPin(null);
 
-  const pinned = pin?.queryKey === queryKey ? pin.assessments : null;
+  const pinned = pin?.queryKey === queryKey ? pin.places : null;
   const listed = useMemo(() => (pinned ? inHeldOrder(live, pinned) : live), [pinned, live]);
 
   return {
@@ -30,7 +32,7 @@ export default function useSteadyOrder(live, queryKey) {
       onScroll(event);
       if (isHidden(event.nativeEvent)) return;
       if (event.nativeEvent.contentOffset.y < TOP_ZONE) setPin(null);
-      else if (!pinned) setPin({ queryKey, assessments: live });
+      else if (!pinned) setPin({ queryKey, places: placesOf(live) });
     },
     showLatest() {
       setPin(null);

@@ -3,6 +3,7 @@ import useLayout, { DRAWER_WIDTH } from '../hooks/useLayout';
 import { useTheme } from '../theme';
 import DrawerMenu from './DrawerMenu';
 import { SECTIONS } from './routes';
+import { withScreenState } from './ScreenState';
 
 const Drawer = createDrawerNavigator();
 
@@ -15,6 +16,7 @@ export default function MainDrawer() {
     <Drawer.Navigator
       drawerContent={renderMenu}
       backBehavior="history"
+      screenLayout={withScreenState}
       screenOptions={{
         headerShown: false,
         drawerType: hasPermanentDrawer ? 'permanent' : 'front',

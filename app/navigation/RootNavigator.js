@@ -12,6 +12,7 @@ import useSettled from '../hooks/useSettled';
 import { useTheme } from '../theme';
 import MainDrawer from './MainDrawer';
 import { LINKING, STACKED } from './routes';
+import { withScreenState } from './ScreenState';
 import SignedInEffects from './SignedInEffects';
 import useReturnAfterExpiry from './useReturnAfterExpiry';
 
@@ -59,6 +60,7 @@ export default function RootNavigator() {
       {/* A link that was opened while signed out is followed after the sign-in. */}
       <Stack.Navigator
         screenOptions={SCREEN_OPTIONS}
+        screenLayout={withScreenState}
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       >
         {user ? (

@@ -19,13 +19,15 @@ import useLayout from '../hooks/useLayout';
 import usePeriod from '../hooks/usePeriod';
 import useRefresh from '../hooks/useRefresh';
 import useSettled from '../hooks/useSettled';
+import useSorted from '../hooks/useSorted';
 import useTodaysCleaning from '../hooks/useTodaysCleaning';
 import {
+  arrangeTable,
+  COLUMNS,
   currentDates,
   periodRange,
   scopeParams,
   selectScope,
-  sortTable,
 } from '../utils/compliance';
 import { storeParams } from '../utils/machineList';
 
@@ -55,9 +57,10 @@ function Compliance() {
 
   // Sorted before it is searched, so that a keystroke sorts nothing.
   const { column, isReversed } = listing;
+  const byColumn = useSorted(assessments, COLUMNS[column].compare);
   const sorted = useMemo(
-    () => sortTable(assessments, { column, isReversed }),
-    [assessments, column, isReversed],
+    () => arrangeTable(byColumn, { column, isReversed }),
+    [byColumn, column, isReversed],
   );
   const inScope = useMemo(() => selectScope(sorted, scope), [sorted, scope]);
   const params = scopeParams({ ...scope, search: useSettled(scope.search) });

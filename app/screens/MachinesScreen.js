@@ -16,6 +16,7 @@ import useLayout from '../hooks/useLayout';
 import useMachineQuery from '../hooks/useMachineQuery';
 import useSession from '../hooks/useSession';
 import useSettled from '../hooks/useSettled';
+import useSorted from '../hooks/useSorted';
 import { space, themedStyles } from '../theme';
 import { formatCount, plural } from '../utils/format';
 import { searchOf, selectMachines, SORTS } from '../utils/machineList';
@@ -46,12 +47,12 @@ function useSelection(matches, query, byId) {
 }
 
 /** A machine that was just added comes first, as it would be out of sight in a long list. */
-function useSorted({ assessments, byId }, { order, addedId }) {
+function useListOrder({ assessments, byId }, { order, addedId }) {
+  const all = useSorted(assessments, SORTS[order.sort].compare);
   return useMemo(() => {
-    const all = SORTS[order.sort].apply(assessments);
     const added = byId.get(addedId);
     return added ? [added, ...all.filter((each) => each !== added)] : all;
-  }, [assessments, byId, order.sort, addedId]);
+  }, [all, byId, addedId]);
 }
 
 export default function MachinesScreen() {
@@ -64,7 +65,7 @@ export default function MachinesScreen() {
   const { assessments } = fleet;
   const query = useMachineQuery();
   const { search, setSearch, filters, order } = query;
-  const sorted = useSorted(fleet, query);
+  const sorted = useListOrder(fleet, query);
   const matches = useMemo(
     () => selectMachines(sorted, { search, filters, userId }),
     [sorted, search, filters, userId],

@@ -14,14 +14,15 @@ import useHeldWhileTouched from '../hooks/useHeldWhileTouched';
 import useTicks from '../hooks/useRestockTicks';
 import useRound from '../hooks/useRound';
 import useSession from '../hooks/useSession';
+import useSorted from '../hooks/useSorted';
 import { stopsOf } from '../utils/checklist';
 import { plural } from '../utils/format';
 import {
+  compareByStore,
   FILTER_LABELS,
   isInStore,
   parseFilters,
   selectMachines,
-  SORTS,
 } from '../utils/machineList';
 import { dotted } from '../utils/machineStatus';
 import { tasksOf } from '../utils/tasks';
@@ -83,13 +84,16 @@ export default function RestockScreen() {
   const { setChosen } = useRound();
   const ticks = useTicks();
 
-  // In store order, not by priority, which would reshuffle the list with each refill.
+  const notStocked = useMemo(
+    () => machines.filter(({ worstSlot }) => worstSlot !== 'ok'),
+    [machines],
+  );
+  // Not by priority, which would reshuffle the list with each refill.
+  const byStore = useSorted(notStocked, compareByStore);
   const stops = useMemo(() => {
-    const notStocked = machines.filter(({ worstSlot }) => worstSlot !== 'ok');
-    return stopsOf(SORTS.store.apply(notStocked), (each) =>
-      tasksOf(each, now).filter(isAboutStock),
-    ).filter(({ visits }) => visits.length > 0);
-  }, [machines, now]);
+    const stockTasksOf = (each) => tasksOf(each, now).filter(isAboutStock);
+    return stopsOf(byStore, stockTasksOf).filter(({ visits }) => visits.length > 0);
+  }, [byStore, now]);
   const share = useChecklistShare({ title: TITLE, scope, stops, isDone: ticks.isDone, now });
 
   const toVisit = stops.filter(({ tasks }) => tasks.length > 0).map(({ id }) => id);

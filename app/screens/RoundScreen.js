@@ -17,10 +17,11 @@ import useHeldWhileTouched from '../hooks/useHeldWhileTouched';
 import useTicks from '../hooks/useRestockTicks';
 import useRound from '../hooks/useRound';
 import useSession from '../hooks/useSession';
+import useSorted from '../hooks/useSorted';
 import { space } from '../theme';
 import { peakUrgencies, stopsOf } from '../utils/checklist';
 import { plural } from '../utils/format';
-import { selectMachines, SORTS, storeIdOf } from '../utils/machineList';
+import { compareByStore, selectMachines, storeIdOf } from '../utils/machineList';
 import { dotted } from '../utils/machineStatus';
 import { tasksOf } from '../utils/tasks';
 
@@ -31,12 +32,13 @@ const MOST_CLAIMED_AT_ONCE = 50;
 /** Most urgent first. New trouble moves a stop up, but working on one never moves it away. */
 function useStops(machines, now) {
   const peaks = useAccumulated(machines, peakUrgencies);
+  const byStore = useSorted(machines, compareByStore);
   return useMemo(
     () =>
-      stopsOf(SORTS.store.apply(machines), (each) => tasksOf(each, now)).sort(
+      stopsOf(byStore, (each) => tasksOf(each, now)).sort(
         (a, b) => peaks.get(b.id) - peaks.get(a.id) || compare(a.id, b.id),
       ),
-    [machines, now, peaks],
+    [byStore, now, peaks],
   );
 }
 

@@ -2,6 +2,7 @@ import { assessMachine } from '../../rules/machines/assessment.js';
 import { PACKED_TYPE, unpackAssessments } from '../../rules/machines/packMachines.js';
 import { compareByPriority } from '../../rules/machines/priority.js';
 import { toMs } from '../../rules/time/units.js';
+import createSorter from './createSorter.js';
 import KINDS, { layOver, machineIdsOf } from './edits/kinds.js';
 
 // Unpacking more machines than this in one go would make a slow phone's list stutter.
@@ -33,7 +34,8 @@ export default function createFleetCopy({ api, clock, saved }) {
   const stored = new Map();
   for (const assessment of saved?.assessments ?? []) stored.set(assessment.machine.id, assessment);
   let { cursor, now = null, clockOffset = 0 } = saved ?? {};
-  let shown = { assessments: [], byId: new Map() };
+  const sortByPriority = createSorter(compareByPriority);
+  let shown;
   let isShownOld = true;
   let shownEdits = '';
 
@@ -81,14 +83,7 @@ export default function createFleetCopy({ api, clock, saved }) {
     const editsKey = edits.map(({ id }) => `${id} at ${now}`).join();
     if (isShownOld || editsKey !== shownEdits) {
       const byId = withEdits(edits);
-      // Few machines change their place, so starting from the last order makes the sort quick.
-      const assessments = shown.assessments
-        .map(({ machine }) => byId.get(machine.id))
-        .filter(Boolean);
-      if (assessments.length < byId.size) {
-        byId.forEach((each, id) => shown.byId.has(id) || assessments.push(each));
-      }
-      shown = { assessments: assessments.sort(compareByPriority), byId };
+      shown = { assessments: sortByPriority([...byId.values()]), byId };
       [isShownOld, shownEdits] = [false, editsKey];
     }
     return { ...shown, now };

@@ -6,22 +6,22 @@ import { PERIODS } from '../../rules/compliance/summaries';
 import { addDays } from '../../rules/time/days';
 import { foldForSearch } from '../../rules/machines/search';
 import { dayOf, formatAge, formatCount, formatDay, plural } from './format';
-import { selectMachines, SORTS, storeKeyOf } from './machineList';
+import { compareByStore, selectMachines, storeKeyOf } from './machineList';
 
 const compareByDue = (a, b) => compare(a.dueAt, b.dueAt) || compareByLastCleaned(a, b);
 
-/** The table's columns. Each `sort` puts the worst first. */
+/** The table's columns. Each `compare` puts the worst first. */
 export const COLUMNS = {
-  machine: { label: 'Machine', sort: SORTS.store.apply },
-  cleaned: { label: 'Last cleaned', sort: SORTS.cleaned.apply },
-  due: { label: 'Due', sort: (fleet) => [...fleet].sort(compareByDue) },
+  machine: { label: 'Machine', compare: compareByStore },
+  cleaned: { label: 'Last cleaned', compare: compareByLastCleaned },
+  due: { label: 'Due', compare: compareByDue },
 };
 
-/** A machine that is paused or has no data is due at no time, so it comes last either way. */
-export function sortTable(assessments, { column, isReversed }) {
+/** Takes them in the column's order. A machine that is paused or has no data comes last either way. */
+export function arrangeTable(sorted, { column, isReversed }) {
   const hasValue = ({ reported, paused }) => (reported && !paused) || column === 'machine';
-  const sorted = COLUMNS[column].sort(assessments.filter(hasValue));
-  return [...(isReversed ? sorted.reverse() : sorted), ...assessments.filter((a) => !hasValue(a))];
+  const rows = sorted.filter(hasValue);
+  return (isReversed ? rows.reverse() : rows).concat(sorted.filter((each) => !hasValue(each)));
 }
 
 /** The assessments that match the search, in the account if one is chosen. */

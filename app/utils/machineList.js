@@ -46,18 +46,14 @@ export const storeKeyOf = remembered(({ accountName, accountId, storeNumber }) =
 /** Names a store for good, also when its account is renamed. */
 export const storeIdOf = ({ accountId, storeNumber }) => `${accountId}\n${storeNumber}`;
 
-// A fleet has far fewer stores than machines, and their keys are long.
-const sortByStore = (fleet) =>
-  groupByStore(fleet)
-    .map((store) => ({ store, key: storeKeyOf(store[0].machine) }))
-    .sort((a, b) => compare(a.key, b.key))
-    .flatMap(({ store }) => store.sort((a, b) => compare(a.machine.id, b.machine.id)));
+export const compareByStore = ({ machine: a }, { machine: b }) =>
+  compare(storeKeyOf(a), storeKeyOf(b)) || compare(a.id, b.id);
 
-/** Each takes the fleet in priority order. */
+/** The fleet comes in order of priority. */
 export const SORTS = {
-  priority: { label: 'Priority', apply: (fleet) => fleet },
-  store: { label: 'Store', apply: sortByStore },
-  cleaned: { label: 'Last cleaned', apply: (fleet) => [...fleet].sort(compareByLastCleaned) },
+  priority: { label: 'Priority' },
+  store: { label: 'Store', compare: compareByStore },
+  cleaned: { label: 'Last cleaned', compare: compareByLastCleaned },
 };
 
 /** The assessments that match the search and every filter, in their order. */

@@ -1,9 +1,8 @@
 import PropTypes from 'prop-types';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLayout from '../../hooks/useLayout';
 import { radius, space, themedStyles } from '../../theme';
-import { listAccounts } from '../../utils/compliance';
 import { searchOf } from '../../utils/machineList';
 import Chip from '../Chip';
 import IconButton from '../IconButton';
@@ -14,7 +13,8 @@ import AccountSheet from './AccountSheet';
 export default function ScopeBar({ assessments, scope, onChange, children }) {
   const styles = useStyles();
   const [isChoosing, setIsChoosing] = useState(false);
-  const hasAccounts = useMemo(() => listAccounts(assessments).length > 1, [assessments]);
+  const firstAccountId = assessments[0]?.machine.accountId;
+  const hasAccounts = assessments.some(({ machine }) => machine.accountId !== firstAccountId);
   const choose = (account) => {
     setIsChoosing(false);
     onChange({ ...scope, account });

@@ -23,9 +23,8 @@ const inRowsOf = (size, items) =>
     items.slice(row * size, (row + 1) * size),
   );
 
-function overallLines(stores, period, today) {
-  if (stores.length === 0) return ['–'];
-  const trend = overallTrend(stores);
+function overallLines(trend, period, today) {
+  if (!trend) return ['–'];
   const rate = trend.rate === null ? '' : `${trend.rate}% · `;
   return [today ? todayText(today) : rate + countsText(trend), changeText(trend, period)];
 }
@@ -40,6 +39,7 @@ export default function StoreRates({ params, stepper, today, controls, empty, on
   const figures = useFigures('/compliance/stores', { period, date, ...params });
   const { data, isOutdated } = figures;
   const stores = useMemo(() => rankStores(data?.stores ?? []), [data]);
+  const trend = useMemo(() => stores.length > 0 && overallTrend(stores), [stores]);
   const rows = useMemo(() => inRowsOf(columns, stores), [columns, stores]);
 
   const labels = useMemo(
@@ -67,7 +67,7 @@ export default function StoreRates({ params, stepper, today, controls, empty, on
     >
       <FiguresOld figures={figures} />
       <View style={styles.period}>
-        <PeriodCard {...stepper} lines={overallLines(isOutdated ? [] : stores, period, today)} />
+        <PeriodCard {...stepper} lines={overallLines(isOutdated ? null : trend, period, today)} />
       </View>
     </ComplianceList>
   );

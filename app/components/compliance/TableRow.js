@@ -1,5 +1,4 @@
 import PropTypes from 'prop-types';
-import { memo } from 'react';
 import { MACHINE_FILTERS } from '../../../rules/machines/assessment';
 import Box from '../../platform/Box';
 import { useTheme } from '../../theme';
@@ -7,6 +6,7 @@ import { dueText } from '../../utils/compliance';
 import { formatAgo, formatDate, formatDateTime } from '../../utils/format';
 import { CLEANING_LOOKS } from '../../utils/machineStatus';
 import IconButton from '../IconButton';
+import memoRow from '../memoRow';
 import Pill from '../Pill';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -85,4 +85,4 @@ TableRow.propTypes = {
   onRecord: PropTypes.func.isRequired,
 };
 
-export default memo(TableRow);
+export default memoRow(TableRow);

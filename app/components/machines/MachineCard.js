@@ -1,5 +1,4 @@
 import PropTypes from 'prop-types';
-import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import useClaim from '../../hooks/useClaim';
 import useConnection from '../../hooks/useConnection';
@@ -16,6 +15,7 @@ import {
   summaryOf,
 } from '../../utils/machineStatus';
 import Card from '../Card';
+import memoRow from '../memoRow';
 import Pill from '../Pill';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -134,7 +134,7 @@ MachineCard.propTypes = {
   onOpen: PropTypes.func.isRequired,
 };
 
-export default memo(MachineCard);
+export default memoRow(MachineCard);
 
 const useStyles = themedStyles(({ colors }) =>
   StyleSheet.create({

@@ -2,9 +2,10 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useClientState from '../../hooks/useClientState';
 import useEdit from '../../hooks/useEdit';
+import useSorted from '../../hooks/useSorted';
 import { space } from '../../theme';
 import { formatCount } from '../../utils/format';
-import { countByFilter, searchOf, selectMachines, SORTS } from '../../utils/machineList';
+import { compareByStore, countByFilter, searchOf, selectMachines } from '../../utils/machineList';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 import List from '../List';
@@ -20,7 +21,7 @@ export default function WatchedMachines() {
   const edit = useEdit();
   const [search, setSearch] = useState('');
   // Not by priority, so that no row moves while boxes are being ticked.
-  const all = useMemo(() => SORTS.store.apply(assessments), [assessments]);
+  const all = useSorted(assessments, compareByStore);
   const listed = useMemo(() => selectMachines(all, { search }), [all, search]);
   const watchedCount = useMemo(() => countByFilter(listed, ['watched']).watched, [listed]);
   const watchListed = (watched) => {
