@@ -2,13 +2,13 @@ import { useEffect, useMemo } from 'react';
 import { alertFilter, alertSearchText } from '../../rules/alerts/alertSearch';
 import { compareNewestFirst, listKey } from '../sync/inboxCopy';
 import { isLaidOver } from '../sync/outbox';
+import remembered from '../utils/remembered';
 import useClientState from './useClientState';
 import useConnection from './useConnection';
 import useSettled from './useSettled';
 
 // Folding an alert's words for search costs far more than looking through them.
-const texts = new WeakMap();
-const textOf = (alert) => texts.get(alert) ?? texts.set(alert, alertSearchText(alert)).get(alert);
+const textOf = remembered(alertSearchText);
 
 /** The parameters that are set, as one object for as long as they stay the same. */
 function useParams(filters) {

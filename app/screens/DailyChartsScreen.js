@@ -1,3 +1,5 @@
+import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { addDays } from '../../rules/time/days';
 import Card from '../components/Card';
@@ -32,9 +34,7 @@ function valueText(value, isPercent) {
   return isPercent ? `${value}%` : formatCount(value);
 }
 
-function DailyCharts() {
-  const { assessments, now } = useFleet();
-  const { today, latest } = currentDates(assessments, now);
+const DailyCharts = memo(function DailyCharts({ today, latest }) {
   const dates = Array.from({ length: DAYS }, (_, index) => addDays(latest, index + 1 - DAYS));
   const stepper = usePeriod('day', { home: today, min: dates[0], max: latest });
   const { date } = stepper;
@@ -95,13 +95,16 @@ function DailyCharts() {
       ))}
     </Page>
   );
-}
+});
+
+DailyCharts.propTypes = { today: PropTypes.string, latest: PropTypes.string };
 
 export default function DailyChartsScreen() {
+  const { assessments, now, refresh } = useFleet();
   return (
-    <Screen title="Daily charts" subtitle={`The last ${DAYS} days`} onRefresh={useFleet().refresh}>
+    <Screen title="Daily charts" subtitle={`The last ${DAYS} days`} onRefresh={refresh}>
       <FleetGate>
-        <DailyCharts />
+        <DailyCharts {...currentDates(assessments, now)} />
       </FleetGate>
     </Screen>
   );

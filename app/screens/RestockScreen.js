@@ -75,6 +75,7 @@ function useScope(assessments) {
 }
 
 const isAboutStock = ({ kind }) => kind === 'restock' || kind === 'levels';
+const stockTasksOf = (assessment) => tasksOf(assessment).filter(isAboutStock);
 
 export default function RestockScreen() {
   const navigation = useNavigation();
@@ -90,10 +91,10 @@ export default function RestockScreen() {
   );
   // Not by priority, which would reshuffle the list with each refill.
   const byStore = useSorted(notStocked, compareByStore);
-  const stops = useMemo(() => {
-    const stockTasksOf = (each) => tasksOf(each, now).filter(isAboutStock);
-    return stopsOf(byStore, stockTasksOf).filter(({ visits }) => visits.length > 0);
-  }, [byStore, now]);
+  const stops = useMemo(
+    () => stopsOf(byStore, stockTasksOf).filter(({ visits }) => visits.length > 0),
+    [byStore],
+  );
   const share = useChecklistShare({ title: TITLE, scope, stops, isDone: ticks.isDone, now });
 
   const toVisit = stops.filter(({ tasks }) => tasks.length > 0).map(({ id }) => id);

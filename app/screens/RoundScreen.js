@@ -30,15 +30,15 @@ const TITLE = 'Today’s round';
 const MOST_CLAIMED_AT_ONCE = 50;
 
 /** Most urgent first. New trouble moves a stop up, but working on one never moves it away. */
-function useStops(machines, now) {
+function useStops(machines) {
   const peaks = useAccumulated(machines, peakUrgencies);
   const byStore = useSorted(machines, compareByStore);
   return useMemo(
     () =>
-      stopsOf(byStore, (each) => tasksOf(each, now)).sort(
+      stopsOf(byStore, tasksOf).sort(
         (a, b) => peaks.get(b.id) - peaks.get(a.id) || compare(a.id, b.id),
       ),
-    [byStore, now, peaks],
+    [byStore, peaks],
   );
 }
 
@@ -55,7 +55,7 @@ export default function RoundScreen() {
     () => assessments.filter(({ machine }) => storeIds.has(storeIdOf(machine))),
     [assessments, storeIds],
   );
-  const stops = useStops(machines, now);
+  const stops = useStops(machines);
   const isChoosing = isEditing || stops.length === 0;
   const tasksLeft = stops.flatMap(({ tasks }) => tasks).filter((t) => !ticks.isDone(t)).length;
   const scope = dotted(plural(stops.length, 'stop'), `${plural(tasksLeft, 'task')} left`);

@@ -1,6 +1,7 @@
 import { MACHINE_FILTERS } from '../../rules/machines/assessment';
 import { compare, compareByLastCleaned } from '../../rules/machines/priority';
 import { createSearch, searchFieldsOf } from '../../rules/machines/search';
+import remembered from './remembered';
 
 export const CHIP_LABELS = {
   offline: 'Offline',
@@ -24,12 +25,6 @@ export const FILTER_LABELS = {
 /** The known filters in a link's `filter=offline,low`. */
 export const parseFilters = (param) =>
   Object.keys(FILTER_LABELS).filter((name) => String(param).split(',').includes(name));
-
-// Records and lists are replaced, never changed, so what is derived from one can be kept with it.
-function remembered(derive) {
-  const derived = new WeakMap();
-  return (source) => derived.get(source) ?? derived.set(source, derive(source)).get(source);
-}
 
 const fieldsOf = remembered(searchFieldsOf);
 

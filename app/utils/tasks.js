@@ -8,6 +8,7 @@ import {
   SLOT_LABELS,
   slotTone,
 } from './machineStatus';
+import remembered from './remembered';
 
 // What there is to do at a machine. Machine detail, the checklists and their shared text all say it
 // in these words.
@@ -15,9 +16,9 @@ import {
 const RESTOCK_ICONS = { refill: 'droplet', replace: 'repeat', use: 'clock' };
 
 /** One task for each slot that needs something, with all its `advice`. */
-function restockTasks(machine, now) {
+function restockTasks(assessment) {
   const bySlot = new Map();
-  for (const advice of recommendationsFor(machine.slots, now)) {
+  for (const advice of recommendationsFor(assessment)) {
     const { slot, problem } = advice;
     const task = bySlot.get(slot) ?? { ...advice, kind: 'restock', tone: slotTone(problem) };
     bySlot.set(slot, { ...task, advice: [advice, ...(task.advice ?? [])] });
@@ -32,13 +33,13 @@ const hasUnknownLevels = ({ reported, worstSlot, slotSeverities }) =>
  * Worst first: `{key, kind, tone, assessment}`. `kind` is reconnect, clean, levels or restock, and
  * the last has its slot's fields too.
  */
-export function tasksOf(assessment, now) {
+export const tasksOf = remembered((assessment) => {
   const { machine, paused, reported, offline, cleaning } = assessment;
   if (paused) return [];
   const tasks = [
     (offline || !reported) && { kind: 'reconnect', tone: offline ? 'critical' : 'neutral' },
     reported && cleaning !== 'ok' && { kind: 'clean', tone: CLEANING_LOOKS[cleaning].tone },
-    ...restockTasks(machine, now),
+    ...restockTasks(assessment),
     hasUnknownLevels(assessment) && { kind: 'levels', tone: 'neutral' },
   ];
   return criticalFirst(tasks.filter(Boolean)).map((task) => ({
@@ -46,7 +47,7 @@ export function tasksOf(assessment, now) {
     key: `${machine.id}:${task.slot ?? task.kind}`,
     assessment,
   }));
-}
+});
 
 const WORDS = {
   reconnect({ assessment }, now) {

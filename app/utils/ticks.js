@@ -55,7 +55,7 @@ export function standingTicks(ticks, byId, now) {
   const stands = ([key, { machineId, at }]) => {
     // After a restart the cache can be older than the tick, and then it tells nothing about it.
     if (now < at) return true;
-    const tasks = byId.has(machineId) ? tasksOf(byId.get(machineId), now) : [];
+    const tasks = byId.has(machineId) ? tasksOf(byId.get(machineId)) : [];
     return tasks.some((task) => task.key === key && isTicked(task, ticks, now));
   };
   return Object.fromEntries(Object.entries(ticks).filter(stands));

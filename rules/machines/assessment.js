@@ -112,4 +112,4 @@ export const MACHINE_FILTERS = {
 };
 
 export const badgeCount = (assessments) =>
-  assessments.filter(({ machine, score }) => machine.watched && score > 0).length;
+  assessments.filter(({ machine, score }) => score > 0 && machine.watched).length;

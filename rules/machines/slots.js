@@ -37,24 +37,23 @@ export function slotSeverity(slot, now, expiry = expiryOf(slot)) {
 export const isCriticalSlot = (severity) => severity === 'empty' || severity === 'expired';
 export const isWarningSlot = (severity) => severity === 'expiring' || severity === 'low';
 
-function slotRecommendations(slot, now) {
-  const expiry = expiryOf(slot);
+function slotRecommendations(slot, severity) {
   const advice = (kind, problem) => ({ ...slot, kind, problem });
-  if (isEmpty(slot)) return [advice('refill', 'empty')];
+  if (!SLOT_PROBLEMS.includes(severity)) return [];
+  if (severity === 'empty') return [advice('refill', 'empty')];
   // Nobody should top up what has expired.
-  if (isExpired(expiry, now)) return [advice('replace', 'expired')];
-  const isWorthUsing = isNearExpiry(expiry, now) && slot.quantityPct > WORTH_USING_ABOVE_PCT;
+  if (severity === 'expired') return [advice('replace', 'expired')];
+  const isWorthUsing = severity === 'expiring' && slot.quantityPct > WORTH_USING_ABOVE_PCT;
   return [
     ...(isWorthUsing ? [advice('use', 'expiring')] : []),
     ...(isLow(slot) ? [advice('refill', 'low')] : []),
   ];
 }
 
-/** Worst first: the slot's fields with a `kind` (refill, replace, use) and its `problem`. */
-export const recommendationsFor = (slots, now) =>
-  slots
-    .filter(isInUse)
-    .flatMap((slot) => slotRecommendations(slot, now))
+/** For an assessment, worst first: a slot's fields with a `kind` (refill, replace, use) and its `problem`. */
+export const recommendationsFor = ({ machine, slotSeverities }) =>
+  machine.slots
+    .flatMap((slot, index) => slotRecommendations(slot, slotSeverities[index]))
     .sort(
       (a, b) =>
         SLOT_PROBLEMS.indexOf(a.problem) - SLOT_PROBLEMS.indexOf(b.problem) || a.slot - b.slot,

@@ -53,7 +53,7 @@ test('a slot shows the first severity that matches, with inclusive limits', () =
 
 test('recommendations use the raw values and come worst first', () => {
   const slots = [slot(25, HOUR, 1), slot(20, HOUR, 2), slot(50, -1, 3), slot(0, -1, 4)];
-  const texts = recommendationsFor(slots, NOW).map((each) =>
+  const texts = recommendationsFor(assess({ slots })).map((each) =>
     recommendationText(each, () => 'Jan 6'),
   );
   assert.deepEqual(texts, [
@@ -112,7 +112,7 @@ test('a low slot counts as low, also when it is expiring', () => {
 });
 
 test('an expired slot that is also low has one action', () => {
-  const kinds = recommendationsFor([slot(10, -HOUR)], NOW).map(({ kind }) => kind);
+  const kinds = recommendationsFor(assess({ slots: [slot(10, -HOUR)] })).map(({ kind }) => kind);
   assert.deepEqual(kinds, ['replace']);
 });
 

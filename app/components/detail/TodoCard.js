@@ -36,7 +36,7 @@ const NEARLY_WELL = {
 export default function TodoCard({ assessment, now, onRestock }) {
   const { isLive } = useConnection();
   const { machine, score, severity } = assessment;
-  const tasks = tasksOf(assessment, now);
+  const tasks = tasksOf(assessment);
   const idle = score > 0 ? NEARLY_WELL : isLive ? ALL_WELL : WELL_THEN;
   const lines =
     tasks.length > 0

@@ -216,3 +216,10 @@ test('a stocked fleet has nothing to load', async () => {
   expect(screen.getByText('Nothing to load')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Share as text' })).toBeNull();
 });
+
+test('an open list follows a date that passes while its machine reports nothing new', async () => {
+  const { advance } = await openRestock({ standIn: shortFleet() });
+  expect(task('BL-42', 'slot 3')).toHaveTextContent(/Use or replace before /);
+  await advance(DAY);
+  expect(task('BL-42', 'slot 3')).toHaveTextContent(/Replace slot 3.*Expired/);
+});
