@@ -19,7 +19,7 @@ import TimeInput from '../platform/TimeInput';
 import { space } from '../theme';
 import { countsText, currentDates, progressText, rateText } from '../utils/compliance';
 import { dayFigures } from '../utils/dailyCharts';
-import { formatCount } from '../utils/format';
+import { formatCount, formatDay } from '../utils/format';
 
 const DAYS = 30;
 
@@ -34,7 +34,7 @@ function valueText(value, isPercent) {
   return isPercent ? `${value}%` : formatCount(value);
 }
 
-const DailyCharts = memo(function DailyCharts({ today, latest }) {
+const DailyCharts = memo(function DailyCharts({ today, earliest, latest }) {
   const dates = Array.from({ length: DAYS }, (_, index) => addDays(latest, index + 1 - DAYS));
   const stepper = usePeriod('day', { home: today, min: dates[0], max: latest });
   const { date } = stepper;
@@ -55,6 +55,7 @@ const DailyCharts = memo(function DailyCharts({ today, latest }) {
   const day = days[dates.indexOf(date)];
   // Stores can be on different dates. Today's rate is of each one's own, as on the Dashboard.
   const cleaning = date === today ? ownToday : day;
+  const whose = earliest === latest ? '' : ', by each store’s own date';
   return (
     <Page>
       <FiguresOld figures={figures} />
@@ -72,14 +73,16 @@ const DailyCharts = memo(function DailyCharts({ today, latest }) {
         <Fact
           label="Cleaning rate"
           value={rateText(cleaning?.rate ?? null)}
-          note={cleaning && (date === today ? progressText(cleaning) : countsText(cleaning))}
+          note={
+            cleaning && (date === today ? progressText(cleaning) + whose : countsText(cleaning))
+          }
         />
         {CHARTS.map(({ field, title, isPercent }) => (
           <Fact
             key={field}
             label={title}
             value={valueText(day[field], isPercent)}
-            note={day.isRunning ? 'so far' : undefined}
+            note={day.isRunning ? `so far on ${formatDay(date)}` : undefined}
           />
         ))}
       </Card>
@@ -97,7 +100,11 @@ const DailyCharts = memo(function DailyCharts({ today, latest }) {
   );
 });
 
-DailyCharts.propTypes = { today: PropTypes.string, latest: PropTypes.string };
+DailyCharts.propTypes = {
+  today: PropTypes.string,
+  earliest: PropTypes.string,
+  latest: PropTypes.string,
+};
 
 export default function DailyChartsScreen() {
   const { assessments, now, refresh } = useFleet();

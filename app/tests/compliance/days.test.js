@@ -37,7 +37,9 @@ test('at 03:15, every screen has one figure for today, and the charts draw it as
   expect(screen.getByText(/100% on schedule · 2 of 3 done/)).toBeOnTheScreen();
 
   await openSection('Daily charts');
-  expect(screen.getByText('2 of 3 done')).toBeOnTheScreen();
+  // Hawaii's cleaning is in today's figure, but not among those of Friday.
+  expect(screen.getByText('2 of 3 done, by each store’s own date')).toBeOnTheScreen();
+  expect(screen.getAllByText('so far on Jan 8')).toHaveLength(3);
   const { data, data2 } = screen.UNSAFE_getAllByType(LineChart)[0].props;
   const lastThree = (points) => points.slice(-3).map(({ value }) => value);
   expect(lastThree(data)).toEqual([3, undefined, undefined]);
