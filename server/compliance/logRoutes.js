@@ -1,15 +1,15 @@
 import { text } from 'node:stream/consumers';
+import { LRUCache } from 'lru-cache';
 import { GRID_PAGE, LOG_LIMITS, MOST_FIGURE_DAYS } from '../../rules/compliance/cleaningLog.js';
 import { logPageSize, logRequestFault, toDays } from '../../rules/compliance/figureRequests.js';
 import { inOrderOf, pageOfPlaces, wasThere } from '../../rules/compliance/places.js';
-import { timesAround } from '../../rules/compliance/span.js';
-import { toIso } from '../../rules/time/units.js';
+import { MINUTE, toIso } from '../../rules/time/units.js';
 import { invalidInput } from '../errors.js';
 import { input, listOf, machineId, record, replies, string, time } from '../http/schemas.js';
 import { logCsv } from './csvFiles.js';
 import { logsOf } from './logs.js';
 import { loadSpan } from './pasts.js';
-import { findPages, firstKnownAt } from './places.js';
+import { earlyEnoughFor, findPages, firstKnownAt } from './places.js';
 import { checkedDays, requestedScope, sendCsv } from './requests.js';
 import { csvFile, date, FILTERS, log, name, paging } from './schemas.js';
 import { gather } from './gather.js';
@@ -22,6 +22,14 @@ const logRequest = input(
 );
 const pageOfLogs = replies({ 200: record({ serverTime: time, machines: listOf(log), ...paging }) });
 
+// The places of exports that are between two pages. There is room for one of the largest fleet.
+const UNDER_WAY = {
+  maxSize: 120_000,
+  sizeCalculation: ({ length }) => length,
+  ttl: MINUTE,
+  ttlAutopurge: true,
+};
+
 const sendLogs = (reply, { from, to }, lists) =>
   sendCsv(reply, `cleaning-log-${from}-to-${to}`, logCsv(lists));
 
@@ -30,7 +38,7 @@ const withMachines = async ({ lists, ...rest }) => ({ machines: await gather(lis
 export default function logRoutes(app, { database, engine }) {
   async function find(scope, days, isWanted = () => true) {
     const span = await loadSpan(database, days, await engine.catchUp());
-    const columns = [firstKnownAt(timesAround(days, span.now).since)];
+    const columns = [firstKnownAt(earlyEnoughFor(span))];
     const places = [];
     for await (const page of findPages(database, scope, span, columns)) {
       places.push(...page.filter((place) => isWanted(place, span)));
@@ -43,8 +51,7 @@ export default function logRoutes(app, { database, engine }) {
     find(requestedScope(request), checkedDays(request.query, LOG_LIMITS.days), wasThere);
 
   /** A page's `lists` of logs, which are read as they are taken, and its other fields. */
-  function openPage({ span, places: inScope }, size, cursor) {
-    const { places, ...page } = pageOfPlaces(inScope, size, cursor);
+  function openPage({ span, places, ...page }, inScope) {
     const lists = logsOf(database, places, span, { inScope });
     return { lists, serverTime: toIso(span.now), ...page };
   }
@@ -62,12 +69,28 @@ export default function logRoutes(app, { database, engine }) {
   app.get('/compliance/grid', { schema: grid }, async ({ session: { userId }, query }) => {
     const { accountId, storeNumber, cursor } = query;
     const days = checkedDays(query, MOST_FIGURE_DAYS);
-    const found = await find({ userId, accountId, storeNumber }, days);
-    return withMachines(openPage(found, GRID_PAGE, cursor));
+    const { span, places } = await find({ userId, accountId, storeNumber }, days);
+    return withMachines(openPage({ span, ...pageOfPlaces(places, GRID_PAGE, cursor) }, places));
   });
 
-  const exportPage = async (request) =>
-    openPage(await findExported(request), logPageSize(request.query), request.query.cursor);
+  const underWay = new LRUCache(UNDER_WAY);
+
+  // Listing a fleet costs as much as writing a page, so the first page's list serves the rest.
+  async function exportPage(request) {
+    const { userId } = request.session;
+    const { cursor, ...wanted } = request.query;
+    const key = JSON.stringify([userId, wanted]);
+    const inScope = (cursor && underWay.get(key)) || (await findExported(request)).places;
+    const { places, ...page } = pageOfPlaces(inScope, logPageSize(wanted), cursor);
+    if (page.nextCursor) underWay.set(key, inScope);
+    else underWay.delete(key);
+
+    // The user may have lost some of them since.
+    const machineIds = places.map(({ machineId }) => machineId);
+    const isListed = ({ id }) => places.some((place) => place.id === id);
+    const current = await find({ userId, machineIds }, toDays(wanted), isListed);
+    return openPage({ ...current, ...page }, inScope);
+  }
 
   const page = {
     summary: "The cleaning log of the user's machines, or some of them, a page at a time",

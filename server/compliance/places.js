@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { countMachines, PLACE_NAMES, selectPlaces } from '../../rules/compliance/places.js';
-import { timesAround } from '../../rules/compliance/span.js';
+import { daysAround } from '../../rules/compliance/span.js';
 import { foldForSearch, storeNumberIn } from '../../rules/machines/search.js';
+import { DAY } from '../../rules/time/units.js';
 import { visiblePlacements } from '../access/visiblePlacements.js';
 import { preparedForList, rowsOf } from '../storage/prepared.js';
 import { bulkPages } from '../storage/readingAhead.js';
@@ -16,11 +17,17 @@ const PLACEMENT_COLUMNS = ['id', 'machineId', 'storeId', 'startedAt', 'endedAt',
   (name) => `placements.${name}`,
 );
 
-// When a machine first reported or ran. A first report before `since` is early enough to know.
-export const firstKnownAt = (since) =>
-  sql`(select case when "firstHeartbeat" < ${since} then "firstHeartbeat" else coalesce(
+const NEVER = sql.lit(Number.MAX_SAFE_INTEGER);
+
+/** A machine that reported before this time was there before the span's end, in any zone. */
+export const earlyEnoughFor = ({ days, now }) => Math.min(daysAround(days, now).to * DAY, now);
+
+// When a machine first reported or ran. A first report that is early enough spares the search.
+export const firstKnownAt = (earlyEnough) =>
+  sql`(select case when "firstHeartbeat" < ${earlyEnough}
+      and "firstHeartbeat" < coalesce(placements."endedAt", ${NEVER}) then "firstHeartbeat" else coalesce(
       (select min(at) from cleanings where cleanings."machineId" = state."machineId"
-        and at < coalesce("firstHeartbeat", ${sql.lit(Number.MAX_SAFE_INTEGER)})),
+        and at < coalesce("firstHeartbeat", ${NEVER})),
       "firstHeartbeat") end
     from "machineStates" as state
     where state."machineId" = placements."machineId")`.as('firstKnownAt');
@@ -56,6 +63,7 @@ function placesQuery({ db }, { userId, accountId, storeNumber, machineIds }, col
  * `columns` says what is read besides the placement's machine, store, times and zone.
  */
 export async function* listPages(database, scope, columns) {
+  if (scope.machineIds?.length === 0) return;
   const { query, key, idKey } = placesQuery(database, scope, columns);
   const first = query.orderBy(key).orderBy(idKey).limit(ROWS_A_READ);
   const after = ({ machineId, id }) =>
@@ -85,14 +93,13 @@ export async function* findPages(database, scope, span, columns) {
 const selectInStores = preparedForList((db, ids, param) =>
   db
     .selectFrom('placements')
-    .select([...PLACEMENT_COLUMNS, firstKnownAt(param('since'))])
+    .select([...PLACEMENT_COLUMNS, firstKnownAt(param('earlyEnough'))])
     .where('storeId', 'in', ids)
     .orderBy('machineId'),
 );
 
 /** By store ID: how many machines it had in a span, whoever may see them. */
-export const countStoreMachines = async (database, storeIds, span) =>
-  countMachines(
-    selectPlaces(await selectInStores(database, storeIds, timesAround(span.days, span.now)), span),
-    span,
-  );
+export async function countStoreMachines(database, storeIds, span) {
+  const places = await selectInStores(database, storeIds, { earlyEnough: earlyEnoughFor(span) });
+  return countMachines(selectPlaces(places, span), span);
+}

@@ -176,6 +176,22 @@ test('the grid and the CSV leave no machine out between two pages', async (t) =>
   assert.equal((await world.phone.get('/daily-summaries')).summaries[0].cleaningsDone, 600);
 });
 
+test("an export's later page leaves out what its user has lost since the first", async (t) => {
+  const ids = machineIds(20).sort();
+  const world = await startWorld(t, { machines: ids });
+  await world.report(ids.map((machineId) => ({ machineId })));
+  const colleague = await world.addUser('colleague@example.com', ids.slice(0, 15));
+  const year = '/cleaning-log?from=2026-01-07&to=2027-01-06';
+  const idsAfter = async (client, { nextCursor }) =>
+    (await client.get(`${year}&cursor=${nextCursor}`)).machines.map(({ id }) => id);
+
+  const first = await world.phone.get(year);
+  assert.deepEqual(await idsAfter(colleague, first), ids.slice(13, 15));
+  await world.revoke(world.phone.user, { machine: ids[14] });
+  assert.deepEqual(await idsAfter(world.phone, first), ids.slice(13).toSpliced(1, 1));
+  assert.deepEqual(await idsAfter(world.phone, { nextCursor: ids.at(-1) }), []);
+});
+
 test('vmm cleanings export prints the whole log, of a removed machine too', async (t) => {
   const machines = [{ id: 'GONE' }, { id: 'KEPT', accountName: 'Quick Stop' }];
   const world = await startWorld(t, { machines, start: '2021-01-06T14:00:00Z' });
